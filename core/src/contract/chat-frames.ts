@@ -1,0 +1,3 @@
+export const chatFramesToServer = [] as const
+
+export const chatFramesToApp = [] as const

@@ -1,0 +1,3 @@
+export const feedFramesToServer = [] as const
+
+export const feedFramesToApp = [] as const

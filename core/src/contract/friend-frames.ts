@@ -1,0 +1,3 @@
+export const friendFramesToServer = [] as const
+
+export const friendFramesToApp = [] as const

@@ -1,0 +1,52 @@
+import { z } from 'zod'
+import { titledChart } from './chart'
+import { flag, grade, id, idParams, instant, pageOf, pageQuery, score } from './fields'
+import { listedOrDeletedPlayer } from './player'
+import { route } from './route'
+
+const recordedPlay = z.object({ id, grade })
+
+/** `playedAt` is the start of the play's UTC day: the time would give away who was online. */
+const bestScore = z.object({ playId: id, score, grade, playedAt: instant })
+
+const leaderboardRow = bestScore.extend({ rank: z.int(), player: listedOrDeletedPlayer })
+export type LeaderboardRow = z.input<typeof leaderboardRow>
+
+const playerBest = bestScore.extend({ chart: titledChart })
+export type PlayerBest = z.input<typeof playerBest>
+
+export const submitPlay = route({
+	method: 'POST',
+	path: '/plays',
+	summary: 'Record a play. The game makes the id; a repeat gets 200 and counts once',
+	access: ['play'],
+	body: z.object({ id, chartId: id, score }),
+	answers: { 200: recordedPlay, 201: recordedPlay },
+})
+
+export const getLeaderboard = route({
+	method: 'GET',
+	path: '/charts/:id/leaderboard',
+	summary: "A chart's top 100, and your own best with its rank",
+	access: ['session'],
+	params: idParams,
+	query: z.object({ padOnly: flag.default(false) }),
+	answers: {
+		200: z.object({
+			chart: titledChart,
+			rows: z.array(leaderboardRow),
+			me: leaderboardRow.nullable(),
+		}),
+	},
+})
+
+export const listPlayerBests = route({
+	method: 'GET',
+	path: '/players/:id/bests',
+	summary:
+		"A player's best score on each chart, most valuable first. 404 if the profile is hidden",
+	access: ['session'],
+	params: idParams,
+	query: pageQuery,
+	answers: { 200: pageOf(playerBest) },
+})

@@ -1,0 +1,43 @@
+import type { z } from 'zod'
+
+/** The kinds of bearer token. A moderator's token is a session whose account has that role. */
+export type TokenKind = 'session' | 'moderator' | 'operator' | 'gameKey' | 'device' | 'play'
+
+/** One route of the API. The server validates with it, the app calls by it, OpenAPI comes from it. */
+export interface Route {
+	method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+	path: string
+	summary: string
+	/** The tokens that may call it, or `'none'` for an open route. */
+	access: 'none' | readonly TokenKind[]
+	params?: z.ZodObject
+	query?: z.ZodType
+	body?: z.ZodType
+	/** The parts of a multipart body, which the handler reads as a stream. */
+	form?: z.ZodObject
+	/** Success bodies by status. The lowest status is the usual one; 204 is `z.undefined()`. */
+	answers: Record<number, z.ZodType>
+}
+
+export function route<const R extends Route>(definition: R): R {
+	return definition
+}
+
+type InputPart = 'params' | 'query' | 'body'
+type AnswerSchema<R extends Route> = R['answers'][keyof R['answers']]
+
+/** What a client sends. */
+export type RouteInput<R extends Route> = { [Part in InputPart & keyof R]: z.input<R[Part]> }
+/** What a client receives: times are ISO strings. */
+export type Answer<R extends Route> = z.input<AnswerSchema<R>>
+
+/** What the server's handler receives. */
+export type ParsedInput<R extends Route> = { [Part in InputPart & keyof R]: z.output<R[Part]> }
+/** What the server's handler returns: times are Dates. */
+export type ServedAnswer<R extends Route> = z.output<AnswerSchema<R>>
+
+export function pathOf(definition: Route, params: Record<string, unknown> = {}): string {
+	return definition.path.replace(/:(\w+)/g, (_, name: string) =>
+		encodeURIComponent(String(params[name])),
+	)
+}

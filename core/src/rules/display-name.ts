@@ -1,0 +1,39 @@
+import { characterCount, foldText } from './text'
+
+export const DELETED_PLAYER_NAME = 'Deleted player'
+export const MIN_NAME_LENGTH = 3
+export const MAX_NAME_LENGTH = 20
+
+export type NameProblem = 'name_length' | 'name_characters' | 'name_reserved'
+
+// These are invisible alone, but change how the emoji or letter before them is drawn.
+const SHAPING_JOINERS = new RegExp(
+	[
+		/\u{1F3F4}[\u{E0061}-\u{E007A}]{5}\u{E007F}/u,
+		/\p{Emoji}\uFE0F?\u200D(?=\p{Extended_Pictographic})/u,
+		/\p{Emoji}\uFE0F/u,
+		/[\u0600-\u0DFF][\u200C\u200D](?=[\u0600-\u0DFF])/u,
+	]
+		.map((pattern) => pattern.source)
+		.join('|'),
+	'gu',
+)
+const UNPRINTABLE = /[\p{Cc}\p{Cf}\p{Cs}\p{Co}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/u
+const STACKED_MARKS = /^\p{M}|\p{M}{6}/u
+
+export function tidyName(typed: string): string {
+	return typed
+		.replace(/\p{Zs}+/gu, ' ')
+		.trim()
+		.normalize('NFC')
+}
+
+export function nameProblem(name: string): NameProblem | undefined {
+	if (UNPRINTABLE.test(name.replace(SHAPING_JOINERS, 'x')) || STACKED_MARKS.test(name)) {
+		return 'name_characters'
+	}
+	const length = characterCount(name)
+	if (length < MIN_NAME_LENGTH || length > MAX_NAME_LENGTH) return 'name_length'
+	if (foldText(name) === foldText(DELETED_PLAYER_NAME)) return 'name_reserved'
+	return undefined
+}

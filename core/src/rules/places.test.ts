@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest'
+import { isCountry, isRegionOf, regionName, regionsOf } from './places'
+
+test('the United Kingdom is its four nations', () => {
+	const codes = regionsOf('GB').map(({ code }) => code)
+	expect(codes.sort()).toEqual(['GB-ENG', 'GB-NIR', 'GB-SCT', 'GB-WLS'])
+})
+
+test('a region is top-level, in its own country, and empty only where there is none', () => {
+	expect(isRegionOf('US', 'US-CA')).toBe(true)
+	expect(isRegionOf('JP', 'US-CA')).toBe(false)
+	expect(isRegionOf('ES', 'ES-M')).toBe(false)
+	expect(isRegionOf('US', '')).toBe(false)
+	expect(isRegionOf('HK', '')).toBe(true)
+	expect(regionName('US-CA')).toBe('California')
+})
+
+test('Kosovo is a country and a made-up code is not', () => {
+	expect([isCountry('XK'), isCountry('ZZ')]).toEqual([true, false])
+})

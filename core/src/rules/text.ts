@@ -1,0 +1,20 @@
+import { caseFold } from 'unicode-case-folding'
+import { countGraphemes } from 'unicode-segmenter/grapheme'
+
+const IGNORABLE = /\p{Default_Ignorable_Code_Point}/gu
+const LATIN_ACCENTS = /[\u0300-\u036f]/g
+
+/** Counts as a person would: an emoji, or a letter with its accents, is one. */
+export function characterCount(text: string): number {
+	return countGraphemes(text)
+}
+
+/** Equal for texts that differ only in case, width or invisible joiners. */
+export function foldText(text: string): string {
+	return caseFold(text.replace(IGNORABLE, '').normalize('NFKC')).normalize('NFKC')
+}
+
+/** Like `foldText`, and blind to accents too, so that "cote" finds "Côte". */
+export function foldForSearch(text: string): string {
+	return foldText(text).normalize('NFD').replace(LATIN_ACCENTS, '').normalize('NFC').trim()
+}
