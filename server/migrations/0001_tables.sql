@@ -1,0 +1,179 @@
+CREATE TABLE "one_time_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"wrong_tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"display_name" text NOT NULL,
+	"name_key" text collate "C" NOT NULL,
+	"search_key" text collate "C" NOT NULL,
+	"avatar_key" text,
+	"country" text NOT NULL,
+	"region" text NOT NULL,
+	"moved_at" timestamp (3) with time zone,
+	"profile_visibility" text DEFAULT 'everyone' NOT NULL,
+	"online_visibility" text DEFAULT 'everyone' NOT NULL,
+	"appear_offline" boolean DEFAULT false NOT NULL,
+	"share_arcade" boolean,
+	"muted_alerts" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "profiles_name_unique" UNIQUE("name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"player_id" uuid NOT NULL,
+	"opened_by_code" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"password_hash" text,
+	"role" text DEFAULT 'player' NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "arcades" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"country" text NOT NULL,
+	"region" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"key" text NOT NULL,
+	"target" text NOT NULL,
+	"lapses_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attempts_key_target_pk" PRIMARY KEY("key","target")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"player_id" uuid NOT NULL,
+	"other_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"favourite" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "friendships_player_id_other_id_pk" PRIMARY KEY("player_id","other_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text,
+	"name" text NOT NULL,
+	"model" text,
+	"game_type" text NOT NULL,
+	"location_type" text NOT NULL,
+	"arcade_id" uuid,
+	"last_heard_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_token_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "game_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"chart_id" uuid,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"last_heard_at" timestamp (3) with time zone NOT NULL,
+	"idle_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "game_sessions_token_unique" UNIQUE("token_hash"),
+	CONSTRAINT "game_sessions_device_unique" UNIQUE("device_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"code" text PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"player_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "charts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"song_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"game_type" text NOT NULL,
+	"difficulty" smallint NOT NULL,
+	"note_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "packs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"cover_key" text,
+	"archive_key" text,
+	"author_id" uuid,
+	"official" boolean NOT NULL,
+	"status" text NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "songs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pack_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"artist" text NOT NULL,
+	"length_sec" integer NOT NULL,
+	"bpm_min" integer NOT NULL,
+	"bpm_max" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "progress" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"xp" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "presence" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_sessions" ADD CONSTRAINT "game_sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_sessions" ADD CONSTRAINT "game_sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_sessions" ADD CONSTRAINT "game_sessions_chart_id_charts_id_fk" FOREIGN KEY ("chart_id") REFERENCES "public"."charts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charts" ADD CONSTRAINT "charts_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packs" ADD CONSTRAINT "packs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "songs" ADD CONSTRAINT "songs_pack_id_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."packs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress" ADD CONSTRAINT "progress_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence" ADD CONSTRAINT "presence_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> statement-breakpoint
+CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "devices_arcade" ON "devices" USING btree ("arcade_id");--> statement-breakpoint
+CREATE INDEX "game_sessions_player" ON "game_sessions" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "game_sessions_idle" ON "game_sessions" USING btree ("idle_at");--> statement-breakpoint
+CREATE INDEX "charts_song" ON "charts" USING btree ("song_id","position");--> statement-breakpoint
+CREATE INDEX "charts_difficulty" ON "charts" USING btree ("difficulty","id");--> statement-breakpoint
+CREATE INDEX "songs_pack" ON "songs" USING btree ("pack_id","position");

@@ -1,0 +1,16 @@
+import { Command } from 'commander'
+import { OperatorError } from '#platform/refusal'
+import { version } from '../../package.json'
+import { serveCommand } from './serve'
+
+const program = new Command('rhythm-companion')
+	.description('The server of the Rhythm Companion app')
+	.version(version)
+	.addCommand(serveCommand)
+
+try {
+	await program.parseAsync()
+} catch (error) {
+	if (!(error instanceof OperatorError)) throw error
+	program.error(error.message)
+}

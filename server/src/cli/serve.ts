@@ -1,0 +1,44 @@
+import cluster from 'node:cluster'
+import { once } from 'node:events'
+import { Command } from 'commander'
+import { SECOND } from '#platform/clock'
+import { createLog } from '#platform/log'
+import { loadSettings, type Settings } from '#platform/settings'
+import { startServer } from '../server'
+import { stopOnSignal } from './stop-on-signal'
+
+/** Starts one worker first, so that a bad setting is reported once. Later deaths are replaced. */
+async function superviseWorkers({ WORKERS }: Settings): Promise<void> {
+	const first = cluster.fork()
+	const failAtStart = (): never => process.exit(1)
+	first.once('exit', failAtStart)
+	await once(first, 'listening')
+	first.off('exit', failAtStart)
+
+	const replace = (): void => void setTimeout(() => cluster.fork(), SECOND).unref()
+	cluster.on('exit', replace)
+	// A replacement must come even when no worker is left to keep this process alive.
+	setInterval(() => undefined, SECOND)
+	for (let count = 1; count < WORKERS; count++) cluster.fork()
+
+	stopOnSignal(() => {
+		cluster.off('exit', replace)
+		const workers = Object.values(cluster.workers ?? {}).filter(
+			(worker) => worker !== undefined,
+		)
+		for (const worker of workers) worker.process.kill('SIGTERM')
+		return Promise.all(workers.map((worker) => once(worker, 'exit')))
+	})
+}
+
+export const serveCommand = new Command('serve')
+	.description('Run the server. Its settings are environment variables')
+	.action(async () => {
+		const settings = loadSettings(process.env)
+		if (cluster.isPrimary) {
+			const engine = settings.DATABASE_URL ? 'postgres' : 'embedded'
+			createLog('info').info({ dataDir: settings.DATA_DIR, engine }, 'starting')
+			if (settings.WORKERS > 1) return superviseWorkers(settings)
+		}
+		stopOnSignal((await startServer(settings)).stop)
+	})

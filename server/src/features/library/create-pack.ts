@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto'
+import type { NewSong, Pack } from '@rhythm/core/contract/library'
+import { only, type Tx } from '#platform/database/db'
+import { charts, packs, songs } from '#schema/library'
+
+/** A statement takes at most 65,535 parameters. */
+const ROWS_PER_INSERT = 2000
+
+export async function createPack(
+	tx: Tx,
+	details: typeof packs.$inferInsert,
+	newSongs: NewSong[],
+): Promise<Pack> {
+	const { id, title, description, status, official } = only(
+		await tx.insert(packs).values(details).returning(),
+	)
+	const packSongs = newSongs.map((song) => ({
+		...song,
+		id: randomUUID(),
+		charts: song.charts.map((chart) => ({ ...chart, id: randomUUID() })),
+	}))
+	await tx
+		.insert(songs)
+		.values(packSongs.map((song, position) => ({ ...song, packId: id, position })))
+	const chartRows = packSongs.flatMap((song) =>
+		song.charts.map((chart, position) => ({ ...chart, songId: song.id, position })),
+	)
+	while (chartRows.length > 0)
+		await tx.insert(charts).values(chartRows.splice(0, ROWS_PER_INSERT))
+	return { id, title, description, status, official, songs: packSongs }
+}

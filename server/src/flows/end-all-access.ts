@@ -1,0 +1,9 @@
+import { endSessionsOf } from '#features/accounts/sessions'
+import { endGameSessionsOf } from '#features/game-sign-in/game-sessions'
+import type { Tx } from '#platform/database/db'
+
+/** Ends a locked player's sessions, sockets and play tokens. */
+export async function endAllAccess(tx: Tx, playerId: string): Promise<void> {
+	await endSessionsOf(tx, playerId)
+	await endGameSessionsOf(tx, playerId)
+}

@@ -1,0 +1,19 @@
+export const SECOND = 1000
+export const MINUTE = 60 * SECOND
+export const HOUR = 60 * MINUTE
+export const DAY = 24 * HOUR
+
+/** The only source of the date, SQL included, so that tests can move time. */
+export interface Clock {
+	now(): Date
+}
+
+export const systemClock: Clock = { now: () => new Date() }
+
+export function after(start: Date, milliseconds: number): Date {
+	return new Date(start.getTime() + milliseconds)
+}
+
+export function before(end: Date, milliseconds: number): Date {
+	return after(end, -milliseconds)
+}

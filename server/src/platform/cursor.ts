@@ -1,0 +1,25 @@
+import type { z } from 'zod'
+import { invalidInput } from './refusal'
+
+export function encodeCursor(position: unknown): string {
+	return Buffer.from(JSON.stringify(position)).toString('base64url')
+}
+
+export function decodeCursor<Position>(shape: z.ZodType<Position>, cursor: string): Position {
+	try {
+		return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()))
+	} catch {
+		throw invalidInput('cursor', 'Send back a cursor that this list gave you.')
+	}
+}
+
+/** Makes a page from a query that asked for `limit + 1` rows. */
+export function toPage<Row>(
+	found: Row[],
+	limit: number,
+	positionOf: (row: Row) => unknown,
+): { rows: Row[]; next: string | null } {
+	const rows = found.slice(0, limit)
+	const last = rows.at(-1)
+	return { rows, next: found.length > limit && last ? encodeCursor(positionOf(last)) : null }
+}

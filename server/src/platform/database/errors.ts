@@ -1,0 +1,23 @@
+type DriverError = Error & { code?: string; constraint?: string }
+
+/** The driver's own error, from beneath the query builder's wrapper. */
+export function rootCause(error: unknown): DriverError {
+	if (!(error instanceof Error)) return new Error(String(error))
+	return error.cause instanceof Error ? rootCause(error.cause) : error
+}
+
+/** The name of the unique or foreign key that the failed statement broke, if any. */
+export function brokenConstraint(error: unknown): string | undefined {
+	return rootCause(error).constraint
+}
+
+// Classes 08, 53 and 57: connection faults, exhausted resources and shutdowns.
+const OUTAGE_CODE = /^(08|53|57)\w{3}$|^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/
+// node-postgres gives these no code.
+const OUTAGE_MESSAGE =
+	/^Connection terminated|not queryable|timeout exceeded when trying to connect/
+
+export function isOutage(error: unknown): boolean {
+	const { code, message } = rootCause(error)
+	return OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message)
+}

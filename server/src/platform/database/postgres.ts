@@ -1,0 +1,83 @@
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+import { MIGRATIONS_FOLDER } from '../../../migrations-folder'
+import { SECOND } from '../clock'
+import type { EventBus } from '../event-bus'
+import type { Log } from '../log'
+import { OperatorError } from '../refusal'
+import { CASING, type Db, type Engine, withRows } from './db'
+import { rootCause } from './errors'
+import { PostgresRelay } from './postgres-relay'
+
+const POOL_SIZE = 10
+
+// Counts and sums stay far below 2^53, and the embedded engine gives them as numbers too.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number)
+
+const statementNames = new Map<string, string>()
+
+function handleOf(client: pg.Pool | pg.PoolClient): Db {
+	return withRows(drizzle({ client, casing: CASING }), (text, values) => {
+		if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`)
+		return client.query({ name: statementNames.get(text), text, values })
+	})
+}
+
+async function migrateAlone(pool: pg.Pool): Promise<void> {
+	const client = await pool.connect().catch((error: unknown) => {
+		const { message, code } = rootCause(error)
+		throw new OperatorError(`DATABASE_URL cannot be reached: ${message || code}`)
+	})
+	try {
+		await client.query(`select pg_advisory_lock(hashtext('migrations'))`)
+		await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER })
+	} finally {
+		// Closing the connection frees the lock.
+		client.release(true)
+	}
+}
+
+export async function openPostgres(url: string, bus: EventBus, log: Log): Promise<Engine> {
+	const connection: pg.ClientConfig = {
+		connectionString: url,
+		connectionTimeoutMillis: 10 * SECOND,
+		keepAlive: true,
+		// Compiling a short query takes longer than running it.
+		options: '-c timezone=UTC -c jit=off',
+	}
+	const pool = new pg.Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 0 })
+	pool.on('error', (err) => log.warn({ err }, 'idle database connection lost'))
+	// A borrowed connection reports its loss through its query; unheard, the event would crash us.
+	pool.on('connect', (client) => client.on('error', () => undefined))
+	await migrateAlone(pool)
+
+	const relay = new PostgresRelay(connection, bus, log)
+	await relay.connect()
+	const handles = new WeakMap<pg.PoolClient, Db>()
+
+	return {
+		db: handleOf(pool),
+		async transaction(work) {
+			const client = await pool.connect()
+			const db = handles.get(client) ?? handleOf(client)
+			handles.set(client, db)
+			let broken = false
+			try {
+				await client.query('begin')
+				const result = await work(db)
+				await client.query('commit')
+				return result
+			} catch (error) {
+				await client.query('rollback').catch(() => (broken = true))
+				throw error
+			} finally {
+				client.release(broken)
+			}
+		},
+		async close() {
+			await relay.close()
+			await pool.end()
+		},
+	}
+}

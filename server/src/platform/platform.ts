@@ -1,0 +1,71 @@
+import type { DestinationStream } from 'pino'
+import { type Clock, systemClock } from './clock'
+import type { Db, Tx } from './database/db'
+import { openEmbedded } from './database/embedded'
+import { openPostgres } from './database/postgres'
+import { type BusEvent, EventBus } from './event-bus'
+import { Jobs } from './jobs'
+import { createLog, type Log } from './log'
+import { type SendMail, smtpMailer } from './mail'
+import type { Settings } from './settings'
+import { Sockets } from './sockets'
+
+/** Everything that the product's code needs from outside itself. */
+export interface Platform {
+	settings: Settings
+	clock: Clock
+	log: Log
+	/** For reads and single statements. Inside `transact`, use only the handle that it gives. */
+	db: Db
+	transact: <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>
+	bus: EventBus
+	jobs: Jobs
+	sockets: Sockets
+	/** Absent when the server cannot send mail. */
+	sendMail?: SendMail
+	close: () => Promise<void>
+}
+
+export interface PlatformOverrides {
+	clock?: Clock
+	sendMail?: SendMail
+	logTo?: DestinationStream
+}
+
+/** Opens the database and brings it up to date. */
+export async function openPlatform(
+	settings: Settings,
+	{ clock = systemClock, sendMail, logTo }: PlatformOverrides = {},
+): Promise<Platform> {
+	const log = createLog(settings.LOG_LEVEL, logTo)
+	const bus = new EventBus(log)
+	const jobs = new Jobs(log)
+	const engine = settings.DATABASE_URL
+		? await openPostgres(settings.DATABASE_URL, bus, log)
+		: await openEmbedded(settings.DATA_DIR, jobs)
+
+	return {
+		settings,
+		clock,
+		log,
+		bus,
+		jobs,
+		db: engine.db,
+		sockets: new Sockets(),
+		sendMail: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : sendMail,
+		async transact(work) {
+			const events: BusEvent[] = []
+			const announce = (event: BusEvent): void => void events.push(event)
+			const result = await engine.transaction((db) =>
+				work(Object.assign(Object.create(db) as Db, { announce })),
+			)
+			bus.publish(...events)
+			return result
+		},
+		async close() {
+			await jobs.stop()
+			await bus.settled()
+			await engine.close()
+		},
+	}
+}

@@ -1,0 +1,71 @@
+import * as api from '@rhythm/core/contract/accounts'
+import { accountChanged } from '#features/accounts/events'
+import { loadMe } from '#features/accounts/me'
+import { sendOneTimeCode, sweepOneTimeCodes } from '#features/accounts/one-time-codes'
+import { loadProfile } from '#features/accounts/profiles'
+import { endSession } from '#features/accounts/sessions'
+import { findUserByEmail, updateUser } from '#features/accounts/users'
+import { changePassword } from '#flows/change-password'
+import { editProfile } from '#flows/edit-profile'
+import { signInWithCode, signInWithPassword } from '#flows/sign-in'
+import { signUp } from '#flows/sign-up'
+import { sweepAttempts } from '#platform/attempts'
+import { MINUTE } from '#platform/clock'
+import { notFound } from '#platform/refusal'
+import type { Edge } from './edge/edge'
+
+/** A whole arcade may share one address. */
+const OPEN_ROUTE_LIMIT = { perMinute: 60 }
+
+export function accountRoutes(edge: Edge): void {
+	const { platform } = edge
+	const { db, clock, transact, bus, sockets, jobs } = platform
+
+	edge.handle(api.register, ({ body }) => signUp(platform, body), OPEN_ROUTE_LIMIT)
+
+	edge.handle(
+		api.logIn,
+		({ body, request }) => signInWithPassword(platform, { ...body, address: request.ip }),
+		OPEN_ROUTE_LIMIT,
+	)
+
+	edge.handle(
+		api.oneTimeSignIn,
+		async ({ body: { email, code }, reply }) => {
+			if (code) return signInWithCode(platform, { email, code })
+			await sendOneTimeCode(platform, email)
+			reply.code(202)
+			return { sent: true as const }
+		},
+		OPEN_ROUTE_LIMIT,
+	)
+
+	edge.handle(api.logOut, ({ caller }) => transact((tx) => endSession(tx, caller)))
+
+	edge.handle(api.getMe, ({ caller }) => loadMe(db, caller.playerId, clock.now()))
+
+	edge.handle(api.updateMe, ({ caller, body }) => editProfile(platform, caller.playerId, body))
+
+	edge.handle(api.setPassword, ({ caller, body, request }) =>
+		changePassword(platform, caller, body, request.ip),
+	)
+
+	edge.handle(api.grantModerator, ({ body: { email } }) =>
+		transact(async (tx) => {
+			const user = await findUserByEmail(tx, email)
+			if (!user) throw notFound('account')
+			await updateUser(tx, user.id, { role: 'moderator' })
+			const { displayName } = await loadProfile(tx, user.id)
+			return { id: user.id, email, displayName, emailConfirmed: user.emailConfirmed }
+		}),
+	)
+
+	bus.on(accountChanged, (changes) => {
+		for (const { playerId } of changes) sockets.send(playerId, { type: 'me.changed' })
+	})
+
+	jobs.every(10 * MINUTE, 'sweep one-time codes and attempts', async () => {
+		await sweepOneTimeCodes(db, clock.now())
+		await sweepAttempts(db, clock.now())
+	})
+}

@@ -1,0 +1,73 @@
+import rateLimit from '@fastify/rate-limit'
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from 'fastify'
+import { MINUTE } from '#platform/clock'
+import type { Platform } from '#platform/platform'
+import { invalidInput, notFound, Refusal } from '#platform/refusal'
+import { createIdentify } from './callers'
+import { sendError } from './errors'
+
+const MAX_JSON_BYTES = 64_000
+const CALLS_PER_MINUTE = 1200
+
+function tokenOf(request: FastifyRequest): string | undefined {
+	// A browser cannot set a header on a socket.
+	if (request.ws) return new URLSearchParams(request.url.split('?')[1]).get('token') ?? undefined
+	return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
+}
+
+function rateKeyOf({ caller, ip }: FastifyRequest): string {
+	if (caller?.kind === 'session') return caller.playerId
+	return caller && 'deviceId' in caller ? caller.deviceId : ip
+}
+
+/** Clients label an empty body as they like, so only a body with content must be JSON. */
+function parseJsonBodies(app: FastifyInstance): void {
+	const parseJson = app.getDefaultJsonParser('error', 'error')
+	app.removeAllContentTypeParsers()
+	app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+		if (body === '') return done(null, undefined)
+		void parseJson(request, body, (error, parsed) =>
+			done(error && invalidInput('body', 'This is not valid JSON.'), parsed),
+		)
+	})
+}
+
+export function createHttp({ log, settings }: Platform): FastifyInstance {
+	const app = Fastify({
+		loggerInstance: log as FastifyBaseLogger,
+		disableRequestLogging: true,
+		bodyLimit: MAX_JSON_BYTES,
+		trustProxy: settings.TRUST_PROXY,
+		frameworkErrors: sendError,
+	})
+	parseJsonBodies(app)
+	app.setErrorHandler(sendError)
+	app.setNotFoundHandler((request, reply) => sendError(notFound('route'), request, reply))
+	if (log.isLevelEnabled('debug')) {
+		app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+			log.debug({ method, route: routeOptions.url, statusCode, elapsedTime }, 'answered')
+		})
+	}
+	return app
+}
+
+/** Checks the token, then the caller's rate, before any body is read. */
+export async function guardRoutes(app: FastifyInstance, platform: Platform): Promise<void> {
+	const identify = createIdentify(platform)
+	app.decorateRequest('caller', undefined)
+	app.addHook('onRequest', async (request) => {
+		const access = request.routeOptions.config.contract?.access ?? 'none'
+		if (access !== 'none') request.caller = await identify(tokenOf(request), access)
+	})
+	if (platform.settings.FLOOD_LIMITS === 'off') return
+	await app.register(rateLimit, {
+		hook: 'preParsing',
+		max: CALLS_PER_MINUTE,
+		timeWindow: MINUTE,
+		cache: 50_000,
+		keyGenerator: rateKeyOf,
+		allowList: ({ caller }) => caller?.kind === 'operator',
+		errorResponseBuilder: (_, { after }) =>
+			new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+	})
+}

@@ -1,0 +1,90 @@
+import * as api from '@rhythm/core/contract/game-sign-in'
+import { signInUri } from '@rhythm/core/rules/sign-in-code'
+import { createCode, sweepCodes } from '#features/game-sign-in/codes'
+import { createDevice, markDeviceHeard } from '#features/game-sign-in/devices'
+import { gamesChanged } from '#features/game-sign-in/events'
+import {
+	endIdleGameSessions,
+	endOwnGameSession,
+	loadGameSessions,
+} from '#features/game-sign-in/game-sessions'
+import { claimCode, decideCode, lookUpCode, recordHeartbeat } from '#flows/game-sign-in'
+import { MINUTE, SECOND } from '#platform/clock'
+import { notFound, Refusal } from '#platform/refusal'
+import type { Edge } from './edge/edge'
+
+export function gameSignInRoutes(edge: Edge): void {
+	const { platform } = edge
+	const { db, clock, transact, bus, sockets, jobs } = platform
+
+	edge.handle(
+		api.registerDevice,
+		({ caller, body }) => {
+			if (body.locationType === 'arcade' && caller.kind !== 'operator') {
+				throw new Refusal(
+					403,
+					'forbidden',
+					'Only the operator can register an arcade device.',
+				)
+			}
+			return createDevice(db, { ...body, createdAt: clock.now() })
+		},
+		{ perMinute: 60 },
+	)
+
+	edge.handle(
+		api.createSignInCode,
+		async ({ caller }) => {
+			const created = await createCode(db, caller.deviceId, clock.now())
+			return { ...created, uri: signInUri(created.code) }
+		},
+		{ perMinute: 60 },
+	)
+
+	edge.handle(api.getSignInCode, ({ caller, params }) =>
+		lookUpCode(platform, caller.playerId, params.code),
+	)
+
+	edge.handle(api.approveSignInCode, ({ caller, params }) =>
+		decideCode(platform, caller, params.code, 'approved'),
+	)
+
+	edge.handle(api.denySignInCode, ({ caller, params }) =>
+		decideCode(platform, caller, params.code, 'denied'),
+	)
+
+	edge.handle(api.claimSignInCode, async ({ caller, params, reply }) => {
+		const outcome = await claimCode(platform, caller, params.code)
+		if (outcome !== 'pending') return outcome
+		reply.code(202)
+		return { status: outcome }
+	})
+
+	edge.handle(api.sendHeartbeat, async ({ caller, body }) => {
+		if (caller.kind === 'play') await recordHeartbeat(platform, caller, body?.chartId ?? null)
+		if (caller.arcadeId) await markDeviceHeard(db, caller.deviceId, clock.now())
+	})
+
+	edge.handle(api.signOutOfGame, async ({ caller }) => {
+		await transact((tx) => endOwnGameSession(tx, caller.playerId, caller.gameSessionId))
+	})
+
+	edge.handle(api.listGameSessions, async ({ caller }) => ({
+		rows: await loadGameSessions(db, caller.playerId, clock.now()),
+	}))
+
+	edge.handle(api.endGameSession, async ({ caller, params }) => {
+		if (!(await transact((tx) => endOwnGameSession(tx, caller.playerId, params.id)))) {
+			throw notFound('game sign-in')
+		}
+	})
+
+	bus.on(gamesChanged, (changes) => {
+		for (const { playerId } of changes) sockets.send(playerId, { type: 'games.changed' })
+	})
+
+	jobs.every(15 * SECOND, 'end idle game sign-ins', () =>
+		transact((tx) => endIdleGameSessions(tx, clock.now())),
+	)
+	jobs.every(10 * MINUTE, 'sweep game codes', () => sweepCodes(db, clock.now()))
+}

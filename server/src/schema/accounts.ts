@@ -1,0 +1,63 @@
+import { ALERT_KINDS } from '@rhythm/core/contract/accounts'
+import { ROLES, VISIBILITIES } from '@rhythm/core/contract/fields'
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { moment, sortKey } from './columns'
+
+/** A row outlives its account, emptied, so that plays and brackets still have an owner. */
+export const users = pgTable('users', {
+	id: uuid().primaryKey().defaultRandom(),
+	email: text().unique('users_email_unique'),
+	emailConfirmed: boolean().notNull().default(false),
+	passwordHash: text(),
+	role: text({ enum: ROLES }).notNull().default('player'),
+	status: text({ enum: ['active', 'suspended', 'deleted'] })
+		.notNull()
+		.default('active'),
+	createdAt: moment().notNull(),
+})
+
+export const profiles = pgTable(
+	'profiles',
+	{
+		playerId: uuid()
+			.primaryKey()
+			.references(() => users.id),
+		displayName: text().notNull(),
+		/** The name through `foldText`: what must be unique. */
+		nameKey: sortKey().notNull().unique('profiles_name_unique'),
+		/** The name through `foldForSearch`. */
+		searchKey: sortKey().notNull(),
+		avatarKey: text(),
+		country: text().notNull(),
+		region: text().notNull(),
+		movedAt: moment(),
+		profileVisibility: text({ enum: VISIBILITIES }).notNull().default('everyone'),
+		onlineVisibility: text({ enum: VISIBILITIES }).notNull().default('everyone'),
+		appearOffline: boolean().notNull().default(false),
+		shareArcade: boolean(),
+		mutedAlerts: text({ enum: ALERT_KINDS }).array().notNull().default([]),
+	},
+	(table) => [index('profiles_search').on(table.searchKey)],
+)
+
+export const sessions = pgTable(
+	'sessions',
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		tokenHash: text().notNull().unique('sessions_token_unique'),
+		playerId: uuid()
+			.notNull()
+			.references(() => users.id),
+		/** A session just opened by a one-time code may set a password without another. */
+		openedByCode: boolean().notNull().default(false),
+		createdAt: moment().notNull(),
+	},
+	(table) => [index('sessions_player').on(table.playerId)],
+)
+
+export const oneTimeCodes = pgTable('one_time_codes', {
+	emailHash: text().primaryKey(),
+	codeHash: text().notNull(),
+	wrongTries: integer().notNull(),
+	expiresAt: moment().notNull(),
+})

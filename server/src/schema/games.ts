@@ -1,0 +1,61 @@
+import { GAME_TYPES, LOCATION_TYPES } from '@rhythm/core/contract/fields'
+import { CODE_STATUSES } from '@rhythm/core/contract/game-sign-in'
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { users } from './accounts'
+import { arcades } from './arcades'
+import { moment } from './columns'
+import { charts } from './library'
+
+export const devices = pgTable(
+	'devices',
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		/** Null once revoked. */
+		tokenHash: text().unique('devices_token_unique'),
+		name: text().notNull(),
+		model: text(),
+		gameType: text({ enum: GAME_TYPES }).notNull(),
+		locationType: text({ enum: LOCATION_TYPES }).notNull(),
+		arcadeId: uuid().references(() => arcades.id),
+		lastHeardAt: moment(),
+		createdAt: moment().notNull(),
+	},
+	(table) => [index('devices_arcade').on(table.arcadeId)],
+)
+
+export const signInCodes = pgTable('sign_in_codes', {
+	code: text().primaryKey(),
+	deviceId: uuid()
+		.notNull()
+		.references(() => devices.id),
+	status: text({ enum: CODE_STATUSES }).notNull().default('pending'),
+	/** Who approved it. */
+	playerId: uuid().references(() => users.id),
+	expiresAt: moment().notNull(),
+})
+
+/** A player signed in to a game: what a play token stands for. */
+export const gameSessions = pgTable(
+	'game_sessions',
+	{
+		id: uuid().primaryKey(),
+		tokenHash: text().notNull().unique('game_sessions_token_unique'),
+		deviceId: uuid()
+			.notNull()
+			.unique('game_sessions_device_unique')
+			.references(() => devices.id),
+		playerId: uuid()
+			.notNull()
+			.references(() => users.id),
+		/** The song in progress. */
+		chartId: uuid().references(() => charts.id),
+		startedAt: moment().notNull(),
+		lastHeardAt: moment().notNull(),
+		/** When it ends unless the player plays. */
+		idleAt: moment().notNull(),
+	},
+	(table) => [
+		index('game_sessions_player').on(table.playerId),
+		index('game_sessions_idle').on(table.idleAt),
+	],
+)

@@ -1,0 +1,50 @@
+import websocket from '@fastify/websocket'
+import type { FastifyInstance } from 'fastify'
+import { openPlatform, type Platform, type PlatformOverrides } from '#platform/platform'
+import { OperatorError } from '#platform/refusal'
+import type { Settings } from '#platform/settings'
+import { Edge } from '#routes/edge/edge'
+import { createHttp, guardRoutes } from '#routes/edge/http'
+import { collectOpenApi } from '#routes/edge/openapi'
+import { MAX_FRAME_BYTES, serveSocket } from '#routes/edge/socket'
+import { TOPICS } from '#routes/index'
+
+export interface ServerOptions extends PlatformOverrides {
+	/** Adds to the server before it listens, as the demo adds its pages. */
+	extend?: (app: FastifyInstance, platform: Platform) => void | Promise<void>
+}
+
+export interface RunningServer {
+	url: string
+	platform: Platform
+	/** Finishes the requests under way, then closes. */
+	stop: () => Promise<void>
+}
+
+export async function startServer(
+	settings: Settings,
+	options: ServerOptions = {},
+): Promise<RunningServer> {
+	const platform = await openPlatform(settings, options)
+	const app = createHttp(platform)
+	await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } })
+	await guardRoutes(app, platform)
+	await collectOpenApi(app)
+	await options.extend?.(app, platform)
+
+	const edge = new Edge(app, platform)
+	for (const addTopic of TOPICS) await addTopic(edge)
+	serveSocket(edge)
+	await app.ready()
+
+	const stop = async (): Promise<void> => {
+		await app.close()
+		await platform.close()
+	}
+	const { HOST: host, PORT: port } = settings
+	const url = await app.listen({ host, port, backlog: 4096 }).catch(async (error: Error) => {
+		await stop()
+		throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.message}`)
+	})
+	return { url, platform, stop }
+}

@@ -1,0 +1,34 @@
+import type { TitledChart } from '@rhythm/core/contract/chart'
+import { sql } from 'drizzle-orm'
+import { type Db, list } from '#platform/database/db'
+import { mediaUrl } from '#platform/media-url'
+
+export type TitledChartRow = Omit<TitledChart, 'coverUrl'> & { coverKey: string | null }
+
+/** Selects a `TitledChartRow` from `TITLED_CHARTS`. */
+export const TITLED_CHART_COLUMNS = sql.raw(`
+	charts.id, charts.game_type as "gameType", charts.difficulty, charts.note_count as "noteCount",
+	songs.id as "songId", packs.id as "packId", songs.title, songs.artist,
+	case when packs.status = 'published' then packs.cover_key end as "coverKey"`)
+
+export const TITLED_CHARTS = sql.raw(
+	'charts join songs on songs.id = charts.song_id join packs on packs.id = songs.pack_id',
+)
+
+export function toTitledChart({ coverKey, ...chart }: TitledChartRow): TitledChart {
+	return { ...chart, coverUrl: mediaUrl(coverKey) }
+}
+
+/**
+ * The charts that scores may name: those of a pack that was published once and is not hidden. The
+ * rest are absent from the map.
+ */
+export async function loadTitledCharts(
+	db: Db,
+	ids: readonly string[],
+): Promise<Map<string, TitledChart>> {
+	const rows = await db.rows<TitledChartRow>(sql`
+		select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
+		where charts.id = any(${list(ids)}) and packs.published_at is not null and packs.status <> 'hidden'`)
+	return new Map(rows.map((row) => [row.id, toTitledChart(row)]))
+}

@@ -1,0 +1,33 @@
+import type { Visibility } from '@rhythm/core/contract/fields'
+
+export interface Privacy {
+	profileVisibility: Visibility
+	onlineVisibility: Visibility
+	appearOffline: boolean
+}
+
+/** How a viewer stands to a player. `blocked` is a block in either direction. */
+export type Relation = 'self' | 'friend' | 'stranger' | 'blocked'
+
+function allows(setting: Visibility, relation: Relation): boolean {
+	return setting === 'everyone' || (setting === 'friends' && relation === 'friend')
+}
+
+/** A blocked player sees what a stranger does, or the profile would tell them of the block. */
+export function maySeeProfile(
+	privacy: Pick<Privacy, 'profileVisibility'>,
+	relation: Relation,
+): boolean {
+	return relation === 'self' || allows(privacy.profileVisibility, relation)
+}
+
+/** Online status, and whatever gives it away, such as a play as it happens. */
+export function maySeeStatus(privacy: Privacy, relation: Relation): boolean {
+	if (relation === 'self') return true
+	return (
+		relation !== 'blocked' &&
+		!privacy.appearOffline &&
+		maySeeProfile(privacy, relation) &&
+		allows(privacy.onlineVisibility, relation)
+	)
+}

@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict'
+import { type ErrorAnswer, errorAnswer } from '@rhythm/core/contract/fields'
+import { type Answer, pathOf, type Route, type RouteInput } from '@rhythm/core/contract/route'
+import type { z } from 'zod'
+
+export interface Outcome<Body> {
+	status: number
+	body: Body & ErrorAnswer
+}
+
+interface LooseInput {
+	params?: Record<string, unknown>
+	query?: Record<string, unknown>
+	body?: unknown
+}
+
+/** Fails for an answer that lacks a field of its schema, or has one more: that would be a leak. */
+export function assertMatches(schema: z.ZodType | undefined, value: unknown): void {
+	assert(schema, 'The contract has no answer with this status')
+	assert.deepEqual(value, schema.encode(schema.parse(value)))
+}
+
+/** Calls the API over HTTP with one token, and holds every answer to the contract. */
+export class Client {
+	constructor(
+		readonly url: string,
+		readonly token?: string,
+	) {}
+
+	/** Gives the outcome whatever its status. A `FormData` body is sent as multipart. */
+	async send<R extends Route>(
+		route: R,
+		{ params, query = {}, body }: LooseInput = {},
+	): Promise<Outcome<Answer<R>>> {
+		const url = new URL(pathOf(route, params), this.url)
+		for (const [name, value] of Object.entries(query)) {
+			if (value !== undefined) url.searchParams.set(name, `${value as string}`)
+		}
+		const isJson = body !== undefined && !(body instanceof FormData)
+		const response = await fetch(url, {
+			method: route.method,
+			headers: {
+				...(this.token && { authorization: `Bearer ${this.token}` }),
+				...(isJson && { 'content-type': 'application/json' }),
+			},
+			body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+		})
+		const answer: unknown = response.status === 204 ? undefined : await response.json()
+		assertMatches(response.ok ? route.answers[response.status] : errorAnswer, answer)
+		return { status: response.status, body: answer as Outcome<Answer<R>>['body'] }
+	}
+
+	/** Gives the answer, and throws unless the call succeeded. */
+	async call<R extends Route>(route: R, input?: Partial<RouteInput<R>>): Promise<Answer<R>> {
+		const { status, body } = await this.send(route, input as LooseInput)
+		assert(
+			status < 300,
+			`${route.method} ${route.path} gave ${status}: ${JSON.stringify(body)}`,
+		)
+		return body
+	}
+}
