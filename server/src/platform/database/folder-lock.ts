@@ -13,7 +13,7 @@ const HOLDER = `
 	const { parentPort, workerData: { library, folder, options } } = require('node:worker_threads')
 	require(library).lock(folder, options).then((release) => {
 		parentPort.postMessage('locked')
-		parentPort.once('message', release)
+		parentPort.once('message', () => release())
 	})`
 
 /** Two processes on one folder corrupt it. After a kill, this waits for the old lock to go stale. */

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit'
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from 'fastify'
+import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify'
 import { MINUTE } from '#platform/clock'
 import type { Platform } from '#platform/platform'
 import { invalidInput, notFound, Refusal } from '#platform/refusal'
@@ -34,8 +34,8 @@ function parseJsonBodies(app: FastifyInstance): void {
 
 export function createHttp({ log, settings }: Platform): FastifyInstance {
 	const app = Fastify({
-		loggerInstance: log as FastifyBaseLogger,
-		disableRequestLogging: true,
+		loggerInstance: log,
+		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: MAX_JSON_BYTES,
 		trustProxy: settings.TRUST_PROXY,
 		frameworkErrors: sendError,
