@@ -1,3 +1,4 @@
+import type { Server } from 'node:http'
 import rateLimit from '@fastify/rate-limit'
 import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify'
 import { MINUTE } from '#platform/clock'
@@ -33,7 +34,7 @@ function parseJsonBodies(app: FastifyInstance): void {
 }
 
 export function createHttp({ log, settings }: Platform): FastifyInstance {
-	const app = Fastify({
+	const app = Fastify<Server>({
 		loggerInstance: log,
 		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: MAX_JSON_BYTES,
