@@ -1,11 +1,11 @@
 import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
-import { version } from '../../package.json'
+import manifest from '../../../package.json' with { type: 'json' }
 import { serveCommand } from './serve'
 
 const program = new Command('rhythm-companion')
 	.description('The server of the Rhythm Companion app')
-	.version(version)
+	.version(manifest.version)
 	.addCommand(serveCommand)
 
 try {
