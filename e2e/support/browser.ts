@@ -1,0 +1,30 @@
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test'
+import which from 'which'
+
+export const PHONE = {
+	viewport: { width: 390, height: 844 },
+	hasTouch: true,
+	colorScheme: 'dark',
+	locale: 'en-US',
+	timezoneId: 'UTC',
+} satisfies BrowserContextOptions
+
+function findChromium(): string {
+	const onPath = ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
+		which.sync(name, { nothrow: true }),
+	)
+	const found = [process.env.CHROMIUM, ...onPath].find(Boolean)
+	if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its path.')
+	return found
+}
+
+export const launchOptions = {
+	executablePath: findChromium(),
+	args: [
+		'--disable-background-networking',
+		'--disable-component-update',
+		'--disable-sync',
+		'--disable-quic',
+		'--disable-gpu',
+	],
+} satisfies LaunchOptions
