@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { ServerDataProvider } from '@/api/server-data-provider'
+import { CrashNotice } from '@/components/Shell/crash-notice'
+import { ThemeProvider } from '@/components/Shell/theme-provider'
+import { Toasts } from '@/components/Shell/toasts'
+import '@/locales'
+import { AppNavigation } from '@/screens'
+import { reportCrash } from '@/services/crash-reports'
+
+export function App(): ReactElement {
+	return (
+		<GestureHandlerRootView>
+			<SafeAreaProvider>
+				<ThemeProvider>
+					<ErrorBoundary
+						FallbackComponent={CrashNotice}
+						onError={(error) => reportCrash(error)}
+					>
+						<ServerDataProvider>
+							<AppNavigation />
+						</ServerDataProvider>
+					</ErrorBoundary>
+					<Toasts />
+				</ThemeProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	)
+}

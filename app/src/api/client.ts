@@ -1,0 +1,87 @@
+import { errorAnswer } from '@rhythm/core/contract/fields'
+import { pathOf, type Answer, type Route, type RouteInput } from '@rhythm/core/contract/route'
+import axios, { isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios'
+import { i18n } from '@/locales'
+import { recheckReachability } from '@/services/reachability'
+import { showToast } from '@/services/toast'
+import { countOverdueReads } from '@/stores/connection'
+import { endSession, useSessionStore } from '@/stores/session'
+import { ApiError, NO_ANSWER, SessionGone } from './errors'
+
+const SLOW_MS = 4000
+const TIMEOUT_MS = 20_000
+
+/** `baseURL` asks another server than the chosen one, and sends it no token. */
+type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'baseURL'>
+
+/** A route with no params, query or body needs no input. */
+export type InputArgument<R extends Route> = keyof RouteInput<R> extends never
+	? [input?: RouteInput<R>]
+	: [input: RouteInput<R>]
+
+type AnyInput = Partial<Record<'params' | 'query' | 'body', Record<string, unknown>>>
+
+const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null })
+
+/** Returns to Welcome, saying why, when the server no longer knows the session. */
+export function sessionWasEnded(): void {
+	endSession()
+	showToast('info', i18n.t('errors.session_ended'))
+}
+
+/** The error that a refusal stands for. A 401 to a session also ends it. */
+export function refusalOf(route: Route, status: number, body: unknown): ApiError {
+	if (status === 401 && route.access !== 'none') {
+		sessionWasEnded()
+		return new SessionGone()
+	}
+	const answer = errorAnswer.safeParse(body)
+	return new ApiError(status, answer.data ?? { code: 'bad_answer', message: `HTTP ${status}` })
+}
+
+async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+	let overdue = false
+	const patience = setTimeout(() => {
+		overdue = request.method === 'GET'
+		if (overdue) countOverdueReads(1)
+	}, SLOW_MS)
+	try {
+		return await http.request(request)
+	} catch (error) {
+		if (isCancel(error)) throw error
+		recheckReachability()
+		throw new ApiError(NO_ANSWER, { code: 'no_answer', message: 'The server did not answer.' })
+	} finally {
+		clearTimeout(patience)
+		if (overdue) countOverdueReads(-1)
+	}
+}
+
+/** Calls one route of the contract. It rejects with an `ApiError`. */
+export async function call<R extends Route>(
+	route: R,
+	...rest: [...InputArgument<R>, options?: CallOptions]
+): Promise<Answer<R>> {
+	const { server, session } = useSessionStore.getState()
+	const [{ params, query, body } = {}, options] = rest as unknown as [AnyInput?, CallOptions?]
+	const signed = session && route.access !== 'none' && !options?.baseURL
+	const response = await send({
+		baseURL: server,
+		...options,
+		method: route.method,
+		url: pathOf(route, params),
+		params: query,
+		data: body,
+		// With no body, axios would otherwise announce a form.
+		headers: {
+			Authorization: signed ? `Bearer ${session.token}` : false,
+			'Content-Type': body ? 'application/json' : false,
+		},
+	})
+	// A late answer to the last player must not reach the next one's cache, or sign them out.
+	if (route.access !== 'none' && useSessionStore.getState().session !== session) {
+		throw new SessionGone()
+	}
+	if (response.status >= 300) throw refusalOf(route, response.status, response.data)
+	return (response.status === 204 ? undefined : response.data) as Answer<R>
+}

@@ -1,0 +1,54 @@
+import { isFieldProblem } from '@rhythm/core/contract/field-problems'
+import type { ErrorAnswer } from '@rhythm/core/contract/fields'
+import { i18n } from '@/locales'
+import { showToast } from '@/services/toast'
+
+export const NO_ANSWER = 0
+
+export class ApiError extends Error {
+	/** The HTTP status, or `NO_ANSWER`. */
+	readonly status: number
+	readonly code: string
+	readonly field: string | undefined
+
+	constructor(status: number, { code, message, field }: ErrorAnswer) {
+		super(message)
+		this.status = status
+		this.code = code
+		this.field = field
+	}
+}
+
+/** The player who made the request is no longer signed in, so there is nobody to tell. */
+export class SessionGone extends ApiError {
+	constructor() {
+		super(401, { code: 'session_ended', message: 'The session has ended.' })
+	}
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+	return error instanceof ApiError && error.status === status
+}
+
+/** Whether the same request might work a moment later. */
+export function isTransient(error: unknown): boolean {
+	return error instanceof ApiError && (error.status === NO_ANSWER || error.status >= 500)
+}
+
+/** Translates a key of `FIELD_PROBLEMS`; any other text stays as it is. */
+export function describeProblem(problem: string): string {
+	if (isFieldProblem(problem)) return i18n.t(`fieldProblems.${problem}`)
+	return problem
+}
+
+export function describeError(error: unknown): string {
+	if (!(error instanceof ApiError)) return i18n.t('errors.unexpected')
+	return i18n.t(`errors.${error.code}`, { defaultValue: describeProblem(error.message) })
+}
+
+/** Offers Retry only where it could help. */
+export function showError(error: unknown, retry?: () => void): void {
+	if (error instanceof SessionGone) return
+	const action = retry && isTransient(error) && { label: i18n.t('common.retry'), onPress: retry }
+	showToast('error', describeError(error), action || undefined)
+}

@@ -1,0 +1,9 @@
+import { useAccountLive } from './account'
+import { useSocket } from './socket'
+
+/** Mounted once while signed in. Each topic adds one line: its hook of `useFrame` listeners. */
+export function Live(): null {
+	useSocket()
+	useAccountLive()
+	return null
+}

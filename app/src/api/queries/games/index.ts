@@ -1,0 +1,7 @@
+import { listGameSessions, type GameSession } from '@rhythm/core/contract/game-sign-in'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useRouteQuery } from '@/api/route-hooks'
+
+export function useGameSessions(): UseQueryResult<GameSession[]> {
+	return useRouteQuery(listGameSessions, {}, { select: (answer) => answer.rows })
+}

@@ -1,0 +1,123 @@
+import type { Answer, Route, RouteInput } from '@rhythm/core/contract/route'
+import {
+	useInfiniteQuery,
+	useMutation,
+	useQuery,
+	type QueryKey,
+	type UseInfiniteQueryResult,
+	type UseMutationOptions,
+	type UseMutationResult,
+	type UseQueryOptions,
+	type UseQueryResult,
+} from '@tanstack/react-query'
+import { call, type InputArgument } from './client'
+import { queryClient } from './query-client'
+
+/** For searches and other answers that are of no use later. */
+export const SHORT_LIVED = { gcTime: 60_000, meta: { unsaved: true } }
+
+type QueryOptions<R extends Route, Data> = Omit<
+	UseQueryOptions<Answer<R>, Error, Data>,
+	'queryKey' | 'queryFn'
+>
+
+type PagedRoute = Route & { query: object }
+type RowOf<R extends Route> = Answer<R> extends { rows: (infer Row)[] } ? Row : never
+type PagedOptions = Pick<UseQueryOptions, 'gcTime' | 'meta'> & { enabled?: boolean }
+
+interface Page<Row> {
+	rows: Row[]
+	next: string | null
+}
+
+type Variables<R extends Route> = keyof RouteInput<R> extends never ? void : RouteInput<R>
+export type RouteMutation<R extends Route> = UseMutationResult<Answer<R>, Error, Variables<R>>
+
+interface MutationOptions<R extends Route> extends Omit<
+	UseMutationOptions<Answer<R>, Error, Variables<R>>,
+	'mutationFn' | 'onSettled'
+> {
+	/** The reads that this write changes. They are fetched again even if its answer is lost. */
+	refreshes?: Route[]
+}
+
+function callWith<R extends Route>(
+	route: R,
+	input: unknown,
+	signal?: AbortSignal,
+): Promise<Answer<R>> {
+	return call<Route>(route, input as RouteInput<Route>, { signal }) as Promise<Answer<R>>
+}
+
+/** Without an input, the key matches every query of the route. */
+export function keyOf<R extends Route>(route: R, input?: Partial<RouteInput<R>>): QueryKey {
+	return [route.path, input ?? {}]
+}
+
+/** Fetches these routes again where they are on screen, and elsewhere when next shown. */
+export async function refresh(...routes: Route[]): Promise<void> {
+	await Promise.all(routes.map((route) => refreshMatching(keyOf(route))))
+}
+
+/** With no key, everything. */
+export async function refreshMatching(queryKey?: QueryKey): Promise<void> {
+	// Invalidating alone would let a first fetch, begun before the change, stand as the answer.
+	await queryClient.cancelQueries({ queryKey, type: 'active', fetchStatus: 'fetching' })
+	await queryClient.invalidateQueries({ queryKey })
+}
+
+export function setAnswer<R extends Route>(
+	route: R,
+	input: RouteInput<R>,
+	update: (cached: Answer<R> | undefined) => Answer<R> | undefined,
+): void {
+	queryClient.setQueryData<Answer<R>>(keyOf(route, input), update)
+}
+
+export function useRouteQuery<R extends Route, Data = Answer<R>>(
+	route: R,
+	...rest: [...InputArgument<R>, options?: QueryOptions<R, Data>]
+): UseQueryResult<Data> {
+	const [input, options] = rest as unknown as [RouteInput<R>?, QueryOptions<R, Data>?]
+	return useQuery({
+		queryKey: keyOf(route, input),
+		queryFn: ({ signal }) => callWith(route, input, signal),
+		...options,
+	})
+}
+
+function rowsOf<Row>({ pages }: { pages: Page<Row>[] }): Row[] {
+	return pages.flatMap((page) => page.rows)
+}
+
+/** For a route that answers `{rows, next}`. Its `data` is the rows of every page loaded so far. */
+export function usePagedQuery<R extends PagedRoute>(
+	route: R,
+	input: RouteInput<R>,
+	options?: PagedOptions,
+): UseInfiniteQueryResult<RowOf<R>[]> {
+	const { query } = input as { query: object }
+	return useInfiniteQuery({
+		queryKey: [...keyOf(route, input), 'pages'],
+		queryFn: ({ pageParam: cursor, signal }) =>
+			callWith(route, { ...input, query: { ...query, cursor } }, signal) as Promise<
+				Page<RowOf<R>>
+			>,
+		initialPageParam: undefined as string | undefined,
+		getNextPageParam: (page) => page.next,
+		select: rowsOf,
+		...options,
+	})
+}
+
+/** A failure shows a toast, with Retry where it could help, unless `meta.quiet` is set. */
+export function useRouteMutation<R extends Route>(
+	route: R,
+	{ refreshes = [], ...options }: MutationOptions<R> = {},
+): RouteMutation<R> {
+	return useMutation({
+		mutationFn: (input) => callWith(route, input),
+		onSettled: () => void refresh(...refreshes),
+		...options,
+	})
+}

@@ -1,0 +1,37 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
+import { useIsForeground } from '@/services/foreground'
+import { watchReachability } from '@/services/reachability'
+import { useConnectionStore } from '@/stores/connection'
+import { useMyId, useServer } from '@/stores/session'
+import { queryClient } from './query-client'
+import { savedCacheOf } from './saved-cache'
+
+function setReachable(reachable: boolean): void {
+	useConnectionStore.setState({ reachable })
+	onlineManager.setOnline(reachable)
+}
+
+// Only our server's health says whether we are online, not the browser's events.
+onlineManager.setEventListener(() => undefined)
+
+export function ServerDataProvider({ children }: PropsWithChildren): ReactElement {
+	const server = useServer()
+	const playerId = useMyId()
+	const foreground = useIsForeground()
+
+	useEffect(() => watchReachability(server, setReachable), [server])
+	useEffect(() => focusManager.setFocused(foreground), [foreground])
+
+	// The key starts every screen afresh for each player, so that no state passes between them.
+	return (
+		<PersistQueryClientProvider
+			key={playerId}
+			client={queryClient}
+			persistOptions={savedCacheOf(playerId)}
+		>
+			{children}
+		</PersistQueryClientProvider>
+	)
+}

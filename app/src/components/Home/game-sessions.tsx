@@ -1,0 +1,51 @@
+import type { GameSession } from '@rhythm/core/contract/game-sign-in'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useEndGameSession } from '@/api/mutations/games'
+import { useGameSessions } from '@/api/queries/games'
+import { Button, Card, GAME_TYPE_ICONS, Icon, Text, XStack, YStack } from '@/components/common'
+
+function GameCard({ game: { id, device } }: { game: GameSession }): ReactElement {
+	const { t } = useTranslation()
+	const signOut = useEndGameSession(device.name)
+	return (
+		<Card testID='game-session' borderColor='$success' padding='$md'>
+			<XStack gap='$md'>
+				<Icon name={GAME_TYPE_ICONS[device.gameType]} tone='success' />
+				<YStack flex={1}>
+					<Text variant='tag' color='$success'>
+						{t('home.signedInTo')}
+					</Text>
+					<Text variant='strong' numberOfLines={2}>
+						{device.name}
+					</Text>
+					<Text variant='quiet' numberOfLines={1}>
+						{device.arcadeName ?? t(`common.locationType.${device.locationType}`)}
+					</Text>
+				</YStack>
+				<Button
+					compact
+					writes
+					testID='game-sign-out'
+					tone='success'
+					label={t('home.signOut')}
+					aria-label={t('home.signOutOf', { device: device.name })}
+					busy={signOut.isPending}
+					onPress={() => signOut.mutate({ params: { id } })}
+				/>
+			</XStack>
+		</Card>
+	)
+}
+
+/** Signing out takes one tap and asks nothing, since someone is next in the queue. */
+export function GameSessions(): ReactElement {
+	const games = useGameSessions().data ?? []
+	return (
+		<>
+			{games.map((game) => (
+				<GameCard key={game.id} game={game} />
+			))}
+		</>
+	)
+}

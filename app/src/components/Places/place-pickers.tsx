@@ -1,0 +1,60 @@
+import { COUNTRY_CODES, regionsOf } from '@rhythm/core/rules/places'
+import { foldForSearch } from '@rhythm/core/rules/text'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Flag, PickerSheet, type PickerOption, type PickerSheetProps } from '@/components/common'
+import { useFormat } from '@/locales/format'
+
+interface PlacePickerProps extends Pick<
+	PickerSheetProps,
+	'open' | 'onClose' | 'value' | 'onChoose'
+> {
+	/** The code to list first: the player's own. */
+	first?: string
+	/** A second line for a code, such as its number of players. */
+	detailOf?: (code: string) => string | undefined
+}
+
+function arranged(options: PickerOption[], { first, detailOf }: PlacePickerProps): PickerOption[] {
+	return options
+		.map((option) => ({
+			...option,
+			detail: detailOf?.(option.value),
+			order: option.value === first ? '' : foldForSearch(option.label),
+		}))
+		.sort((a, b) => (a.order < b.order ? -1 : 1))
+}
+
+export function CountryPicker(props: PlacePickerProps): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const options = COUNTRY_CODES.map((code) => ({
+		value: code,
+		label: format.country(code),
+		aliases: [code, ...format.countryNames(code)],
+		leading: <Flag large country={code} />,
+	}))
+	return (
+		<PickerSheet
+			testID='country-picker'
+			title={t('common.chooseCountry')}
+			options={arranged(options, props)}
+			{...props}
+		/>
+	)
+}
+
+export function RegionPicker(props: PlacePickerProps & { country: string }): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const options = regionsOf(props.country).map(({ code, name }) => ({ value: code, label: name }))
+	return (
+		<PickerSheet
+			testID='region-picker'
+			title={t('common.chooseRegion')}
+			subtitle={format.country(props.country)}
+			options={arranged(options, props)}
+			{...props}
+		/>
+	)
+}

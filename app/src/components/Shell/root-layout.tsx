@@ -1,0 +1,19 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
+import type { PropsWithChildren, ReactElement } from 'react'
+import { Live } from '@/api/live'
+import { ActionSheetHost } from '@/components/common/action-sheet'
+import { ConfirmDialogHost } from '@/components/common/confirm-dialog'
+import { useIsSignedIn } from '@/stores/session'
+
+/** Inside the navigation container, so that sheets and live listeners can navigate. */
+export function RootLayout({ children }: PropsWithChildren): ReactElement {
+	const signedIn = useIsSignedIn()
+	return (
+		<BottomSheetModalProvider>
+			{children}
+			{signedIn && <Live />}
+			<ActionSheetHost />
+			<ConfirmDialogHost />
+		</BottomSheetModalProvider>
+	)
+}

@@ -1,0 +1,18 @@
+import { TamaguiProvider } from '@tamagui/core'
+import type { PropsWithChildren, ReactElement } from 'react'
+import { StatusBar } from 'react-native'
+import { YStack } from '@/components/common'
+import { tamaguiConfig } from '@/configs/styling/tamagui'
+import { useThemeName } from '@/stores/theme'
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+	const theme = useThemeName()
+	return (
+		<TamaguiProvider config={tamaguiConfig} defaultTheme={theme}>
+			<StatusBar barStyle={theme === 'light' ? 'dark-content' : 'light-content'} />
+			<YStack flex={1} backgroundColor='$background'>
+				{children}
+			</YStack>
+		</TamaguiProvider>
+	)
+}

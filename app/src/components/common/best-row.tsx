@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native'
+import type { PlayerBest } from '@rhythm/core/contract/plays'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '@/locales/format'
+import { GradeBadge } from './badge'
+import { Cover } from './cover'
+import { Row } from './row'
+import { YStack } from './stacks'
+import { Text } from './text'
+
+interface BestRowProps {
+	best: Pick<PlayerBest, 'chart' | 'score' | 'grade'>
+	onLongPress?: () => void
+}
+
+/** A score on a chart. It opens that chart's leaderboard. */
+export function BestRow({
+	best: { chart, score, grade },
+	onLongPress,
+}: BestRowProps): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const navigation = useNavigation()
+	const kind = t('common.chart', {
+		gameType: t(`common.gameType.${chart.gameType}`),
+		difficulty: chart.difficulty,
+	})
+	return (
+		<Row
+			testID={`best-${chart.id}`}
+			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
+			title={chart.title}
+			subtitle={[kind, chart.artist].filter(Boolean).join(' · ')}
+			trailing={
+				<YStack alignItems='flex-end' gap='$xxs'>
+					<Text variant='strong'>{format.number(score)}</Text>
+					<GradeBadge grade={grade} />
+				</YStack>
+			}
+			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
+			onLongPress={onLongPress}
+		/>
+	)
+}

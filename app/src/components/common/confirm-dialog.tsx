@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Modal } from 'react-native'
+import { create } from 'zustand'
+import { onSessionEnd } from '@/stores/session'
+import { Button } from './button'
+import { Card, YStack } from './stacks'
+import { Text } from './text'
+
+interface Question {
+	title: string
+	message?: string
+	confirmLabel: string
+	cancelLabel?: string
+	destructive?: boolean
+	onConfirm: () => void
+	onCancel?: () => void
+}
+
+const useQuestion = create<{ question: Question | null }>(() => ({ question: null }))
+
+function close(): void {
+	useQuestion.setState({ question: null })
+}
+
+onSessionEnd(close)
+
+/** Asks before something that is hard to undo. */
+export function askToConfirm(question: Question): void {
+	useQuestion.setState({ question })
+}
+
+export function ConfirmDialogHost(): ReactElement | null {
+	const { t } = useTranslation()
+	const { question } = useQuestion()
+	if (!question) return null
+
+	const answerWith = (act?: () => void) => (): void => {
+		close()
+		act?.()
+	}
+
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			animationType='fade'
+			aria-label={question.title}
+			onRequestClose={answerWith(question.onCancel)}
+		>
+			<YStack
+				flex={1}
+				alignItems='center'
+				justifyContent='center'
+				padding='$xl'
+				backgroundColor='$scrim'
+			>
+				<Card testID='confirm-dialog' width='100%' maxWidth='$dialog' padding='$xl'>
+					<Text variant='title' role='heading'>
+						{question.title}
+					</Text>
+					{question.message !== undefined && (
+						<Text color='$muted'>{question.message}</Text>
+					)}
+					<YStack gap='$xs' marginTop='$sm'>
+						<Button
+							testID='confirm-dialog-confirm'
+							variant='filled'
+							tone={question.destructive ? 'danger' : 'primary'}
+							label={question.confirmLabel}
+							onPress={answerWith(question.onConfirm)}
+						/>
+						<Button
+							testID='confirm-dialog-cancel'
+							variant='plain'
+							tone='color'
+							label={question.cancelLabel ?? t('common.cancel')}
+							onPress={answerWith(question.onCancel)}
+						/>
+					</YStack>
+				</Card>
+			</YStack>
+		</Modal>
+	)
+}

@@ -1,0 +1,78 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet'
+import { styled } from '@tamagui/core'
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import { TextInput, type TextInputProps } from 'react-native'
+import { FONT_SIZE, fontFace } from '@/configs/styling/fonts'
+import { SIZE, SPACE } from '@/configs/styling/tokens'
+import { usePalette, useThemeName } from '@/stores/theme'
+import { XStack } from './stacks'
+
+export const InputFrame = styled(XStack, {
+	minHeight: '$control',
+	gap: '$sm',
+	paddingLeft: '$md',
+	borderRadius: '$md',
+	borderWidth: SIZE.outline,
+	borderColor: '$borderColor',
+	backgroundColor: '$surface',
+})
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+	testID: string
+	label: string
+	invalid?: boolean
+	leading?: ReactNode
+	trailing?: ReactNode
+	ref?: Ref<TextInput>
+}
+
+/** A bare text box. In a sheet it uses the sheet's own input, which lifts it over the keyboard. */
+export function Input({
+	label,
+	invalid = false,
+	leading,
+	trailing,
+	onFocus,
+	onBlur,
+	...props
+}: InputProps): ReactElement {
+	const palette = usePalette()
+	const theme = useThemeName()
+	const [focused, setFocused] = useState(false)
+	const inSheet = useBottomSheetInternal(true) !== null
+	const Box = (inSheet ? BottomSheetTextInput : TextInput) as typeof TextInput
+	const idleBorder = focused ? '$primary' : '$borderColor'
+	return (
+		<InputFrame borderColor={invalid ? '$danger' : idleBorder}>
+			{leading}
+			<Box
+				aria-label={label}
+				placeholderTextColor={palette.muted}
+				selectionColor={palette.primary}
+				keyboardAppearance={theme === 'light' ? 'light' : 'dark'}
+				textAlignVertical={props.multiline ? 'top' : 'center'}
+				onFocus={(event) => {
+					setFocused(true)
+					onFocus?.(event)
+				}}
+				onBlur={(event) => {
+					setFocused(false)
+					onBlur?.(event)
+				}}
+				style={{
+					...fontFace(400),
+					flex: 1,
+					minWidth: 0,
+					minHeight: props.multiline ? SIZE.textArea : SIZE.touch,
+					paddingVertical: SPACE.sm,
+					paddingLeft: 0,
+					paddingRight: trailing ? 0 : SPACE.md,
+					fontSize: FONT_SIZE.md,
+					color: palette.color,
+				}}
+				{...props}
+			/>
+			{trailing}
+		</InputFrame>
+	)
+}

@@ -1,0 +1,103 @@
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native'
+import type { UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useState, type ReactElement, type Ref } from 'react'
+import { useTranslation } from 'react-i18next'
+import { SIZE } from '@/configs/styling/tokens'
+import { useShownDataTime } from '@/hooks/use-shown-data-time'
+import { Button } from './button'
+import { EmptyState, type EmptyStateProps } from './empty-state'
+import { QueryState, type QueryStatus } from './query-state'
+import { Spinner } from './spinner'
+import { YStack } from './stacks'
+
+type Paging = Pick<
+	UseInfiniteQueryResult,
+	'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
+> & { fetchNextPage: () => unknown }
+
+type ListQuery = QueryStatus & Partial<Paging> & { dataUpdatedAt: number }
+
+interface QueryListProps<Item> extends Omit<
+	LegendListProps<Item>,
+	'data' | 'renderItem' | 'children'
+> {
+	testID: string
+	query: ListQuery
+	/** Undefined until the query has data. */
+	rows: readonly Item[] | undefined
+	renderRow: (item: Item, index: number) => ReactElement
+	keyExtractor: (item: Item) => string
+	empty: EmptyStateProps
+	picture?: 'round' | 'square'
+	ref?: Ref<LegendListRef>
+}
+
+function NextPage({ query }: { query: ListQuery }): ReactElement | null {
+	const { t } = useTranslation()
+	if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null
+	return (
+		<YStack height='$row' alignItems='center' justifyContent='center'>
+			{query.isFetchingNextPage ? (
+				<Spinner />
+			) : (
+				<Button
+					compact
+					testID='retry-page'
+					label={t('common.retry')}
+					onPress={() => void query.fetchNextPage?.()}
+				/>
+			)}
+		</YStack>
+	)
+}
+
+/** A long list with its four states, paging and pull to refresh. Other props go to Legend List. */
+export function QueryList<Item>({
+	testID,
+	query,
+	rows,
+	renderRow,
+	empty,
+	picture,
+	...list
+}: QueryListProps<Item>): ReactElement {
+	const [pulled, setPulled] = useState(false)
+	useShownDataTime(query.dataUpdatedAt)
+
+	function pull(): void {
+		setPulled(true)
+		void Promise.resolve(query.refetch()).finally(() => setPulled(false))
+	}
+
+	function loadMore(): void {
+		if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.()
+	}
+
+	return (
+		<YStack testID={testID} flex={1}>
+			<LegendList
+				style={{ flex: 1 }}
+				data={rows ?? []}
+				renderItem={({ item, index }) => renderRow(item, index)}
+				// Rows are drawn again when what `renderRow` closes over changes.
+				extraData={renderRow}
+				estimatedItemSize={SIZE.row}
+				recycleItems={false}
+				keyboardShouldPersistTaps='handled'
+				refreshing={pulled && !query.isPaused}
+				onRefresh={pull}
+				onEndReached={loadMore}
+				onEndReachedThreshold={1}
+				ListEmptyComponent={
+					rows ? (
+						<EmptyState {...empty} />
+					) : (
+						<QueryState query={query} picture={picture} />
+					)
+				}
+				ListFooterComponent={<NextPage query={query} />}
+				{...list}
+			/>
+		</YStack>
+	)
+}

@@ -1,0 +1,128 @@
+import {
+	BottomSheetBackdrop,
+	BottomSheetModal,
+	BottomSheetScrollView,
+	type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet'
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackHandler, Keyboard, Platform } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SPACE } from '@/configs/styling/tokens'
+import { usePalette } from '@/stores/theme'
+import { IconButton } from './icon-button'
+import { XStack, YStack } from './stacks'
+import { Text } from './text'
+
+const TALL = ['88%']
+
+export interface SheetProps {
+	open: boolean
+	/** Called when the player closes it: by the button, the backdrop, a swipe or Android's Back. */
+	onClose: () => void
+	title: string
+	subtitle?: string
+	/** Nearly the whole screen, for content that scrolls by itself, such as `BottomSheetFlatList`. */
+	tall?: boolean
+	testID: string
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+	return (
+		<BottomSheetBackdrop
+			{...props}
+			appearsOnIndex={0}
+			disappearsOnIndex={-1}
+			accessible={false}
+		/>
+	)
+}
+
+/** Its content is drawn at the app's root, so it sees no context of the screen that opened it. */
+export function Sheet({
+	open,
+	onClose,
+	title,
+	subtitle,
+	tall = false,
+	testID,
+	children,
+}: PropsWithChildren<SheetProps>): ReactElement {
+	const { t } = useTranslation()
+	const palette = usePalette()
+	const insets = useSafeAreaInsets()
+	const modal = useRef<BottomSheetModal>(null)
+	const presented = useRef(false)
+
+	useEffect(() => {
+		if (open === presented.current) return
+		presented.current = open
+		Keyboard.dismiss()
+		if (open) modal.current?.present()
+		else modal.current?.dismiss()
+	}, [open])
+
+	useEffect(() => {
+		if (!open || Platform.OS !== 'android') return undefined
+		const back = BackHandler.addEventListener('hardwareBackPress', () => {
+			onClose()
+			return true
+		})
+		return () => back.remove()
+	}, [open, onClose])
+
+	function dismissed(): void {
+		if (!presented.current) return
+		presented.current = false
+		onClose()
+	}
+
+	const content = (
+		<YStack
+			testID={testID}
+			flex={tall ? 1 : undefined}
+			paddingBottom={insets.bottom + (tall ? 0 : SPACE.lg)}
+		>
+			<XStack paddingLeft='$lg' paddingRight='$xs' paddingBottom='$xs'>
+				<YStack flex={1}>
+					<Text variant='title' role='heading' numberOfLines={2}>
+						{title}
+					</Text>
+					{subtitle !== undefined && <Text variant='quiet'>{subtitle}</Text>}
+				</YStack>
+				<IconButton
+					testID={`${testID}-close`}
+					icon='close'
+					tone='muted'
+					label={t('common.close')}
+					onPress={onClose}
+				/>
+			</XStack>
+			{children}
+		</YStack>
+	)
+
+	return (
+		<BottomSheetModal
+			ref={modal}
+			onDismiss={dismissed}
+			stackBehavior='push'
+			accessible={false}
+			topInset={insets.top}
+			snapPoints={tall ? TALL : undefined}
+			enableDynamicSizing={!tall}
+			keyboardBlurBehavior='restore'
+			backdropComponent={Backdrop}
+			backgroundStyle={{ backgroundColor: palette.surface }}
+			handleIndicatorStyle={{ backgroundColor: palette.muted }}
+		>
+			{tall ? (
+				content
+			) : (
+				<BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+					{content}
+				</BottomSheetScrollView>
+			)}
+		</BottomSheetModal>
+	)
+}

@@ -1,0 +1,2 @@
+/** Set when the bundle is built. Without it, Welcome asks for an address. */
+export const DEFAULT_SERVER = process.env.SERVER_URL ?? ''

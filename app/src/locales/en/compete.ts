@@ -1,0 +1,4 @@
+export const compete = {
+	title: 'Compete',
+	empty: 'No tournaments yet',
+}

@@ -1,0 +1,4 @@
+export const friends = {
+	title: 'Friends',
+	empty: 'No friends yet',
+}

@@ -1,0 +1,25 @@
+import { FIELD_PROBLEMS } from '@rhythm/core/contract/field-problems'
+import { auth } from './auth'
+import { common } from './common'
+import { compete } from './compete'
+import { errors } from './errors'
+import { friends } from './friends'
+import { home } from './home'
+import { rankings } from './rankings'
+import { scan } from './scan'
+import { settings } from './settings'
+import { songs } from './songs'
+
+export const en = {
+	auth,
+	common,
+	compete,
+	errors,
+	fieldProblems: FIELD_PROBLEMS as Record<keyof typeof FIELD_PROBLEMS, string>,
+	friends,
+	home,
+	rankings,
+	scan,
+	settings,
+	songs,
+}

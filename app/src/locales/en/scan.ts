@@ -1,0 +1,4 @@
+export const scan = {
+	title: 'Scan',
+	empty: 'Sign in to a game',
+}

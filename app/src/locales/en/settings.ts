@@ -1,0 +1,17 @@
+export const settings = {
+	title: 'Settings',
+	changeName: 'Change name',
+	nameSaved: 'Name changed',
+	password: 'Password',
+	setPassword: 'Set a password',
+	changePassword: 'Change password',
+	passwordHint: 'Saving it signs you out on your other phones.',
+	oldPassword: 'Current password',
+	newPassword: 'New password',
+	passwordSaved: 'Password saved',
+	theme: 'Theme',
+	themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark', black: 'True black' },
+	signOut: 'Sign out',
+	signOutTitle: 'Sign out of this phone?',
+	signOutHint: 'Your scores and friends stay with your account.',
+}

@@ -1,0 +1,4 @@
+export const songs = {
+	title: 'Songs',
+	empty: 'No songs yet',
+}

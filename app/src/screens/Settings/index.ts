@@ -1,0 +1,10 @@
+import { titled } from '../options'
+import { NameScreen } from './name-screen'
+import { PasswordScreen } from './password-screen'
+import { SettingsScreen } from './settings-screen'
+
+export const settingsScreens = {
+	Settings: { screen: SettingsScreen, options: titled('settings.title') },
+	ChangeName: { screen: NameScreen, options: titled('settings.changeName') },
+	ChangePassword: { screen: PasswordScreen, options: titled('settings.password') },
+}

@@ -1,0 +1,10 @@
+import { titled } from '../options'
+import { CreateAccountScreen } from './create-account-screen'
+import { SignInScreen } from './sign-in-screen'
+import { WelcomeScreen } from './welcome-screen'
+
+export const welcomeScreens = {
+	Welcome: { screen: WelcomeScreen, options: titled('common.appName', { headerShown: false }) },
+	SignIn: { screen: SignInScreen, options: titled('auth.signIn') },
+	CreateAccount: { screen: CreateAccountScreen, options: titled('auth.createAccount') },
+}

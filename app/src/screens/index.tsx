@@ -1,0 +1,38 @@
+import { createStaticNavigation, type StaticParamList } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactElement } from 'react'
+import { RootLayout } from '@/components/Shell/root-layout'
+import { navigationTheme } from '@/configs/styling/navigation-theme'
+import { useIsSignedIn, useIsSignedOut } from '@/stores/session'
+import { useThemeName } from '@/stores/theme'
+import { HEADER } from './options'
+import { scanScreens } from './Scan'
+import { Tabs, type TabScreenParams } from './Tabs'
+import { welcomeScreens } from './Welcome'
+
+const RootStack = createNativeStackNavigator({
+	screenOptions: HEADER,
+	layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+	groups: {
+		SignedIn: {
+			if: useIsSignedIn,
+			screens: { Tabs: { screen: Tabs, options: { headerShown: false } }, ...scanScreens },
+		},
+		SignedOut: { if: useIsSignedOut, screens: welcomeScreens },
+	},
+})
+
+type AllParams = StaticParamList<typeof RootStack> & TabScreenParams
+
+declare global {
+	namespace ReactNavigation {
+		/** Flat, so that `useNavigation().navigate('Profile', …)` is typed from any tab. */
+		interface RootParamList extends AllParams {}
+	}
+}
+
+const Navigation = createStaticNavigation(RootStack)
+
+export function AppNavigation(): ReactElement {
+	return <Navigation theme={navigationTheme(useThemeName())} />
+}

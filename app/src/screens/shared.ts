@@ -1,0 +1,10 @@
+import { leaderboardScreens } from './Leaderboard'
+import { profileScreens } from './Profile'
+import { settingsScreens } from './Settings'
+
+/** The screens that open inside whichever tab the player is in. Each topic adds one line. */
+export const sharedScreens = {
+	...leaderboardScreens,
+	...profileScreens,
+	...settingsScreens,
+}

@@ -1,0 +1,7 @@
+import { Presets } from 'react-native-pulsar'
+
+export type Haptic = 'selection' | 'impactMedium' | 'notificationSuccess' | 'notificationError'
+
+export function playHaptic(haptic: Haptic): void {
+	Presets.System[haptic]()
+}

@@ -1,0 +1,55 @@
+@font-face {
+	font-family: Figtree;
+	font-weight: 400;
+	src: url('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf');
+}
+
+@font-face {
+	font-family: Figtree;
+	font-weight: 600;
+	src: url('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf');
+}
+
+@font-face {
+	font-family: Figtree;
+	font-weight: 700;
+	src: url('@expo-google-fonts/figtree/700Bold/Figtree_700Bold.ttf');
+}
+
+@font-face {
+	font-family: MaterialDesignIcons;
+	font-display: block;
+	src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+	height: 100%;
+	margin: 0;
+	overflow: hidden;
+}
+
+body {
+	background: #0e0d10;
+	font-variant-numeric: tabular-nums;
+}
+
+/* A phone's width, also in a desktop window. */
+#root {
+	position: relative;
+	display: flex;
+	flex-direction: column;
+	max-width: 480px;
+	margin: auto;
+}
+
+* {
+	scrollbar-width: none;
+}
+
+/* The field's own border shows the focus. */
+input,
+textarea {
+	outline: none;
+}
