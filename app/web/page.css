@@ -53,3 +53,7 @@ input,
 textarea {
 	outline: none;
 }
+
+button {
+	text-align: start;
+}

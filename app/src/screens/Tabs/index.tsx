@@ -15,7 +15,7 @@ export const Tabs = createBottomTabNavigator({
 		headerShown: false,
 		tabBarInactiveTintColor: PALETTES[theme.dark ? 'dark' : 'light'].muted,
 		tabBarLabelPosition: 'below-icon',
-		tabBarLabelStyle: { ...fontFace(600), fontSize: FONT_SIZE.xxs },
+		tabBarLabelStyle: { ...fontFace(600), fontSize: FONT_SIZE.xxs, flexShrink: 0 },
 	}),
 	screens: {
 		HomeTab: homeTab,
