@@ -1,0 +1,44 @@
+import { fsyncSync, mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { sql } from 'drizzle-orm'
+import { afterAll, expect, test, vi } from 'vitest'
+import { openPlatform } from '../platform'
+import { loadSettings } from '../settings'
+
+vi.mock('node:fs', async (importOriginal) => {
+	const fs = await importOriginal()
+	return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) }
+})
+
+const settings = loadSettings({ DATA_DIR: mkdtempSync(join(tmpdir(), 'rhythm-embedded-')) })
+const { db, jobs, close } = await openPlatform(settings)
+afterAll(async () => {
+	await close()
+	rmSync(settings.DATA_DIR, { recursive: true })
+})
+await db.rows(sql`create table churn as select generate_series(1, 20000) as step`)
+
+test('each commit is flushed to disk before it returns', async () => {
+	for (let commit = 0; commit < 3; commit++) {
+		fsyncSync.mockClear()
+		await db.rows(sql`insert into churn values (0)`)
+		expect(fsyncSync).toHaveBeenCalled()
+	}
+})
+
+test('the timed tidying stops a busy table from growing', async () => {
+	const sizes = []
+	for (let round = 0; round < 5; round++) {
+		await db.rows(sql`update churn set step = step + 1`)
+		await jobs.runAll()
+		sizes.push((await db.rows(sql`select pg_relation_size('churn') as bytes`))[0].bytes)
+	}
+	expect(sizes[4]).toBeLessThan(sizes[0] * 1.1)
+})
+
+test('a second opening of the folder is refused', async () => {
+	await expect(openPlatform(settings)).rejects.toThrow(
+		'Another process is using the embedded database',
+	)
+})
