@@ -1,0 +1,62 @@
+import { z } from 'zod'
+import { titledChart } from './chart'
+import { grade, idParams, pageOf, pageQuery, requiredText, score } from './fields'
+import { listedPlayer, playerCard } from './player'
+import { route } from './route'
+import { playerStatus } from './status'
+
+/**
+ * A hidden profile is the bare card, so `level === undefined` tells the two apart. How the viewer
+ * stands to the player is in their own `GET /friends` and `GET /blocks`.
+ */
+const profile = listedPlayer.extend(playerStatus.partial().shape)
+export type Profile = z.input<typeof profile>
+
+const result = z.object({ score, grade })
+const comparedChart = z.object({ chart: titledChart, mine: result, theirs: result })
+export type ComparedChart = z.input<typeof comparedChart>
+
+const comparedPlayer = z.object({
+	player: playerCard,
+	/** On the board for all game types; null while unranked. */
+	rating: z.number().nullable(),
+	/** On how many of the shared charts this player has the higher score. */
+	leads: z.int(),
+})
+
+export const searchPlayers = route({
+	method: 'GET',
+	path: '/players',
+	summary:
+		'Find up to 30 other players by name, in any case and without accents. Names that start ' +
+		'with the text come first; from three characters on, names that hold it follow',
+	access: ['session'],
+	query: z.object({ search: requiredText(40) }),
+	answers: { 200: z.object({ rows: z.array(listedPlayer) }) },
+})
+
+export const getPlayer = route({
+	method: 'GET',
+	path: '/players/:id',
+	summary: 'As much of a profile as you may see',
+	access: ['session'],
+	params: idParams,
+	answers: { 200: profile },
+})
+
+export const comparePlayer = route({
+	method: 'GET',
+	path: '/players/:id/compare',
+	summary:
+		'Both ratings, and the charts that you have both played, hardest first. 404 if the profile is hidden',
+	access: ['session'],
+	params: idParams,
+	query: pageQuery,
+	answers: {
+		200: pageOf(comparedChart).extend({
+			me: comparedPlayer,
+			them: comparedPlayer,
+			sharedCharts: z.int(),
+		}),
+	},
+})
