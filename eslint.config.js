@@ -65,7 +65,7 @@ export default defineConfig(
 		files: ['app/src/**/*.web.{ts,tsx}'],
 		ignores: TESTS,
 		languageOptions: {
-			parserOptions: { projectService: false, project: 'app/{.,web}/tsconfig*.json' },
+			parserOptions: { projectService: false, project: 'app/tsconfig.web.json' },
 		},
 	},
 	{ files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat['recommended-latest']] },

@@ -6,6 +6,6 @@ export function storageOf({ url, token, id }: Player): BrowserContextOptions['st
 	const value = JSON.stringify({ state: { session: { token, playerId: id } }, version: 0 })
 	return {
 		cookies: [],
-		origins: [{ origin: url, localStorage: [{ name: 'mmkv.default\\session', value }] }],
+		origins: [{ origin: url, localStorage: [{ name: 'device\\session', value }] }],
 	}
 }
