@@ -9,7 +9,8 @@ export const SOCKET_PATH = '/ws'
 export const SESSION_ENDED = 4401
 
 export const frameToServer = z.discriminatedUnion('type', [
-	z.object({ type: z.literal('presence.ping') }),
+	/** With `echo` the server answers `presence.pong`, so that the app can tell a dead link. */
+	z.object({ type: z.literal('presence.ping'), echo: z.boolean().optional() }),
 	...friendFramesToServer,
 	...feedFramesToServer,
 	...chatFramesToServer,

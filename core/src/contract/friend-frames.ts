@@ -34,6 +34,7 @@ export const friendFramesToServer = [
 ] as const
 
 export const friendFramesToApp = [
+	z.object({ type: z.literal('presence.pong') }),
 	/** Replaces the status of a friend or of the watched player: an absent field is gone. */
 	playerStatus.extend({ type: z.literal('presence.update'), playerId: id }),
 	/** Replaces what `GET /friends` holds about this player, in all three of its lists. */

@@ -26,4 +26,3 @@ export const playerStatus = z.object({
 	arcade: z.object({ id, name: z.string(), playedAt: instant }).optional(),
 })
 export type PlayerStatus = z.input<typeof playerStatus>
-export type ServedStatus = z.output<typeof playerStatus>
