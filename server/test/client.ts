@@ -1,17 +1,12 @@
 import assert from 'node:assert/strict'
 import { type ErrorAnswer, errorAnswer } from '@rhythm/core/contract/fields'
-import { type Answer, pathOf, type Route, type RouteInput } from '@rhythm/core/contract/route'
+import type { Answer, Route, RouteInput } from '@rhythm/core/contract/route'
 import type { z } from 'zod'
+import { type RequestParts, requestRoute } from '#cli/api-client'
 
 export interface Outcome<Body> {
 	status: number
 	body: Body & ErrorAnswer
-}
-
-interface LooseInput {
-	params?: Record<string, unknown>
-	query?: Record<string, unknown>
-	body?: unknown
 }
 
 /** Fails for an answer that lacks a field of its schema, or has one more: that would be a leak. */
@@ -27,24 +22,9 @@ export class Client {
 		readonly token?: string,
 	) {}
 
-	/** Gives the outcome whatever its status. A `FormData` body is sent as multipart. */
-	async send<R extends Route>(
-		route: R,
-		{ params, query = {}, body }: LooseInput = {},
-	): Promise<Outcome<Answer<R>>> {
-		const url = new URL(pathOf(route, params), this.url)
-		for (const [name, value] of Object.entries(query)) {
-			if (value !== undefined) url.searchParams.set(name, `${value as string}`)
-		}
-		const isJson = body !== undefined && !(body instanceof FormData)
-		const response = await fetch(url, {
-			method: route.method,
-			headers: {
-				...(this.token && { authorization: `Bearer ${this.token}` }),
-				...(isJson && { 'content-type': 'application/json' }),
-			},
-			body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-		})
+	/** Gives the outcome whatever its status. */
+	async send<R extends Route>(route: R, parts: RequestParts = {}): Promise<Outcome<Answer<R>>> {
+		const response = await requestRoute(this, route, parts)
 		const answer: unknown = response.status === 204 ? undefined : await response.json()
 		assertMatches(response.ok ? route.answers[response.status] : errorAnswer, answer)
 		return { status: response.status, body: answer as Outcome<Answer<R>>['body'] }
@@ -52,7 +32,7 @@ export class Client {
 
 	/** Gives the answer, and throws unless the call succeeded. */
 	async call<R extends Route>(route: R, input?: Partial<RouteInput<R>>): Promise<Answer<R>> {
-		const { status, body } = await this.send(route, input as LooseInput)
+		const { status, body } = await this.send(route, input as RequestParts)
 		assert(
 			status < 300,
 			`${route.method} ${route.path} gave ${status}: ${JSON.stringify(body)}`,

@@ -1,12 +1,14 @@
 import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import manifest from '../../../package.json' with { type: 'json' }
+import { grantModeratorCommand } from './operator/moderators'
 import { serveCommand } from './serve'
 
 const program = new Command('rhythm-companion')
 	.description('The server of the Rhythm Companion app')
 	.version(manifest.version)
 	.addCommand(serveCommand)
+	.addCommand(grantModeratorCommand)
 
 try {
 	await program.parseAsync()

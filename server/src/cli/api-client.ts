@@ -1,0 +1,68 @@
+import { errorAnswer } from '@rhythm/core/contract/fields'
+import { type Answer, pathOf, type Route, type RouteInput } from '@rhythm/core/contract/route'
+import { MINUTE } from '#platform/clock'
+import { OperatorError } from '#platform/refusal'
+
+export interface RequestParts {
+	params?: Record<string, unknown>
+	query?: Record<string, unknown>
+	/** `FormData` is sent as multipart, anything else as JSON. */
+	body?: unknown
+}
+
+export function requestRoute(
+	{ url, token }: { url: string; token?: string },
+	route: Route,
+	{ params, query = {}, body }: RequestParts,
+): Promise<Response> {
+	const address = new URL(url.replace(/\/+$/, '') + pathOf(route, params))
+	for (const [name, value] of Object.entries(query)) {
+		if (value !== undefined) address.searchParams.set(name, value as string)
+	}
+	const isJson = body !== undefined && !(body instanceof FormData)
+	return fetch(address, {
+		method: route.method,
+		headers: {
+			...(token && { authorization: `Bearer ${token}` }),
+			...(isJson && { 'content-type': 'application/json' }),
+		},
+		body: isJson ? JSON.stringify(body) : body,
+		signal: AbortSignal.timeout(5 * MINUTE),
+	})
+}
+
+export class ApiRefusal extends OperatorError {
+	constructor(
+		readonly status: number,
+		message: string,
+	) {
+		super(message)
+	}
+}
+
+/** Calls a running server with one token. Commands go over HTTP: the embedded database has one user. */
+export class ApiClient {
+	constructor(
+		readonly url: string,
+		readonly token?: string,
+	) {}
+
+	async call<R extends Route>(route: R, input: Partial<RouteInput<R>> = {}): Promise<Answer<R>> {
+		const response = await requestRoute(this, route, input as RequestParts).catch(
+			(error: Error) => {
+				const { message } = (error.cause ?? error) as Error
+				throw new OperatorError(
+					`No server answers at ${this.url} (${message}). Is it running?`,
+				)
+			},
+		)
+		if (response.status === 204) return undefined as Answer<R>
+		const answer: unknown = await response.json().catch(() => undefined)
+		if (response.ok && answer !== undefined) return answer as Answer<R>
+		const stranger = `${this.url} answered ${response.status}, but not as a Rhythm Companion server does.`
+		throw new ApiRefusal(
+			response.status,
+			errorAnswer.safeParse(answer).data?.message ?? stranger,
+		)
+	}
+}
