@@ -22,6 +22,12 @@ export default defineConfig(
 			eqeqeq: ['error', 'always', { null: 'ignore' }],
 			'max-lines': ['error', 300],
 			'no-warning-comments': 'error',
+			// These two forms are how a library's types are augmented.
+			'@typescript-eslint/no-empty-object-type': [
+				'error',
+				{ allowInterfaces: 'with-single-extends' },
+			],
+			'@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
 			'@typescript-eslint/no-unused-vars': [
 				'error',
 				{ argsIgnorePattern: '^_', ignoreRestSiblings: true },

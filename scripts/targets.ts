@@ -34,7 +34,7 @@ export const TARGETS: Record<string, Target> = {
 	app: {
 		inputs: ['app/*', 'app/{src,web,assets}/**'],
 		output: 'dist/app/index.html',
-		build: () => npmRun('build:web -w app'),
+		build: () => npmRun('build:web -w app -- --logLevel error'),
 	},
 	game: {
 		inputs: ['game/*', 'game/src/**'],

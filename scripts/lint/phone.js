@@ -6,12 +6,6 @@ const GLOBAL_GAPS = ['TextDecoder', 'crypto']
 const COLOUR = String.raw`/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|^(rgb|hsl)a?\(/i`
 const NAMED_COLOUR = '/^(white|black|gr[ae]y|red|green|blue|yellow|orange|purple|pink)$/'
 
-const TAMAGUI_OVERLAYS = {
-	group: ['tamagui'],
-	importNamePattern: 'Dialog|Menu|Popover|Popper|Select|Sheet|Toast|Tooltip',
-	message: 'Left out of the phone bundle: see app/metro.config.js.',
-}
-
 /** @type {import('eslint').Linter.Config[]} */
 export const phoneRules = [
 	{
@@ -26,10 +20,7 @@ export const phoneRules = [
 				...INTL_GAPS.map((property) => ({ object: 'Intl', property, message })),
 				...GLOBAL_GAPS.map((property) => ({ object: 'globalThis', property, message })),
 			],
-			'no-restricted-imports': [
-				'error',
-				{ patterns: [{ group: ['node:*'], message }, TAMAGUI_OVERLAYS] },
-			],
+			'no-restricted-imports': ['error', { patterns: [{ group: ['node:*'], message }] }],
 		},
 	},
 	{
