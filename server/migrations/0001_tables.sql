@@ -141,6 +141,35 @@ CREATE TABLE "songs" (
 	"bpm_max" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bests" (
+	"player_id" uuid NOT NULL,
+	"chart_id" uuid NOT NULL,
+	"play_id" uuid NOT NULL,
+	"played_at" timestamp (3) with time zone NOT NULL,
+	"score" integer NOT NULL,
+	"points" integer NOT NULL,
+	"game_type" text NOT NULL,
+	"pad_only" boolean NOT NULL,
+	"listed" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "bests_player_id_pad_only_chart_id_pk" PRIMARY KEY("player_id","pad_only","chart_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pending_recounts" (
+	"player_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plays" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"chart_id" uuid NOT NULL,
+	"device_id" uuid,
+	"arcade_id" uuid,
+	"played_at" timestamp (3) with time zone NOT NULL,
+	"score" integer NOT NULL,
+	"on_pad" boolean NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "progress" (
 	"player_id" uuid PRIMARY KEY NOT NULL,
 	"xp" bigint NOT NULL
@@ -149,6 +178,42 @@ CREATE TABLE "progress" (
 CREATE TABLE "presence" (
 	"player_id" uuid PRIMARY KEY NOT NULL,
 	"last_seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passes" (
+	"player_id" uuid NOT NULL,
+	"passer_id" uuid NOT NULL,
+	"passed_at" timestamp (3) with time zone NOT NULL,
+	"board" smallint NOT NULL,
+	CONSTRAINT "passes_player_id_passer_id_pk" PRIMARY KEY("player_id","passer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rank_counts" (
+	"board" smallint NOT NULL,
+	"width" smallint NOT NULL,
+	"bucket" smallint NOT NULL,
+	"players" integer NOT NULL,
+	"place" text collate "C" NOT NULL,
+	CONSTRAINT "rank_counts_board_width_place_bucket_pk" PRIMARY KEY("board","width","place","bucket")
+);
+--> statement-breakpoint
+CREATE TABLE "ranking_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"epoch" integer DEFAULT 0 NOT NULL,
+	"cursor_key" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"player_id" uuid NOT NULL,
+	"reached_at" timestamp (3) with time zone NOT NULL,
+	"rating" integer NOT NULL,
+	"shortfall" integer GENERATED ALWAYS AS (300000 - rating) STORED NOT NULL,
+	"best_count" integer NOT NULL,
+	"board" smallint NOT NULL,
+	"listed" boolean DEFAULT true NOT NULL,
+	"country" text collate "C" NOT NULL,
+	"region" text collate "C" NOT NULL,
+	CONSTRAINT "ratings_player_id_board_pk" PRIMARY KEY("player_id","board")
 );
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -176,4 +241,10 @@ CREATE INDEX "game_sessions_player" ON "game_sessions" USING btree ("player_id")
 CREATE INDEX "game_sessions_idle" ON "game_sessions" USING btree ("idle_at");--> statement-breakpoint
 CREATE INDEX "charts_song" ON "charts" USING btree ("song_id","position");--> statement-breakpoint
 CREATE INDEX "charts_difficulty" ON "charts" USING btree ("difficulty","id");--> statement-breakpoint
-CREATE INDEX "songs_pack" ON "songs" USING btree ("pack_id","position");
+CREATE INDEX "songs_pack" ON "songs" USING btree ("pack_id","position");--> statement-breakpoint
+CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
+CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at");--> statement-breakpoint
+CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint
+CREATE INDEX "ratings_world" ON "ratings" USING btree ("board","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "ratings_country" ON "ratings" USING btree ("board","country","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "ratings_region" ON "ratings" USING btree ("board","country","region","shortfall","reached_at","player_id") WHERE listed;

@@ -12,7 +12,7 @@ const bestScore = z.object({ playId: id, score, grade, playedAt: instant })
 const leaderboardRow = bestScore.extend({ rank: z.int(), player: listedOrDeletedPlayer })
 export type LeaderboardRow = z.input<typeof leaderboardRow>
 
-const playerBest = bestScore.extend({ chart: titledChart })
+export const playerBest = bestScore.extend({ chart: titledChart })
 export type PlayerBest = z.input<typeof playerBest>
 
 export const submitPlay = route({

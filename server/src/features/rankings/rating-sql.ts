@@ -1,0 +1,50 @@
+import { BOARD_TYPES } from '@rhythm/core/contract/rankings'
+import { BESTS_TO_RANK, COUNTED_BESTS, POINTS_PER_STEP } from '@rhythm/core/rules/rating'
+import { type SQL, sql } from 'drizzle-orm'
+
+/** Each list's players are counted in buckets of both these widths, in rating steps. */
+export const COARSE = 4096
+export const FINE = 32
+
+const TYPES = `array['${BOARD_TYPES.join("', '")}']`
+
+/**
+ * `ratingSteps` over the `bests` rows that meet a condition. Selects player_id, board, rating,
+ * best_count and reached_at.
+ */
+export function ratingsOfBests(condition: SQL): SQL {
+	const divisor = `(count(*) * ${POINTS_PER_STEP})`
+	return sql`
+		select player_id, board, max(best_count)::int as best_count, max(played_at) as reached_at,
+			${sql.raw(`((sum(points) + ${divisor} / 2) / ${divisor})::int`)} as rating
+		from (
+			select player_id, board, points, played_at,
+				row_number() over by_value as position, count(*) over by_value as best_count
+			from bests, lateral (values
+				(pad_only::int),
+				((array_position(${sql.raw(TYPES)}, game_type) - 1) * 2 + pad_only::int)
+			) as boards (board)
+			where ${condition}
+			window by_value as (
+				partition by player_id, board order by points desc, played_at
+				rows between unbounded preceding and unbounded following
+			)
+		) as valued
+		where ${sql.raw(`position <= ${COUNTED_BESTS} and best_count >= ${BESTS_TO_RANK}`)}
+		group by player_id, board`
+}
+
+/**
+ * The `rank_counts` rows for a relation of board, country, region, shortfall and players (1, or -1
+ * to take one away). They are netted and sorted by key, so that two writers cannot deadlock.
+ */
+export function countsOf(entries: SQL): SQL {
+	return sql`
+		select board, width, place collate "C" as place, shortfall / width as bucket,
+			sum(players)::int as players
+		from ${entries} as entries,
+			lateral (values (''), (country), (country || ':' || region)) as places (place),
+			${sql.raw(`(values (${COARSE}), (${FINE}))`)} as widths (width)
+		group by 1, 2, 3, 4 having sum(players) <> 0
+		order by 1, 2, 3, 4`
+}

@@ -1,0 +1,73 @@
+import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
+import { sql } from 'drizzle-orm'
+import { boolean, index, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core'
+import { moment, sortKey } from './columns'
+
+/** One row for each board on which a player has enough best scores to rank. */
+export const ratings = pgTable(
+	'ratings',
+	{
+		playerId: uuid().notNull(),
+		/** The time of the newest counted score when the rating last changed. */
+		reachedAt: moment().notNull(),
+		/** In steps of 0.0001. */
+		rating: integer().notNull(),
+		/** Steps below the highest rating: it lets a list's whole order ascend, as a keyset needs. */
+		shortfall: integer()
+			.notNull()
+			.generatedAlwaysAs(sql.raw(`${MAX_RATING_STEPS} - rating`)),
+		bestCount: integer().notNull(),
+		/** An index into `BOARDS`. */
+		board: smallint().notNull(),
+		/** False while the player is suspended. The row stays, to keep their place in a tie. */
+		listed: boolean().notNull().default(true),
+		country: sortKey().notNull(),
+		region: sortKey().notNull(),
+	},
+	({ playerId, board, country, region, shortfall, reachedAt }) => [
+		primaryKey({ columns: [playerId, board] }),
+		index('ratings_world')
+			.on(board, shortfall, reachedAt, playerId)
+			.where(sql`listed`),
+		index('ratings_country')
+			.on(board, country, shortfall, reachedAt, playerId)
+			.where(sql`listed`),
+		index('ratings_region')
+			.on(board, country, region, shortfall, reachedAt, playerId)
+			.where(sql`listed`),
+	],
+)
+
+/** How many players of a list have `shortfall / width = bucket`. A missing row means none. */
+export const rankCounts = pgTable(
+	'rank_counts',
+	{
+		board: smallint().notNull(),
+		width: smallint().notNull(),
+		bucket: smallint().notNull(),
+		players: integer().notNull(),
+		/** `''` for the world, `US` for a country, `US:US-CA` for a region. */
+		place: sortKey().notNull(),
+	},
+	({ board, width, place, bucket }) => [primaryKey({ columns: [board, width, place, bucket] })],
+)
+
+/** One row, made at start, that every process shares. */
+export const rankingState = pgTable('ranking_state', {
+	id: boolean().primaryKey().default(true),
+	/** Goes up with each change that no cached page may outlive. */
+	epoch: integer().notNull().default(0),
+	cursorKey: uuid().notNull().defaultRandom(),
+})
+
+/** A friend passed the player, who has not yet seen the news. */
+export const passes = pgTable(
+	'passes',
+	{
+		playerId: uuid().notNull(),
+		passerId: uuid().notNull(),
+		passedAt: moment().notNull(),
+		board: smallint().notNull(),
+	},
+	({ playerId, passerId }) => [primaryKey({ columns: [playerId, passerId] })],
+)
