@@ -27,7 +27,9 @@ async function askForCode(app: Page, email: string) {
 	await expect(app.getByTestId('toast')).toContainText(`Code sent to ${email}`)
 }
 
-test('a new account starts at level 1 with no scores, and shows in Settings', async ({ openApp }) => {
+test('a new account starts at level 1 with no scores, and shows in Settings', async ({
+	openApp,
+}) => {
 	const app = await openApp()
 	await app.getByTestId('open-create-account').click()
 	await expect(app.getByText('start visible to everyone')).toBeVisible()
@@ -45,7 +47,10 @@ test('a new account starts at level 1 with no scores, and shows in Settings', as
 	await expect(app.getByTestId('settings-account')).toContainText('Japan')
 })
 
-test('bad input is named beside its field, and nothing typed is lost', async ({ openApp, server }) => {
+test('bad input is named beside its field, and nothing typed is lost', async ({
+	openApp,
+	server,
+}) => {
 	const taken = await server.player({ displayName: 'Taken' })
 	const app = await openApp()
 	await app.getByTestId('open-create-account').click()
@@ -77,7 +82,10 @@ test('bad input is named beside its field, and nothing typed is lost', async ({ 
 	await expect(app.getByTestId('open-sign-in')).toBeVisible()
 })
 
-test('a first sign-in by code clears the password and offers a new one', async ({ openApp, server }) => {
+test('a first sign-in by code clears the password and offers a new one', async ({
+	openApp,
+	server,
+}) => {
 	const { email } = await server.player()
 	const app = await openApp()
 	await askForCode(app, email)
@@ -133,7 +141,10 @@ test('the next player on a phone sees nothing of the last', async ({ openApp, se
 	}
 })
 
-test('a player changes their name and password, which signs out their other phone', async ({ openApp, server }) => {
+test('a player changes their name and password, which signs out their other phone', async ({
+	openApp,
+	server,
+}) => {
 	const player = await server.player()
 	const app = await openApp(player)
 	const otherPhone = await openApp()
@@ -159,7 +170,10 @@ test('a player changes their name and password, which signs out their other phon
 	await expect(otherPhone.getByTestId('welcome')).toBeVisible()
 })
 
-test('an address where no server answers is refused, and the player stays signed in', async ({ openApp, server }) => {
+test('an address where no server answers is refused, and the player stays signed in', async ({
+	openApp,
+	server,
+}) => {
 	const app = await openApp(await server.player())
 	await app.getByTestId('open-settings').click()
 	await app.getByTestId('open-server').click()
@@ -170,6 +184,8 @@ test('an address where no server answers is refused, and the player stays signed
 	await app.route('**/server', (route) => route.fulfill({ body: 'Some other site' }))
 	await app.getByTestId('server-address').fill(`${server.url}/app/`)
 	await app.getByTestId('server-submit').click()
-	await expect(app.getByTestId('server-address-error')).toContainText('No Rhythm Companion server')
+	await expect(app.getByTestId('server-address-error')).toContainText(
+		'No Rhythm Companion server',
+	)
 	await expect(app.getByTestId('settings-account')).toBeVisible()
 })

@@ -3,11 +3,16 @@ import { expect, test } from './support/test'
 
 const isApi = (url: URL) => !url.pathname.startsWith('/app/')
 
-test('with the server unreachable, a restart shows saved data and disables writes', async ({ openApp, server }) => {
+test('with the server unreachable, a restart shows saved data and disables writes', async ({
+	openApp,
+	server,
+}) => {
 	const player = await server.player()
 	await server.game(player, await server.device({ name: 'Attic pad' }))
 	const app = await openApp(player)
-	await expect.poll(() => app.evaluate<string>('JSON.stringify(localStorage)')).toContain('Attic pad')
+	await expect
+		.poll(() => app.evaluate<string>('JSON.stringify(localStorage)'))
+		.toContain('Attic pad')
 
 	await app.route(isApi, (route) => route.abort())
 	await app.reload()
@@ -43,7 +48,10 @@ test('a server error shows a toast whose Retry repeats the write', async ({ open
 	await expect(app.getByTestId('game-session')).toHaveCount(0)
 })
 
-test('a session that ended while the app was closed leads to Welcome', async ({ openApp, server }) => {
+test('a session that ended while the app was closed leads to Welcome', async ({
+	openApp,
+	server,
+}) => {
 	const player = await server.player()
 	await player.call(logOut)
 	const app = await openApp(player)
