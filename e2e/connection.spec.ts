@@ -10,9 +10,9 @@ test('with the server unreachable, a restart shows saved data and disables write
 	const player = await server.player()
 	await server.game(player, await server.device({ name: 'Attic pad' }))
 	const app = await openApp(player)
-	await expect
-		.poll(() => app.evaluate<string>('JSON.stringify(localStorage)'))
-		.toContain('Attic pad')
+	const saved = () => app.evaluate<string>('JSON.stringify(localStorage)')
+	await expect.poll(saved).toContain('Attic pad')
+	await expect.poll(saved).toContain(player.displayName)
 
 	await app.route(isApi, (route) => route.abort())
 	await app.reload()

@@ -61,9 +61,13 @@ export async function refresh(...routes: Route[]): Promise<void> {
 
 /** With no key, everything. */
 export async function refreshMatching(queryKey?: QueryKey): Promise<void> {
-	// Invalidating alone would let a first fetch, begun before the change, stand as the answer.
-	await queryClient.cancelQueries({ queryKey, type: 'active', fetchStatus: 'fetching' })
+	// A first fetch is left to finish, which on a weak signal shows something sooner. It may have
+	// begun before the change, so it is then made again.
+	const firstFetches = queryClient
+		.getQueryCache()
+		.findAll({ queryKey, fetchStatus: 'fetching', predicate: ({ state }) => !state.data })
 	await queryClient.invalidateQueries({ queryKey })
+	await queryClient.invalidateQueries({ predicate: (query) => firstFetches.includes(query) })
 }
 
 export function setAnswer<R extends Route>(

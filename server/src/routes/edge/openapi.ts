@@ -3,7 +3,7 @@ import { errorAnswer } from '@rhythm/core/contract/fields'
 import type { Route, TokenKind } from '@rhythm/core/contract/route'
 import type { FastifyInstance, FastifySchema } from 'fastify'
 import { z } from 'zod'
-import { version } from '../../../package.json'
+import manifest from '../../../package.json' with { type: 'json' }
 
 const TOKENS: Record<TokenKind, string> = {
 	session: "A player's session, from registering or signing in",
@@ -45,7 +45,7 @@ export async function collectOpenApi(app: FastifyInstance): Promise<void> {
 	await app.register(swagger, {
 		openapi: {
 			openapi: '3.1.0',
-			info: { title: 'Rhythm Companion', version },
+			info: { title: 'Rhythm Companion', version: manifest.version },
 			components: { securitySchemes },
 		},
 		transform: ({ url, route }) => {
