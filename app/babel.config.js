@@ -1,5 +1,3 @@
-const path = require('node:path')
-
 const inlineSettings = [
 	'transform-inline-environment-variables',
 	{ include: ['SERVER_URL', 'SENTRY_DSN'] },
@@ -9,10 +7,7 @@ module.exports = (api) => ({
 	presets: ['module:@react-native/babel-preset'],
 	plugins: [
 		'babel-plugin-react-compiler',
-		[
-			'module-resolver',
-			{ alias: { '^@/(.+)': ([, file]) => path.join(__dirname, 'src', file) } },
-		],
+		['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
 		// zod's ES modules use `export * as`, which React Native's preset leaves alone.
 		'@babel/plugin-transform-export-namespace-from',
 		// Tests learn their server's address at run time.

@@ -3,13 +3,9 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 const { withSentryConfig } = require('@sentry/react-native/metro')
 
 // Metro does not shake trees, so a barrel file brings along all that it re-exports. These parts are
-// never called. ESLint refuses imports of the Tamagui ones, which would be undefined on a phone.
+// never called.
 const UNUSED_EXPORTS = [
 	{ barrel: /\/zod\/v4\/(core\/index|classic\/external)\./, parts: /locales\/index/ },
-	{
-		barrel: /\/tamagui\/dist\/\w+\/index\./,
-		parts: /^@tamagui\/.*(dialog|menu|popover|popper|select|sheet|toast|tooltip)$/,
-	},
 	{ barrel: /\/@sentry\/react\/build\/esm\/index\./, parts: /router/ },
 	{
 		barrel: /\/@sentry\/browser\/build\/.*\/prod\/index\./,

@@ -1,0 +1,26 @@
+// Only what needs a phone is replaced. Reanimated stays real: the sheet crashes on its mock.
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }))
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'))
+jest.mock('@react-native-community/netinfo', () =>
+	require('@react-native-community/netinfo/jest/netinfo-mock'),
+)
+jest.mock(
+	'react-native-safe-area-context',
+	() => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
+jest.mock('react-native-vision-camera', () => require('./stand-ins/camera'))
+jest.mock('react-native-vision-camera-barcode-scanner', () => require('./stand-ins/camera'))
+jest.mock('react-native-pulsar', () => ({
+	Presets: { System: new Proxy({}, { get: () => () => {} }) },
+}))
+jest.mock('react-native-turbo-image', () => require('react-native').Image)
+// Legend List keeps its rows untouchable until the phone has laid each one out.
+jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }))
+
+globalThis.WebSocket = require('ws')
+// Node would build the objects outside Jest's sandbox, where they never equal a test's own.
+Response.prototype.json = async function json() {
+	return JSON.parse(await this.text())
+}

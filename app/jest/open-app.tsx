@@ -1,0 +1,23 @@
+import { render, screen, userEvent } from '@testing-library/react-native'
+import { startSession } from '@/stores/session'
+import { type Player, World } from '../../server/test/world'
+import { App } from '../App'
+
+const { SERVER_URL, OPERATOR_TOKEN, GAME_KEY } = process.env as Record<string, string>
+
+/** Fills the real server. Every test file shares it, so assert only on what you made. */
+export const world = new World(SERVER_URL, { OPERATOR_TOKEN, GAME_KEY })
+
+/** Renders the phone version of the whole app: signed in as the player, or else on Welcome. */
+export function openApp(player?: Player) {
+	if (player) startSession({ token: player.token, playerId: player.id })
+	render(<App />)
+}
+
+export async function tap(testID: string) {
+	await userEvent.press(await screen.findByTestId(testID))
+}
+
+export async function fill(testID: string, text: string) {
+	await userEvent.paste(await screen.findByTestId(testID), text)
+}
