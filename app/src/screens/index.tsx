@@ -1,6 +1,7 @@
 import { createStaticNavigation, type StaticParamList } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { LinkFollower } from '@/components/Scan/link-follower'
 import { RootLayout } from '@/components/Shell/root-layout'
 import { navigationTheme } from '@/configs/styling/navigation-theme'
 import { useIsSignedIn, useIsSignedOut } from '@/stores/session'
@@ -16,7 +17,14 @@ const RootStack = createNativeStackNavigator({
 	groups: {
 		SignedIn: {
 			if: useIsSignedIn,
-			screens: { Tabs: { screen: Tabs, options: { headerShown: false } }, ...scanScreens },
+			screens: {
+				Tabs: {
+					screen: Tabs,
+					layout: ({ children }) => <LinkFollower>{children}</LinkFollower>,
+					options: { headerShown: false },
+				},
+				...scanScreens,
+			},
 		},
 		SignedOut: { if: useIsSignedOut, screens: welcomeScreens },
 	},

@@ -5,6 +5,7 @@ export const errors = {
 	bad_answer: 'The server is having trouble. Try again in a moment.',
 	no_such_server: 'No Rhythm Companion server answered at this address.',
 	session_ended: 'You were signed out. Sign in again.',
+	code_invalid: 'This code is no longer valid',
 	codes_unavailable: 'This server cannot send mail. Use a password.',
 	email_taken: 'That e-mail address already has an account.',
 	mail_failed: 'The e-mail could not be sent. Check the address, or try later.',

@@ -1,8 +1,22 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import { EmptyState } from '@/components/common'
+import { FormScreen } from '@/components/common'
+import { CodeEntry } from '@/components/Scan/code-entry'
 
-export function ScanScreen(): ReactElement {
-	const { t } = useTranslation()
-	return <EmptyState icon='qrcode-scan' title={t('scan.empty')} />
+export function ScanScreen({
+	route,
+}: StaticScreenProps<{ code: string } | undefined>): ReactElement {
+	const navigation = useNavigation()
+	const linkedCode = route.params?.code
+	return (
+		<FormScreen testID='scan'>
+			<CodeEntry
+				key={linkedCode}
+				linkedCode={linkedCode}
+				onFound={(pending) =>
+					navigation.dispatch(StackActions.replace('ConfirmSignIn', pending))
+				}
+			/>
+		</FormScreen>
+	)
 }

@@ -1,0 +1,99 @@
+import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { describeError, isTransient, showError } from '@/api/errors'
+import { useLookUpCode } from '@/api/mutations/sign-in-codes'
+import { Button, EmptyState } from '@/components/common'
+import type { CameraProblem } from '@/services/qr-camera/props'
+import { hideToast } from '@/services/toast'
+import { useIsReachable } from '@/stores/connection'
+import { CameraNotice } from './camera-notice'
+import { CodeForm } from './code-form'
+import { Viewfinder } from './viewfinder'
+
+interface CodeEntryProps {
+	/** From a link. It is looked up at once, without the camera. */
+	linkedCode: string | undefined
+	onFound: (pending: SignInCode) => void
+}
+
+/** Gets a pending code from the camera, the keyboard or a link. */
+export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement {
+	const { t } = useTranslation()
+	const reachable = useIsReachable()
+	const lookUp = useLookUpCode()
+	const [typing, setTyping] = useState(linkedCode !== undefined)
+	const [typed, setTyped] = useState(linkedCode ?? '')
+	const [cameraProblem, setCameraProblem] = useState<CameraProblem | null>(null)
+
+	function find(code: string): void {
+		hideToast()
+		lookUp.mutate(code, {
+			onSuccess: (pending) => onFound(pending),
+			onError: (error) => {
+				if (!typing || isTransient(error)) showError(error, () => find(code))
+			},
+		})
+	}
+
+	const findLinked = useEffectEvent(find)
+	useEffect(() => {
+		if (linkedCode && reachable) findLinked(linkedCode)
+	}, [linkedCode, reachable])
+
+	function switchTo(way: 'keyboard' | 'camera', problem: CameraProblem | null = null): void {
+		setTyping(way === 'keyboard')
+		setCameraProblem(problem)
+	}
+
+	if (!reachable) {
+		return (
+			<EmptyState
+				testID='offline-state'
+				icon='cloud-off-outline'
+				tone='warning'
+				title={t('common.offlineTitle')}
+				hint={t('scan.offline')}
+			/>
+		)
+	}
+
+	if (!typing) {
+		return (
+			<>
+				<Viewfinder
+					busy={lookUp.isPending}
+					onCode={find}
+					onProblem={(problem) => switchTo('keyboard', problem)}
+				/>
+				<Button
+					testID='type-code'
+					icon='keyboard-outline'
+					label={t('scan.typeCode')}
+					onPress={() => switchTo('keyboard')}
+				/>
+			</>
+		)
+	}
+
+	const refused = lookUp.isError && lookUp.variables === typed && !isTransient(lookUp.error)
+	return (
+		<>
+			<CodeForm
+				code={typed}
+				onChange={setTyped}
+				onSubmit={() => find(typed)}
+				busy={lookUp.isPending}
+				refusal={refused ? describeError(lookUp.error) : undefined}
+			/>
+			{cameraProblem && <CameraNotice problem={cameraProblem} />}
+			<Button
+				testID='use-camera'
+				variant='plain'
+				icon='qrcode-scan'
+				label={t('scan.useCamera')}
+				onPress={() => switchTo('camera')}
+			/>
+		</>
+	)
+}

@@ -1,0 +1,70 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native'
+import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { isDeadCode, useDecideCode, type Decision } from '@/api/mutations/sign-in-codes'
+import { Button, FormScreen, Icon, Text, XStack, YStack } from '@/components/common'
+import { DeviceCard } from '@/components/Scan/device-card'
+import { useIsReachable } from '@/stores/connection'
+
+export function ConfirmScreen({ route }: StaticScreenProps<SignInCode>): ReactElement {
+	const { code, device } = route.params
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const reachable = useIsReachable()
+	const { mutate, isPending, variables } = useDecideCode(code)
+	const sending = isPending ? variables : undefined
+
+	function decide(decision: Decision): void {
+		mutate(decision, {
+			onSuccess: () => navigation.dispatch(StackActions.popToTop()),
+			onError: (error) => {
+				if (isDeadCode(error)) navigation.dispatch(StackActions.replace('Scan'))
+			},
+		})
+	}
+
+	return (
+		<FormScreen testID='confirm'>
+			<YStack flexGrow={1} justifyContent='center' gap='$lg'>
+				<Text variant='heading' role='heading' textAlign='center'>
+					{t('scan.question')}
+				</Text>
+				<DeviceCard code={code} device={device} />
+				<XStack gap='$md' paddingHorizontal='$xs'>
+					<Icon name='shield-alert-outline' tone='warning' />
+					<Text variant='quiet' flex={1}>
+						{t('scan.warning')}
+					</Text>
+				</XStack>
+			</YStack>
+			{!reachable && (
+				<Text role='alert' variant='label' color='$warning' textAlign='center'>
+					{t('common.offlineTitle')}
+				</Text>
+			)}
+			<XStack gap='$md'>
+				<Button
+					grow
+					writes
+					testID='deny'
+					tone='danger'
+					label={t('scan.deny')}
+					busy={sending === 'deny'}
+					disabled={sending === 'approve'}
+					onPress={() => decide('deny')}
+				/>
+				<Button
+					grow
+					writes
+					testID='approve'
+					variant='filled'
+					label={t('scan.approve')}
+					busy={sending === 'approve'}
+					disabled={sending === 'deny'}
+					onPress={() => decide('approve')}
+				/>
+			</XStack>
+		</FormScreen>
+	)
+}

@@ -1,0 +1,167 @@
+import { claimSignInCode, createSignInCode } from '@rhythm/core/contract/game-sign-in'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+import { useConnectionStore } from '@/stores/connection'
+import { watchLinks } from '@/stores/opened-link'
+import { startSession } from '@/stores/session'
+import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { camera } from '../../../jest/stand-ins/camera'
+
+async function waitingGame() {
+	const device = await world.device({
+		name: 'Cabinet 2',
+		arcadeId: await world.arcade('Neon Steps'),
+	})
+	const { code, uri } = await device.call(createSignInCode)
+	return { code, uri, claim: () => device.call(claimSignInCode, { params: { code } }) }
+}
+
+async function openScan() {
+	const player = await world.player()
+	openApp(player)
+	await tap('open-scan')
+	return player
+}
+
+async function showToCamera(rawValue: string) {
+	fireEvent(await screen.findByTestId('native-scanner'), 'barcodeScanned', [{ rawValue }])
+}
+
+async function typeCode(text: string) {
+	await fill('code-field', text)
+	await tap('code-submit')
+}
+
+describe('the camera', () => {
+	test('asks for permission, reads a code and signs the player in', async () => {
+		camera.permission = 'not-determined'
+		const game = await waitingGame()
+		const player = await openScan()
+		await showToCamera(game.uri)
+
+		expect(await screen.findByTestId('confirm-device')).toHaveTextContent('Cabinet 2')
+		expect(screen.getByTestId('confirm-place')).toHaveTextContent('Arcade · Neon Steps')
+		await tap('approve')
+
+		expect(await screen.findByText('Signed in to Cabinet 2')).toBeOnTheScreen()
+		expect(await game.claim()).toMatchObject({ player: { id: player.id } })
+	})
+
+	test('keeps scanning after a wrong QR code and a dead one', async () => {
+		const game = await waitingGame()
+		await openScan()
+		await showToCamera('https://example.com/menu')
+		expect(await screen.findByText('Not a game sign-in code')).toBeOnTheScreen()
+		await showToCamera('rhythmgame://signin?c=AAAAAAAA')
+		expect(await screen.findByText('This code is no longer valid')).toBeOnTheScreen()
+		await showToCamera(game.uri)
+		expect(await screen.findByTestId('confirm')).toBeOnTheScreen()
+	})
+
+	test.each([
+		[
+			'is refused now',
+			{ permission: 'not-determined', allowsWhenAsked: false },
+			/access is off/,
+		],
+		['was refused before', { permission: 'denied' }, /access is off/],
+		['is missing', { present: false }, /No camera/],
+	])('gives way to the typed field when it %s', async (_, state, reason) => {
+		Object.assign(camera, state)
+		await openScan()
+		expect(await screen.findByTestId('code-field')).toBeOnTheScreen()
+		expect(screen.getByTestId('camera-notice')).toHaveTextContent(reason)
+	})
+
+	test('is off while the server cannot be reached', async () => {
+		await openScan()
+		await screen.findByTestId('native-scanner')
+		act(() => useConnectionStore.setState({ reachable: false }))
+		expect(screen.queryByTestId('native-scanner')).toBeNull()
+		act(() => useConnectionStore.setState({ reachable: true }))
+		expect(await screen.findByTestId('native-scanner')).toBeOnTheScreen()
+	})
+})
+
+describe('a typed code', () => {
+	beforeEach(() => {
+		camera.present = false
+	})
+
+	test('is tidied however it is written', async () => {
+		await openScan()
+		for (const text of [
+			' k7px-2m9q\n',
+			'ｋ７ｐｘ　２ｍ９ｑ',
+			'rhythmgame://signin?c=K7PX2M9Q',
+		]) {
+			await fill('code-field', '')
+			await fill('code-field', text)
+			expect(screen.getByTestId('code-field')).toHaveDisplayValue('K7PX 2M9Q')
+		}
+	})
+
+	test('is checked for length and look-alike characters', async () => {
+		await openScan()
+		await typeCode('K7PX')
+		expect(screen.getByTestId('code-field-error')).toHaveTextContent(/8 characters/)
+		await typeCode('K7PX2M9O')
+		expect(screen.getByTestId('code-field-error')).toHaveTextContent(/no O, I, 0 or 1/)
+	})
+
+	test('can be denied', async () => {
+		const game = await waitingGame()
+		await openScan()
+		await typeCode(game.code)
+		await tap('deny')
+		expect(await screen.findByText('Sign-in denied')).toBeOnTheScreen()
+		await expect(game.claim()).rejects.toThrow('410')
+	})
+
+	test('is no longer valid for the player who used it', async () => {
+		const game = await waitingGame()
+		await openScan()
+		await typeCode(game.code)
+		await tap('approve')
+		await tap('open-scan')
+		await typeCode(game.code)
+		expect(await screen.findByTestId('code-field-error')).toHaveTextContent(
+			'This code is no longer valid',
+		)
+	})
+
+	test('is refused on the eleventh attempt', async () => {
+		await openScan()
+		for (const last of 'ABCDEFGHJK') {
+			await typeCode(`2222222${last}`)
+			await screen.findByText('This code is no longer valid')
+		}
+		await typeCode((await waitingGame()).code)
+		expect(await screen.findByTestId('code-field-error')).toHaveTextContent(/Too many/)
+	})
+})
+
+describe('a link', () => {
+	test('leads to Confirm while the app is open', async () => {
+		const game = await waitingGame()
+		watchLinks()
+		const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!
+		openApp(await world.player())
+		await screen.findByTestId('open-scan')
+		act(() => onLink({ url: game.uri }))
+		expect(await screen.findByTestId('confirm-device')).toHaveTextContent('Cabinet 2')
+	})
+
+	test('that starts the app signed out waits for the sign-in, and approves nothing', async () => {
+		const game = await waitingGame()
+		jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(game.uri)
+		watchLinks()
+		openApp()
+		const { token, id } = await world.player()
+		expect(screen.queryByTestId('confirm')).toBeNull()
+
+		act(() => startSession({ token, playerId: id }))
+		expect(await screen.findByTestId('confirm')).toBeOnTheScreen()
+		expect(await game.claim()).toEqual({ status: 'pending' })
+	})
+})

@@ -1,0 +1,7 @@
+export type CameraProblem = 'denied' | 'unavailable'
+
+export interface QrCameraProps {
+	/** Called for every frame that shows a QR code. */
+	onRead: (payload: string) => void
+	onProblem: (problem: CameraProblem) => void
+}
