@@ -2,10 +2,14 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { text } from 'node:stream/consumers'
-import { addBreadcrumb, close, getClient, setExtra, setUser } from '@sentry/react-native'
-import { reportCrash, startCrashReports } from './crash-reports'
 
 jest.unmock('@sentry/react-native')
+// Loading Sentry starts an interval, which a real clock would keep running after the tests.
+jest.useFakeTimers()
+const { addBreadcrumb, close, getClient, setExtra, setUser } =
+	jest.requireActual('@sentry/react-native')
+const { reportCrash, startCrashReports } = jest.requireActual('./crash-reports')
+jest.useRealTimers()
 
 // A development build would first ask Metro to read the stack.
 Object.assign(globalThis, { __DEV__: false })

@@ -22,7 +22,7 @@ export function reportCrash(error: unknown): void {
 	captureException(error)
 }
 
-/** Names what may leave the phone. An error's message may quote a name, a chat or a URL, so it stays. */
+/** Keeps only what is safe. Even an error's message may quote a name, a chat or a URL. */
 function withoutUserContent(event: ErrorEvent): ErrorEvent {
 	const { type, event_id, timestamp, level, platform, release, dist, environment, sdk } = event
 	const { os, device } = event.contexts ?? {}

@@ -91,7 +91,7 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 				testID='use-camera'
 				variant='plain'
 				icon='qrcode-scan'
-				label={t('scan.useCamera')}
+				label={t(cameraProblem ? 'scan.retryCamera' : 'scan.useCamera')}
 				onPress={() => switchTo('camera')}
 			/>
 		</>

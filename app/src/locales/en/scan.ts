@@ -1,6 +1,6 @@
 export const scan = {
 	title: 'Scan sign-in code',
-	aim: "Point the camera at the code on the game's sign-in screen.",
+	aim: "Point the camera at the game's QR code.",
 	checking: 'Checking the code…',
 	notAGameCode: 'Not a game sign-in code',
 	offline: 'Signing in to a game needs a connection.',
@@ -11,6 +11,7 @@ export const scan = {
 	openSettings: 'Open settings',
 	typeCode: 'Type code',
 	useCamera: 'Use the camera',
+	retryCamera: 'Try the camera again',
 	code: 'Sign-in code',
 	codePlaceholder: 'XXXX XXXX',
 	codeHint: "The 8 characters beside the game's QR code.",
