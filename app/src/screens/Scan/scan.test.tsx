@@ -7,6 +7,8 @@ import { startSession } from '@/stores/session'
 import { fill, openApp, tap, world } from '../../../jest/open-app'
 import { camera } from '../../../jest/stand-ins/camera'
 
+beforeEach(() => useConnectionStore.setState({ reachable: true }))
+
 async function waitingGame() {
 	const device = await world.device({
 		name: 'Cabinet 2',
@@ -116,6 +118,15 @@ describe('a typed code', () => {
 		await tap('deny')
 		expect(await screen.findByText('Sign-in denied')).toBeOnTheScreen()
 		await expect(game.claim()).rejects.toThrow('410')
+	})
+
+	test('cannot be decided while the server cannot be reached', async () => {
+		await openScan()
+		await typeCode((await waitingGame()).code)
+		expect(await screen.findByTestId('approve')).toBeEnabled()
+		act(() => useConnectionStore.setState({ reachable: false }))
+		expect(screen.getByTestId('approve')).toBeDisabled()
+		expect(screen.getByTestId('deny')).toBeDisabled()
 	})
 
 	test('is no longer valid for the player who used it', async () => {
