@@ -180,6 +180,37 @@ CREATE TABLE "presence" (
 	"last_seen_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "frozen_ratings" (
+	"player_id" uuid NOT NULL,
+	"reached_at" timestamp (3) with time zone NOT NULL,
+	"shortfall" integer NOT NULL,
+	"board" smallint NOT NULL,
+	"country" text collate "C" NOT NULL,
+	"region" text collate "C" NOT NULL,
+	CONSTRAINT "frozen_ratings_board_shortfall_reached_at_player_id_pk" PRIMARY KEY("board","shortfall","reached_at","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rank_history" (
+	"player_id" uuid NOT NULL,
+	"day" integer NOT NULL,
+	"peak_rank" integer NOT NULL,
+	"peak_rating" integer NOT NULL,
+	"peak_day" integer NOT NULL,
+	"board" smallint NOT NULL,
+	"country" text collate "C" NOT NULL,
+	"region" text collate "C" NOT NULL,
+	"country_ranks" integer[] NOT NULL,
+	"region_ranks" integer[] NOT NULL,
+	"world_ranks" integer[] NOT NULL,
+	"ratings" integer[] NOT NULL,
+	CONSTRAINT "rank_history_player_id_board_pk" PRIMARY KEY("player_id","board")
+);
+--> statement-breakpoint
+CREATE TABLE "rank_snapshots" (
+	"day" integer PRIMARY KEY NOT NULL,
+	"progress" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "passes" (
 	"player_id" uuid NOT NULL,
 	"passer_id" uuid NOT NULL,
@@ -233,6 +264,7 @@ ALTER TABLE "packs" ADD CONSTRAINT "packs_author_id_users_id_fk" FOREIGN KEY ("a
 ALTER TABLE "songs" ADD CONSTRAINT "songs_pack_id_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."packs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress" ADD CONSTRAINT "progress_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rank_history" ADD CONSTRAINT "rank_history_player_id_profiles_player_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."profiles"("player_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> statement-breakpoint
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
