@@ -3,6 +3,7 @@ import { arcadeRoutes } from './arcades'
 import type { Edge } from './edge/edge'
 import { gameSignInRoutes } from './game-sign-in'
 import { libraryRoutes } from './library'
+import { rebuildRoutes } from './rebuild'
 import { serverInfoRoutes } from './server-info'
 
 export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
@@ -10,5 +11,6 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	arcadeRoutes,
 	gameSignInRoutes,
 	libraryRoutes,
+	rebuildRoutes,
 	serverInfoRoutes,
 ]

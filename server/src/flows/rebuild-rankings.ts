@@ -1,0 +1,87 @@
+import type { Faults, RebuildStep, StepOutcome } from '@rhythm/core/contract/rebuild'
+import { type SQL, sql } from 'drizzle-orm'
+import { derivedBests, derivedXp } from '#features/plays/rebuild'
+import { BOARDS } from '#features/rankings/boards'
+import {
+	countWrongCounters,
+	derivedRatings,
+	mendCounters,
+	mendRatings,
+} from '#features/rankings/rebuild'
+import type { Db, Tx } from '#platform/database/db'
+import {
+	HIGHEST_ID,
+	type IdRange,
+	isWithin,
+	LOWEST_ID,
+	nextPlayerRange,
+} from '#platform/database/id-range'
+import { countWrongRows, mendWrongRows } from '#platform/database/reconcile'
+import type { Platform } from '#platform/platform'
+
+/** Few enough that their plays wait only a moment, and the embedded database is soon free. */
+const PLAYERS_PER_STEP = 500
+const FIRST_STEP = { afterPlayer: LOWEST_ID }
+
+export const NO_FAULTS: Faults = { bests: 0, xp: 0, ratings: 0, counters: 0 }
+
+/** Each check reads one view of the database, and so needs no lock. */
+async function checkPlayers(db: Db, range: IdRange): Promise<Faults> {
+	// Those who wait for a recount are known to be behind.
+	const players = (column: string): SQL => sql`${isWithin(column, range)} and not exists (
+		select from (select player_id as id_waiting from pending_recounts) as waiting
+		where id_waiting = ${sql.raw(column)})`
+	return {
+		...NO_FAULTS,
+		bests: await countWrongRows(db, derivedBests(players)),
+		xp: await countWrongRows(db, derivedXp(players)),
+		ratings: await countWrongRows(db, derivedRatings(players)),
+	}
+}
+
+/** Works out the bests, XP and ratings of these players from their plays. */
+export async function rebuildPlayers(tx: Tx, range: IdRange): Promise<Faults> {
+	const players = (column: string): SQL => isWithin(column, range)
+	await tx.rows(sql`select from users where ${players('id')} order by id for no key update`)
+	return {
+		...NO_FAULTS,
+		bests: await mendWrongRows(tx, derivedBests(players)),
+		xp: await mendWrongRows(tx, derivedXp(players)),
+		ratings: await mendRatings(tx, derivedRatings(players)),
+	}
+}
+
+async function takeStep<Handle extends Db>(
+	db: Handle,
+	step: RebuildStep,
+	onPlayers: (db: Handle, range: IdRange) => Promise<Faults>,
+	onCounters: (db: Handle, board: number) => Promise<number>,
+): Promise<StepOutcome> {
+	if ('board' in step) {
+		const board = step.board + 1
+		return {
+			faults: { ...NO_FAULTS, counters: await onCounters(db, step.board) },
+			next: board < BOARDS.length ? { board } : null,
+		}
+	}
+	const range = await nextPlayerRange(db, step.afterPlayer, PLAYERS_PER_STEP)
+	return {
+		faults: await onPlayers(db, range),
+		next: range.upTo === HIGHEST_ID ? { board: 0 } : { afterPlayer: range.upTo },
+	}
+}
+
+export async function checkStep(db: Db, step: RebuildStep = FIRST_STEP): Promise<StepOutcome> {
+	return takeStep(db, step, checkPlayers, countWrongCounters)
+}
+
+export async function rebuildStep(
+	{ transact }: Platform,
+	step: RebuildStep = FIRST_STEP,
+): Promise<StepOutcome> {
+	const outcome = await transact((tx) => takeStep(tx, step, rebuildPlayers, mendCounters))
+	// Apart from the step: other flows take this lock before the counters'.
+	if (Object.values(outcome.faults).some(Boolean))
+		await transact((tx) => tx.rows(sql`update ranking_state set epoch = epoch + 1`))
+	return outcome
+}
