@@ -2,12 +2,14 @@ import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import manifest from '../../../package.json' with { type: 'json' }
 import { grantModeratorCommand } from './operator/moderators'
+import { seedCommand } from './seed/command'
 import { serveCommand } from './serve'
 
 const program = new Command('rhythm-companion')
 	.description('The server of the Rhythm Companion app')
 	.version(manifest.version)
 	.addCommand(serveCommand)
+	.addCommand(seedCommand)
 	.addCommand(grantModeratorCommand)
 
 try {
