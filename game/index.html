@@ -49,7 +49,10 @@
 					<h1 id="greeting"></h1>
 					<button value="sign-out">Sign out</button>
 				</div>
-				<p id="result" role="status"></p>
+				<div class="spread">
+					<p id="result" role="status"></p>
+					<select id="difficulty" aria-label="Difficulty"></select>
+				</div>
 				<div id="charts" role="group" aria-label="Charts"></div>
 				<button id="more" value="more">More charts</button>
 			</form>

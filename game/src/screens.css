@@ -55,6 +55,7 @@ fieldset label:has(:checked) {
 	align-items: center;
 	justify-content: space-between;
 	gap: 16px;
+	margin-bottom: 12px;
 }
 .spread button {
 	flex: none;
@@ -69,7 +70,7 @@ fieldset label:has(:checked) {
 	margin-bottom: 16px;
 }
 #charts:empty::before {
-	content: 'The library has no charts yet.';
+	content: 'No charts here.';
 }
 .chart {
 	display: flex;

@@ -75,6 +75,7 @@ a {
 	color: var(--violet);
 }
 button,
+select,
 fieldset label {
 	min-height: 48px;
 	padding: 0 20px;
@@ -85,6 +86,9 @@ fieldset label {
 	font: inherit;
 	font-weight: 700;
 	cursor: pointer;
+}
+select {
+	background: var(--surface);
 }
 button:hover {
 	border-color: var(--violet);

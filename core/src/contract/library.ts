@@ -7,6 +7,13 @@ export const PACK_STATUSES = ['pending', 'published', 'rejected', 'withdrawn', '
 
 const bpm = z.int().min(0).max(1_000_000)
 
+/** `10-20` in a query string. Both ends are inclusive. */
+const range = z
+	.string()
+	.regex(/^\d{1,7}-\d{1,7}$/, 'Expected a range such as 10-20.')
+	.transform((typed) => typed.split('-').map(Number) as [min: number, max: number])
+	.refine(([min, max]) => min <= max, 'The lower end comes first.')
+
 const songDetails = z.object({
 	title: requiredText(200),
 	artist: text(200),
@@ -56,6 +63,6 @@ export const listCharts = route({
 	path: '/charts',
 	summary: 'The published charts, easiest first',
 	access: ['session', 'device'],
-	query: pageQuery,
+	query: pageQuery.extend({ difficulty: range.optional() }),
 	answers: { 200: pageOf(titledChart) },
 })
