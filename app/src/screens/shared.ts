@@ -1,10 +1,12 @@
 import { leaderboardScreens } from './Leaderboard'
+import { privacyScreens } from './Privacy'
 import { profileScreens } from './Profile'
 import { settingsScreens } from './Settings'
 
 /** The screens that open inside whichever tab the player is in. Each topic adds one line. */
 export const sharedScreens = {
 	...leaderboardScreens,
+	...privacyScreens,
 	...profileScreens,
 	...settingsScreens,
 }

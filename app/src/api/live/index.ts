@@ -1,9 +1,13 @@
 import { useAccountLive } from './account'
+import { useAlerts } from './alerts'
+import { useFriendsLive } from './friends'
 import { useSocket } from './socket'
 
 /** Mounted once while signed in. Each topic adds one line: its hook of `useFrame` listeners. */
 export function Live(): null {
 	useSocket()
 	useAccountLive()
+	useAlerts()
+	useFriendsLive()
 	return null
 }

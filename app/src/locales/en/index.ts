@@ -1,16 +1,20 @@
 import { FIELD_PROBLEMS } from '@rhythm/core/contract/field-problems'
+import { alerts } from './alerts'
 import { auth } from './auth'
 import { common } from './common'
 import { compete } from './compete'
 import { errors } from './errors'
 import { friends } from './friends'
 import { home } from './home'
+import { players } from './players'
+import { privacy } from './privacy'
 import { rankings } from './rankings'
 import { scan } from './scan'
 import { settings } from './settings'
 import { songs } from './songs'
 
 export const en = {
+	alerts,
 	auth,
 	common,
 	compete,
@@ -18,6 +22,8 @@ export const en = {
 	fieldProblems: FIELD_PROBLEMS as Record<keyof typeof FIELD_PROBLEMS, string>,
 	friends,
 	home,
+	players,
+	privacy,
 	rankings,
 	scan,
 	settings,

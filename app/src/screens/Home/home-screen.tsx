@@ -3,9 +3,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePlayerBests } from '@/api/queries/bests'
 import { BestRow, Heading, QueryList, YStack } from '@/components/common'
+import { FriendsRail } from '@/components/Friends/friends-rail'
 import { GameSessions } from '@/components/Home/game-sessions'
 import { LevelCard } from '@/components/Home/level-card'
 import { PasswordOffer } from '@/components/Home/password-offer'
+import { ArcadeOffer } from '@/components/Privacy/arcade-offer'
 import { useMyId } from '@/stores/session'
 
 const SHOWN_BESTS = 10
@@ -41,8 +43,10 @@ export function HomeScreen(): ReactElement {
 					<YStack gap='$md' paddingHorizontal='$lg' paddingTop='$xs'>
 						<PasswordOffer />
 						<GameSessions />
+						<ArcadeOffer />
 						<LevelCard />
 					</YStack>
+					<FriendsRail />
 					<Heading
 						testID='home-bests'
 						title={t('home.bests')}

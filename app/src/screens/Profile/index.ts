@@ -1,11 +1,17 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack'
 import { titled } from '../options'
+import { CompareScreen } from './compare-screen'
 import { ProfileScreen } from './profile-screen'
 
 export const profileScreens = {
 	Profile: createNativeStackScreen({
 		screen: ProfileScreen,
-		options: titled('friends.title'),
+		options: titled('players.profile'),
+		getId: ({ params }) => params.playerId,
+	}),
+	Compare: createNativeStackScreen({
+		screen: CompareScreen,
+		options: titled('players.compare.title'),
 		getId: ({ params }) => params.playerId,
 	}),
 }

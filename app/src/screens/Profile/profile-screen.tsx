@@ -1,13 +1,81 @@
 import type { StaticScreenProps } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState } from '@/components/common'
+import { hasStatus } from '@/api/errors'
+import { usePlayerBests } from '@/api/queries/bests'
+import { useRelation } from '@/api/queries/friends'
+import { forgetPlayer, useProfile } from '@/api/queries/players'
+import { useWatchedOnline } from '@/api/queries/players/watch'
+import {
+	BestRow,
+	EmptyState,
+	Heading,
+	QueryList,
+	QueryState,
+	YStack,
+	type EmptyStateProps,
+} from '@/components/common'
+import { ProfileSummary } from '@/components/Profile/profile-summary'
 
 type ProfileProps = StaticScreenProps<{ playerId: string }>
 
 export function ProfileScreen({ route }: ProfileProps): ReactElement {
 	const { t } = useTranslation()
+	const { playerId } = route.params
+	const query = useProfile(playerId)
+	const watchedOnline = useWatchedOnline(playerId)
+	const blocked = useRelation(playerId) === 'blocked'
+	const gone = hasStatus(query.error, 404)
+	const profile = query.data
+	const visible = !gone && profile?.level !== undefined
+	const withdrawn = gone || (profile !== undefined && !visible)
+	const bests = usePlayerBests(playerId, visible)
+
+	useEffect(() => {
+		if (withdrawn) forgetPlayer(playerId)
+	}, [withdrawn, playerId])
+
+	if (gone)
+		return (
+			<EmptyState
+				icon='account-off-outline'
+				title={t('players.gone')}
+				hint={t('players.goneHint')}
+			/>
+		)
+	if (!profile) return <QueryState query={query} />
+
+	function whyEmpty(name: string): EmptyStateProps {
+		if (visible)
+			return {
+				icon: 'music-note-outline',
+				title: t('players.noScores'),
+				hint: t('players.noScoresHint'),
+			}
+		if (blocked)
+			return { icon: 'cancel', title: t('players.blocked'), hint: t('players.blockedHint') }
+		return {
+			icon: 'lock-outline',
+			title: t('players.private'),
+			hint: t('players.privateHint', { name }),
+		}
+	}
+
 	return (
-		<EmptyState key={route.params.playerId} icon='account-outline' title={t('home.noScores')} />
+		<QueryList
+			testID='profile'
+			query={visible ? bests : query}
+			rows={visible ? bests.data : []}
+			keyExtractor={(best) => best.chart.id}
+			renderRow={(best) => <BestRow best={best} />}
+			picture='square'
+			empty={whyEmpty(profile.displayName)}
+			ListHeaderComponent={
+				<YStack gap='$lg'>
+					<ProfileSummary profile={profile} watchedOnline={watchedOnline} />
+					{visible && <Heading testID='profile-bests' title={t('players.bests')} />}
+				</YStack>
+			}
+		/>
 	)
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { FormScreen, YStack } from '@/components/common'
+import { PrivacyCards } from '@/components/Privacy/privacy-cards'
 import { AccountCards } from '@/components/Settings/account-cards'
 import { ServerCard } from '@/components/Settings/server-card'
 import { SignOutCard } from '@/components/Settings/sign-out-card'
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
 			<YStack gap='$sm'>
 				<AccountCards />
 			</YStack>
+			<PrivacyCards />
 			<YStack gap='$sm'>
 				<ThemeCard />
 				<ServerCard />

@@ -1,0 +1,61 @@
+import type { Profile } from '@rhythm/core/contract/players'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useMe } from '@/api/queries/account'
+import { useFriend, useRelation } from '@/api/queries/friends'
+import { useIsPresenceLive } from '@/api/queries/friends/sync'
+import { XStack, YStack } from '@/components/common'
+import { SongButton } from '@/components/Players/song-button'
+import { StatusLine, StatusLines } from '@/components/Players/status-lines'
+import { useSeenOnline } from '@/components/Privacy/appear-offline-row'
+import { ProfileActions } from './profile-actions'
+import { ProfileHead } from './profile-head'
+
+interface ProfileSummaryProps {
+	profile: Profile
+	/** What the socket says of a player who is not a friend. */
+	watchedOnline: boolean
+}
+
+export function ProfileSummary({ profile, watchedOnline }: ProfileSummaryProps): ReactElement {
+	const { t } = useTranslation()
+	const relation = useRelation(profile.id)
+	// A friend's status is the list's own, so the two cannot disagree.
+	const friend = useFriend(profile.id)
+	const live = useIsPresenceLive()
+	const seenOnline = useSeenOnline(useMe().data)
+	const visible = profile.level !== undefined
+	const online = visible && (relation === 'self' ? seenOnline : (friend?.online ?? watchedOnline))
+	return (
+		<YStack gap='$lg'>
+			<ProfileHead profile={profile} online={online}>
+				{visible && (
+					<XStack testID='profile-status' gap='$sm' maxWidth='100%'>
+						<YStack alignItems='center' gap='$xs' flexShrink={1}>
+							{friend && <StatusLines status={friend} />}
+							{!friend && live && (
+								<StatusLine
+									tone={online ? 'success' : 'muted'}
+									text={t(
+										online ? 'friends.status.online' : 'friends.status.offline',
+									)}
+								/>
+							)}
+						</YStack>
+						{friend?.playing && (
+							<SongButton testID='profile-song' playing={friend.playing} />
+						)}
+					</XStack>
+				)}
+			</ProfileHead>
+			{relation && relation !== 'self' && (
+				<ProfileActions
+					player={profile}
+					relation={relation}
+					favourite={friend?.favourite ?? false}
+					comparable={visible}
+				/>
+			)}
+		</YStack>
+	)
+}

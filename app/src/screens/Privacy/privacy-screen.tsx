@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useUpdateMe } from '@/api/mutations/account'
+import { useMe } from '@/api/queries/account'
+import { Card, Divider, FormScreen, Icon, QueryState, SwitchRow } from '@/components/common'
+import { AppearOfflineRow } from '@/components/Privacy/appear-offline-row'
+import { AudiencePicker } from '@/components/Privacy/audience-picker'
+
+export function PrivacyScreen(): ReactElement {
+	const { t } = useTranslation()
+	const query = useMe()
+	const { mutate } = useUpdateMe()
+	const me = query.data
+	if (!me) return <QueryState query={query} />
+	return (
+		<FormScreen testID='privacy'>
+			<Card padding='$none' gap='$none'>
+				<AppearOfflineRow me={me} />
+				<Divider />
+				<SwitchRow
+					writes
+					testID='share-arcade'
+					leading={<Icon name='map-marker-outline' tone='primary' />}
+					title={t('privacy.shareArcade')}
+					subtitle={t('privacy.shareArcadeHint')}
+					value={me.shareArcade === true}
+					onChange={(shareArcade) => mutate({ body: { shareArcade } })}
+				/>
+			</Card>
+			<AudiencePicker
+				testID='profile-visibility'
+				title={t('privacy.profile')}
+				hint={t('privacy.profileHint')}
+				value={me.profileVisibility}
+				onChoose={(profileVisibility) => mutate({ body: { profileVisibility } })}
+			/>
+			<AudiencePicker
+				testID='online-visibility'
+				title={t('privacy.status')}
+				hint={
+					me.profileVisibility === 'everyone' || me.onlineVisibility === 'nobody'
+						? t('privacy.statusHint')
+						: t(`privacy.statusLimited.${me.profileVisibility}`)
+				}
+				value={me.onlineVisibility}
+				onChoose={(onlineVisibility) => mutate({ body: { onlineVisibility } })}
+			/>
+		</FormScreen>
+	)
+}
