@@ -3,7 +3,7 @@ import { errorAnswer } from '@rhythm/core/contract/fields'
 import type { Route, TokenKind } from '@rhythm/core/contract/route'
 import type { FastifyInstance, FastifySchema } from 'fastify'
 import { z } from 'zod'
-import manifest from '../../../package.json' with { type: 'json' }
+import manifest from '../../../../package.json' with { type: 'json' }
 
 const TOKENS: Record<TokenKind, string> = {
 	session: "A player's session, from registering or signing in",
