@@ -1,6 +1,7 @@
 import { leaderboardScreens } from './Leaderboard'
 import { privacyScreens } from './Privacy'
 import { profileScreens } from './Profile'
+import { ratingScreens } from './Rating'
 import { settingsScreens } from './Settings'
 
 /** The screens that open inside whichever tab the player is in. Each topic adds one line. */
@@ -8,5 +9,6 @@ export const sharedScreens = {
 	...leaderboardScreens,
 	...privacyScreens,
 	...profileScreens,
+	...ratingScreens,
 	...settingsScreens,
 }

@@ -30,6 +30,12 @@ export function AccountCards(): ReactElement | null {
 				onPress={() => navigation.navigate('ChangeName')}
 			/>
 			<SettingsCard
+				testID='open-change-place'
+				icon='map-marker-outline'
+				title={t('rankings.move.title')}
+				onPress={() => navigation.navigate('ChangePlace')}
+			/>
+			<SettingsCard
 				testID='open-change-password'
 				icon='key-outline'
 				title={t(me.hasPassword ? 'settings.changePassword' : 'settings.setPassword')}

@@ -5,7 +5,7 @@ import { LeaderboardScreen } from './leaderboard-screen'
 export const leaderboardScreens = {
 	Leaderboard: createNativeStackScreen({
 		screen: LeaderboardScreen,
-		options: titled('rankings.title'),
+		options: titled('rankings.leaderboard.title'),
 		getId: ({ params }) => params.chartId,
 	}),
 }

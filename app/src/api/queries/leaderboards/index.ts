@@ -1,0 +1,11 @@
+import { getLeaderboard } from '@rhythm/core/contract/plays'
+import type { Answer } from '@rhythm/core/contract/route'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useRouteQuery } from '@/api/route-hooks'
+
+export function useLeaderboard(
+	id: string,
+	padOnly: boolean,
+): UseQueryResult<Answer<typeof getLeaderboard>> {
+	return useRouteQuery(getLeaderboard, { params: { id }, query: { padOnly } }, { staleTime: 0 })
+}

@@ -1,0 +1,74 @@
+import { getRankHistory } from '@rhythm/core/contract/rank-history'
+import {
+	getClimb,
+	getPlayerRanks,
+	getRankings,
+	getRatingBreakdown,
+	listRankingPlaces,
+	searchRankings,
+	type Board,
+	type BoardRanks,
+	type ListQuery,
+	type RankingRow,
+} from '@rhythm/core/contract/rankings'
+import type { Answer } from '@rhythm/core/contract/route'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { refresh, SHORT_LIVED, useRouteQuery } from '@/api/route-hooks'
+
+export function refreshRankings(): void {
+	void refresh(
+		getRankings,
+		searchRankings,
+		listRankingPlaces,
+		getPlayerRanks,
+		getRatingBreakdown,
+		getClimb,
+		getRankHistory,
+	)
+}
+
+/** Ranked players by country or, given a country, by region. */
+export function usePlaceCounts(
+	board: Board,
+	country?: string,
+): UseQueryResult<Map<string, number>> {
+	return useRouteQuery(
+		listRankingPlaces,
+		{ query: { ...board, country } },
+		{ select: ({ rows }) => new Map(rows.map(({ code, players }) => [code, players])) },
+	)
+}
+
+export function useRankingSearch(list: ListQuery, name: string): UseQueryResult<RankingRow[]> {
+	return useRouteQuery(
+		searchRankings,
+		{ query: { ...list, name } },
+		{ ...SHORT_LIVED, staleTime: 0, select: ({ rows }) => rows },
+	)
+}
+
+export function usePlayerRanks(id: string): UseQueryResult<BoardRanks[]> {
+	return useRouteQuery(
+		getPlayerRanks,
+		{ params: { id } },
+		{ staleTime: 0, select: ({ rows }) => rows },
+	)
+}
+
+export function useRatingBreakdown(
+	id: string,
+	board: Board,
+): UseQueryResult<Answer<typeof getRatingBreakdown>> {
+	return useRouteQuery(getRatingBreakdown, { params: { id }, query: board }, { staleTime: 0 })
+}
+
+export function useClimb(list: ListQuery): UseQueryResult<Answer<typeof getClimb>> {
+	return useRouteQuery(getClimb, { query: list }, { staleTime: 0 })
+}
+
+export function useRankHistory(
+	id: string,
+	padOnly: boolean,
+): UseQueryResult<Answer<typeof getRankHistory>> {
+	return useRouteQuery(getRankHistory, { params: { id }, query: { padOnly } }, { staleTime: 0 })
+}

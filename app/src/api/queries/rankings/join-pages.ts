@@ -1,0 +1,43 @@
+import type { RankingPage, RankingRow } from '@rhythm/core/contract/rankings'
+
+export interface FetchedPage extends RankingPage {
+	fetchedAt: number
+}
+
+export interface RankingWindow extends Pick<RankingPage, 'total' | 'me'> {
+	rows: RankingRow[]
+}
+
+/** A player who moved between two fetches stays where they were first shown. */
+function withoutRepeats(pages: FetchedPage[], oldestFirst: FetchedPage[]): RankingRow[] {
+	const kept = new Map<string, RankingRow>()
+	for (const row of oldestFirst.flatMap((page) => page.rows)) {
+		if (!kept.has(row.player.id)) kept.set(row.player.id, row)
+	}
+	return pages.flatMap((page) => page.rows).filter((row) => kept.get(row.player.id) === row)
+}
+
+/**
+ * Deep in a busy list every rank shifts between two fetches, so that pages would overlap or leave
+ * a gap. The newest page is right, and its neighbours are counted on from it.
+ */
+function countedFrom(newest: FetchedPage, rows: RankingRow[]): RankingRow[] {
+	const index = rows.findIndex((row) => newest.rows.includes(row))
+	const anchor = rows[index]
+	if (!anchor) return rows
+	const first = anchor.rank - index
+	const holdsTop = rows[0]?.rank === 1
+	if (holdsTop || first < 1 || first + rows.length - 1 > newest.total) return rows
+	return rows.map((row, at) => (row.rank === first + at ? row : { ...row, rank: first + at }))
+}
+
+/** Makes one list of pages that were fetched at different moments. */
+export function joinPages({ pages }: { pages: FetchedPage[] }): RankingWindow {
+	const oldestFirst = [...pages].sort((a, b) => a.fetchedAt - b.fetchedAt)
+	const newest = oldestFirst.reduce((_older, page) => page)
+	return {
+		total: newest.total,
+		me: newest.me,
+		rows: countedFrom(newest, withoutRepeats(pages, oldestFirst)),
+	}
+}

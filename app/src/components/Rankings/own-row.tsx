@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ListQuery, OwnStanding } from '@rhythm/core/contract/rankings'
+import { BESTS_TO_RANK } from '@rhythm/core/rules/rating'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useMe } from '@/api/queries/account'
+import { Avatar, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
+import { setRankingFilters } from '@/stores/ranking-filters'
+import { useMyId } from '@/stores/session'
+import { Dock } from './dock'
+import type { Target } from './jump'
+import { Standing } from './own-standing'
+
+const FILL = { flex: 1 }
+
+interface OwnRowProps {
+	list: ListQuery
+	me: OwnStanding
+	total: number
+	onGoTo: (target: Target) => void
+}
+
+function shareOf({ rank, rating, bestCount }: OwnStanding, total: number): number {
+	if (rating === null) return bestCount / BESTS_TO_RANK
+	return rank === null ? 0 : 1 - (rank - 1) / total
+}
+
+/** A tap goes to your row, to your own place's list, or to the songs that would rank you. */
+export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const playerId = useMyId()
+	const account = useMe().data
+
+	function go(): void {
+		if (me.rank !== null) onGoTo({ rank: me.rank, playerId })
+		else if (me.rating !== null) setRankingFilters({ place: null })
+		else navigation.navigate('Tabs', { screen: 'SongsTab' })
+	}
+
+	return (
+		<Dock testID='own-row' share={shareOf(me, total)}>
+			<XStack>
+				<Touchable
+					testID='go-to-me'
+					accessibilityHint={me.rank === null ? undefined : t('rankings.own.goHint')}
+					style={FILL}
+					onPress={go}
+				>
+					<XStack minHeight='$row' gap='$sm' paddingLeft='$sm' paddingVertical='$xs'>
+						{account && <Avatar player={account} />}
+						<YStack flex={1} aria-live='polite'>
+							<Standing me={me} total={total} />
+						</YStack>
+					</XStack>
+				</Touchable>
+				{me.rank !== null && (
+					<Touchable
+						testID='open-climb'
+						feedback='shrink'
+						aria-label={t('rankings.climb.title')}
+						onPress={() => navigation.navigate('Rating', { playerId, list })}
+					>
+						<YStack
+							minWidth='$row'
+							minHeight='$row'
+							alignItems='center'
+							justifyContent='center'
+						>
+							<Icon name='stairs-up' tone='primary' />
+							<Text variant='tag' color='$primary'>
+								{t('rankings.climb.short')}
+							</Text>
+						</YStack>
+					</Touchable>
+				)}
+			</XStack>
+		</Dock>
+	)
+}

@@ -1,0 +1,46 @@
+import type { Board } from '@rhythm/core/contract/rankings'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { usePlaceCounts } from '@/api/queries/rankings'
+import { CountryPicker, RegionPicker } from '@/components/Places/place-pickers'
+import { useFormat } from '@/locales/format'
+import { setRankingFilters, type Place } from '@/stores/ranking-filters'
+
+interface PlaceSheetProps {
+	kind: 'country' | 'region'
+	board: Board
+	place: Place
+	home: Place
+	onClose: () => void
+}
+
+/** Any country, or any region of the chosen one, with its number of ranked players. */
+export function PlaceSheet({ kind, board, place, home, onClose }: PlaceSheetProps): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const counts = usePlaceCounts(board, kind === 'region' ? place.country : undefined).data
+
+	function detailOf(code: string): string | undefined {
+		const count = counts?.get(code) ?? 0
+		return counts && t('rankings.players', { count, number: format.number(count) })
+	}
+
+	function open({ country, region }: Place): void {
+		const isHome = country === home.country && region === home.region
+		setRankingFilters({ scope: kind, place: isHome ? null : { country, region } })
+	}
+
+	const picker = { open: true, onClose, detailOf, first: home[kind], value: place[kind] }
+	return kind === 'country' ? (
+		<CountryPicker
+			{...picker}
+			onChoose={(country) => open(country === home.country ? home : { country, region: '' })}
+		/>
+	) : (
+		<RegionPicker
+			{...picker}
+			country={place.country}
+			onChoose={(region) => open({ country: place.country, region })}
+		/>
+	)
+}

@@ -1,0 +1,131 @@
+import { useEffect, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View, type AccessibilityActionEvent, type ViewStyle } from 'react-native'
+import { useStore, type StoreApi } from 'zustand'
+import { Icon, Text, XStack, YStack } from '@/components/common'
+import { SIZE, SPACE } from '@/configs/styling/tokens'
+import { useScrub } from '@/hooks/use-scrub'
+import { useFormat } from '@/locales/format'
+import { playHaptic } from '@/services/haptics'
+import { marksOf, rankAtShare, shareOfRank } from './strip-scale'
+import { useShortNumber } from './use-short-number'
+
+/** What rows leave free for it. Its touch area reaches a little over them. */
+export const STRIP_WIDTH = SPACE.xxl + SPACE.xs
+
+const INSET = SPACE.xl
+const AREA: ViewStyle = { position: 'absolute', top: 0, right: 0, bottom: 0, width: SIZE.touch }
+const STEPS = [{ name: 'increment' }, { name: 'decrement' }]
+
+interface RankStripProps {
+	total: number
+	myRank: number | null
+	/** The rank at the top of the screen. A store, so that scrolling redraws the strip alone. */
+	shownRank: StoreApi<number>
+	onChoose: (rank: number) => void
+}
+
+export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const short = useShortNumber()
+	const shown = useStore(shownRank)
+	const [length, setLength] = useState(0)
+	const rankAt = (offset: number): number => rankAtShare((offset - INSET) / length, total)
+	const { offset, handlers } = useScrub('Y', (released) => onChoose(rankAt(released)))
+	const aimed = offset === null ? null : rankAt(offset)
+	const marks = marksOf(total)
+	const marksPassed = aimed === null ? 0 : marks.filter((mark) => mark <= aimed).length
+
+	useEffect(() => {
+		if (marksPassed > 0) playHaptic('selection')
+	}, [marksPassed])
+
+	const topOf = (rank: number, height: number): number =>
+		INSET + shareOfRank(rank, total) * length - height / 2
+
+	function step({ nativeEvent }: AccessibilityActionEvent): void {
+		const direction = nativeEvent.actionName === 'increment' ? 1 : -1
+		onChoose(rankAtShare(shareOfRank(shown, total) + direction / marks.length, total))
+	}
+
+	return (
+		<View
+			testID='rank-strip'
+			accessible
+			role='slider'
+			aria-label={t('rankings.strip')}
+			aria-valuemin={1}
+			aria-valuemax={total}
+			aria-valuenow={shown}
+			accessibilityActions={STEPS}
+			onAccessibilityAction={step}
+			onLayout={({ nativeEvent }) => setLength(nativeEvent.layout.height - 2 * INSET)}
+			style={AREA}
+			{...handlers}
+		>
+			<YStack flex={1} pointerEvents='none' userSelect='none'>
+				{[...marks, total].map((mark) => (
+					<XStack
+						key={mark}
+						position='absolute'
+						top={topOf(mark, SIZE.badge)}
+						right='$xs'
+						width={STRIP_WIDTH - SPACE.xs}
+						height='$badge'
+						justifyContent='center'
+					>
+						{mark === total ? (
+							<Icon name='arrow-collapse-down' size='xs' tone='muted' />
+						) : (
+							<Text variant='caption' fontSize='$xxs' maxFontSizeMultiplier={1}>
+								{short(mark)}
+							</Text>
+						)}
+					</XStack>
+				))}
+				<YStack
+					position='absolute'
+					top={topOf(aimed ?? shown, SIZE.sectionHeader)}
+					right={0}
+					width='$indicator'
+					height='$sectionHeader'
+					borderRadius='$full'
+					backgroundColor='$primary'
+				/>
+				{myRank !== null && (
+					<YStack
+						position='absolute'
+						top={topOf(myRank, SIZE.bar)}
+						right={-SIZE.indicator}
+						width='$bar'
+						height='$bar'
+						borderRadius='$full'
+						backgroundColor='$success'
+					/>
+				)}
+				{aimed !== null && (
+					<XStack
+						position='absolute'
+						top={topOf(aimed, SIZE.touch)}
+						right='$row'
+						width='$dialog'
+						height='$touch'
+						justifyContent='flex-end'
+					>
+						<XStack
+							height='$touch'
+							paddingHorizontal='$lg'
+							borderRadius='$full'
+							backgroundColor='$primary'
+						>
+							<Text testID='rank-strip-aim' variant='heading' color='$onPrimary'>
+								{t('rankings.rank', { rank: format.number(aimed) })}
+							</Text>
+						</XStack>
+					</XStack>
+				)}
+			</YStack>
+		</View>
+	)
+}

@@ -1,0 +1,103 @@
+import type { LegendListRef } from '@legendapp/list/react-native'
+import { useNavigation } from '@react-navigation/native'
+import type { RankingRow } from '@rhythm/core/contract/rankings'
+import { useState, type ReactElement, type Ref } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { createStore } from 'zustand'
+import { PAGE_ROWS } from '@/api/queries/rankings/window'
+import { QueryList } from '@/components/common'
+import { usePlayerActions } from '@/components/Players/use-player-actions'
+import { useMyId } from '@/stores/session'
+import { indexOfTarget } from './jump'
+import { RankStrip, STRIP_WIDTH } from './rank-strip'
+import { RatingRow } from './rating-row'
+import { useEdgePaging } from './use-edge-paging'
+import { useHeldRows } from './use-held-rows'
+import { MIDDLE, type Jumps } from './use-jumps'
+import { useRowLayout } from './use-row-layout'
+
+const FILL = { flex: 1 }
+
+interface RankingListProps {
+	jumps: Jumps
+	amongFriends: boolean
+	ref: Ref<LegendListRef>
+}
+
+export function RankingList({ jumps, amongFriends, ref }: RankingListProps): ReactElement {
+	const { query, windowKey, origin, sought, summary, goTo } = jumps
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const myId = useMyId()
+	const showPlayerActions = usePlayerActions()
+	const [shownRank] = useState(() => createStore(() => 1))
+	const { rows, touchHandlers, dragHandlers } = useHeldRows(query.data?.rows, windowKey)
+	const loadNear = useEdgePaging(query)
+
+	const hasStrip = summary !== undefined && summary.total > PAGE_ROWS
+	const layout = useRowLayout(rows?.at(-1)?.rank ?? 1, hasStrip ? STRIP_WIDTH : undefined)
+	const originIndex = rows && origin ? indexOfTarget(rows, origin) : -1
+	const soughtId = rows && sought ? rows[indexOfTarget(rows, sought)]?.player.id : undefined
+
+	// The view holds on to a row while others come and go. Not to your own, which may leap, and
+	// not at the very top, where a new leader has to come into sight.
+	const canAnchor = (row: RankingRow): boolean =>
+		row.player.id !== myId && shownRank.getState() > 1
+
+	return (
+		<View style={FILL}>
+			<View style={FILL} {...touchHandlers}>
+				<QueryList
+					ref={ref}
+					testID='ranking-list'
+					query={query}
+					rows={rows}
+					dataKey={windowKey}
+					keyExtractor={(row) => row.player.id}
+					renderRow={(row) => (
+						<RatingRow
+							testID='ranking-row'
+							row={row}
+							layout={layout}
+							sought={row.player.id === soughtId}
+							onPress={() =>
+								navigation.navigate('Profile', { playerId: row.player.id })
+							}
+							onLongPress={() => showPlayerActions(row.player)}
+						/>
+					)}
+					empty={{
+						icon: 'trophy-outline',
+						title: t('rankings.empty'),
+						hint: t(amongFriends ? 'rankings.emptyFriendsHint' : 'rankings.emptyHint'),
+					}}
+					recycleItems
+					getFixedItemSize={() => layout.height}
+					initialScrollIndex={
+						originIndex > 0 ? { index: originIndex, viewPosition: MIDDLE } : 0
+					}
+					maintainVisibleContentPosition={{
+						data: true,
+						shouldRestorePosition: canAnchor,
+					}}
+					showsVerticalScrollIndicator={false}
+					onEndReached={null}
+					onFirstVisibleItemChanged={({ item }) => {
+						shownRank.setState(item.rank, true)
+						loadNear(item)
+					}}
+					{...dragHandlers}
+				/>
+			</View>
+			{hasStrip && (
+				<RankStrip
+					total={summary.total}
+					myRank={summary.me.rank}
+					shownRank={shownRank}
+					onChoose={(rank) => goTo({ rank })}
+				/>
+			)}
+		</View>
+	)
+}

@@ -1,0 +1,32 @@
+import type { RankingRow } from '@rhythm/core/contract/rankings'
+import { regionName } from '@rhythm/core/rules/places'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Text } from '@/components/common'
+import { useFormat } from '@/locales/format'
+import { Movement } from './movement'
+import { RankedRow, type RowFrameProps } from './ranked-row'
+
+export function RatingRow({ row, ...props }: RowFrameProps & { row: RankingRow }): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const { level, region = '' } = row.player
+	const facts = [
+		level !== undefined && t('rankings.level', { level }),
+		props.layout.figureBeside && regionName(region),
+	]
+	return (
+		<RankedRow
+			rank={row.rank}
+			player={row.player}
+			figure={format.rating(row.rating)}
+			underRank={<Movement places={row.movement} />}
+			detail={
+				<Text variant='quiet' numberOfLines={1} flexShrink={1}>
+					{facts.filter(Boolean).join(' · ')}
+				</Text>
+			}
+			{...props}
+		/>
+	)
+}

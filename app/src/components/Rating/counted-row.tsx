@@ -1,0 +1,27 @@
+import type { CountedScore } from '@rhythm/core/contract/rankings'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '@/locales/format'
+import { ChartRow } from './chart-row'
+
+export function CountedRow({
+	row,
+	padOnly,
+}: {
+	row: CountedScore
+	padOnly: boolean
+}): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	return (
+		<ChartRow
+			testID='counted-score'
+			chart={row.chart}
+			padOnly={padOnly}
+			title={row.chart.title}
+			detail={`${format.number(row.score)} ${row.grade}`}
+			figure={format.rating(row.value)}
+			caption={t(`common.locationType.${row.locationType}`)}
+		/>
+	)
+}
