@@ -1,6 +1,7 @@
 import { useAccountLive } from './account'
 import { useAlerts } from './alerts'
 import { useFriendsLive } from './friends'
+import { useRankingsLive } from './rankings'
 import { useSocket } from './socket'
 
 /** Mounted once while signed in. Each topic adds one line: its hook of `useFrame` listeners. */
@@ -9,5 +10,6 @@ export function Live(): null {
 	useAccountLive()
 	useAlerts()
 	useFriendsLive()
+	useRankingsLive()
 	return null
 }
