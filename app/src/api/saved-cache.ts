@@ -13,7 +13,7 @@ const CACHE_VERSION = 1
 const STORAGE_KEY = 'queries'
 const MAX_AGE_MS = 28 * 24 * 60 * 60 * 1000
 export const MAX_SAVED_CHARACTERS = 1_500_000
-export const MAX_SAVED_PAGES = 2
+const MAX_SAVED_PAGES = 2
 
 type SavedQuery = PersistedClient['clientState']['queries'][number]
 

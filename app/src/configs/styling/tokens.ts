@@ -11,7 +11,6 @@ export const SIZE = {
 	figure: 40,
 	touch: 44,
 	control: 48,
-	tabBar: 56,
 	row: 60,
 	tile: 88,
 	textArea: 120,

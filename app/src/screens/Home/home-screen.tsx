@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePlayerBests } from '@/api/queries/bests'
+import { refreshMatching } from '@/api/route-hooks'
 import { BestRow, Heading, QueryList, YStack } from '@/components/common'
 import { FriendsRail } from '@/components/Friends/friends-rail'
 import { GameSessions } from '@/components/Home/game-sessions'
@@ -20,7 +21,7 @@ export function HomeScreen(): ReactElement {
 	return (
 		<QueryList
 			testID='home'
-			query={bests}
+			query={{ ...bests, refetch: refreshMatching }}
 			rows={bests.data?.slice(0, SHOWN_BESTS)}
 			keyExtractor={(best) => best.chart.id}
 			renderRow={(best) => <BestRow best={best} />}

@@ -1,0 +1,49 @@
+import { getMe } from '@rhythm/core/contract/accounts'
+import { screen, waitFor } from '@testing-library/react-native'
+import { useSessionStore } from '@/stores/session'
+import { PASSWORD } from '../../../../server/test/world'
+import { fill, openApp, tap, world } from '../../../jest/open-app'
+
+test('creates an account and opens Home at level 1', async () => {
+	openApp()
+	await tap('open-create-account')
+	await fill('display-name', 'Welcome Test')
+	await fill('email', 'welcome@example.com')
+	await fill('password', PASSWORD)
+	await tap('country')
+	await fill('country-picker-search', 'hong')
+	await tap('country-picker-HK')
+	await tap('create-account-submit')
+	expect(await screen.findByTestId('home-level')).toHaveTextContent('Level 1')
+	expect(await screen.findByText('No scores yet')).toBeOnTheScreen()
+})
+
+test('signs in by password, with no offer of a code on a server that sends no mail', async () => {
+	const player = await world.player()
+	openApp()
+	await tap('open-sign-in')
+	await fill('email', player.email)
+	await fill('password', 'not the password')
+	await tap('sign-in-submit')
+	expect(await screen.findByTestId('toast-error')).toHaveTextContent(/password is wrong/)
+	expect(screen.queryByTestId('switch-proof')).toBeNull()
+
+	await fill('password', PASSWORD)
+	await tap('sign-in-submit')
+	expect(await screen.findByTestId('home-name')).toHaveTextContent(player.displayName)
+})
+
+test('changing the server signs out first', async () => {
+	const player = await world.player()
+	// Another address, as far as the app can tell.
+	const elsewhere = world.url.replace('127.0.0.1', '127.000.000.001')
+	openApp(player)
+	await tap('open-settings')
+	await tap('open-server')
+	await fill('server-address', elsewhere)
+	await tap('server-submit')
+
+	expect(await screen.findByTestId('welcome')).toBeOnTheScreen()
+	expect(useSessionStore.getState()).toEqual({ server: elsewhere, session: null })
+	await waitFor(() => expect(player.call(getMe)).rejects.toThrow('401'))
+})
