@@ -36,7 +36,7 @@ test('signs in by password, with no offer of a code on a server that sends no ma
 test('changing the server signs out first', async () => {
 	const player = await world.player()
 	// Another address, as far as the app can tell.
-	const elsewhere = world.url.replace('127.0.0.1', '127.000.000.001')
+	const elsewhere = world.url.replace('127.0.0.1', 'localhost')
 	openApp(player)
 	await tap('open-settings')
 	await tap('open-server')
