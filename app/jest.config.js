@@ -19,6 +19,8 @@ module.exports = {
 	globalTeardown: './jest/stop-server.js',
 	setupFiles: ['react-native-gesture-handler/jestSetup', './jest/native-stand-ins.js'],
 	setupFilesAfterEnv: ['./jest/each-test.ts'],
+	// Its source, as Metro takes. In its CommonJS build a worklet captures all of React Native.
+	moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
 	transform: { '\\.mjs$': 'babel-jest' },
 	transformIgnorePatterns: [`node_modules/(?!${NEEDS_BABEL.join('|')})`],
 	// The first test of a file also compiles the screens that it opens.

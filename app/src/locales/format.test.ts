@@ -8,6 +8,7 @@ const format = () => renderHook(useFormat).result.current
 test('names every country, by its everyday name', () => {
 	const { country } = format()
 	expect(COUNTRY_CODES.filter((code) => country(code) === code)).toEqual([])
+	expect(new Set(COUNTRY_CODES.map(country)).size).toBe(COUNTRY_CODES.length)
 	expect(['US', 'GB', 'CN', 'TW'].map(country)).toEqual([
 		'United States',
 		'United Kingdom',

@@ -7,7 +7,6 @@ import { LANGUAGES, type Language, type LanguageTag } from './languages'
 type Instant = string | number | Date
 
 const RATING_DECIMALS = 4
-const ABBREVIATION = /^[A-Z.]+$/
 
 export interface Format {
 	/** 1,234,567 */
@@ -40,12 +39,9 @@ function createFormat(tag: string, { dates: locale, countries }: Language): Form
 		maximumFractionDigits: RATING_DECIMALS,
 	})
 	const percent = new Intl.NumberFormat(tag, { style: 'percent', maximumSignificantDigits: 2 })
-	const countryNames = (code: string): string[] => [countries[code] ?? code].flat()
-	// The shortest name in words is the everyday one: "China", not "People's Republic of China".
+	const countryNames = (code: string): string[] => [countries.all[code] ?? []].flat()
 	const country = (code: string): string =>
-		countryNames(code).reduce((best, name) =>
-			name.length < best.length && !ABBREVIATION.test(name) ? name : best,
-		)
+		countries.everyday[code] ?? countryNames(code)[0] ?? code
 	return {
 		number: (value) => whole.format(value),
 		rating: (value) => rating.format(value),

@@ -1,17 +1,17 @@
 import type { Locale } from 'date-fns'
 import { enUS } from 'date-fns/locale/en-US'
-import enCountries from 'i18n-iso-countries/langs/en.json'
 import { en } from './en'
+import { enCountries } from './en/countries'
 
 export interface Language {
 	catalogue: typeof en
 	dates: Locale
-	/** By ISO code: the name, or the several names that a country goes by. */
-	countries: Record<string, string | string[]>
+	/** By ISO code. A country is shown by its `everyday` name, or else by the first of `all`. */
+	countries: { everyday: Record<string, string>; all: Record<string, string | string[]> }
 }
 
 export const LANGUAGES = {
-	en: { catalogue: en, dates: enUS, countries: enCountries.countries },
+	en: { catalogue: en, dates: enUS, countries: enCountries },
 } satisfies Record<string, Language>
 
 export type LanguageTag = keyof typeof LANGUAGES
