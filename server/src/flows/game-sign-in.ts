@@ -5,13 +5,11 @@ import { loadProfile } from '#features/accounts/profiles'
 import type { Session } from '#features/accounts/sessions'
 import { advanceCode, CODE_ATTEMPTS, deadCode, loadCode } from '#features/game-sign-in/codes'
 import type { Device } from '#features/game-sign-in/devices'
-import {
-	type GameSession,
-	markGameHeard,
-	startGameSession,
-} from '#features/game-sign-in/game-sessions'
-import { markSeen } from '#features/presence/seen'
+import { markGameHeard } from '#features/game-sign-in/game-activity'
+import { type GameSession, startGameSession } from '#features/game-sign-in/game-sessions'
+import { markAtArcade, markSeen } from '#features/presence/seen'
 import { spendAttempt } from '#platform/attempts'
+import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { notFound } from '#platform/refusal'
 import { toCard } from '#visibility/cards'
@@ -80,4 +78,16 @@ export async function recordHeartbeat(
 		await markGameHeard(tx, session, { chartId }, clock.now())
 		await markSeen(tx, session.playerId, clock.now())
 	})
+}
+
+/** Shows a locked player's friends the play that has just been recorded. */
+export async function markPlayed(
+	tx: Tx,
+	session: GameSession,
+	playId: string,
+	now: Date,
+): Promise<void> {
+	await markGameHeard(tx, session, { playId }, now)
+	await markSeen(tx, session.playerId, now)
+	if (session.arcadeId) await markAtArcade(tx, session.playerId, session.arcadeId, now)
 }

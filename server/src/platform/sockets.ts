@@ -1,17 +1,28 @@
-import type { ServedFrame } from '@rhythm/core/contract/frames'
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import type { FrameToApp, ServedFrame } from '@rhythm/core/contract/frames'
 import type { WebSocket } from 'ws'
 
 /** A reader this far behind is dropped; it catches up over HTTP when it reconnects. */
 const MAX_UNSENT_BYTES = 1_000_000
 
+/** A write takes about 10 µs, so this many keep a request waiting for a few milliseconds. */
+const WRITES_PER_TURN = 500
+
 export class Connection {
+	/** Whether it has answered the last probe. */
+	responsive = true
+	/** Its session is over, so the frames that still wait their turn are dropped. */
+	ended = false
+	framesCounted = 0
+	countingSince = 0
+
 	constructor(
 		readonly socket: WebSocket,
 		readonly playerId: string,
 		readonly sessionId: string,
 	) {}
 
-	send(frame: ServedFrame): void {
+	send(frame: ServedFrame | FrameToApp): void {
 		this.sendJson(JSON.stringify(frame))
 	}
 
@@ -25,6 +36,7 @@ export class Connection {
 /** The sockets open on this process. */
 export class Sockets {
 	private readonly byPlayer = new Map<string, readonly Connection[]>()
+	private writes = 0
 
 	add(connection: Connection): void {
 		this.byPlayer.set(connection.playerId, [...this.of(connection.playerId), connection])
@@ -49,7 +61,33 @@ export class Sockets {
 		return [...this.byPlayer.values()].flat()
 	}
 
-	send(playerId: string, frame: ServedFrame): void {
+	send(playerId: string, frame: ServedFrame | FrameToApp): void {
 		for (const connection of this.of(playerId)) connection.send(frame)
+	}
+
+	/** Sends one frame to many players, letting other work run in between. */
+	async broadcast(playerIds: readonly string[], frame: ServedFrame | FrameToApp): Promise<void> {
+		const json = JSON.stringify(frame)
+		const connections = playerIds.flatMap((playerId) => this.of(playerId))
+		await this.paced(connections, (connection) => connection.sendJson(json))
+	}
+
+	/** Drops the sockets that did not answer the last probe, and probes the rest. */
+	async probe(): Promise<void> {
+		await this.paced(this.all(), (connection) => {
+			if (!connection.responsive) return connection.socket.terminate()
+			connection.responsive = false
+			connection.socket.ping()
+		})
+	}
+
+	async paced(
+		connections: readonly Connection[],
+		write: (connection: Connection) => void,
+	): Promise<void> {
+		for (const connection of connections) {
+			write(connection)
+			if (++this.writes % WRITES_PER_TURN === 0) await nextTurn()
+		}
 	}
 }

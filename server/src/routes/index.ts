@@ -1,16 +1,22 @@
 import { accountRoutes } from './accounts'
 import { arcadeRoutes } from './arcades'
 import type { Edge } from './edge/edge'
+import { friendRoutes } from './friends'
 import { gameSignInRoutes } from './game-sign-in'
 import { libraryRoutes } from './library'
+import { playerRoutes } from './players'
+import { presenceRoutes } from './presence'
 import { rebuildRoutes } from './rebuild'
 import { serverInfoRoutes } from './server-info'
 
 export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	accountRoutes,
 	arcadeRoutes,
+	friendRoutes,
 	gameSignInRoutes,
 	libraryRoutes,
+	playerRoutes,
+	presenceRoutes,
 	rebuildRoutes,
 	serverInfoRoutes,
 ]

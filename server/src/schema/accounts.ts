@@ -37,7 +37,10 @@ export const profiles = pgTable(
 		shareArcade: boolean(),
 		mutedAlerts: text({ enum: ALERT_KINDS }).array().notNull().default([]),
 	},
-	(table) => [index('profiles_search').on(table.searchKey)],
+	(table) => [
+		index('profiles_search').on(table.searchKey),
+		index('profiles_search_within').using('gin', table.searchKey.op('gin_trgm_ops')),
+	],
 )
 
 export const sessions = pgTable(

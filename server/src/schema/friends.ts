@@ -1,5 +1,6 @@
+import { sql } from 'drizzle-orm'
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { sessions, users } from './accounts'
 import { moment } from './columns'
 
 /** Two rows a pair, one from each side, so that a player's list is one index range. */
@@ -14,9 +15,16 @@ export const friendships = pgTable(
 			.references(() => users.id),
 		status: text({ enum: ['outgoing', 'incoming', 'accepted'] }).notNull(),
 		favourite: boolean().notNull().default(false),
+		/** When the player was last alerted about this favourite. */
+		alertedAt: moment(),
 		createdAt: moment().notNull(),
 	},
-	(table) => [primaryKey({ columns: [table.playerId, table.otherId] })],
+	(table) => [
+		primaryKey({ columns: [table.playerId, table.otherId] }),
+		index('friendships_favourite_of')
+			.on(table.otherId)
+			.where(sql`favourite`),
+	],
 )
 
 export const blocks = pgTable(
@@ -35,3 +43,12 @@ export const blocks = pgTable(
 		index('blocks_blocked').on(table.blockedId),
 	],
 )
+
+/** One for each phone, gone with its session. */
+export const pushTokens = pgTable('push_tokens', {
+	token: text().primaryKey(),
+	sessionId: uuid()
+		.notNull()
+		.unique('push_tokens_session_unique')
+		.references(() => sessions.id, { onDelete: 'cascade' }),
+})

@@ -1,6 +1,7 @@
 import { GAME_TYPES, LOCATION_TYPES } from '@rhythm/core/contract/fields'
 import { CODE_STATUSES } from '@rhythm/core/contract/game-sign-in'
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from './accounts'
 import { arcades } from './arcades'
 import { moment } from './columns'
@@ -49,13 +50,19 @@ export const gameSessions = pgTable(
 			.references(() => users.id),
 		/** The song in progress. */
 		chartId: uuid().references(() => charts.id),
+		lastPlayId: uuid(),
 		startedAt: moment().notNull(),
 		lastHeardAt: moment().notNull(),
+		/** False once friends have been told that the game went silent. */
+		live: boolean().notNull().default(true),
 		/** When it ends unless the player plays. */
 		idleAt: moment().notNull(),
 	},
 	(table) => [
 		index('game_sessions_player').on(table.playerId),
 		index('game_sessions_idle').on(table.idleAt),
+		index('game_sessions_live')
+			.on(table.lastHeardAt)
+			.where(sql`live`),
 	],
 )

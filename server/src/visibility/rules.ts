@@ -1,9 +1,14 @@
 import type { Visibility } from '@rhythm/core/contract/fields'
+import type { PlayerStatus } from '@rhythm/core/contract/status'
 
 export interface Privacy {
 	profileVisibility: Visibility
 	onlineVisibility: Visibility
 	appearOffline: boolean
+}
+
+export interface StatusPrivacy extends Privacy {
+	shareArcade: boolean | null
 }
 
 /** How a viewer stands to a player. `blocked` is a block in either direction. */
@@ -30,4 +35,15 @@ export function maySeeStatus(privacy: Privacy, relation: Relation): boolean {
 		maySeeProfile(privacy, relation) &&
 		allows(privacy.onlineVisibility, relation)
 	)
+}
+
+/** The part of a status that a viewer gets. Hidden is the same as never having been online. */
+export function statusFor(
+	subject: StatusPrivacy & { status: PlayerStatus },
+	relation: Relation,
+): PlayerStatus {
+	const { status } = subject
+	if (!maySeeStatus(subject, relation)) return { online: false }
+	if (relation === 'stranger') return { online: status.online }
+	return subject.shareArcade || !status.arcade ? status : { ...status, arcade: undefined }
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import { type Db, list } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import { LISTED_COLUMNS, type ListedRow } from './cards'
@@ -7,6 +7,22 @@ import { maySeeProfile, type Privacy, type Relation } from './rules'
 /** A player as one viewer stands to them: all that the rules need. */
 export interface Sight extends ListedRow, Privacy {
 	relation: Relation
+}
+
+/** An expression that gives the `Relation` of two ids. */
+export function relationOf(viewer: SQL, player: SQL): SQL {
+	return sql`case
+		when ${player} = ${viewer} then 'self'
+		when exists (
+			select from blocks
+			where (blocker_id, blocked_id) in ((${player}, ${viewer}), (${viewer}, ${player}))
+		) then 'blocked'
+		when exists (
+			select from friendships f
+			where f.player_id = ${viewer} and f.other_id = ${player} and f.status = 'accepted'
+		) then 'friend'
+		else 'stranger'
+	end`
 }
 
 /** Suspended and deleted players are absent from the map. */
@@ -18,18 +34,7 @@ export async function loadSights(
 	const rows = await db.rows<Sight>(sql`
 		select ${LISTED_COLUMNS},
 			online_visibility as "onlineVisibility", appear_offline as "appearOffline",
-			case
-				when users.id = ${viewerId} then 'self'
-				when exists (
-					select from blocks
-					where (blocker_id, blocked_id) in ((users.id, ${viewerId}), (${viewerId}, users.id))
-				) then 'blocked'
-				when exists (
-					select from friendships f
-					where f.player_id = ${viewerId} and f.other_id = users.id and f.status = 'accepted'
-				) then 'friend'
-				else 'stranger'
-			end as relation
+			${relationOf(sql`${viewerId}`, sql`users.id`)} as relation
 		from users join profiles on profiles.player_id = users.id
 		where users.id = any(${list(playerIds)}) and users.status = 'active'`)
 	return new Map(rows.map((row) => [row.playerId, row]))

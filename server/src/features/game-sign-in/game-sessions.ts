@@ -4,15 +4,14 @@ import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, desc, eq, gt, lte, type SQL, sql } from 'drizzle-orm'
 import { after, DAY, MINUTE } from '#platform/clock'
 import { type Db, list, type Tx } from '#platform/database/db'
-import { unauthorized } from '#platform/refusal'
 import { mintToken } from '#platform/tokens'
 import { arcades } from '#schema/arcades'
 import { devices, gameSessions } from '#schema/games'
 import { dropCodesApprovedBy } from './codes'
 import { type Device, DEVICE_COLUMNS, deviceLabel, toDeviceLabel } from './devices'
-import { gamesChanged } from './events'
+import { gamesChanged, playingChanged } from './events'
 
-const IDLE_LIMITS = { arcade: 10 * MINUTE, home: 30 * DAY }
+export const IDLE_LIMITS = { arcade: 10 * MINUTE, home: 30 * DAY }
 
 export interface GameSession extends Device {
 	gameSessionId: string
@@ -23,8 +22,11 @@ async function endWhere(tx: Tx, condition: SQL | undefined): Promise<number> {
 	const ended = await tx
 		.delete(gameSessions)
 		.where(condition)
-		.returning({ playerId: gameSessions.playerId })
-	for (const player of ended) tx.announce(gamesChanged(player))
+		.returning({ playerId: gameSessions.playerId, live: gameSessions.live })
+	for (const { playerId, live } of ended) {
+		tx.announce(gamesChanged({ playerId }))
+		if (live) tx.announce(playingChanged({ playerId, started: false }))
+	}
 	return ended.length
 }
 
@@ -50,6 +52,7 @@ export async function startGameSession(
 		idleAt: after(now, IDLE_LIMITS[locationType]),
 	})
 	tx.announce(gamesChanged({ playerId }))
+	tx.announce(playingChanged({ playerId, started: true }))
 	return token
 }
 
@@ -62,23 +65,6 @@ export async function findGameSessions(
 		select g.token_hash as "tokenHash", g.id as "gameSessionId", g.player_id as "playerId", ${DEVICE_COLUMNS}
 		from game_sessions g join devices on devices.id = g.device_id
 		where g.token_hash = any(${list(tokenHashes)}) and g.idle_at > ${now}`)
-}
-
-/** A finished play or a song in progress puts off the idle limit; a bare heartbeat does not. */
-export async function markGameHeard(
-	tx: Tx,
-	session: GameSession,
-	activity: { chartId: string | null } | 'played',
-	now: Date,
-): Promise<void> {
-	const chartId = activity === 'played' ? null : activity.chartId
-	const idleAt =
-		activity === 'played' || chartId ? after(now, IDLE_LIMITS[session.locationType]) : null
-	const heard = await tx.rows(sql`
-		update game_sessions
-		set last_heard_at = ${now}, chart_id = ${chartId}, idle_at = coalesce(${idleAt}, idle_at)
-		where id = ${session.gameSessionId} returning id`)
-	if (heard.length === 0) throw unauthorized()
 }
 
 export async function loadGameSessions(

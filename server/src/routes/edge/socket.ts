@@ -1,8 +1,10 @@
 import { frameToServer, SESSION_ENDED, SOCKET_PATH } from '@rhythm/core/contract/frames'
 import { route } from '@rhythm/core/contract/route'
+import type { WebSocket } from 'ws'
 import { z } from 'zod'
 import { sessionsEnded } from '#features/accounts/events'
 import { liveSessionIds, type Session } from '#features/accounts/sessions'
+import { batched } from '#platform/batch'
 import { SECOND } from '#platform/clock'
 import { eventsMissed } from '#platform/event-bus'
 import { parseInput } from '#platform/parse-input'
@@ -10,8 +12,11 @@ import { invalidInput } from '#platform/refusal'
 import { Connection } from '#platform/sockets'
 import type { Edge } from './edge'
 import { toRefusal } from './errors'
+import { admitFrame, limitSockets } from './socket-limits'
 
 export const MAX_FRAME_BYTES = 32_000
+const PROBE_INTERVAL = 30 * SECOND
+const TRY_AGAIN_LATER = 1013
 
 const openSocket = route({
 	method: 'GET',
@@ -33,7 +38,8 @@ function parseJson(text: string): unknown {
 }
 
 export function serveSocket(edge: Edge): void {
-	const { sockets, bus, jobs, db, log } = edge.platform
+	const { sockets, bus, jobs, db, log, clock, settings } = edge.platform
+	const limited = settings.FLOOD_LIMITS !== 'off'
 
 	async function receive(connection: Connection, text: string): Promise<void> {
 		let sent: unknown
@@ -53,37 +59,61 @@ export function serveSocket(edge: Edge): void {
 			db,
 			connections.map(({ sessionId }) => sessionId),
 		)
-		for (const { sessionId, socket } of connections) {
-			if (!live.has(sessionId)) socket.close(SESSION_ENDED, 'session ended')
+		for (const connection of connections) {
+			connection.ended ||= !live.has(connection.sessionId)
+			if (connection.ended) connection.socket.close(SESSION_ENDED, 'session ended')
 		}
+	}
+
+	const recheck = batched(async (connections: readonly Connection[]) => {
+		await closeEnded(connections)
+		return [...connections]
+	})
+
+	function accept(socket: WebSocket, { playerId, sessionId }: Session): void {
+		const connection = new Connection(socket, playerId, sessionId)
+		sockets.add(connection)
+		if (limited) limitSockets(sockets, playerId)
+		// A sign-out between the token's check and now found no socket to close.
+		let turn: Promise<unknown> = Promise.all([
+			recheck(connection),
+			...edge.connectHandlers.map((handler) => handler(connection)),
+		]).catch((error: unknown) =>
+			socket.close(TRY_AGAIN_LATER, toRefusal(error, log, SOCKET_PATH).code),
+		)
+		socket.on('message', (data: Buffer) => {
+			if (
+				socket.readyState !== socket.OPEN ||
+				(limited && !admitFrame(connection, clock.now()))
+			)
+				return
+			turn = turn.then(() =>
+				connection.ended ? undefined : receive(connection, data.toString()),
+			)
+		})
+		socket.on('pong', () => (connection.responsive = true))
+		socket.on('close', () => {
+			sockets.remove(connection)
+			for (const handler of edge.closeHandlers) handler(connection)
+		})
 	}
 
 	edge.app.get(
 		SOCKET_PATH,
 		{ websocket: true, config: { contract: openSocket } },
-		(socket, request) => {
-			const { playerId, sessionId } = request.caller as Session
-			const connection = new Connection(socket, playerId, sessionId)
-			sockets.add(connection)
-			let turn: Promise<unknown> = Promise.all(
-				edge.connectHandlers.map((handler) => handler(connection)),
-			).catch((error: unknown) => socket.close(1013, toRefusal(error, log, SOCKET_PATH).code))
-			socket.on('message', (data: Buffer) => {
-				turn = turn.then(() => receive(connection, data.toString()))
-			})
-			socket.on('close', () => {
-				sockets.remove(connection)
-				for (const handler of edge.closeHandlers) handler(connection)
-			})
-		},
+		(socket, request) => accept(socket, request.caller as Session),
 	)
+
+	// Not a job: an answer takes real time, however far the clock is moved.
+	const probing = setInterval(() => void sockets.probe(), PROBE_INTERVAL).unref()
+	edge.app.addHook('onClose', () => clearInterval(probing))
 
 	bus.on(sessionsEnded, (ended) =>
 		closeEnded(ended.flatMap(({ playerId }) => sockets.of(playerId))),
 	)
 	bus.on(eventsMissed, async () => {
 		await closeEnded(sockets.all())
-		for (const connection of sockets.all()) connection.send({ type: 'resync' })
+		await sockets.paced(sockets.all(), (connection) => connection.send({ type: 'resync' }))
 	})
 	// A process can die between a sign-out's commit and its event.
 	jobs.every(30 * SECOND, 'close sockets of ended sessions', () => closeEnded(sockets.all()))

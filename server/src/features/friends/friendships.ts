@@ -1,0 +1,124 @@
+import type { FriendshipState } from '@rhythm/core/contract/friends'
+import { MAX_FRIENDS } from '@rhythm/core/rules/presence'
+import { sql } from 'drizzle-orm'
+import { only, type Tx } from '#platform/database/db'
+import { notFound, Refusal } from '#platform/refusal'
+import type { friendships } from '#schema/friends'
+import { friendshipStarted, requestReceived, tieChanged } from './events'
+
+/** The caller and another player. Both are locked, so their counts hold until the commit. */
+export interface Pair {
+	playerId: string
+	otherId: string
+}
+
+type Status = typeof friendships.$inferSelect.status
+
+/** One answer for every cause on the other's side, so that it never tells of a block. */
+export function notAvailable(): Refusal {
+	return new Refusal(404, 'not_available', 'This player cannot be added as a friend.')
+}
+
+export function announcePair(tx: Tx, { playerId, otherId }: Pair, kind = tieChanged): void {
+	tx.announce(kind({ viewerId: playerId, playerId: otherId }))
+	tx.announce(kind({ viewerId: otherId, playerId }))
+}
+
+export async function statusOf(tx: Tx, { playerId, otherId }: Pair): Promise<Status | undefined> {
+	const [row] = await tx.rows<{ status: Status }>(
+		sql`select status from friendships where player_id = ${playerId} and other_id = ${otherId}`,
+	)
+	return row?.status
+}
+
+async function countTies(tx: Tx, playerId: string): Promise<Record<Status, number>> {
+	return only(
+		await tx.rows<Record<Status, number>>(sql`
+			select count(*) filter (where status = 'accepted')::int as accepted,
+				count(*) filter (where status = 'incoming')::int as incoming,
+				count(*) filter (where status = 'outgoing')::int as outgoing
+			from friendships where player_id = ${playerId}`),
+	)
+}
+
+async function requireRoom(tx: Tx, { playerId, otherId }: Pair, maxPending: number): Promise<void> {
+	const mine = await countTies(tx, playerId)
+	if (mine.accepted >= MAX_FRIENDS) {
+		throw new Refusal(409, 'too_many_friends', `You can have ${MAX_FRIENDS} friends at most.`)
+	}
+	if (mine.outgoing >= maxPending) {
+		const message = `You have ${maxPending} requests waiting. Cancel one first.`
+		throw new Refusal(409, 'too_many_requests_sent', message)
+	}
+	const theirs = await countTies(tx, otherId)
+	if (theirs.accepted >= MAX_FRIENDS || theirs.incoming >= maxPending) throw notAvailable()
+}
+
+/** Accepting twice is no error: the first answer may have been lost. */
+export async function acceptRequest(tx: Tx, pair: Pair): Promise<void> {
+	const status = await statusOf(tx, pair)
+	if (status === 'accepted') return
+	if (status !== 'incoming') throw notFound('friend request')
+	await requireRoom(tx, pair, Infinity)
+	const { playerId, otherId } = pair
+	await tx.rows(sql`
+		update friendships set status = 'accepted'
+		where (player_id, other_id) in ((${playerId}, ${otherId}), (${otherId}, ${playerId}))`)
+	announcePair(tx, pair, friendshipStarted)
+}
+
+export async function sendRequest(
+	tx: Tx,
+	pair: Pair,
+	{ now, maxPending }: { now: Date; maxPending: number },
+): Promise<FriendshipState> {
+	const status = await statusOf(tx, pair)
+	if (status === 'outgoing') return status
+	if (status) {
+		await acceptRequest(tx, pair)
+		return 'friend'
+	}
+	await requireRoom(tx, pair, maxPending)
+	const { playerId, otherId } = pair
+	await tx.rows(sql`
+		insert into friendships (player_id, other_id, status, created_at)
+		values (${playerId}, ${otherId}, 'outgoing', ${now}), (${otherId}, ${playerId}, 'incoming', ${now})`)
+	announcePair(tx, pair)
+	const listening = await tx.rows(sql`
+		select from profiles where player_id = ${otherId} and 'friendRequests' <> all(muted_alerts)`)
+	if (listening.length > 0) tx.announce(requestReceived({ viewerId: otherId, playerId }))
+	return 'outgoing'
+}
+
+/** Ends a friendship or a request, whichever there is. */
+export async function endTie(tx: Tx, pair: Pair): Promise<void> {
+	const { playerId, otherId } = pair
+	const ended = await tx.rows(sql`
+		delete from friendships
+		where (player_id, other_id) in ((${playerId}, ${otherId}), (${otherId}, ${playerId}))
+		returning 1`)
+	if (ended.length > 0) announcePair(tx, pair)
+}
+
+export async function setFavourite(tx: Tx, pair: Pair, favourite: boolean): Promise<void> {
+	const { playerId, otherId } = pair
+	const changed = await tx.rows(sql`
+		update friendships set favourite = ${favourite}
+		where player_id = ${playerId} and other_id = ${otherId} and status = 'accepted' returning 1`)
+	if (changed.length === 0) throw notFound('friend')
+	tx.announce(tieChanged({ viewerId: playerId, playerId: otherId }))
+}
+
+/** Rows are locked in key order, since two friends may delete their accounts at once. */
+export async function eraseFriendships(tx: Tx, playerId: string): Promise<void> {
+	const ended = await tx.rows<{ viewerId: string }>(sql`
+		delete from friendships where (player_id, other_id) in (
+			select player_id, other_id from friendships
+			where player_id = ${playerId} or (other_id = ${playerId} and player_id = any(array(
+				select other_id from friendships where player_id = ${playerId})))
+			order by player_id, other_id for update)
+		returning player_id as "viewerId"`)
+	for (const { viewerId } of ended) {
+		if (viewerId !== playerId) tx.announce(tieChanged({ viewerId, playerId }))
+	}
+}

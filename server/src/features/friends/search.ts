@@ -1,0 +1,37 @@
+import type { ListedPlayer } from '@rhythm/core/contract/player'
+import { foldForSearch } from '@rhythm/core/rules/text'
+import { type SQL, sql } from 'drizzle-orm'
+import type { Db } from '#platform/database/db'
+import { LISTED_COLUMNS, type ListedRow, toListed } from '#visibility/cards'
+
+const MAX_FOUND = 30
+/** The trigram index cannot serve less. */
+const HAS_TRIGRAM = /.{3}/u
+const LAST_CODE_POINT = '\u{10FFFF}'
+
+/** Blocks make no difference: a missing name would tell the blocked player. */
+export async function findPlayers(
+	db: Db,
+	viewerId: string,
+	typed: string,
+): Promise<ListedPlayer[]> {
+	const key = foldForSearch(typed).replace(/\s+/g, ' ')
+	if (key === '') return []
+	const find = (match: SQL, limit: number): Promise<ListedRow[]> =>
+		db.rows(sql`
+			select ${LISTED_COLUMNS} from profiles join users on users.id = profiles.player_id
+			where users.status = 'active' and users.id <> ${viewerId} and ${match} limit ${limit}`)
+
+	const startsWith = sql`search_key >= ${key} and search_key < ${key + LAST_CODE_POINT}`
+	const found = await find(sql`${startsWith} order by search_key`, MAX_FOUND)
+	if (found.length < MAX_FOUND && HAS_TRIGRAM.test(key)) {
+		const pattern = `%${key.replace(/[\\%_]/g, '\\$&')}%`
+		// Unsorted, so that the search can stop at the limit however many names match.
+		const holding = await find(
+			sql`search_key like ${pattern} and not (${startsWith})`,
+			MAX_FOUND - found.length,
+		)
+		found.push(...holding.sort((a, b) => a.displayName.localeCompare(b.displayName, 'en')))
+	}
+	return found.map(toListed)
+}

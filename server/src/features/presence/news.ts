@@ -1,0 +1,30 @@
+import type { StatusPrivacy } from '#visibility/rules'
+
+/** What has happened around one player since their viewers were last told. */
+export class News {
+	/** Their status changed, as it would look to a friend who may see it. */
+	status = false
+	/** They came online or started playing. */
+	arrived = false
+	/** Everyone who lists them needs their row again. */
+	card = false
+	/** The settings that they have changed from. */
+	readonly formerPrivacy: StatusPrivacy[] = []
+	/** Viewers who need their row again. */
+	readonly tiedViewers = new Set<string>()
+	readonly newFriends = new Set<string>()
+
+	noteStatus(arrived: boolean): void {
+		this.status = true
+		this.arrived ||= arrived
+	}
+
+	absorb(other: News): void {
+		this.status ||= other.status
+		this.arrived ||= other.arrived
+		this.card ||= other.card
+		this.formerPrivacy.push(...other.formerPrivacy)
+		for (const viewerId of other.tiedViewers) this.tiedViewers.add(viewerId)
+		for (const viewerId of other.newFriends) this.newFriends.add(viewerId)
+	}
+}

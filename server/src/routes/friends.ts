@@ -1,0 +1,93 @@
+import * as api from '@rhythm/core/contract/friends'
+import { addBlock, liftBlock, loadBlocked, requireNoBlock } from '#features/friends/blocks'
+import { blocksChanged } from '#features/friends/events'
+import { loadFriendLists } from '#features/friends/friend-list'
+import {
+	acceptRequest,
+	endTie,
+	notAvailable,
+	sendRequest,
+	setFavourite,
+	statusOf,
+} from '#features/friends/friendships'
+import { keepPushToken } from '#features/friends/push-tokens'
+import { changeTie } from '#flows/change-tie'
+import { lockSession } from '#flows/lock-session'
+import { batched } from '#platform/batch'
+import { notFound } from '#platform/refusal'
+import type { Edge } from './edge/edge'
+
+const QUOTAS = { maxPending: 200, maxBlocks: 2000 }
+const NO_QUOTAS = { maxPending: Infinity, maxBlocks: Infinity }
+
+export function friendRoutes(edge: Edge): void {
+	const { platform } = edge
+	const { db, clock, transact, bus, sockets, settings } = platform
+	const { maxPending, maxBlocks } = settings.FLOOD_LIMITS === 'off' ? NO_QUOTAS : QUOTAS
+
+	const listOf = batched((viewerIds: readonly string[]) =>
+		loadFriendLists(db, viewerIds, clock.now()),
+	)
+	edge.handle(api.listFriends, ({ caller }) => listOf(caller.playerId))
+
+	edge.handle(
+		api.requestFriend,
+		({ caller, body }) =>
+			changeTie(platform, caller, body.playerId, async (tx, pair, other) => {
+				if (other !== 'active') throw notAvailable()
+				await requireNoBlock(tx, pair)
+				return { state: await sendRequest(tx, pair, { now: clock.now(), maxPending }) }
+			}),
+		{ perMinute: 30 },
+	)
+
+	edge.handle(api.acceptFriend, ({ caller, params }) =>
+		changeTie(platform, caller, params.playerId, async (tx, pair, other) => {
+			if (other !== 'active') throw notFound('friend request')
+			await acceptRequest(tx, pair)
+			return { state: 'friend' as const }
+		}),
+	)
+
+	edge.handle(api.declineFriend, ({ caller, params }) =>
+		changeTie(platform, caller, params.playerId, async (tx, pair) => {
+			if ((await statusOf(tx, pair)) === 'incoming') await endTie(tx, pair)
+		}),
+	)
+
+	edge.handle(api.removeFriend, ({ caller, params }) =>
+		changeTie(platform, caller, params.playerId, endTie),
+	)
+
+	edge.handle(api.updateFriend, ({ caller, params, body }) =>
+		changeTie(platform, caller, params.playerId, (tx, pair) =>
+			setFavourite(tx, pair, body.favourite),
+		),
+	)
+
+	edge.handle(api.blockPlayer, ({ caller, body }) =>
+		changeTie(platform, caller, body.playerId, (tx, pair, other) => {
+			if (other === 'deleted') throw notFound('player')
+			return addBlock(tx, pair, { now: clock.now(), maxBlocks })
+		}),
+	)
+
+	edge.handle(api.unblockPlayer, ({ caller, params }) =>
+		changeTie(platform, caller, params.playerId, liftBlock),
+	)
+
+	edge.handle(api.listBlocks, async ({ caller }) => ({
+		rows: await loadBlocked(db, caller.playerId),
+	}))
+
+	edge.handle(api.registerPushToken, ({ caller, body }) =>
+		transact(async (tx) => {
+			await lockSession(tx, caller)
+			await keepPushToken(tx, caller.sessionId, body.token)
+		}),
+	)
+
+	bus.on(blocksChanged, (changes) => {
+		for (const { playerId } of changes) sockets.send(playerId, { type: 'blocks.changed' })
+	})
+}

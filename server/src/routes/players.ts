@@ -1,0 +1,26 @@
+import * as api from '@rhythm/core/contract/players'
+import { compare } from '#features/friends/compare'
+import { findPlayers } from '#features/friends/search'
+import { loadProfileFor } from '#visibility/profile'
+import type { Edge } from './edge/edge'
+
+export function playerRoutes(edge: Edge): void {
+	const { platform } = edge
+	const { db, clock } = platform
+
+	edge.handle(
+		api.searchPlayers,
+		async ({ caller, query }) => ({
+			rows: await findPlayers(db, caller.playerId, query.search),
+		}),
+		{ perMinute: 240 },
+	)
+
+	edge.handle(api.getPlayer, async ({ caller, params }) =>
+		JSON.stringify(await loadProfileFor(db, caller.playerId, params.id, clock.now())),
+	)
+
+	edge.handle(api.comparePlayer, ({ caller, params, query }) =>
+		compare(platform, { playerId: caller.playerId, otherId: params.id }, query),
+	)
+}
