@@ -70,8 +70,15 @@ CREATE TABLE "friendships" (
 	"other_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"favourite" boolean DEFAULT false NOT NULL,
+	"alerted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "friendships_player_id_other_id_pk" PRIMARY KEY("player_id","other_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_tokens_session_unique" UNIQUE("session_id")
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -93,8 +100,10 @@ CREATE TABLE "game_sessions" (
 	"device_id" uuid NOT NULL,
 	"player_id" uuid NOT NULL,
 	"chart_id" uuid,
+	"last_play_id" uuid,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"last_heard_at" timestamp (3) with time zone NOT NULL,
+	"live" boolean DEFAULT true NOT NULL,
 	"idle_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "game_sessions_token_unique" UNIQUE("token_hash"),
 	CONSTRAINT "game_sessions_device_unique" UNIQUE("device_id")
@@ -177,7 +186,10 @@ CREATE TABLE "progress" (
 --> statement-breakpoint
 CREATE TABLE "presence" (
 	"player_id" uuid PRIMARY KEY NOT NULL,
-	"last_seen_at" timestamp (3) with time zone NOT NULL
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"phase" text DEFAULT 'left' NOT NULL,
+	"arcade_id" uuid,
+	"arcade_played_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "frozen_ratings" (
@@ -253,6 +265,7 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_sessions" ADD CONSTRAINT "game_sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_sessions" ADD CONSTRAINT "game_sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -264,19 +277,25 @@ ALTER TABLE "packs" ADD CONSTRAINT "packs_author_id_users_id_fk" FOREIGN KEY ("a
 ALTER TABLE "songs" ADD CONSTRAINT "songs_pack_id_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."packs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress" ADD CONSTRAINT "progress_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence" ADD CONSTRAINT "presence_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rank_history" ADD CONSTRAINT "rank_history_player_id_profiles_player_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."profiles"("player_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> statement-breakpoint
+CREATE INDEX "profiles_search_within" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "friendships_favourite_of" ON "friendships" USING btree ("other_id") WHERE favourite;--> statement-breakpoint
 CREATE INDEX "devices_arcade" ON "devices" USING btree ("arcade_id");--> statement-breakpoint
 CREATE INDEX "game_sessions_player" ON "game_sessions" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "game_sessions_idle" ON "game_sessions" USING btree ("idle_at");--> statement-breakpoint
+CREATE INDEX "game_sessions_live" ON "game_sessions" USING btree ("last_heard_at") WHERE live;--> statement-breakpoint
 CREATE INDEX "charts_song" ON "charts" USING btree ("song_id","position");--> statement-breakpoint
 CREATE INDEX "charts_difficulty" ON "charts" USING btree ("difficulty","id");--> statement-breakpoint
 CREATE INDEX "songs_pack" ON "songs" USING btree ("pack_id","position");--> statement-breakpoint
 CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
 CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at");--> statement-breakpoint
 CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint
+CREATE INDEX "presence_present" ON "presence" USING btree ("last_seen_at") WHERE phase <> 'left';--> statement-breakpoint
+CREATE INDEX "presence_at_arcade" ON "presence" USING btree ("arcade_played_at") WHERE arcade_played_at is not null;--> statement-breakpoint
 CREATE INDEX "ratings_world" ON "ratings" USING btree ("board","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "ratings_country" ON "ratings" USING btree ("board","country","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "ratings_region" ON "ratings" USING btree ("board","country","region","shortfall","reached_at","player_id") WHERE listed;
