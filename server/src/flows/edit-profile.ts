@@ -5,8 +5,10 @@ import { isRegionOf } from '@rhythm/core/rules/places'
 import { lockCaller } from '#features/accounts/lock'
 import { loadMe, type ServedMe } from '#features/accounts/me'
 import { loadProfile, updateProfile } from '#features/accounts/profiles'
+import { expireCachedPages } from '#features/rankings/shared-state'
 import type { Platform } from '#platform/platform'
 import { invalidInput } from '#platform/refusal'
+import { announceProfileChange } from './announce-profile-change'
 import { movePlayer } from './move-player'
 
 export function editProfile(
@@ -19,6 +21,13 @@ export function editProfile(
 		const now = clock.now()
 		const profile = await loadProfile(tx, playerId)
 
+		const mutedAlerts = ALERT_KINDS.filter(
+			(kind) => !(alerts?.[kind] ?? !profile.mutedAlerts.includes(kind)),
+		)
+		await updateProfile(tx, playerId, { ...changes, mutedAlerts })
+		await announceProfileChange(tx, profile)
+		if (changes.displayName ?? changes.profileVisibility) await expireCachedPages(tx)
+
 		const newCountry = country ?? profile.country
 		const place = {
 			country: newCountry,
@@ -29,11 +38,6 @@ export function editProfile(
 				throw invalidInput('region', FIELD_PROBLEMS.region_unknown)
 			await movePlayer(tx, profile, place, now)
 		}
-
-		const mutedAlerts = ALERT_KINDS.filter(
-			(kind) => !(alerts?.[kind] ?? !profile.mutedAlerts.includes(kind)),
-		)
-		await updateProfile(tx, playerId, { ...changes, mutedAlerts })
 		return loadMe(tx, playerId, now)
 	})
 }

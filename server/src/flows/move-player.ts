@@ -1,8 +1,10 @@
 import { nextMoveAt, type Profile, updateProfile } from '#features/accounts/profiles'
+import { expireCachedPages } from '#features/rankings/shared-state'
+import { writeRatings } from '#features/rankings/write-ratings'
 import type { Tx } from '#platform/database/db'
 import { Refusal } from '#platform/refusal'
 
-/** Moves a locked player to another country or region. */
+/** Moves a locked player to another country or region, on every board at once. */
 export async function movePlayer(
 	tx: Tx,
 	profile: Profile,
@@ -20,4 +22,6 @@ export async function movePlayer(
 		)
 	}
 	await updateProfile(tx, profile.playerId, { ...place, movedAt: now })
+	await expireCachedPages(tx)
+	await writeRatings(tx, [profile.playerId])
 }

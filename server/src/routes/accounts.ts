@@ -6,6 +6,7 @@ import { loadProfile } from '#features/accounts/profiles'
 import { endSession } from '#features/accounts/sessions'
 import { findUserByEmail, updateUser } from '#features/accounts/users'
 import { changePassword } from '#flows/change-password'
+import { deleteAccount } from '#flows/delete-account'
 import { editProfile } from '#flows/edit-profile'
 import { signInWithCode, signInWithPassword } from '#flows/sign-in'
 import { signUp } from '#flows/sign-up'
@@ -45,6 +46,8 @@ export function accountRoutes(edge: Edge): void {
 	edge.handle(api.getMe, ({ caller }) => loadMe(db, caller.playerId, clock.now()))
 
 	edge.handle(api.updateMe, ({ caller, body }) => editProfile(platform, caller.playerId, body))
+
+	edge.handle(api.deleteMe, ({ caller }) => deleteAccount(platform, caller.playerId))
 
 	edge.handle(api.setPassword, ({ caller, body, request }) =>
 		changePassword(platform, caller, body, request.ip),

@@ -5,7 +5,9 @@ import { friendRoutes } from './friends'
 import { gameSignInRoutes } from './game-sign-in'
 import { libraryRoutes } from './library'
 import { playerRoutes } from './players'
+import { playRoutes } from './plays'
 import { presenceRoutes } from './presence'
+import { rankingRoutes } from './rankings'
 import { rebuildRoutes } from './rebuild'
 import { serverInfoRoutes } from './server-info'
 
@@ -16,7 +18,9 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	gameSignInRoutes,
 	libraryRoutes,
 	playerRoutes,
+	playRoutes,
 	presenceRoutes,
+	rankingRoutes,
 	rebuildRoutes,
 	serverInfoRoutes,
 ]

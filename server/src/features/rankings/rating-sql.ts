@@ -48,3 +48,9 @@ export function countsOf(entries: SQL): SQL {
 		group by 1, 2, 3, 4 having sum(players) <> 0
 		order by 1, 2, 3, 4`
 }
+
+/** The condition on `bests` for one board, given as its number. */
+export function bestsOnBoard(board: SQL): SQL {
+	return sql`bests.pad_only = (${board} % 2 = 1)
+		and (${sql.raw(TYPES)})[${board} / 2 + 1] in ('all', bests.game_type)`
+}

@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm'
+import type { Tx } from '#platform/database/db'
+import { digest } from '#platform/tokens'
+import { oneTimeCodes, profiles, users } from '#schema/accounts'
+import { createUser, loadUser } from './users'
+
+/** A real date could tie two emptied rows to each other, or to a person. */
+const NO_DATE = new Date(0)
+
+/** Frees the name and the address. Only the bare id stays, marked as deleted. */
+export async function eraseAccount(tx: Tx, playerId: string): Promise<void> {
+	const { email } = await loadUser(tx, playerId)
+	if (email) await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.emailHash, digest(email)))
+	await tx.delete(profiles).where(eq(profiles.playerId, playerId))
+	await tx
+		.update(users)
+		.set({
+			status: 'deleted',
+			email: null,
+			emailConfirmed: false,
+			passwordHash: null,
+			role: 'player',
+			createdAt: NO_DATE,
+		})
+		.where(eq(users.id, playerId))
+}
+
+/** A new id for what outlives an account, so that nothing leads back to the old one. */
+export async function createDeletedPlayer(tx: Tx): Promise<string> {
+	return (await createUser(tx, { status: 'deleted', createdAt: NO_DATE })).id
+}

@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm'
+import { type Db, list, type Tx } from '#platform/database/db'
+import { BEST_COLUMNS, bestsOfPlays, xpOfPlays } from './counting-sql'
+import { packLock } from './pack-lock'
+
+/** Works out locked players' bests and XP again, from their plays that still count. */
+export async function recountPlays(tx: Tx, playerIds: readonly string[]): Promise<void> {
+	const ids = list(playerIds)
+	const theirs = sql`plays.player_id = any(${ids})`
+	await tx.rows(sql`
+		with counted as (${bestsOfPlays(theirs)}), dropped as (
+			delete from bests where player_id = any(${ids})
+			and (player_id, pad_only, chart_id) not in (select player_id, pad_only, chart_id from counted)
+		)
+		insert into bests (${BEST_COLUMNS}) select * from counted
+		on conflict (player_id, pad_only, chart_id) do update
+		set (play_id, played_at, score, points) =
+			(excluded.play_id, excluded.played_at, excluded.score, excluded.points)
+		where (bests.play_id, bests.points) <> (excluded.play_id, excluded.points)`)
+	await tx.rows(sql`delete from progress where player_id = any(${ids})`)
+	await tx.rows(sql`
+		insert into progress (player_id, xp)
+		select player_id, xp from (${xpOfPlays(theirs)}) as earned join profiles using (player_id)`)
+}
+
+/** Waits for the pack's plays under way, holds back new ones, and queues all who have played it. */
+export async function queuePackRecount(tx: Tx, packId: string): Promise<void> {
+	await tx.rows(sql`select pg_advisory_xact_lock(${packLock(sql`${packId}::uuid`)})`)
+	await tx.rows(sql`
+		insert into pending_recounts (player_id)
+		select distinct player_id from bests
+		join charts on charts.id = chart_id join songs on songs.id = song_id
+		where pack_id = ${packId} order by player_id
+		on conflict (player_id) do update set player_id = excluded.player_id`)
+}
+
+export async function pendingRecountIds(db: Db, limit: number): Promise<string[]> {
+	const rows = await db.rows<{ id: string }>(
+		sql`select player_id as id from pending_recounts order by player_id limit ${limit}`,
+	)
+	return rows.map(({ id }) => id)
+}
+
+/** Takes locked players off the queue, and gives those that no other process had taken. */
+export async function claimRecounts(tx: Tx, playerIds: readonly string[]): Promise<string[]> {
+	const rows = await tx.rows<{ id: string }>(sql`
+		delete from pending_recounts where player_id in (
+			select player_id from pending_recounts where player_id = any(${list(playerIds)})
+			order by player_id for update
+		) returning player_id as id`)
+	return rows.map(({ id }) => id)
+}

@@ -1,0 +1,27 @@
+import type { BoardRanks } from '@rhythm/core/contract/rankings'
+import { ratingOfSteps } from '@rhythm/core/rules/rating'
+import { type SQL, sql } from 'drizzle-orm'
+import type { Db } from '#platform/database/db'
+import { boardAt } from './boards'
+import { LISTS, type PlaceScope } from './list-sql'
+
+function placingIn(scope: PlaceScope): SQL {
+	const { members, countAhead, total } = LISTS[scope]
+	return sql`(
+		with ${members} select json_build_object('rank', ${countAhead('ask')} + 1, 'total', ${total})
+	)`
+}
+
+export async function loadPlayerRanks(db: Db, playerId: string): Promise<BoardRanks[]> {
+	const rows = await db.rows<
+		Pick<BoardRanks, PlaceScope> & { board: number; rating: number }
+	>(sql`
+		select board, rating, ${placingIn('world')} as world, ${placingIn('country')} as country,
+			${placingIn('region')} as region
+		from ratings as ask where player_id = ${playerId} and listed order by board`)
+	return rows.map(({ board, rating, ...placings }) => ({
+		...boardAt(board),
+		rating: ratingOfSteps(rating),
+		...placings,
+	}))
+}

@@ -1,0 +1,25 @@
+import { createDeletedPlayer, eraseAccount } from '#features/accounts/erase'
+import { lockCaller } from '#features/accounts/lock'
+import { disownPacks } from '#features/library/pack-status'
+import { anonymisePlays } from '#features/plays/amend-plays'
+import { dropPassesOf } from '#features/rankings/passes'
+import { expireCachedPages } from '#features/rankings/shared-state'
+import { writeRatings } from '#features/rankings/write-ratings'
+import type { Platform } from '#platform/platform'
+import { endAllAccess } from './end-all-access'
+import { eraseSocialData } from './erase-social-data'
+
+/** The player's plays and best scores stay, under a new id that is tied to nothing. */
+export function deleteAccount({ transact }: Platform, playerId: string): Promise<void> {
+	return transact(async (tx) => {
+		await lockCaller(tx, playerId)
+		await endAllAccess(tx, playerId)
+		await eraseSocialData(tx, playerId)
+		await disownPacks(tx, playerId)
+		await anonymisePlays(tx, playerId, await createDeletedPlayer(tx))
+		await dropPassesOf(tx, playerId)
+		await eraseAccount(tx, playerId)
+		await expireCachedPages(tx)
+		await writeRatings(tx, [playerId])
+	})
+}

@@ -1,0 +1,56 @@
+import { accountChanged } from '#features/accounts/events'
+import { lockPlayers } from '#features/accounts/lock'
+import { forgetLastPlay } from '#features/game-sign-in/game-activity'
+import { markPackHidden } from '#features/library/pack-status'
+import { markPlayHidden, ownerOfPlay } from '#features/plays/amend-plays'
+import {
+	claimRecounts,
+	pendingRecountIds,
+	queuePackRecount,
+	recountPlays,
+} from '#features/plays/recount'
+import { expireCachedPages } from '#features/rankings/shared-state'
+import { writeRatings } from '#features/rankings/write-ratings'
+import type { Tx } from '#platform/database/db'
+import type { Platform } from '#platform/platform'
+
+/** Small enough that a batch keeps its players' own plays waiting for only a moment. */
+export const RECOUNT_BATCH = 100
+
+async function recount(tx: Tx, playerIds: string[]): Promise<void> {
+	await recountPlays(tx, playerIds)
+	await expireCachedPages(tx)
+	await writeRatings(tx, playerIds)
+	for (const playerId of playerIds) tx.announce(accountChanged({ playerId }))
+}
+
+/** Stops a play from counting. To suspend its player too, suspend first. */
+export async function hidePlay(tx: Tx, playId: string): Promise<void> {
+	await lockPlayers(tx, [await ownerOfPlay(tx, playId)])
+	await markPlayHidden(tx, playId)
+	await forgetLastPlay(tx, playId)
+	// A deletion that held the lock first has handed the play on.
+	const playerIds = [await ownerOfPlay(tx, playId)]
+	await lockPlayers(tx, playerIds)
+	await recount(tx, playerIds)
+}
+
+/** Hides a pack at once; `runRecounts` then takes its plays out. To suspend too, hide first. */
+export async function hidePack(tx: Tx, packId: string): Promise<void> {
+	await markPackHidden(tx, packId)
+	await queuePackRecount(tx, packId)
+}
+
+/** Each batch leaves the queue in the transaction that recounts it, so a restart loses nothing. */
+export async function runRecounts({ db, transact }: Platform, stopped: AbortSignal): Promise<void> {
+	while (!stopped.aborted) {
+		const waiting = await pendingRecountIds(db, RECOUNT_BATCH)
+		if (waiting.length === 0) return
+		await transact(async (tx) => {
+			await lockPlayers(tx, waiting)
+			await recount(tx, await claimRecounts(tx, waiting))
+		})
+		// The embedded database never yields to the event loop by itself.
+		await new Promise(setImmediate)
+	}
+}

@@ -1,0 +1,39 @@
+import * as api from '@rhythm/core/contract/plays'
+import { gradeOf } from '@rhythm/core/rules/scoring'
+import { playRecorded } from '#features/plays/events'
+import { loadLeaderboard } from '#features/plays/leaderboard'
+import { loadPlayerBests } from '#features/plays/player-bests'
+import { runRecounts } from '#flows/hide-scores'
+import { recordPlay } from '#flows/record-play'
+import { SECOND } from '#platform/clock'
+import { requireVisibleProfile } from '#visibility/sights'
+import type { Edge } from './edge/edge'
+
+export function playRoutes(edge: Edge): void {
+	const { platform } = edge
+	const { db, bus, sockets, jobs } = platform
+
+	edge.handle(api.submitPlay, async ({ caller, body, reply }) => {
+		const { isRepeat } = await recordPlay(platform, caller, body)
+		reply.code(isRepeat ? 200 : 201)
+		return { id: body.id, grade: gradeOf(body.score) }
+	})
+
+	edge.handle(api.getLeaderboard, ({ caller, params, query }) =>
+		loadLeaderboard(db, caller.playerId, params.id, query.padOnly),
+	)
+
+	edge.handle(api.listPlayerBests, async ({ caller, params, query }) => {
+		await requireVisibleProfile(db, caller.playerId, params.id)
+		return loadPlayerBests(db, params.id, query)
+	})
+
+	bus.on(playRecorded, (recorded) => {
+		for (const { playerId, chartId } of recorded)
+			sockets.send(playerId, { type: 'play.recorded', chartId })
+	})
+
+	jobs.every(SECOND / 2, 'recount the players of changed packs', (stopped) =>
+		runRecounts(platform, stopped),
+	)
+}

@@ -1,0 +1,61 @@
+import * as api from '@rhythm/core/contract/rankings'
+import { loadBreakdown } from '#features/rankings/breakdown'
+import { loadClimb } from '#features/rankings/climb'
+import { friendPassed } from '#features/rankings/events'
+import { dropSeenPasses, loadPasses, sweepPasses } from '#features/rankings/passes'
+import { countPlayersByPlace } from '#features/rankings/places'
+import { loadPlayerRanks } from '#features/rankings/player-ranks'
+import { createRankingReader } from '#features/rankings/ranking-reader'
+import { searchList } from '#features/rankings/search'
+import { HOUR } from '#platform/clock'
+import { requireVisibleProfile } from '#visibility/sights'
+import type { Edge } from './edge/edge'
+
+export async function rankingRoutes(edge: Edge): Promise<void> {
+	const { db, clock, bus, sockets, jobs } = edge.platform
+	const readRanking = await createRankingReader(edge.platform)
+
+	edge.handle(api.getRankings, ({ caller, query }) => readRanking(caller.playerId, query))
+
+	edge.handle(api.listRankingPlaces, async ({ query }) => ({
+		rows: await countPlayersByPlace(db, query),
+	}))
+
+	edge.handle(api.searchRankings, async ({ caller, query }) => ({
+		rows: await searchList(db, caller.playerId, query, clock.now()),
+	}))
+
+	edge.handle(api.getClimb, ({ caller, query }) =>
+		loadClimb(db, caller.playerId, query, clock.now()),
+	)
+
+	edge.handle(api.getPlayerRanks, async ({ caller, params }) => {
+		await requireVisibleProfile(db, caller.playerId, params.id)
+		return { rows: await loadPlayerRanks(db, params.id) }
+	})
+
+	edge.handle(api.getRatingBreakdown, async ({ caller, params, query }) => {
+		await requireVisibleProfile(db, caller.playerId, params.id)
+		return loadBreakdown(db, params.id, query)
+	})
+
+	edge.handle(api.listPasses, async ({ caller }) => ({
+		rows: await loadPasses(db, caller.playerId),
+	}))
+
+	edge.handle(api.markPassesSeen, ({ caller, body }) =>
+		dropSeenPasses(db, caller.playerId, body.playerIds),
+	)
+
+	bus.on(friendPassed, async (passed) => {
+		for (const { playerId, passerId } of passed) {
+			if (!sockets.has(playerId)) continue
+			const pass = (await loadPasses(db, playerId)).find(
+				({ player }) => player.id === passerId,
+			)
+			if (pass) sockets.send(playerId, { type: 'ranking.passed', pass })
+		}
+	})
+
+	jobs.every(HOUR, 'sweep old passes', () => sweepPasses(db, clock.now()))
+}

@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { deleteMe, logIn, updateMe } from '@rhythm/core/contract/accounts'
+import { GAME_TYPES } from '@rhythm/core/contract/fields'
+import { submitPlay } from '@rhythm/core/contract/plays'
+import { hidePack, hidePlay } from '#flows/hide-scores'
+import { liftSuspension, suspendPlayer } from '#flows/suspend-player'
+import { Client } from './client'
+import { type NaivePlay, type NaivePlayer, NaiveRankings } from './naive-rankings'
+import type { TestServer } from './server'
+import { type Game, PASSWORD } from './world'
+
+export const PLACES = [
+	{ country: 'US', region: 'US-CA' },
+	{ country: 'US', region: 'US-NY' },
+	{ country: 'JP', region: 'JP-13' },
+	{ country: 'HK', region: '' },
+]
+
+export interface Member extends NaivePlayer {
+	email: string
+	displayName: string
+	app: Client
+	pad: Game
+	keyboard: Game
+}
+
+export function pick<Item>(items: readonly Item[], dice: number): Item {
+	const item = items[dice % items.length]
+	assert(item !== undefined)
+	return item
+}
+
+/** Makes each change twice: on the server, and in the naive rankings. */
+export class League {
+	readonly naive = new NaiveRankings()
+	readonly members: Member[] = []
+	readonly charts: NaivePlay['chart'][] = []
+
+	constructor(readonly server: TestServer) {}
+
+	/** Six packs, each with two charts of each game type. */
+	static async open(server: TestServer, size: number): Promise<League> {
+		const league = new League(server)
+		for (let pack = 0; pack < 6; pack++) {
+			const wanted = GAME_TYPES.flatMap((gameType) =>
+				[10, pack % 2 ? 10 : 3 + pack * 6].map((difficulty) => ({ gameType, difficulty })),
+			)
+			league.charts.push(...(await server.charts(...wanted)))
+		}
+		for (let seat = 0; seat < size; seat++) {
+			const place = pick(PLACES, seat)
+			const app = await server.player(place)
+			const { id, email, displayName } = app
+			const devices = await league.signIn(app)
+			league.members.push({
+				id,
+				email,
+				displayName,
+				...place,
+				...devices,
+				status: 'active',
+				plays: [],
+			})
+		}
+		league.naive.players.push(...league.members)
+		return league
+	}
+
+	get active(): Member[] {
+		return this.members.filter(({ status }) => status === 'active')
+	}
+
+	/** A play counts only if the server took it. */
+	async play(
+		member: Member,
+		play: Omit<NaivePlay, 'id' | 'at'>,
+		id = randomUUID(),
+	): Promise<void> {
+		const { status } = await (play.onPad ? member.pad : member.keyboard).send(submitPlay, {
+			body: { id, chartId: play.chart.id, score: play.score },
+		})
+		assert(status < 500)
+		if (status < 300) member.plays.push({ ...play, id, at: this.server.clock.now().getTime() })
+	}
+
+	async move(member: Member, place: (typeof PLACES)[number]): Promise<void> {
+		const { status } = await member.app.send(updateMe, { body: place })
+		assert(status < 500)
+		if (status === 200) Object.assign(member, place)
+	}
+
+	async hidePlay(play: NaivePlay): Promise<void> {
+		await this.server.platform.transact((tx) => hidePlay(tx, play.id))
+		play.hidden = true
+	}
+
+	async hidePack(packId: string): Promise<void> {
+		await this.server.platform.transact((tx) => hidePack(tx, packId))
+		await this.server.passTime(0)
+		this.naive.hiddenPacks.add(packId)
+	}
+
+	async suspend(member: Member): Promise<void> {
+		await this.server.platform.transact((tx) => suspendPlayer(tx, member.id))
+		member.status = 'suspended'
+	}
+
+	async lift(member: Member): Promise<void> {
+		await this.server.platform.transact((tx) => liftSuspension(tx, member.id))
+		const body = { email: member.email, password: PASSWORD }
+		const { token } = await this.server.guest.call(logIn, { body })
+		Object.assign(member, await this.signIn(new Client(this.server.url, token)))
+		member.status = 'active'
+	}
+
+	async delete(member: Member): Promise<void> {
+		await member.app.call(deleteMe)
+		member.status = 'deleted'
+	}
+
+	private async signIn(app: Client): Promise<Pick<Member, 'app' | 'pad' | 'keyboard'>> {
+		const pad = await this.server.game(app)
+		const keyboard = await this.server.game(
+			app,
+			await this.server.device({ gameType: 'keyboard' }),
+		)
+		return { app, pad, keyboard }
+	}
+}
