@@ -56,7 +56,7 @@ export function ConfirmDialogHost(): ReactElement | null {
 				backgroundColor='$scrim'
 			>
 				<Card testID='confirm-dialog' width='100%' maxWidth='$dialog' padding='$xl'>
-					<Text variant='title' role='heading'>
+					<Text variant='title' role='heading' aria-level={2}>
 						{question.title}
 					</Text>
 					{question.message !== undefined && (

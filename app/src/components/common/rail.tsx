@@ -15,7 +15,7 @@ interface HeadingProps {
 export function Heading({ title, testID, onPress }: HeadingProps): ReactElement {
 	const line = (
 		<XStack minHeight='$touch' gap='$xs' paddingHorizontal='$lg'>
-			<Text variant='heading' role='heading' flexShrink={1}>
+			<Text variant='heading' role='heading' aria-level={2} flexShrink={1}>
 				{title}
 			</Text>
 			{onPress && <Icon name='arrow-right' />}

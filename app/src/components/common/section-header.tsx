@@ -18,7 +18,7 @@ export function SectionHeader({ title, count, testID }: SectionHeaderProps): Rea
 	const format = useFormat()
 	const fade = useId()
 	return (
-		<XStack testID={testID} role='heading' minHeight='$sectionHeader'>
+		<XStack testID={testID} role='heading' aria-level={2} minHeight='$sectionHeader'>
 			<Svg style={StyleSheet.absoluteFill} width='100%' height='100%'>
 				<Defs>
 					<LinearGradient id={fade} x1='0' y1='0' x2='1' y2='0'>

@@ -85,7 +85,7 @@ export function Sheet({
 		>
 			<XStack paddingLeft='$lg' paddingRight='$xs' paddingBottom='$xs'>
 				<YStack flex={1}>
-					<Text variant='title' role='heading' numberOfLines={2}>
+					<Text variant='title' role='heading' aria-level={2} numberOfLines={2}>
 						{title}
 					</Text>
 					{subtitle !== undefined && <Text variant='quiet'>{subtitle}</Text>}

@@ -33,7 +33,13 @@ export function WelcomeScreen(): ReactElement {
 				paddingTop={insets.top}
 			>
 				<Logo />
-				<Text variant='display' role='heading' textAlign='center' marginTop='$lg'>
+				<Text
+					variant='display'
+					role='heading'
+					aria-level={1}
+					textAlign='center'
+					marginTop='$lg'
+				>
 					{t('common.appName')}
 				</Text>
 				<Text color='$muted' textAlign='center' maxWidth='$dialog' paddingHorizontal='$lg'>
