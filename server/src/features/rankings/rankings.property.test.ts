@@ -181,6 +181,8 @@ test('every board, scope and way of paging equals a naive recomputation', async 
 		if (index % 30 === 9 || index === steps.length - 1) await expectRankings(league, index)
 	}
 	await expectLeaderboards(league)
+	for (const board of BOARDS)
+		expect(league.naive.list(board, () => true).length).toBeGreaterThan(LIMIT)
 }, 180_000)
 
 /** Sends a play and hangs up, before or while the server works on it. */
