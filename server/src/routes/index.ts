@@ -7,6 +7,7 @@ import { libraryRoutes } from './library'
 import { playerRoutes } from './players'
 import { playRoutes } from './plays'
 import { presenceRoutes } from './presence'
+import { rankHistoryRoutes } from './rank-history'
 import { rankingRoutes } from './rankings'
 import { rebuildRoutes } from './rebuild'
 import { serverInfoRoutes } from './server-info'
@@ -20,6 +21,7 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	playerRoutes,
 	playRoutes,
 	presenceRoutes,
+	rankHistoryRoutes,
 	rankingRoutes,
 	rebuildRoutes,
 	serverInfoRoutes,

@@ -3,40 +3,36 @@ import { ratingOfSteps } from '@rhythm/core/rules/rating'
 import { and, eq } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { rankHistory } from '#schema/rank-history'
+import { boardNumber } from './boards'
 import { dateOf, dayOf } from './history-days'
+import { loadPlayerRanks } from './player-ranks'
 
-/** `rating` is in steps. */
-interface Point {
-	day: number
-	rank: number
-	rating: number
+function rankOnDay(day: number, rank: number, ratingSteps: number): RankOnDay {
+	return { day: dateOf(day), rank, rating: ratingOfSteps(ratingSteps) }
 }
 
-function toAnswer({ day, rank, rating }: Point): RankOnDay {
-	return { day: dateOf(day), rank, rating: ratingOfSteps(rating) }
-}
-
-/** `live` is the player's world rank and rating now, if they have one. */
 export async function loadRankHistory(
 	db: Db,
-	{ playerId, board, now }: { playerId: string; board: number; now: Date },
-	live: Omit<Point, 'day'> | undefined,
+	playerId: string,
+	padOnly: boolean,
+	now: Date,
 ): Promise<{ days: RankOnDay[]; peak: RankOnDay | null }> {
+	const board = boardNumber({ type: 'all', padOnly })
+	const today = dayOf(now)
 	const [kept] = await db
 		.select()
 		.from(rankHistory)
 		.where(and(eq(rankHistory.playerId, playerId), eq(rankHistory.board, board)))
-	const today = dayOf(now)
 
-	const points: Point[] = []
+	const days: RankOnDay[] = []
 	for (let day = today - HISTORY_DAYS + 1; kept && day < today; day++) {
 		const rank = kept.worldRanks[kept.day - day]
-		if (rank) points.push({ day, rank, rating: kept.ratings[kept.day - day] ?? 0 })
+		if (rank) days.push(rankOnDay(day, rank, kept.ratings[kept.day - day] ?? 0))
 	}
-	let peak = kept && { day: kept.peakDay, rank: kept.peakRank, rating: kept.peakRating }
-	if (live) {
-		points.push({ ...live, day: today })
-		if (!peak || live.rank < peak.rank) peak = { ...live, day: today }
-	}
-	return { days: points.map(toAnswer), peak: peak ? toAnswer(peak) : null }
+	const peak = kept ? rankOnDay(kept.peakDay, kept.peakRank, kept.peakRating) : null
+
+	const live = (await loadPlayerRanks(db, playerId)).find((each) => boardNumber(each) === board)
+	if (!live) return { days, peak }
+	const current = { day: dateOf(today), rank: live.world.rank, rating: live.rating }
+	return { days: [...days, current], peak: peak && peak.rank <= current.rank ? peak : current }
 }
