@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import manifest from '../../../package.json' with { type: 'json' }
 import { grantModeratorCommand } from './operator/moderators'
+import { checkRankingsCommand } from './operator/rankings'
 import { seedCommand } from './seed/command'
 import { serveCommand } from './serve'
 
@@ -10,6 +11,7 @@ const program = new Command('rhythm-companion')
 	.version(manifest.version)
 	.addCommand(serveCommand)
 	.addCommand(seedCommand)
+	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
 
 try {

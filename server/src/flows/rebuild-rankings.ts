@@ -8,6 +8,7 @@ import {
 	mendCounters,
 	mendRatings,
 } from '#features/rankings/rebuild'
+import { expireCachedPages } from '#features/rankings/shared-state'
 import type { Db, Tx } from '#platform/database/db'
 import {
 	HIGHEST_ID,
@@ -81,7 +82,6 @@ export async function rebuildStep(
 ): Promise<StepOutcome> {
 	const outcome = await transact((tx) => takeStep(tx, step, rebuildPlayers, mendCounters))
 	// Apart from the step: other flows take this lock before the counters'.
-	if (Object.values(outcome.faults).some(Boolean))
-		await transact((tx) => tx.rows(sql`update ranking_state set epoch = epoch + 1`))
+	if (Object.values(outcome.faults).some(Boolean)) await transact(expireCachedPages)
 	return outcome
 }

@@ -1,11 +1,10 @@
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64'
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus'
 
-const WORD = 2 ** 32
-
 /** Repeatable chance: one seed gives one world. Never use it for a secret. */
 export class Random {
 	private readonly generator: ReturnType<typeof xoroshiro128plus>
+	private readonly bytes = Buffer.alloc(16)
 
 	constructor(seed: number) {
 		this.generator = xoroshiro128plus(seed)
@@ -41,10 +40,10 @@ export class Random {
 
 	/** Ids made with a rising `position`, from 0 to 1, sort in that order. */
 	id(position = this.fraction()): string {
-		const hex = (share: number): string =>
-			(WORD + Math.floor(share * WORD)).toString(16).slice(1)
-		const middle = hex(this.fraction())
-		const end = hex(this.fraction()) + hex(this.fraction())
-		return `${hex(position)}-${middle.slice(0, 4)}-4${middle.slice(5)}-8${end.slice(0, 3)}-${end.slice(4)}`
+		const { bytes } = this
+		bytes.writeUInt32BE(Math.floor(position * 2 ** 32))
+		for (let at = 4; at < bytes.length; at += 4) bytes.writeInt32BE(this.generator.next(), at)
+		const hex = bytes.toString('hex')
+		return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20)}`
 	}
 }

@@ -1,5 +1,6 @@
 import type { Chart } from '@rhythm/core/contract/chart'
 import { sql } from 'drizzle-orm'
+import { expireCachedPages } from '#features/rankings/shared-state'
 import { rebuildPlayers } from '#flows/rebuild-rankings'
 import { before, DAY } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
@@ -96,7 +97,7 @@ export async function seedWorld(
 		await tx.execute(`set local maintenance_work_mem = '256MB'`)
 		return withoutIndexes(tx, async () => {
 			await refuseUnlessEmpty(tx)
-			await tx.execute('update ranking_state set epoch = epoch + 1')
+			await expireCachedPages(tx)
 			return fill(tx, clock.now(), options)
 		})
 	})
