@@ -1,6 +1,7 @@
 import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import manifest from '../../../package.json' with { type: 'json' }
+import { demoCommand } from './demo/demo'
 import { grantModeratorCommand } from './operator/moderators'
 import { checkRankingsCommand } from './operator/rankings'
 import { seedCommand } from './seed/command'
@@ -10,6 +11,7 @@ const program = new Command('rhythm-companion')
 	.description('The server of the Rhythm Companion app')
 	.version(manifest.version)
 	.addCommand(serveCommand)
+	.addCommand(demoCommand)
 	.addCommand(seedCommand)
 	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
