@@ -4,14 +4,16 @@ import {
 	type FrameToApp,
 	type FrameToServer,
 } from '@rhythm/core/contract/frames'
+import { PING_INTERVAL_MS } from '@rhythm/core/rules/presence'
 import { useEffect, useEffectEvent } from 'react'
 
-const PING_MS = 60_000
+/** A socket that takes longer to open or to answer a ping has died without a word. */
+const PATIENCE_MS = 10_000
 const FIRST_RETRY_MS = 1000
 const LONGEST_RETRY_MS = 20_000
 
-/** `socket.opened` is the app's own: the moment to repeat whatever the last socket was told. */
-type Frame = FrameToApp | { type: 'socket.opened' }
+/** The last two are the app's own. On `socket.opened`, repeat whatever the last socket was told. */
+type Frame = FrameToApp | { type: 'socket.opened' } | { type: 'socket.closed' }
 export type FrameOf<Type extends Frame['type']> = Extract<Frame, { type: Type }>
 
 interface SocketOptions {
@@ -60,32 +62,54 @@ export function keepSocketOpen(options: SocketOptions): () => void {
 	const url = `${options.server.replace(/^http/, 'ws')}${SOCKET_PATH}?token=${options.token}`
 	let socket: WebSocket
 	let retry: ReturnType<typeof setTimeout> | undefined
+	let watchdog: ReturnType<typeof setTimeout> | undefined
 	let failures = 0
+
+	function discard(): void {
+		clearTimeout(watchdog)
+		socket.onopen = socket.onmessage = socket.onclose = null
+		socket.close()
+		announce({ type: 'socket.closed' })
+	}
+
+	function reconnectLater(): void {
+		discard()
+		options.onDropped()
+		retry = setTimeout(connect, retryDelay(failures++))
+	}
+
+	function expectAnswer(): void {
+		clearTimeout(watchdog)
+		watchdog = setTimeout(reconnectLater, PATIENCE_MS)
+	}
 
 	function connect(): void {
 		socket = new WebSocket(url)
+		expectAnswer()
 		socket.onopen = () => {
+			clearTimeout(watchdog)
 			openSocket = socket
 			announce({ type: 'socket.opened' })
 		}
-		socket.onmessage = ({ data }) => announce(JSON.parse(String(data)) as FrameToApp)
-		socket.onclose = ({ code }) => {
-			if (code === SESSION_ENDED) return options.onSessionEnded()
-			options.onDropped()
-			retry = setTimeout(connect, retryDelay(failures++))
+		socket.onmessage = ({ data }) => {
+			clearTimeout(watchdog)
+			announce(JSON.parse(String(data)) as FrameToApp)
 		}
+		socket.onclose = ({ code }) =>
+			code === SESSION_ENDED ? options.onSessionEnded() : reconnectLater()
 	}
 
 	connect()
-	// The backoff starts over only once a socket has lasted, not when one opens and drops at once.
 	const ping = setInterval(() => {
-		if (sendFrame({ type: 'presence.ping' })) failures = 0
-	}, PING_MS)
+		if (!sendFrame({ type: 'presence.ping', echo: true })) return
+		// The backoff starts over only once a socket has lasted, not when one opens and drops at once.
+		failures = 0
+		expectAnswer()
+	}, PING_INTERVAL_MS)
 
 	return () => {
 		clearInterval(ping)
 		clearTimeout(retry)
-		socket.onopen = socket.onmessage = socket.onclose = null
-		socket.close()
+		discard()
 	}
 }

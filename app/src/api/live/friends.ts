@@ -11,6 +11,7 @@ export function useFriendsLive(): void {
 	useBlocks()
 
 	useFrame('socket.opened', () => noteSocket(true))
+	useFrame('socket.closed', () => noteSocket(false))
 	useFrame('presence.update', receiveFriendFrame)
 	useFrame('friendship.update', (frame) => {
 		receiveFriendFrame(frame)
