@@ -20,7 +20,7 @@ function Side({ side, comparison, online }: SideProps): ReactElement {
 	return (
 		<YStack testID={`compare-${side}`} flex={1} flexBasis={0} alignItems='center'>
 			<Avatar player={player} size='md' online={online} />
-			<YStack flex={1} justifyContent='center' maxWidth='100%' paddingVertical='$xs'>
+			<YStack flexGrow={1} justifyContent='center' maxWidth='100%' paddingVertical='$xs'>
 				<Text variant='strong' textAlign='center'>
 					{side === 'me' ? t('players.compare.you') : player.displayName}
 				</Text>

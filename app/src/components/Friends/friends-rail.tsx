@@ -3,9 +3,8 @@ import type { Friend } from '@rhythm/core/contract/friends'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFriends } from '@/api/queries/friends'
-import { Avatar, Icon, Rail, RailCard, YStack, type IconName } from '@/components/common'
+import { Avatar, IconDisc, Rail, RailCard } from '@/components/common'
 import { usePlayerActions } from '@/components/Players/use-player-actions'
-import { PICTURE_SIZE } from '@/configs/styling/tokens'
 import { sortFriends } from './sections'
 
 const SHOWN_FRIENDS = 10
@@ -29,21 +28,6 @@ function FriendCard({ friend: { player, playing } }: { friend: Friend }): ReactE
 	)
 }
 
-function Disc({ icon }: { icon: IconName }): ReactElement {
-	return (
-		<YStack
-			width={PICTURE_SIZE.lg}
-			height={PICTURE_SIZE.lg}
-			alignItems='center'
-			justifyContent='center'
-			borderRadius='$full'
-			backgroundColor='$highlight'
-		>
-			<Icon name={icon} size='lg' tone='primary' />
-		</YStack>
-	)
-}
-
 /** Home's rail. It draws nothing while nobody is known to be online. */
 export function FriendsRail(): ReactElement | null {
 	const { t } = useTranslation()
@@ -61,7 +45,7 @@ export function FriendsRail(): ReactElement | null {
 			{online.length > SHOWN_FRIENDS && (
 				<RailCard
 					testID='friends-rail-more'
-					picture={<Disc icon='account-group-outline' />}
+					picture={<IconDisc icon='account-group-outline' size='lg' />}
 					title={t('friends.moreOnline', { count: online.length - SHOWN_FRIENDS })}
 					onPress={openFriends}
 				/>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useMe } from '@/api/queries/account'
 import { useFriendsQuery } from '@/api/queries/friends'
-import { Badge, Card, Divider, Icon, Row, YStack } from '@/components/common'
+import { Badge, Card, Divider, Icon, IconDisc, Row, YStack } from '@/components/common'
 import { AppearOfflineRow } from '@/components/Privacy/appear-offline-row'
 import { ArcadeOffer } from '@/components/Privacy/arcade-offer'
 
@@ -20,11 +20,7 @@ function RequestsShortcut(): ReactElement | null {
 				aria-label={t('friends.requestCount', { count: incoming.length })}
 				title={t('friends.requests')}
 				subtitle={incoming.map(({ player }) => player.displayName).join(', ')}
-				leading={
-					<YStack width='$touch' alignItems='center'>
-						<Icon name='account-clock-outline' tone='primary' />
-					</YStack>
-				}
+				leading={<IconDisc icon='account-clock-outline' />}
 				trailing={
 					<>
 						<Badge count={incoming.length} />

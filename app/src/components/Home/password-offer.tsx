@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Card, Text, XStack, YStack } from '@/components/common'
+import { OfferCard } from '@/components/common'
 import { dismissPasswordOffer, usePasswordOffer } from '@/stores/password-offer'
 
 export function PasswordOffer(): ReactElement | null {
@@ -10,29 +10,14 @@ export function PasswordOffer(): ReactElement | null {
 	const offered = usePasswordOffer((state) => state.offered)
 	if (!offered) return null
 	return (
-		<Card testID='password-offer' borderColor='$primary'>
-			<YStack gap='$xs'>
-				<Text variant='strong'>{t('home.passwordCleared')}</Text>
-				<Text variant='quiet'>{t('home.passwordClearedHint')}</Text>
-			</YStack>
-			<XStack gap='$sm'>
-				<Button
-					compact
-					grow
-					testID='password-offer-accept'
-					label={t('home.setPassword')}
-					onPress={() => navigation.navigate('ChangePassword')}
-				/>
-				<Button
-					compact
-					grow
-					testID='password-offer-decline'
-					variant='plain'
-					tone='muted'
-					label={t('home.notNow')}
-					onPress={dismissPasswordOffer}
-				/>
-			</XStack>
-		</Card>
+		<OfferCard
+			testID='password-offer'
+			title={t('home.passwordCleared')}
+			hint={t('home.passwordClearedHint')}
+			acceptLabel={t('home.setPassword')}
+			declineLabel={t('home.notNow')}
+			onAccept={() => navigation.navigate('ChangePassword')}
+			onDecline={dismissPasswordOffer}
+		/>
 	)
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUpdateMe } from '@/api/mutations/account'
 import { useMe } from '@/api/queries/account'
-import { Card, Divider, FormScreen, Icon, QueryState, SwitchRow } from '@/components/common'
+import { Card, Divider, FormScreen, IconDisc, QueryState, SwitchRow } from '@/components/common'
 import { AppearOfflineRow } from '@/components/Privacy/appear-offline-row'
 import { AudiencePicker } from '@/components/Privacy/audience-picker'
 
@@ -20,7 +20,7 @@ export function PrivacyScreen(): ReactElement {
 				<SwitchRow
 					writes
 					testID='share-arcade'
-					leading={<Icon name='map-marker-outline' tone='primary' />}
+					leading={<IconDisc icon='map-marker-outline' />}
 					title={t('privacy.shareArcade')}
 					subtitle={t('privacy.shareArcadeHint')}
 					value={me.shareArcade === true}

@@ -16,6 +16,7 @@ import {
 	type EmptyStateProps,
 } from '@/components/common'
 import { ProfileSummary } from '@/components/Profile/profile-summary'
+import { PlayerRanks } from '@/components/Rankings/player-ranks'
 
 type ProfileProps = StaticScreenProps<{ playerId: string }>
 
@@ -73,6 +74,7 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 			ListHeaderComponent={
 				<YStack gap='$lg'>
 					<ProfileSummary profile={profile} watchedOnline={watchedOnline} />
+					{visible && <PlayerRanks playerId={playerId} />}
 					{visible && <Heading testID='profile-bests' title={t('players.bests')} />}
 				</YStack>
 			}

@@ -1,0 +1,138 @@
+import { getMe } from '@rhythm/core/contract/accounts'
+import { requestFriend, updateFriend } from '@rhythm/core/contract/friends'
+import { befriend } from '../server/test/friends'
+import { TestSocket } from '../server/test/socket'
+import {
+	expectOrder,
+	holdAndChoose,
+	onFriendsTab,
+	openSetting,
+	rowOf,
+	shown,
+} from './support/friends'
+import { expect, test } from './support/test'
+
+test('a profile set to nobody shows another player only the name and avatar', async ({
+	openApp,
+	server,
+}) => {
+	const [owner, viewer] = [await server.player({ displayName: 'Shy Sam' }), await server.player()]
+	const [chart] = await server.charts(10)
+	await (await server.game(owner)).play(chart!.id, 987_654)
+	const [own, app] = [await openApp(owner), await onFriendsTab(openApp(viewer))]
+	await app.getByTestId('open-find-players').click()
+	await app.getByTestId('player-search').fill('shy')
+	await app.getByTestId(`found-${owner.id}`).click()
+	await expect(app.getByTestId('profile')).toContainText('987,654')
+	await expect(app.getByTestId('profile-place')).toHaveText('California, United States')
+	await expect(app.getByTestId('profile-status')).toHaveText('Online')
+
+	await openSetting(own, 'privacy')
+	await own.getByTestId('online-visibility-friends').click()
+	await expect(app.getByTestId('profile-status')).toHaveText('Offline')
+	await own.getByTestId('profile-visibility-nobody').click()
+	await expect(app.getByText('This profile is private')).toBeVisible()
+	await expect(app.getByTestId('profile-head')).toHaveText('SShy Sam')
+	await expect(app.getByTestId('profile')).not.toContainText(/987,654|Level|Rank/)
+	await expect
+		.poll(() => app.evaluate<string>('JSON.stringify(localStorage)'))
+		.not.toContain('987654')
+})
+
+test('Appear offline takes one tap, and holds across a restart and a second phone', async ({
+	openApp,
+	server,
+}) => {
+	const [me, friend] = [await server.player(), await server.player()]
+	await befriend(me, friend)
+	const [app, theirs] = [await onFriendsTab(openApp(me)), await onFriendsTab(openApp(friend))]
+	await expect(app.getByTestId('appear-offline')).toContainText('Friends see you online')
+	await expect(rowOf(theirs, me)).toContainText('On the phone')
+
+	await app.getByTestId('appear-offline').click()
+	await expect(app.getByTestId('appear-offline')).toContainText('Friends see you offline')
+	await expect(rowOf(theirs, me)).toContainText(/Offline$/)
+
+	await app.reload()
+	await app.getByTestId('tab-friends').click()
+	const second = await onFriendsTab(openApp(me))
+	for (const phone of [app, second]) {
+		await expect(rowOf(phone, friend)).toContainText('On the phone')
+		await expect(phone.getByTestId('appear-offline')).toBeChecked()
+	}
+	await expect(rowOf(theirs, me)).toContainText(/Offline$/)
+
+	await second.getByTestId('appear-offline').click()
+	await expect(app.getByTestId('appear-offline')).not.toBeChecked()
+	await expect(rowOf(theirs, me)).toContainText('On the phone')
+})
+
+test('a block from the profile ends the friendship, and Settings lifts it', async ({
+	openApp,
+	server,
+}) => {
+	const [me, friend] = [await server.player(), await server.player()]
+	await befriend(me, friend)
+	const [app, theirs] = [await onFriendsTab(openApp(me)), await onFriendsTab(openApp(friend))]
+	await rowOf(theirs, me).click()
+	await expect(theirs.getByTestId('profile-status')).toContainText('On the phone')
+
+	await rowOf(app, friend).click()
+	await app.getByTestId('profile-more').click()
+	await app.getByTestId('action-block').click()
+	await app.getByTestId('confirm-dialog-confirm').click()
+	await expect(shown(app, `unblock-${friend.id}`)).toBeVisible()
+	await expect(shown(theirs, `request-${me.id}`)).toBeVisible()
+	await expect(shown(theirs, 'online-dot')).toHaveCount(0)
+
+	await openSetting(app, 'blocked')
+	await app.getByTestId('blocked-players').getByTestId(`unblock-${friend.id}`).click()
+	await expect(app.getByText('Nobody is blocked')).toBeVisible()
+	await expect(theirs.getByTestId('profile-status')).toHaveText('Online')
+})
+
+test('a favourite sorts first and alerts on arrival', async ({ openApp, server }) => {
+	const [me, first, star] = [
+		await server.player(),
+		await server.player({ displayName: 'Abe' }),
+		await server.player({ displayName: 'Zoë' }),
+	]
+	await befriend(me, first)
+	await befriend(me, star)
+	const app = await onFriendsTab(openApp(me))
+	await expectOrder(app, first, star)
+	await holdAndChoose(rowOf(app, star), 'favourite')
+	await expectOrder(app, star, first)
+
+	await app.getByTestId('tab-home').click()
+	await TestSocket.open(first)
+	await TestSocket.open(star)
+	await expect(app.getByTestId('toast-info')).toHaveText('Zoë is online')
+	await app.getByTestId('toast-action').click()
+	await expectOrder(app, 'online', star, first)
+})
+
+test('alerts follow the switches in Settings, which can send a test', async ({
+	openApp,
+	server,
+}) => {
+	const [me, star, asker] = [
+		await server.player(),
+		await server.player(),
+		await server.player({ displayName: 'Asker' }),
+	]
+	await befriend(me, star)
+	await me.call(updateFriend, { params: { playerId: star.id }, body: { favourite: true } })
+	const app = await openApp(me)
+	await openSetting(app, 'notifications')
+	await expect(app.getByText('Alerts arrive only while the app is open.')).toBeVisible()
+	await app.getByTestId('alert-favourites').click()
+	await expect(app.getByTestId('alert-favourites')).not.toBeChecked()
+	expect((await me.call(getMe)).alerts).toMatchObject({ favourites: false, friendRequests: true })
+
+	await TestSocket.open(star)
+	await asker.call(requestFriend, { body: { playerId: me.id } })
+	await expect(app.getByTestId('toast-info')).toHaveText('Asker wants to be your friend')
+	await app.getByTestId('test-notification').click()
+	await expect(app.getByTestId('toast-info')).toHaveText('This is how an alert looks.')
+})
