@@ -6,6 +6,20 @@ const COUNTED_PLAYS = sql.raw(`
 	join songs on songs.id = charts.song_id
 	join packs on packs.id = songs.pack_id and packs.status <> 'hidden'`)
 
+/** `pointsOf` and `xpOfPlay`, for a row of a play and its chart. */
+export const POINTS = sql.raw('score * difficulty')
+export const XP = sql.raw(`score / ${POINTS_PER_XP} * difficulty`)
+
+/** Gives a play made on a pad a second row, with `pad_only` true. */
+export const JOIN_BEST_KINDS = sql.raw(
+	'join (values (false), (true)) as kinds (pad_only) on on_pad or not pad_only',
+)
+
+export const REPLACE_BEST = sql.raw(`
+	on conflict (player_id, pad_only, chart_id) do update
+	set (play_id, played_at, score, points) =
+		(excluded.play_id, excluded.played_at, excluded.score, excluded.points)`)
+
 export const BEST_COLUMNS = sql.raw(
 	'player_id, pad_only, chart_id, play_id, played_at, score, points, game_type, listed',
 )
@@ -15,17 +29,17 @@ export function bestsOfPlays(condition: SQL): SQL {
 	return sql`
 		select distinct on (plays.player_id, pad_only, plays.chart_id)
 			plays.player_id, pad_only, plays.chart_id, plays.id as play_id, played_at, score,
-			score * difficulty as points, charts.game_type, users.status <> 'suspended' as listed
+			${POINTS} as points, charts.game_type, users.status <> 'suspended' as listed
 		from ${COUNTED_PLAYS}
 		join users on users.id = plays.player_id
-		join (values (false), (true)) as kinds (pad_only) on on_pad or not pad_only
+		${JOIN_BEST_KINDS}
 		where ${condition}
 		order by plays.player_id, pad_only, plays.chart_id, score desc, played_at, plays.id`
 }
 
-/** `xpOfPlay` summed over the `plays` rows that meet a condition. Selects player_id and xp. */
+/** XP summed over the `plays` rows that meet a condition. Selects player_id and xp. */
 export function xpOfPlays(condition: SQL): SQL {
 	return sql`
-		select plays.player_id, sum(score / ${sql.raw(`${POINTS_PER_XP}`)} * difficulty) as xp
+		select plays.player_id, sum(${XP}) as xp
 		from ${COUNTED_PLAYS} where ${condition} group by plays.player_id`
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { type Db, list, type Tx } from '#platform/database/db'
-import { BEST_COLUMNS, bestsOfPlays, xpOfPlays } from './counting-sql'
+import { BEST_COLUMNS, bestsOfPlays, REPLACE_BEST, xpOfPlays } from './counting-sql'
 import { packLock } from './pack-lock'
 
 /** Works out locked players' bests and XP again, from their plays that still count. */
@@ -13,9 +13,7 @@ export async function recountPlays(tx: Tx, playerIds: readonly string[]): Promis
 			and (player_id, pad_only, chart_id) not in (select player_id, pad_only, chart_id from counted)
 		)
 		insert into bests (${BEST_COLUMNS}) select * from counted
-		on conflict (player_id, pad_only, chart_id) do update
-		set (play_id, played_at, score, points) =
-			(excluded.play_id, excluded.played_at, excluded.score, excluded.points)
+		${REPLACE_BEST}
 		where (bests.play_id, bests.points) <> (excluded.play_id, excluded.points)`)
 	await tx.rows(sql`delete from progress where player_id = any(${ids})`)
 	await tx.rows(sql`
@@ -23,7 +21,10 @@ export async function recountPlays(tx: Tx, playerIds: readonly string[]): Promis
 		select player_id, xp from (${xpOfPlays(theirs)}) as earned join profiles using (player_id)`)
 }
 
-/** Waits for the pack's plays under way, holds back new ones, and queues all who have played it. */
+/**
+ * Waits for the pack's plays under way, holds back new ones, and queues all who have played it. The
+ * idle update waits for a batch that holds a queued player, and so queues them again after it.
+ */
 export async function queuePackRecount(tx: Tx, packId: string): Promise<void> {
 	await tx.rows(sql`select pg_advisory_xact_lock(${packLock(sql`${packId}::uuid`)})`)
 	await tx.rows(sql`

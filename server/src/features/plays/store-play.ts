@@ -1,12 +1,9 @@
-import type { GameType } from '@rhythm/core/contract/fields'
-import { pointsOf } from '@rhythm/core/rules/rating'
-import { xpOfPlay } from '@rhythm/core/rules/scoring'
 import { eq, sql } from 'drizzle-orm'
-import { type Db, only, type Tx } from '#platform/database/db'
+import { type Db, type Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
 import { plays } from '#schema/plays'
 import { loadTitledCharts } from '#visibility/charts'
-import { BEST_COLUMNS } from './counting-sql'
+import { BEST_COLUMNS, JOIN_BEST_KINDS, POINTS, REPLACE_BEST, XP } from './counting-sql'
 import { playRecorded } from './events'
 import { packLock } from './pack-lock'
 
@@ -35,37 +32,29 @@ export async function storePlay(tx: Tx, play: NewPlay): Promise<Outcome> {
 	if (!pack) throw notFound('chart')
 
 	// A later statement than the lock, so that it sees any change that it had to wait for.
-	const [chart] = await tx.rows<{ difficulty: number; gameType: GameType }>(sql`
+	const [stored] = await tx.rows<{ isBest: boolean }>(sql`
 		with stored as (
 			insert into plays (id, player_id, chart_id, device_id, arcade_id, played_at, score, on_pad)
 			select ${id}, ${playerId}, ${chartId}, ${deviceId}, ${arcadeId}, ${playedAt}, ${score}, ${onPad}
 			from packs where id = ${pack.id} and status = 'published'
-			on conflict do nothing returning chart_id
+			on conflict do nothing returning *
+		), play as (
+			select stored.*, difficulty, game_type from stored join charts on charts.id = chart_id
+		), earned as (
+			insert into progress (player_id, xp) select player_id, ${XP} from play
+			on conflict (player_id) do update set xp = progress.xp + excluded.xp
+		), improved as (
+			insert into bests (${BEST_COLUMNS})
+			select player_id, pad_only, chart_id, id, played_at, score, ${POINTS}, game_type, true
+			from play ${JOIN_BEST_KINDS}
+			${REPLACE_BEST} where excluded.score > bests.score
+			returning 1
 		)
-		select difficulty, game_type as "gameType" from stored join charts on charts.id = chart_id`)
-	if (!chart) {
+		select exists (select from improved) as "isBest" from stored`)
+	if (!stored) {
 		await requireRepeat(tx, play)
 		return 'repeat'
 	}
-
-	const { isBest } = only(
-		await tx.rows<{ isBest: boolean }>(sql`
-			with earned as (
-				insert into progress (player_id, xp) values (${playerId}, ${xpOfPlay(score, chart.difficulty)})
-				on conflict (player_id) do update set xp = progress.xp + excluded.xp
-			), improved as (
-				insert into bests (${BEST_COLUMNS})
-				select ${playerId}, pad_only, ${chartId}, ${id}, ${playedAt}, ${score},
-					${pointsOf(score, chart.difficulty)}, ${chart.gameType}, true
-				from (values (false), (true)) as kinds (pad_only) where ${onPad} or not pad_only
-				on conflict (player_id, pad_only, chart_id) do update
-				set (play_id, played_at, score, points) =
-					(excluded.play_id, excluded.played_at, excluded.score, excluded.points)
-				where excluded.score > bests.score
-				returning 1
-			)
-			select exists (select from improved) as "isBest"`),
-	)
 	tx.announce(playRecorded({ playerId, playId: id, chartId }))
-	return isBest ? 'best' : 'played'
+	return stored.isBest ? 'best' : 'played'
 }

@@ -17,7 +17,11 @@ const CIPHER = 'id-aes128-wrap'
 const IV = Buffer.alloc(8, 0xa6)
 
 /** A cursor is encrypted because it holds the time of a play, which the viewer may not see. */
-export function sealCursor(key: Buffer, { side, shortfall, reachedAt, playerId }: Cursor): string {
+export function sealCursor(
+	key: Buffer,
+	side: Cursor['side'],
+	{ shortfall, reachedAt, playerId }: Position,
+): string {
 	const bytes = Buffer.alloc(32)
 	bytes.writeInt32BE(Number(side === 'after'), 0)
 	bytes.writeInt32BE(shortfall, 4)

@@ -39,7 +39,8 @@ function countedList(place: string, inPlace: string): ListSql {
 		) as sums
 		where running > ${skipped} order by sums.bucket limit 1
 	)`
-	const withinCoarse = `bucket >= coarse.bucket * ${FINE_PER_COARSE}`
+	const withinCoarse = `bucket >= coarse.bucket * ${FINE_PER_COARSE}
+		and bucket < (coarse.bucket + 1) * ${FINE_PER_COARSE}`
 
 	return {
 		members: sql.raw(`members as not materialized (

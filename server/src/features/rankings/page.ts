@@ -1,6 +1,6 @@
 import type { OwnStanding, RankingRow } from '@rhythm/core/contract/rankings'
 import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
-import { type Cursor, type Position, sealCursor } from './cursors'
+import { type Position, sealCursor } from './cursors'
 import type { FoundPage } from './look-up'
 import { toRankingRow } from './rows'
 
@@ -17,12 +17,11 @@ export interface Page {
 }
 
 export function toPage({ firstRank, entries, total }: FoundPage, cursorKey: Buffer): Page {
-	const cursor = (side: Cursor['side'], position: Position): string =>
-		sealCursor(cursorKey, { ...position, side })
 	const rows = entries.map((entry, index) => toRankingRow(entry, firstRank + index))
 	const hasNext = firstRank + rows.length <= total
-	const next = hasNext ? cursor('after', entries.at(-1) ?? START) : null
-	const prev = firstRank > 1 && total > 0 ? cursor('before', entries[0] ?? END) : null
+	const next = hasNext ? sealCursor(cursorKey, 'after', entries.at(-1) ?? START) : null
+	const prev =
+		firstRank > 1 && total > 0 ? sealCursor(cursorKey, 'before', entries[0] ?? END) : null
 	return { rows, hasNext, json: JSON.stringify({ rows, next, prev }) }
 }
 

@@ -1,11 +1,11 @@
 import type { Pass } from '@rhythm/core/contract/rankings'
-import { and, eq, inArray, lt, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm'
 import { before, DAY } from '#platform/clock'
 import { type Db, list, type Tx } from '#platform/database/db'
 import { passes } from '#schema/rankings'
 import { type CardRow, toCard } from '#visibility/cards'
 import { maySeeStatus, type Privacy } from '#visibility/rules'
-import { boardAt } from './boards'
+import { boardAt, BOARDS } from './boards'
 import { friendPassed } from './events'
 import type { Rise } from './write-ratings'
 
@@ -22,23 +22,23 @@ export interface Passed {
 
 /** The friends that a play took its player past, and who may know that the player is playing. */
 export async function findPassed(db: Db, passerId: string, rises: Rise[]): Promise<Passed[]> {
+	const byBoard = BOARDS.map((_, number) => rises.find(({ board }) => board === number))
+	/** A field of the rise on the row's own board. The subquery keeps one plan for every call. */
+	const rise = (field: keyof Rise, type: 'int' | 'timestamptz'): SQL => {
+		const values = list(byBoard.map((each) => each?.[field] ?? null))
+		return sql`(select ${values}::${sql.raw(type)}[])[board + 1]`
+	}
 	const rows = await db.rows<Passed & Privacy>(sql`
-		select other_id as "playerId", theirs.board, ${PASSER_PRIVACY}
-		from friendships
-		cross join lateral (
-			select board from ratings
-			join unnest(
-				(select ${list(rises.map(({ board }) => board))}::int[]),
-				(select ${list(rises.map(({ rating }) => rating))}::int[]),
-				(select ${list(rises.map(({ oldRating }) => oldRating))}::int[]),
-				(select ${list(rises.map(({ oldReachedAt }) => oldReachedAt.toISOString()))}::timestamptz[])
-			) as rise (board, new_rating, old_rating, old_reached_at) using (board)
-			where ratings.player_id = other_id and listed and rating < new_rating
-				and (-rating, reached_at, ratings.player_id) < (-old_rating, old_reached_at, ${passerId})
-			order by board limit 1
-		) as theirs
-		join profiles as passer on passer.player_id = ${passerId}
-		where friendships.player_id = ${passerId} and friendships.status = 'accepted'`)
+		select passed.*, ${PASSER_PRIVACY} from (
+			select player_id as "playerId", min(board) as board from ratings
+			where player_id = any(array(
+					select other_id from friendships where player_id = ${passerId} and status = 'accepted'
+				))
+				and rating < ${rise('rating', 'int')} and listed
+				and (-rating, reached_at, player_id)
+					< (-${rise('oldRating', 'int')}, ${rise('oldReachedAt', 'timestamptz')}, ${passerId})
+			group by player_id
+		) as passed join profiles as passer on passer.player_id = ${passerId}`)
 	return rows.filter((privacy) => maySeeStatus(privacy, 'friend'))
 }
 

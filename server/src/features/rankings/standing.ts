@@ -16,10 +16,10 @@ function unknownRegion(): Refusal {
 /** A region's code names its country, and a country without regions is its own only region. */
 export function toAsk(viewer: string, query: ListQuery): Ask {
 	const ask = { viewer, board: boardNumber(query) }
+	if (query.scope === 'country') return { ...ask, country: query.country, region: '' }
+	if (query.scope !== 'region') return ask
 	const country = query.country ?? (query.region ? query.region.slice(0, 2) : undefined)
 	if (query.region && !isRegionOf(country ?? '', query.region)) throw unknownRegion()
-	if (query.scope === 'country') return { ...ask, country, region: '' }
-	if (query.scope !== 'region') return ask
 	const hasNoRegions = country !== undefined && regionsOf(country).length === 0
 	return { ...ask, country, region: query.region ?? (hasNoRegions ? '' : undefined) }
 }
