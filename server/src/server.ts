@@ -6,7 +6,7 @@ import type { Settings } from '#platform/settings'
 import { Edge } from '#routes/edge/edge'
 import { createHttp, guardRoutes } from '#routes/edge/http'
 import { collectOpenApi } from '#routes/edge/openapi'
-import { MAX_FRAME_BYTES, serveSocket } from '#routes/edge/socket'
+import { serveSocket, SOCKET_OPTIONS } from '#routes/edge/socket'
 import { TOPICS } from '#routes/index'
 
 export interface ServerOptions extends PlatformOverrides {
@@ -27,7 +27,7 @@ export async function startServer(
 ): Promise<RunningServer> {
 	const platform = await openPlatform(settings, options)
 	const app = createHttp(platform)
-	await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } })
+	await app.register(websocket, SOCKET_OPTIONS)
 	await guardRoutes(app, platform)
 	await collectOpenApi(app)
 	await options.extend?.(app, platform)

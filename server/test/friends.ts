@@ -50,6 +50,7 @@ export async function comeOnline(player: Player): Promise<TestSocket> {
 
 /** Takes every frame that the server owes the socket, so that a test can also show that none came. */
 export async function takeFrames(server: TestServer, socket: TestSocket): Promise<FrameToApp[]> {
+	await ping(socket)
 	await server.platform.bus.settled()
 	await ping(socket)
 	return socket.frames.splice(0).filter(({ type }) => type !== 'presence.pong')

@@ -1,7 +1,7 @@
 import * as api from '@rhythm/core/contract/friends'
 import { addBlock, liftBlock, loadBlocked, requireNoBlock } from '#features/friends/blocks'
 import { blocksChanged } from '#features/friends/events'
-import { loadFriendLists } from '#features/friends/friend-list'
+import { FriendLists } from '#features/friends/friend-list'
 import {
 	acceptRequest,
 	endTie,
@@ -25,9 +25,8 @@ export function friendRoutes(edge: Edge): void {
 	const { db, clock, transact, bus, sockets, settings } = platform
 	const { maxPending, maxBlocks } = settings.FLOOD_LIMITS === 'off' ? NO_QUOTAS : QUOTAS
 
-	const listOf = batched((viewerIds: readonly string[]) =>
-		loadFriendLists(db, viewerIds, clock.now()),
-	)
+	const lists = new FriendLists(db)
+	const listOf = batched((viewerIds: readonly string[]) => lists.load(viewerIds, clock.now()))
 	edge.handle(api.listFriends, ({ caller }) => listOf(caller.playerId))
 
 	edge.handle(

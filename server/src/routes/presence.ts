@@ -13,6 +13,7 @@ import {
 	favouriteArrived,
 	presenceChanged,
 	privacyChanged,
+	watchStarted,
 } from '#features/presence/events'
 import type { News } from '#features/presence/news'
 import { Newsroom } from '#features/presence/newsroom'
@@ -58,10 +59,13 @@ export function presenceRoutes(edge: Edge): void {
 	edge.onFrame('profile.watch', (connection, { playerId }) => {
 		if (!playerId) return watches.stop(connection)
 		watches.start(connection, playerId)
-		return recheckWatchers([playerId])
+		// As an event, so that the socket's next frame does not wait for everyone's news.
+		bus.deliver([watchStarted({ playerId })])
 	})
 	edge.onClose((connection) => watches.stop(connection))
-	for (const kind of [accountChanged, blockChanged] as EventKind<{ playerId: string }>[]) {
+	for (const kind of [watchStarted, accountChanged, blockChanged] as EventKind<{
+		playerId: string
+	}>[]) {
 		bus.on(kind, (changes) => recheckWatchers(changes.map(({ playerId }) => playerId)))
 	}
 	bus.on(eventsMissed, () => recheckWatchers(watches.watched()))
@@ -77,7 +81,7 @@ export function presenceRoutes(edge: Edge): void {
 	}
 	report(presenceChanged, (news, { arrived }) => news.noteStatus(arrived))
 	report(playingChanged, (news, { started }) => news.noteStatus(started))
-	report(privacyChanged, (news, { was }) => news.formerPrivacy.push(was))
+	report(privacyChanged, (news) => (news.privacy = true))
 	report(cardChanged, (news) => (news.card = true))
 	report(tieChanged, (news, { viewerId }) => news.tiedViewers.add(viewerId))
 	report(friendshipStarted, (news, { viewerId }) => {
@@ -89,12 +93,12 @@ export function presenceRoutes(edge: Edge): void {
 	bus.on(requestReceived, (sightings) => sendAlerts(platform, sightings, requestKind))
 
 	// One transaction, so that a player whose game and presence lapse together makes one frame.
-	jobs.every(SECOND / 2, 'announce who has left', async () => {
-		await transact(async (tx) => {
+	jobs.every(SECOND / 2, 'announce who has left', () =>
+		transact(async (tx) => {
 			await sweepSilentGames(tx, clock.now())
 			await sweepPresence(tx, clock.now())
-		})
-		await newsroom.flush()
-	})
+		}),
+	)
+	jobs.every(SECOND, 'tell news that a database fault held up', () => newsroom.flush())
 	jobs.every(2 * SECOND, 'raise alerts', () => arrivals.raise())
 }

@@ -1,6 +1,6 @@
 import type { Friend } from '@rhythm/core/contract/friends'
 import { statusFor } from './rules'
-import type { Subject } from './subjects'
+import type { Subject } from './subject'
 
 /** A friend as the list and its frames both show them. */
 export function toFriend(subject: Subject, favourite: boolean): Friend {

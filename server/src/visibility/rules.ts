@@ -37,6 +37,12 @@ export function maySeeStatus(privacy: Privacy, relation: Relation): boolean {
 	)
 }
 
+export function maySeeArcade(privacy: StatusPrivacy, relation: Relation): boolean {
+	return (
+		relation !== 'stranger' && privacy.shareArcade === true && maySeeStatus(privacy, relation)
+	)
+}
+
 /** The part of a status that a viewer gets. Hidden is the same as never having been online. */
 export function statusFor(
 	subject: StatusPrivacy & { status: PlayerStatus },
@@ -45,5 +51,5 @@ export function statusFor(
 	const { status } = subject
 	if (!maySeeStatus(subject, relation)) return { online: false }
 	if (relation === 'stranger') return { online: status.online }
-	return subject.shareArcade || !status.arcade ? status : { ...status, arcade: undefined }
+	return maySeeArcade(subject, relation) ? status : { ...status, arcade: undefined }
 }

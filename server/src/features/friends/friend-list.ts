@@ -1,9 +1,12 @@
 import type { Friend, FriendList } from '@rhythm/core/contract/friends'
 import { compareFriends } from '@rhythm/core/rules/friend-order'
 import { sql } from 'drizzle-orm'
-import { type Db, list } from '#platform/database/db'
+import { LRUCache } from 'lru-cache'
+import type { Db } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { toFriend } from '#visibility/friend-row'
-import { loadSubjects, type Subject } from '#visibility/subjects'
+import { parseSubject } from '#visibility/subject'
+import { readSubjects, type SubjectRow } from '#visibility/subjects'
 
 const GROUPS = ['favourites', 'others', 'incoming', 'outgoing'] as const
 type Ties = Record<(typeof GROUPS)[number], string[]>
@@ -11,7 +14,7 @@ type Ties = Record<(typeof GROUPS)[number], string[]>
 /** Ids come joined by commas, which is far quicker to read than a row or an array item each. */
 async function loadTiesOf(db: Db, viewerIds: readonly string[]): Promise<Ties[]> {
 	const rows = await db.rows<Record<keyof Ties, string | null>>(sql`
-		select ties.* from unnest(${list(viewerIds)}::uuid[]) with ordinality as viewer (id, position),
+		select ties.* from unnest(${idList(viewerIds)}) with ordinality as viewer (id, position),
 		lateral (
 			select
 				string_agg(other_id::text, ',') filter (where status = 'accepted' and favourite) as favourites,
@@ -31,44 +34,58 @@ async function loadTiesOf(db: Db, viewerIds: readonly string[]): Promise<Ties[]>
 	)
 }
 
+interface Row {
+	friend: Friend
+	json: string
+}
+
+function toRow(friend: Friend): Row {
+	return { friend, json: JSON.stringify(friend) }
+}
+
+function asFavourite({ friend }: Row): Row {
+	return toRow({ ...friend, favourite: true })
+}
+
+function asRequests(rows: Row[]): string {
+	const requests: FriendList['incoming'] = rows.map(({ friend: { player } }) => ({ player }))
+	return JSON.stringify(requests)
+}
+
 /**
- * The lists of several viewers, as JSON. Every friend sees the same of a player, so one who is in
- * several of these lists is read and serialised once.
+ * Makes friend lists as JSON, several at once. Every friend sees the same of a player, so one who is
+ * in several lists is read once. A row is serialised again only when what has just been read differs
+ * from what it was made of: that spares the work and never the reading, so no row can be stale.
  */
-export async function loadFriendLists(
-	db: Db,
-	viewerIds: readonly string[],
-	now: Date,
-): Promise<string[]> {
-	const allTies = await loadTiesOf(db, viewerIds)
-	const everyone = new Set<string>()
-	for (const ties of allTies)
-		for (const group of GROUPS) for (const id of ties[group]) everyone.add(id)
-	const subjects = await loadSubjects(db, [...everyone], now)
+export class FriendLists {
+	private readonly made = new LRUCache<string, Row & { facts: string }>({ max: 20_000 })
 
-	function rowMaker(favourite: boolean): (subject: Subject) => { friend: Friend; json: string } {
-		const made = new Map<Subject, { friend: Friend; json: string }>()
-		return (subject) => {
-			let row = made.get(subject)
-			if (!row) {
-				const friend = toFriend(subject, favourite)
-				made.set(subject, (row = { friend, json: JSON.stringify(friend) }))
-			}
-			return row
-		}
+	constructor(private readonly db: Db) {}
+
+	async load(viewerIds: readonly string[], now: Date): Promise<string[]> {
+		const allTies = await loadTiesOf(this.db, viewerIds)
+		const everyone = new Set<string>()
+		for (const ids of allTies.flatMap((ties) => Object.values(ties)))
+			for (const id of ids) everyone.add(id)
+		const rows = new Map<string, Row>()
+		for (const read of await readSubjects(this.db, [...everyone], now))
+			rows.set(read.playerId, this.rowOf(read))
+		const rowsOf = (ids: string[]): Row[] =>
+			ids.map((id) => rows.get(id)).filter((row) => row !== undefined)
+
+		return allTies.map(({ favourites, others, incoming, outgoing }) => {
+			const friends = [...rowsOf(favourites).map(asFavourite), ...rowsOf(others)]
+				.sort((a, b) => compareFriends(a.friend, b.friend))
+				.map(({ json }) => json)
+			return `{"friends":[${friends.join()}],"incoming":${asRequests(rowsOf(incoming))},"outgoing":${asRequests(rowsOf(outgoing))}}`
+		})
 	}
-	const [favouriteRow, otherRow] = [rowMaker(true), rowMaker(false)]
-	const active = (ids: string[]): Subject[] =>
-		ids.map((id) => subjects.get(id)).filter((subject) => subject !== undefined)
-	const requests = (ids: string[]): string =>
-		JSON.stringify(
-			active(ids).map(({ player }) => ({ player })) satisfies FriendList['incoming'],
-		)
 
-	return allTies.map(({ favourites, others, incoming, outgoing }) => {
-		const friends = [...active(favourites).map(favouriteRow), ...active(others).map(otherRow)]
-			.sort((a, b) => compareFriends(a.friend, b.friend))
-			.map(({ json }) => json)
-		return `{"friends":[${friends.join()}],"incoming":${requests(incoming)},"outgoing":${requests(outgoing)}}`
-	})
+	private rowOf({ playerId, facts }: SubjectRow): Row {
+		const known = this.made.get(playerId)
+		if (known?.facts === facts) return known
+		const row = { ...toRow(toFriend(parseSubject(playerId, facts), false)), facts }
+		this.made.set(playerId, row)
+		return row
+	}
 }

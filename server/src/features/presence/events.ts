@@ -1,14 +1,12 @@
 import { defineEvent } from '#platform/event-bus'
-import type { StatusPrivacy } from '#visibility/rules'
 
 /** The player came online (`arrived`), went offline, or stopped being at an arcade. */
 export const presenceChanged = defineEvent<{ playerId: string; arrived: boolean }>(
 	'presence-changed',
 )
 
-export const privacyChanged = defineEvent<{ playerId: string; was: StatusPrivacy }>(
-	'privacy-changed',
-)
+/** A change of settings has changed the status that friends see. */
+export const privacyChanged = defineEvent<{ playerId: string }>('privacy-changed')
 
 /** The player's name or picture changed, or they were suspended or let back in. */
 export const cardChanged = defineEvent<{ playerId: string }>('card-changed')
@@ -17,3 +15,6 @@ export const cardChanged = defineEvent<{ playerId: string }>('card-changed')
 export const favouriteArrived = defineEvent<{ viewerId: string; playerId: string }>(
 	'favourite-arrived',
 )
+
+/** A socket on this process has the player's profile open. */
+export const watchStarted = defineEvent<{ playerId: string }>('watch-started')

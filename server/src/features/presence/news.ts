@@ -1,5 +1,3 @@
-import type { StatusPrivacy } from '#visibility/rules'
-
 /** What has happened around one player since their viewers were last told. */
 export class News {
 	/** Their status changed, as it would look to a friend who may see it. */
@@ -8,8 +6,8 @@ export class News {
 	arrived = false
 	/** Everyone who lists them needs their row again. */
 	card = false
-	/** The settings that they have changed from. */
-	readonly formerPrivacy: StatusPrivacy[] = []
+	/** Their settings show friends more, or less, than before. */
+	privacy = false
 	/** Viewers who need their row again. */
 	readonly tiedViewers = new Set<string>()
 	readonly newFriends = new Set<string>()
@@ -23,7 +21,7 @@ export class News {
 		this.status ||= other.status
 		this.arrived ||= other.arrived
 		this.card ||= other.card
-		this.formerPrivacy.push(...other.formerPrivacy)
+		this.privacy ||= other.privacy
 		for (const viewerId of other.tiedViewers) this.tiedViewers.add(viewerId)
 		for (const viewerId of other.newFriends) this.newFriends.add(viewerId)
 	}

@@ -1,7 +1,8 @@
 import { ARCADE_WINDOW_MS, ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import { type SQL, sql } from 'drizzle-orm'
 import { before } from '#platform/clock'
-import { list, type Tx } from '#platform/database/db'
+import type { Tx } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import type { Platform } from '#platform/platform'
 import { presenceChanged } from './events'
 
@@ -38,7 +39,7 @@ export async function markSocketsSeen(
 	playerIds: readonly string[],
 ): Promise<void> {
 	const active = sql`(
-		select id from users where id = any(${list(playerIds)}) and status = 'active'
+		select id from users where id = any(${idList(playerIds)}) and status = 'active'
 			and (select set_config('synchronous_commit', 'off', true)) = 'off'
 		order by id for share) player`
 	const seen = await db.rows<Seen>(upsertSeen(active, clock.now()))
@@ -75,6 +76,17 @@ export async function sweepPresence(tx: Tx, now: Date): Promise<void> {
 	for (const { playerId } of [...left, ...leftArcade]) {
 		tx.announce(presenceChanged({ playerId, arrived: false }))
 	}
+}
+
+/** Whether the player has anything that a change of privacy could show or hide. */
+export async function loadTraces(
+	tx: Tx,
+	playerId: string,
+): Promise<{ everSeen: boolean; atArcade: boolean }> {
+	const [row] = await tx.rows<{ atArcade: boolean }>(
+		sql`select arcade_id is not null as "atArcade" from presence where player_id = ${playerId}`,
+	)
+	return { everSeen: row !== undefined, atArcade: row?.atArcade ?? false }
 }
 
 export async function erasePresence(tx: Tx, playerId: string): Promise<void> {

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util'
 import type { FriendshipChange } from '@rhythm/core/contract/friend-frames'
 import type { FrameToApp } from '@rhythm/core/contract/frames'
 import { sql } from 'drizzle-orm'
@@ -6,24 +5,15 @@ import { list } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { toFriend } from '#visibility/friend-row'
 import { maySeeStatus, type Relation, statusFor } from '#visibility/rules'
-import type { Subject } from '#visibility/subjects'
+import type { Subject } from '#visibility/subject'
 import { loadTies, type Sighting, type Tie } from '#visibility/ties'
 import type { News } from './news'
 
 export type Round = ReadonlyMap<string, News>
-export type Subjects = ReadonlyMap<string, Subject>
+export type Subjects = ReadonlyMap<string, Subject & { friendIds: string[] }>
 
 export function statusFrame(subject: Subject, relation: Relation): FrameToApp {
 	return { type: 'presence.update', playerId: subject.player.id, ...statusFor(subject, relation) }
-}
-
-/** Nothing that a hidden player does makes this true: even an empty frame would give them away. */
-function friendsSeeChange(subject: Subject, { status, formerPrivacy }: News): boolean {
-	if (status && maySeeStatus(subject, 'friend')) return true
-	const shown = statusFor(subject, 'friend')
-	return formerPrivacy.some(
-		(was) => !isDeepStrictEqual(statusFor({ ...subject, ...was }, 'friend'), shown),
-	)
 }
 
 export async function tellStatuses(
@@ -34,7 +24,8 @@ export async function tellStatuses(
 	for (const [playerId, news] of round) {
 		const subject = subjects.get(playerId)
 		if (!subject) continue
-		if (friendsSeeChange(subject, news)) {
+		// Even a frame that says nothing new would give away what a hidden player does.
+		if (news.privacy || (news.status && maySeeStatus(subject, 'friend'))) {
 			await sockets.broadcast(subject.friendIds, statusFrame(subject, 'friend'))
 		}
 	}

@@ -1,7 +1,7 @@
 import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
 import { maySeeProfile, type Relation } from '#visibility/rules'
-import type { Subject } from '#visibility/subjects'
+import type { Subject } from '#visibility/subject'
 import { loadTies } from '#visibility/ties'
 import { type Round, statusFrame, type Subjects } from './tell-friends'
 

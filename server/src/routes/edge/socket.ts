@@ -1,3 +1,4 @@
+import type { WebsocketPluginOptions } from '@fastify/websocket'
 import { frameToServer, SESSION_ENDED, SOCKET_PATH } from '@rhythm/core/contract/frames'
 import { route } from '@rhythm/core/contract/route'
 import type { WebSocket } from 'ws'
@@ -14,9 +15,18 @@ import type { Edge } from './edge'
 import { toRefusal } from './errors'
 import { admitFrame, limitSockets } from './socket-limits'
 
-export const MAX_FRAME_BYTES = 32_000
+const MAX_FRAME_BYTES = 32_000
 const PROBE_INTERVAL = 30 * SECOND
 const TRY_AGAIN_LATER = 1013
+
+export const SOCKET_OPTIONS: WebsocketPluginOptions = {
+	options: { maxPayload: MAX_FRAME_BYTES },
+	// A broken link or a malformed frame is no fault of ours, and `ws` has already begun to close.
+	errorHandler: (err, socket, request) => {
+		request.log.debug({ err }, 'socket failed')
+		socket.terminate()
+	},
+}
 
 const openSocket = route({
 	method: 'GET',
