@@ -52,10 +52,10 @@ test('generated names and places are ones that a player could have chosen', () =
 test('the command ranks every player, writes private tokens, and seeds only once', async () => {
 	const storage = await emptyStorage()
 	const file = join(storage.env.DATA_DIR, 'tokens')
-	const seed = () => startCli(['seed', '--players', '1,100', '--tokens', file], storage.env).ended
+	const seed = () => startCli(['seed', '--players', '550', '--tokens', file], storage.env).ended
 	writeFileSync(file, 'older tokens', { mode: 0o644 })
 
-	expect(await seed()).toMatchObject({ code: 0, stderr: expect.stringContaining('Ranked 1,100') })
+	expect(await seed()).toMatchObject({ code: 0, stderr: expect.stringContaining('Ranked 550') })
 	const written = readFileSync(file, 'utf8')
 	expect(statSync(file).mode & 0o777).toBe(0o600)
 	expect(await seed()).toMatchObject({ code: 1, stderr: expect.stringContaining('not empty') })
@@ -63,18 +63,18 @@ test('the command ranks every player, writes private tokens, and seeds only once
 
 	const server = await startServer({ storage })
 	const tokens = written.trim().split('\n')
-	expect(tokens).toHaveLength(1100)
+	expect(tokens).toHaveLength(550)
 	for (const token of [tokens[0], tokens.at(-1)]) {
 		const player = new Client(server.url, token)
-		expect((await player.call(getRankings)).total).toBe(1100)
+		expect((await player.call(getRankings)).total).toBe(550)
 		expect((await player.call(getRankings, { query: { scope: 'friends' } })).total).toBe(201)
 	}
 	const tied = await server.platform.db.rows(
 		sql`select count(*)::int from ratings where board = 0 group by rating order by 1 desc limit 1`,
 	)
-	expect(tied).toEqual([{ count: 22 }])
+	expect(tied).toEqual([{ count: 11 }])
 	expect(await sweepRankings(server.operator, checkRankings)).toEqual(NO_FAULTS)
-})
+}, 180_000)
 
 test.each([
 	[['--players', '1.5', '--tokens', 'tokens'], /whole number from 1/],

@@ -16,7 +16,7 @@ clock.freeze()
 const storage = await createStorage()
 let server = await TestServer.start({ clock, storage })
 const { players, charts } = await seedWorld(server.platform, {
-	players: PLAYERS_PER_STEP * 2 + 100,
+	players: PLAYERS_PER_STEP + 100,
 	signedIn: 2,
 })
 afterAll(async () => {

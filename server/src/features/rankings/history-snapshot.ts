@@ -17,7 +17,7 @@ import { BOARDS } from './boards'
 import { appendDay, type SnapshotDays } from './history-append'
 import { dayOf, takeRanks } from './history-days'
 
-export const PLAYERS_PER_STEP = 1000
+export const PLAYERS_PER_STEP = 2000
 
 function topOf(board: number): SnapshotProgress {
 	const after = { board, shortfall: -1, reachedAt: '-infinity', playerId: LOWEST_ID }
