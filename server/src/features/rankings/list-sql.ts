@@ -9,6 +9,8 @@ import { COARSE, FINE } from './rating-sql'
 export interface ListSql {
 	/** Defines `members`: the list's rows of `ratings`. */
 	members: SQL
+	/** Selects the viewer's row of `members`, if there is one. */
+	viewer: SQL
 	total: SQL
 	/** How many members come before the position that the named row holds. */
 	countAhead: (row: string) => SQL
@@ -46,6 +48,11 @@ function countedList(place: string, inPlace: string): ListSql {
 		members: sql.raw(`members as not materialized (
 			select * from ratings where listed and board = ask.board and ${inPlace}
 		)`),
+		// Fenced, or the planner may look for the player by walking a whole region's index.
+		viewer: sql.raw(`
+			select * from (
+				select * from ratings where player_id = ask.viewer and board = ask.board offset 0
+			) as own where listed and ${inPlace}`),
 		total: sql.raw(sum(buckets(COARSE))),
 		countAhead: (row) =>
 			sql.raw(`(
@@ -76,6 +83,7 @@ const FRIENDS: ListSql = {
 			select * from ratings where player_id = other_id and board = ask.board limit 1
 		) as theirs where listed
 	)`),
+	viewer: sql.raw('select * from members where player_id = ask.viewer'),
 	total: sql.raw('(select count(*) from members)'),
 	countAhead: (row) =>
 		sql.raw(`(select count(*) from members where (${ORDER}) < ${positionOf(row)})`),

@@ -41,7 +41,7 @@ export interface FoundPage extends FoundStanding {
 
 /** Each `offset 0` stops the planner from working out a value again wherever it is used. */
 function standingSource(scope: Scope, now: Date): SQL {
-	const { total, countAhead } = LISTS[scope]
+	const { viewer, total, countAhead } = LISTS[scope]
 	return sql`
 		(select ${total}::int as total offset 0) as list
 		left join lateral (
@@ -51,7 +51,7 @@ function standingSource(scope: Scope, now: Date): SQL {
 		left join lateral (
 			select ${sql.raw(ORDER)}, ${countAhead('member')}::int + 1 as rank,
 				${oldRankIn(scope, sql`member`, now)} as old_rank
-			from members as member where player_id = ask.viewer offset 0
+			from (${viewer}) as member offset 0
 		) as own on true`
 }
 
