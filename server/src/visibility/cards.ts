@@ -39,7 +39,9 @@ export function toCard(row: CardRow): PlayerCard {
 /** A public list shows every viewer what a stranger may see. */
 export function toListed(row: ListedRow): ListedPlayer {
 	if (!maySeeProfile(row, 'stranger')) return toCard(row)
-	return { ...toCard(row), country: row.country, region: row.region, level: levelOf(row.xp) }
+	// A spread with further keys takes a slow path in Node 20.
+	const { country, region } = row
+	return Object.assign(toCard(row), { country, region, level: levelOf(row.xp) })
 }
 
 /** Deleted players are absent from the map. */
