@@ -212,3 +212,21 @@ test('Compare shows both ratings and who leads on each shared chart', async ({
 	await expect(app.getByTestId(`compared-${charts[3]!.id}`)).toContainText('They lead by 100,000')
 	await expect(app.getByTestId(`compared-${charts[4]!.id}`)).toHaveCount(0)
 })
+
+test('a stranger in a ranking is compared with, and asked', async ({ openApp, server }) => {
+	const [me, star] = [await server.player(), await server.player({ displayName: 'Star' })]
+	const game = await server.game(star)
+	for (const chart of await server.charts(10, 10, 10, 10, 10)) await game.play(chart.id, 900_000)
+	const app = await openApp(me)
+	await app.getByTestId('tab-rankings').click()
+	const row = shown(app, 'ranking-row').filter({ hasText: 'Star' })
+	await holdAndChoose(row, 'request')
+	await expect(app.getByTestId('toast-success')).toHaveText('Request sent to Star')
+	expect((await star.call(listFriends)).incoming).toMatchObject([{ player: { id: me.id } }])
+
+	await row.click()
+	await app.getByTestId('open-compare').click()
+	await expect(app.getByText('No charts in common yet')).toBeVisible()
+	await star.call(updateMe, { body: { profileVisibility: 'friends' } })
+	await expect(app.getByText('You can compare only with players')).toBeVisible()
+})

@@ -1,14 +1,27 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useId, useRef, useState } from 'react'
 import { useIsPresenceLive } from '@/api/queries/friends/sync'
 import { sendFrame, useFrame } from '@/services/socket'
 import { reloadPlayer } from '.'
+
+/** A socket watches one player. The screen that leaves must not undo the watch of the next. */
+let watchingScreen: string | undefined
+
+function watch(screen: string, playerId: string): void {
+	watchingScreen = screen
+	sendFrame({ type: 'profile.watch', playerId })
+}
+
+function unwatch(screen: string): void {
+	if (watchingScreen === screen) sendFrame({ type: 'profile.watch', playerId: null })
+}
 
 /**
  * Follows a player while this screen is in front, and says whether they are online. Only frames
  * answer that, never a saved profile.
  */
 export function useWatchedOnline(playerId: string): boolean {
+	const screen = useId()
 	const focused = useIsFocused()
 	const live = useIsPresenceLive()
 	const [online, setOnline] = useState(false)
@@ -16,17 +29,17 @@ export function useWatchedOnline(playerId: string): boolean {
 
 	useEffect(() => {
 		if (!focused) return undefined
-		sendFrame({ type: 'profile.watch', playerId })
+		watch(screen, playerId)
 		if (wasAway.current) void reloadPlayer(playerId)
 		return () => {
 			wasAway.current = true
-			sendFrame({ type: 'profile.watch', playerId: null })
+			unwatch(screen)
 			setOnline(false)
 		}
-	}, [focused, playerId])
+	}, [focused, screen, playerId])
 
 	useFrame('socket.opened', () => {
-		if (focused) sendFrame({ type: 'profile.watch', playerId })
+		if (focused) watch(screen, playerId)
 	})
 	useFrame('presence.update', (frame) => {
 		if (frame.playerId === playerId) setOnline(frame.online)
