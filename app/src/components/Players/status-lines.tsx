@@ -56,7 +56,7 @@ function LastSeen({ at }: { at: string }): ReactElement {
 	return <StatusLine text={text} />
 }
 
-function AtArcade({ visit }: { visit: ArcadeVisit }): ReactElement | null {
+export function AtArcade({ visit }: { visit: ArcadeVisit }): ReactElement | null {
 	const { t } = useTranslation()
 	const now = useNow()
 	if (!isRecentVisit(visit, now)) return null
@@ -68,7 +68,7 @@ function AtArcade({ visit }: { visit: ArcadeVisit }): ReactElement | null {
 	return <StatusLine icon='map-marker' tone='primary' lines={2} text={text} />
 }
 
-function Activity({
+export function Activity({
 	status: { online, playing, lastSeenAt },
 }: {
 	status: PlayerStatus

@@ -1,3 +1,4 @@
+import type { Friend } from '@rhythm/core/contract/friends'
 import type { Profile } from '@rhythm/core/contract/players'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,10 +7,24 @@ import { useFriend, useRelation } from '@/api/queries/friends'
 import { useIsPresenceLive } from '@/api/queries/friends/sync'
 import { XStack, YStack } from '@/components/common'
 import { SongButton } from '@/components/Players/song-button'
-import { StatusLine, StatusLines } from '@/components/Players/status-lines'
+import { Activity, AtArcade, StatusLine } from '@/components/Players/status-lines'
 import { useSeenOnline } from '@/components/Privacy/appear-offline-row'
 import { ProfileActions } from './profile-actions'
 import { ProfileHead } from './profile-head'
+
+function FriendStatus({ friend }: { friend: Friend }): ReactElement {
+	return (
+		<>
+			<XStack gap='$sm' maxWidth='100%'>
+				<YStack flexShrink={1}>
+					<Activity status={friend} />
+				</YStack>
+				{friend.playing && <SongButton testID='profile-song' playing={friend.playing} />}
+			</XStack>
+			{friend.arcade && <AtArcade visit={friend.arcade} />}
+		</>
+	)
+}
 
 interface ProfileSummaryProps {
 	profile: Profile
@@ -30,22 +45,17 @@ export function ProfileSummary({ profile, watchedOnline }: ProfileSummaryProps):
 		<YStack gap='$lg'>
 			<ProfileHead profile={profile} online={online}>
 				{visible && (
-					<XStack testID='profile-status' gap='$sm' maxWidth='100%'>
-						<YStack alignItems='center' gap='$xs' flexShrink={1}>
-							{friend && <StatusLines status={friend} />}
-							{!friend && live && (
-								<StatusLine
-									tone={online ? 'success' : 'muted'}
-									text={t(
-										online ? 'friends.status.online' : 'friends.status.offline',
-									)}
-								/>
-							)}
-						</YStack>
-						{friend?.playing && (
-							<SongButton testID='profile-song' playing={friend.playing} />
+					<YStack testID='profile-status' alignItems='center' maxWidth='100%'>
+						{friend && <FriendStatus friend={friend} />}
+						{!friend && live && (
+							<StatusLine
+								tone={online ? 'success' : 'muted'}
+								text={t(
+									online ? 'friends.status.online' : 'friends.status.offline',
+								)}
+							/>
 						)}
-					</XStack>
+					</YStack>
 				)}
 			</ProfileHead>
 			{relation && relation !== 'self' && (

@@ -55,7 +55,7 @@ export const players = {
 		rating: 'Rating',
 		youLead: 'You lead {{mine}}–{{theirs}}',
 		theyLead: '{{name}} leads {{theirs}}–{{mine}}',
-		level: 'Level at {{mine}}–{{theirs}}',
+		level: 'Tied {{mine}}–{{theirs}}',
 		shared_one: '{{count}} chart that you have both played',
 		shared_other: '{{count}} charts that you have both played',
 		ahead: 'You lead by {{gap}}',
