@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { QueryList, SectionHeader } from '@/components/common'
 import { PlayerRow } from '@/components/Players/player-row'
 import { RelationButtons } from '@/components/Players/relation-buttons'
+import { SIZE } from '@/configs/styling/tokens'
 import { FriendRow } from './friend-row'
 import type { ListItem, Request, Section } from './sections'
 
@@ -54,6 +55,8 @@ export function FriendList({ showsRatings = false, ...list }: FriendListProps): 
 	return (
 		<QueryList
 			{...list}
+			recycleItems
+			drawDistance={SIZE.row * 2}
 			keyExtractor={keyOfItem}
 			getItemType={typeOfItem}
 			renderRow={(item) => draw(item, showsRatings)}

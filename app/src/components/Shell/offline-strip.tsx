@@ -13,7 +13,7 @@ export function OfflineStrip(): ReactElement | null {
 	const now = useNow()
 	const offline = useIsOffline()
 	const accountAt = useMe().dataUpdatedAt
-	const at = useConnectionStore((state) => state.shownDataAt) ?? accountAt
+	const at = useConnectionStore((state) => (offline ? state.shownDataAt : null)) ?? accountAt
 	if (!offline) return null
 
 	const time = isSameDay(at, now) ? format.time(at) : format.dateTime(at)

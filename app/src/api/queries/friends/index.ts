@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import {
 	listBlocks,
 	listFriends,
@@ -20,12 +21,14 @@ type Blocks = Answer<typeof listBlocks>
 /** Frames keep the list fresh, so a row that mounts never fetches it. */
 export function useFriendsQuery<Data = FriendList>(
 	select?: (list: FriendList) => Data,
+	subscribed = true,
 ): UseQueryResult<Data> {
 	return useQuery({
 		queryKey: keyOf(listFriends),
 		queryFn: fetchFriends,
 		staleTime: Infinity,
 		select,
+		subscribed,
 	})
 }
 
@@ -37,7 +40,8 @@ interface ShownFriends {
 
 /** The list to draw. Unless it is live, nobody in it is online. */
 export function useFriends(): ShownFriends {
-	const query = useFriendsQuery()
+	// A screen out of sight is not redrawn until it comes back.
+	const query = useFriendsQuery<FriendList>(undefined, useIsFocused())
 	const live = useIsPresenceLive()
 	const { data, dataUpdatedAt } = query
 	return { query, live, list: data && !live ? withNobodyOnline(data, dataUpdatedAt) : data }

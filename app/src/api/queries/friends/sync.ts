@@ -6,8 +6,8 @@ import { useIsOffline } from '@/stores/connection'
 import { onSessionEnd } from '@/stores/session'
 import { applyFrame, type FriendFrame } from './changes'
 
-/** Frames are drawn together, so that a busy evening costs five redraws a second and no more. */
-const BATCH_MS = 200
+/** Frames are drawn together, so that a busy evening costs ten small redraws a second and no more. */
+const BATCH_MS = 100
 /** Statuses stand for this long without a socket, so that a quick reconnection does not flicker. */
 const GRACE_MS = 5000
 
