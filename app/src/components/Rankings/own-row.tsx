@@ -3,6 +3,7 @@ import type { ListQuery, OwnStanding } from '@rhythm/core/contract/rankings'
 import { BESTS_TO_RANK } from '@rhythm/core/rules/rating'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useMe } from '@/api/queries/account'
 import { Avatar, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
 import { setRankingFilters } from '@/stores/ranking-filters'
@@ -12,6 +13,8 @@ import type { Target } from './jump'
 import { Standing } from './own-standing'
 
 const FILL = { flex: 1 }
+/** On a narrower screen the words need the picture's place. */
+const ROOM_FOR_AVATAR = 375
 
 interface OwnRowProps {
 	list: ListQuery
@@ -31,6 +34,8 @@ export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
 	const navigation = useNavigation()
 	const playerId = useMyId()
 	const account = useMe().data
+	const { width, fontScale } = useWindowDimensions()
+	const roomy = width / fontScale >= ROOM_FOR_AVATAR
 
 	function go(): void {
 		if (me.rank !== null) onGoTo({ rank: me.rank, playerId })
@@ -47,8 +52,8 @@ export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
 					style={FILL}
 					onPress={go}
 				>
-					<XStack minHeight='$row' gap='$sm' paddingLeft='$sm' paddingVertical='$xs'>
-						{account && <Avatar player={account} />}
+					<XStack minHeight='$row' gap='$sm' paddingLeft='$md' paddingVertical='$xs'>
+						{account && roomy && <Avatar player={account} />}
 						<YStack flex={1} aria-live='polite'>
 							<Standing me={me} total={total} />
 						</YStack>

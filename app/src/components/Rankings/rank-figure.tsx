@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react'
 import { Text, XStack } from '@/components/common'
+import { ARTWORK_INK } from '@/configs/styling/artwork'
 import { FONT_SIZE } from '@/configs/styling/fonts'
+import { PALETTES } from '@/configs/styling/palettes'
 import { PICTURE_SIZE } from '@/configs/styling/tokens'
 import { useFormat } from '@/locales/format'
 
-const MEDALS = ['$gold', '$silver', '$bronze'] as const
+const MEDALS = ['gold', 'silver', 'bronze'] as const
 /** Of the font size, for a tabular digit and for a separator. */
 const DIGIT_WIDTH = 0.64
 const SEPARATOR_WIDTH = 0.3
@@ -39,9 +41,10 @@ export function RankFigure({ rank }: { rank: number }): ReactElement {
 			minHeight={PICTURE_SIZE.xs}
 			justifyContent='center'
 			borderRadius='$full'
-			backgroundColor={medal}
+			// The light theme's metals are darkened to be read as text. A disc keeps its shine.
+			backgroundColor={PALETTES.dark[medal]}
 		>
-			<Text testID='rank' variant='strong' color='$onPrimary'>
+			<Text testID='rank' variant='strong' color={ARTWORK_INK}>
 				{rank}
 			</Text>
 		</XStack>

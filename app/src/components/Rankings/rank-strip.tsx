@@ -10,11 +10,16 @@ import { playHaptic } from '@/services/haptics'
 import { marksOf, rankAtShare, shareOfRank } from './strip-scale'
 import { useShortNumber } from './use-short-number'
 
-/** What rows leave free for it. Its touch area reaches a little over them. */
-export const STRIP_WIDTH = SPACE.xxl + SPACE.xs
+export const STRIP_WIDTH = SIZE.touch
 
 const INSET = SPACE.xl
-const AREA: ViewStyle = { position: 'absolute', top: 0, right: 0, bottom: 0, width: SIZE.touch }
+const AREA: ViewStyle = { position: 'absolute', top: 0, right: 0, bottom: 0, width: STRIP_WIDTH }
+const LANE = {
+	position: 'absolute',
+	right: '$xs',
+	width: SPACE.xxl,
+	borderRadius: '$full',
+} as const
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }]
 
 interface RankStripProps {
@@ -65,13 +70,18 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 			{...handlers}
 		>
 			<YStack flex={1} pointerEvents='none' userSelect='none'>
+				<YStack {...LANE} top='$sm' bottom='$sm' backgroundColor='$surface' />
+				<YStack
+					{...LANE}
+					top={topOf(aimed ?? shown, SIZE.badge)}
+					height='$badge'
+					backgroundColor='$borderColor'
+				/>
 				{[...marks, total].map((mark) => (
 					<XStack
 						key={mark}
-						position='absolute'
+						{...LANE}
 						top={topOf(mark, SIZE.badge)}
-						right='$xs'
-						width={STRIP_WIDTH - SPACE.xs}
 						height='$badge'
 						justifyContent='center'
 					>
@@ -84,23 +94,13 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 						)}
 					</XStack>
 				))}
-				<YStack
-					position='absolute'
-					top={topOf(aimed ?? shown, SIZE.sectionHeader)}
-					right={0}
-					width='$indicator'
-					height='$sectionHeader'
-					borderRadius='$full'
-					backgroundColor='$primary'
-				/>
 				{myRank !== null && (
 					<YStack
-						position='absolute'
+						{...LANE}
 						top={topOf(myRank, SIZE.bar)}
-						right={-SIZE.indicator}
+						right={STRIP_WIDTH - SPACE.md}
 						width='$bar'
 						height='$bar'
-						borderRadius='$full'
 						backgroundColor='$success'
 					/>
 				)}

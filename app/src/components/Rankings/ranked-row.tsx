@@ -45,11 +45,11 @@ export function RankedRow({
 }: RankedRowProps): ReactElement {
 	const { t } = useTranslation()
 	const mine = useMyId() === player.id
-	const friend = useIsFriend(player.id ?? '')
+	const friend = useIsFriend(player.id)
 	const name = player.id ? player.displayName : t('rankings.deletedPlayer')
 	const beside = layout.figureBeside
 	const figureText = (
-		<Text testID='figure' variant='strong' color={medalOf(rank) ?? '$color'}>
+		<Text testID='figure' variant='strong' color={`$${medalOf(rank) ?? 'color'}`}>
 			{figure}
 		</Text>
 	)

@@ -2,9 +2,9 @@ import { useWindowDimensions } from 'react-native'
 import { PICTURE_SIZE, SIZE, SPACE } from '@/configs/styling/tokens'
 import { rankColumnWidth } from './rank-figure'
 
-const FIGURE_WIDTH = 76
+const FIGURE_WIDTH = 72
 /** Enough for most names. With less, the figure moves under the name. */
-const ROOM_FOR_NAME = 140
+const ROOM_FOR_NAME = 130
 
 export interface RowLayout {
 	height: number
