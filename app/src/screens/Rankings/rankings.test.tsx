@@ -1,0 +1,76 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { setRankingFilters } from '@/stores/ranking-filters'
+import { Contenders } from '../../../../server/test/contenders'
+import { fill, openApp, tap, world } from '../../../jest/open-app'
+
+/** Other test files fill the same server, so each test ranks in a country of its own. */
+async function rivalsIn(country: string) {
+	const place = { country, region: '' }
+	const field = await Contenders.on(world)
+	await field.ranked(`Rival ${country}`, 902_000, place)
+	const me = await field.ranked(`Me ${country}`, 900_000, place)
+	setRankingFilters({ scope: 'country' })
+	openApp(me)
+	await tap('tab-rankings')
+	await expectNames([`Rival ${country}`, `Me ${country}`])
+	return { field, me }
+}
+
+function expectNames(names: string[]) {
+	return waitFor(() => {
+		const rows = screen.getAllByTestId('ranking-row')
+		expect(rows.map((row) => within(row).getByTestId('name').props.children)).toEqual(names)
+	})
+}
+
+function expectText(testID: string, text: RegExp) {
+	return waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text))
+}
+
+test('the docked row counts the charts left, then gives a rank', async () => {
+	const field = await Contenders.on(world)
+	const me = await field.newcomer('Fresh feet')
+	await field.play(me, 900_000, field.charts.slice(1))
+	openApp(me)
+	await tap('tab-rankings')
+	await expectText('own-row', /Play 5 charts to rank4 of 5 played/)
+	await field.play(me, 900_000)
+	await expectText('own-row', /#\d+of \d+9\.0000 · Top/)
+})
+
+test('a drag holds the rows until it ends', async () => {
+	const { field, me } = await rivalsIn('GI')
+	const [row] = screen.getAllByTestId('ranking-row')
+	fireEvent(row, 'scrollBeginDrag', { nativeEvent: {} })
+	await field.play(me, 950_000)
+	await expectText('own-rank', /#1/)
+	await expectNames(['Rival GI', 'Me GI'])
+	fireEvent(row, 'scrollEndDrag', { nativeEvent: {} })
+	await expectNames(['Me GI', 'Rival GI'])
+})
+
+test('a search gives the rank in this list', async () => {
+	await rivalsIn('FO')
+	await tap('open-find')
+	await fill('find-input', 'me fo')
+	await expectText('found-row', /^2.*Me FO.*9\.0000/)
+})
+
+test('Climb leads to a suggestion, and that to its leaderboard', async () => {
+	await rivalsIn('JE')
+	await tap('open-climb')
+	await expectText('how-to-climb', /passes Rival JE \(Jersey\).*Score 910,\d{3} on Song/)
+	fireEvent.press(screen.getAllByTestId('counted-score')[0])
+	await expectText('own-best', /Your best: #2.*900,000A/)
+})
+
+test('a profile leads to the history, drawn once it has a width', async () => {
+	await rivalsIn('GG')
+	fireEvent.press(screen.getAllByTestId('ranking-row')[0])
+	await expectText('ranks-country', /#1of 2/)
+	await tap('open-rank-history')
+	const plot = await screen.findByTestId('history-rating-plot')
+	fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300 } } })
+	await waitFor(() => expect(plot.findAllByType('RNSVGPath')).toHaveLength(2))
+	await expectText('history-rating-value', /9\.0200/)
+})
