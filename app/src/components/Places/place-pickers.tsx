@@ -13,16 +13,22 @@ interface PlacePickerProps extends Pick<
 	first?: string
 	/** A second line for a code, such as its number of players. */
 	detailOf?: (code: string) => string | undefined
+	/** Heavier codes come first. Equal ones go by name. */
+	weights?: Map<string, number>
 }
 
-function arranged(options: PickerOption[], { first, detailOf }: PlacePickerProps): PickerOption[] {
+function arranged(
+	options: PickerOption[],
+	{ first, detailOf, weights }: PlacePickerProps,
+): PickerOption[] {
 	return options
 		.map((option) => ({
 			...option,
 			detail: detailOf?.(option.value),
-			order: option.value === first ? '' : foldForSearch(option.label),
+			weight: option.value === first ? Infinity : (weights?.get(option.value) ?? 0),
+			order: foldForSearch(option.label),
 		}))
-		.sort((a, b) => (a.order < b.order ? -1 : 1))
+		.sort((a, b) => b.weight - a.weight || (a.order < b.order ? -1 : 1))
 }
 
 export function CountryPicker(props: PlacePickerProps): ReactElement {

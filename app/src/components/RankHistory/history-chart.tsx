@@ -88,7 +88,7 @@ export function HistoryChart({ measure, days, latest, peakDay }: HistoryChartPro
 							{offset !== null && (
 								<Line x1={dot.x} x2={dot.x} y2={HEIGHT} stroke={palette.muted} />
 							)}
-							{peak && (
+							{measure === 'rank' && peak && (
 								<Circle cx={peak.x} cy={peak.y} r={INSET - 1} fill={palette.gold} />
 							)}
 							<Circle cx={dot.x} cy={dot.y} r={SPACE.xs} fill={ink} />

@@ -14,7 +14,7 @@ interface PlaceSheetProps {
 	onClose: () => void
 }
 
-/** Any country, or any region of the chosen one, with its number of ranked players. */
+/** Any country, or any region of the chosen one, those with the most ranked players first. */
 export function PlaceSheet({ kind, board, place, home, onClose }: PlaceSheetProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
@@ -30,7 +30,14 @@ export function PlaceSheet({ kind, board, place, home, onClose }: PlaceSheetProp
 		setRankingFilters({ scope: kind, place: isHome ? null : { country, region } })
 	}
 
-	const picker = { open: true, onClose, detailOf, first: home[kind], value: place[kind] }
+	const picker = {
+		open: true,
+		onClose,
+		detailOf,
+		weights: counts,
+		first: home[kind],
+		value: place[kind],
+	}
 	return kind === 'country' ? (
 		<CountryPicker
 			{...picker}

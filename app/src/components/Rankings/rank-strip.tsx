@@ -88,21 +88,27 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 						{mark === total ? (
 							<Icon name='arrow-collapse-down' size='xs' tone='muted' />
 						) : (
-							<Text variant='caption' fontSize='$xxs' maxFontSizeMultiplier={1}>
+							<Text
+								variant='caption'
+								color='$color'
+								fontSize='$xxs'
+								maxFontSizeMultiplier={1}
+							>
 								{short(mark)}
 							</Text>
 						)}
 					</XStack>
 				))}
 				{myRank !== null && (
-					<YStack
+					<XStack
 						{...LANE}
-						top={topOf(myRank, SIZE.bar)}
-						right={STRIP_WIDTH - SPACE.md}
-						width='$bar'
-						height='$bar'
-						backgroundColor='$success'
-					/>
+						top={topOf(myRank, SIZE.badge)}
+						height='$badge'
+						justifyContent='center'
+						backgroundColor='$primary'
+					>
+						<Icon name='account' size='xs' tone='onPrimary' />
+					</XStack>
 				)}
 				{aimed !== null && (
 					<XStack

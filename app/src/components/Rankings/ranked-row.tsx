@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useIsFriend } from '@/api/queries/friends'
 import { Avatar, Flag, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
+import { SIZE } from '@/configs/styling/tokens'
 import { useMyId } from '@/stores/session'
 import { medalOf, RankFigure } from './rank-figure'
 import type { RowLayout } from './use-row-layout'
@@ -27,7 +28,7 @@ interface RankedRowProps extends RowFrameProps {
 	/** Beside the flag. */
 	detail?: ReactNode
 	underRank?: ReactNode
-	/** It goes under the rank where the figure is under the name. */
+	/** It goes beside the name where the figure is under the name. */
 	underFigure?: ReactNode
 }
 
@@ -48,6 +49,7 @@ export function RankedRow({
 	const friend = useIsFriend(player.id)
 	const name = player.id ? player.displayName : t('rankings.deletedPlayer')
 	const beside = layout.figureBeside
+	const nameRoom = layout.nameRoom - (!beside && underFigure ? SIZE.touch : 0)
 	const figureText = (
 		<Text testID='figure' variant='strong' color={`$${medalOf(rank) ?? 'color'}`}>
 			{figure}
@@ -77,18 +79,21 @@ export function RankedRow({
 				<YStack width={layout.rankWidth} alignItems='center'>
 					<RankFigure rank={rank} />
 					{underRank}
-					{!beside && underFigure}
 				</YStack>
 				<Avatar player={player} />
 				<YStack flex={1}>
-					<Text
-						testID='name'
-						variant={name.length * LETTER_WIDTH > layout.nameRoom ? 'label' : 'strong'}
-						color={mine ? '$primary' : '$color'}
-						numberOfLines={1}
-					>
-						{name}
-					</Text>
+					<XStack justifyContent='space-between' gap='$xs'>
+						<Text
+							testID='name'
+							flexShrink={1}
+							variant={name.length * LETTER_WIDTH > nameRoom ? 'label' : 'strong'}
+							color={mine ? '$primary' : '$color'}
+							numberOfLines={1}
+						>
+							{name}
+						</Text>
+						{!beside && underFigure}
+					</XStack>
 					<XStack gap='$xs'>
 						{player.country !== undefined && <Flag country={player.country} />}
 						{friend && (

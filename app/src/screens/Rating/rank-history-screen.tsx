@@ -6,6 +6,7 @@ import { EmptyState, FormScreen, QueryState, Text, XStack } from '@/components/c
 import { HistoryChart } from '@/components/RankHistory/history-chart'
 import { PeakCard } from '@/components/RankHistory/peak-card'
 import { PadOnlyButton } from '@/components/Rankings/pad-only-button'
+import { SPACE } from '@/configs/styling/tokens'
 import { useShownDataTime } from '@/hooks/use-shown-data-time'
 
 const MEASURES = ['rank', 'rating'] as const
@@ -23,7 +24,7 @@ export function RankHistoryScreen({ route }: RankHistoryProps): ReactElement {
 
 	return (
 		<FormScreen testID='rank-history'>
-			<XStack marginVertical='$-md' justifyContent='space-between'>
+			<XStack marginVertical={-SPACE.md} justifyContent='space-between'>
 				<Text variant='quiet' flexShrink={1}>
 					{t('rankings.history.span')}
 				</Text>
