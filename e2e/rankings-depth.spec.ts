@@ -111,6 +111,26 @@ test('the strip reads out a rank under the finger, and goes there', async ({ ope
 	await expectRankOnScreen(app, 1)
 })
 
+test('a jump can be scrolled far from, and the next filter opens at its top', async ({
+	openApp,
+	server,
+}) => {
+	const [me] = await seedPlayers(server, { players: PLAYERS })
+	const app = await openRankings(openApp(me))
+	await app.getByTestId('game-type-pad').click()
+	await expectRankOnScreen(app, 1)
+	await app.getByTestId('game-type-all').click()
+	await app.getByTestId('open-find').click()
+	await app.getByTestId('go-last').click()
+	await expectRankOnScreen(app, PLAYERS)
+	await expect(app.getByTestId('find-sheet')).toHaveCount(0)
+	const passed = await scrollTo(app, 370, -400)
+	expect(passed).toEqual((await everyName(me)).reverse().slice(0, passed.length))
+
+	await app.getByTestId('game-type-pad').click()
+	await expectRankOnScreen(app, 1)
+})
+
 test('the rows on screen stay put when your play changes the ranks', async ({
 	openApp,
 	server,

@@ -1,6 +1,6 @@
 import type { LeaderboardRow } from '@rhythm/core/contract/plays'
 import type { ReactElement } from 'react'
-import { GradeBadge, Text } from '@/components/common'
+import { GradeBadge } from '@/components/common'
 import { RankedRow, type RowFrameProps } from '@/components/Rankings/ranked-row'
 import { useFormat } from '@/locales/format'
 
@@ -12,11 +12,7 @@ export function ScoreRow({ row, ...frame }: RowFrameProps & { row: LeaderboardRo
 			player={row.player}
 			figure={format.number(row.score)}
 			underFigure={<GradeBadge grade={row.grade} />}
-			detail={
-				<Text variant='caption' numberOfLines={1} flexShrink={1}>
-					{format.utcDay(row.playedAt)}
-				</Text>
-			}
+			detail={format.utcDay(row.playedAt)}
 			{...frame}
 		/>
 	)

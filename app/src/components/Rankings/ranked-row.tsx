@@ -1,15 +1,26 @@
 import type { ListedOrDeletedPlayer } from '@rhythm/core/contract/player'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useIsFriend } from '@/api/queries/friends'
-import { Avatar, Flag, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
-import { SIZE } from '@/configs/styling/tokens'
+import { Avatar, Flag, Icon, Text, Touchable, YStack } from '@/components/common'
+import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { useMyId } from '@/stores/session'
+import { usePalette } from '@/stores/theme'
 import { medalOf, RankFigure } from './rank-figure'
 import type { RowLayout } from './use-row-layout'
 
 /** Of a letter in a bold name, on the wide side of average. */
 const LETTER_WIDTH = 9.5
+
+// Plain views: a change of filter redraws every row at once, and the kit's stacks cost more each.
+const styles = StyleSheet.create({
+	row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingLeft: SPACE.sm },
+	rank: { alignItems: 'center' },
+	lines: { flex: 1 },
+	line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+	figure: { alignItems: 'flex-end' },
+})
 
 export interface RowFrameProps {
 	testID: string
@@ -26,7 +37,7 @@ interface RankedRowProps extends RowFrameProps {
 	/** The rating or the score. */
 	figure: string
 	/** Beside the flag. */
-	detail?: ReactNode
+	detail: string
 	underRank?: ReactNode
 	/** It goes beside the name where the figure is under the name. */
 	underFigure?: ReactNode
@@ -45,6 +56,7 @@ export function RankedRow({
 	...press
 }: RankedRowProps): ReactElement {
 	const { t } = useTranslation()
+	const palette = usePalette()
 	const mine = useMyId() === player.id
 	const friend = useIsFriend(player.id)
 	const name = player.id ? player.displayName : t('rankings.deletedPlayer')
@@ -56,67 +68,68 @@ export function RankedRow({
 		</Text>
 	)
 
+	const frame = {
+		...styles.row,
+		height: layout.height,
+		paddingRight: layout.paddingRight,
+		backgroundColor: mine || sought ? palette.highlight : undefined,
+	}
+
 	return (
-		<Touchable {...press}>
-			<XStack
-				height={layout.height}
-				gap='$sm'
-				paddingLeft='$sm'
-				paddingRight={layout.paddingRight}
-				backgroundColor={mine || sought ? '$highlight' : undefined}
-			>
-				{sought && (
-					<YStack
-						testID='sought'
-						position='absolute'
-						top={0}
-						bottom={0}
-						left={0}
-						width='$indicator'
-						backgroundColor='$primary'
-					/>
-				)}
-				<YStack width={layout.rankWidth} alignItems='center'>
-					<RankFigure rank={rank} />
-					{underRank}
-				</YStack>
-				<Avatar player={player} />
-				<YStack flex={1}>
-					<XStack justifyContent='space-between' gap='$xs'>
-						<Text
-							testID='name'
-							flexShrink={1}
-							variant={name.length * LETTER_WIDTH > nameRoom ? 'label' : 'strong'}
-							color={mine ? '$primary' : '$color'}
-							numberOfLines={1}
-						>
-							{name}
-						</Text>
-						{!beside && underFigure}
-					</XStack>
-					<XStack gap='$xs'>
-						{player.country !== undefined && <Flag country={player.country} />}
-						{friend && (
-							<Icon
-								name='account-heart'
-								size='sm'
-								tone='success'
-								label={t('rankings.friend')}
-							/>
-						)}
-						<XStack flex={1} gap='$xs'>
+		<Touchable style={frame} {...press}>
+			{sought && (
+				<YStack
+					testID='sought'
+					position='absolute'
+					top={0}
+					bottom={0}
+					left={0}
+					width='$indicator'
+					backgroundColor='$primary'
+				/>
+			)}
+			<View style={[styles.rank, { width: layout.rankWidth }]}>
+				<RankFigure rank={rank} />
+				{underRank}
+			</View>
+			<Avatar player={player} />
+			<View style={styles.lines}>
+				<View style={styles.line}>
+					<Text
+						testID='name'
+						flex={1}
+						variant={name.length * LETTER_WIDTH > nameRoom ? 'label' : 'strong'}
+						color={mine ? '$primary' : '$color'}
+						numberOfLines={1}
+					>
+						{name}
+					</Text>
+					{!beside && underFigure}
+				</View>
+				<View style={styles.line}>
+					{player.country !== undefined && <Flag country={player.country} />}
+					{friend && (
+						<Icon
+							name='account-heart'
+							size='sm'
+							tone='success'
+							label={t('rankings.friend')}
+						/>
+					)}
+					{(detail !== '' || !beside) && (
+						<Text variant='quiet' numberOfLines={1} flex={1}>
 							{detail}
-						</XStack>
-						{!beside && figureText}
-					</XStack>
-				</YStack>
-				{beside && (
-					<YStack alignItems='flex-end'>
-						{figureText}
-						{underFigure}
-					</YStack>
-				)}
-			</XStack>
+						</Text>
+					)}
+					{!beside && figureText}
+				</View>
+			</View>
+			{beside && (
+				<View style={styles.figure}>
+					{figureText}
+					{underFigure}
+				</View>
+			)}
 		</Touchable>
 	)
 }

@@ -1,13 +1,14 @@
 import type { LegendListRef } from '@legendapp/list/react-native'
 import { useNavigation } from '@react-navigation/native'
 import type { RankingRow } from '@rhythm/core/contract/rankings'
-import { useState, type ReactElement, type Ref } from 'react'
+import { useLayoutEffect, useState, type ReactElement, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { createStore } from 'zustand'
 import { PAGE_ROWS } from '@/api/queries/rankings/window'
 import { QueryList } from '@/components/common'
 import { usePlayerActions } from '@/components/Players/use-player-actions'
+import { SIZE } from '@/configs/styling/tokens'
 import { useMyId } from '@/stores/session'
 import { indexOfTarget } from './jump'
 import { RankStrip, STRIP_WIDTH } from './rank-strip'
@@ -18,14 +19,15 @@ import { MIDDLE, type Jumps } from './use-jumps'
 import { useRowLayout } from './use-row-layout'
 
 const FILL = { flex: 1 }
+const DRAWN_AHEAD = 2 * SIZE.row
 
 interface RankingListProps {
 	jumps: Jumps
 	amongFriends: boolean
-	ref: Ref<LegendListRef>
+	view: RefObject<LegendListRef | null>
 }
 
-export function RankingList({ jumps, amongFriends, ref }: RankingListProps): ReactElement {
+export function RankingList({ jumps, amongFriends, view }: RankingListProps): ReactElement {
 	const { query, windowKey, origin, sought, summary, goTo } = jumps
 	const { t } = useTranslation()
 	const navigation = useNavigation()
@@ -40,6 +42,13 @@ export function RankingList({ jumps, amongFriends, ref }: RankingListProps): Rea
 	const originIndex = rows && origin ? indexOfTarget(rows, origin) : -1
 	const soughtId = rows && sought ? rows[indexOfTarget(rows, sought)]?.player.id : undefined
 
+	// An initial index of 0 would do this too, at the price of laying out every new list twice.
+	const opensAtTop = origin === null || origin.rank === 1
+	useLayoutEffect(() => {
+		if (opensAtTop && shownRank.getState() > 1)
+			void view.current?.scrollToOffset({ offset: 0, animated: false })
+	}, [windowKey, opensAtTop, shownRank, view])
+
 	// The view holds on to a row while others come and go. Not to your own, which may leap, and
 	// not at the very top, where a new leader has to come into sight.
 	const canAnchor = (row: RankingRow): boolean =>
@@ -49,7 +58,7 @@ export function RankingList({ jumps, amongFriends, ref }: RankingListProps): Rea
 		<View style={FILL}>
 			<View style={FILL} {...touchHandlers}>
 				<QueryList
-					ref={ref}
+					ref={view}
 					testID='ranking-list'
 					query={query}
 					rows={rows}
@@ -73,9 +82,10 @@ export function RankingList({ jumps, amongFriends, ref }: RankingListProps): Rea
 						hint: t(amongFriends ? 'rankings.emptyFriendsHint' : 'rankings.emptyHint'),
 					}}
 					recycleItems
+					drawDistance={DRAWN_AHEAD}
 					getFixedItemSize={() => layout.height}
 					initialScrollIndex={
-						originIndex > 0 ? { index: originIndex, viewPosition: MIDDLE } : 0
+						originIndex > 0 ? { index: originIndex, viewPosition: MIDDLE } : undefined
 					}
 					maintainVisibleContentPosition={{
 						data: true,

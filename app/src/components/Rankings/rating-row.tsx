@@ -2,7 +2,6 @@ import type { RankingRow } from '@rhythm/core/contract/rankings'
 import { regionName } from '@rhythm/core/rules/places'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Text } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { Movement } from './movement'
 import { RankedRow, type RowFrameProps } from './ranked-row'
@@ -21,11 +20,7 @@ export function RatingRow({ row, ...props }: RowFrameProps & { row: RankingRow }
 			player={row.player}
 			figure={format.rating(row.rating)}
 			underRank={<Movement places={row.movement} />}
-			detail={
-				<Text variant='quiet' numberOfLines={1} flexShrink={1}>
-					{facts.filter(Boolean).join(' · ')}
-				</Text>
-			}
+			detail={facts.filter(Boolean).join(' · ')}
 			{...props}
 		/>
 	)

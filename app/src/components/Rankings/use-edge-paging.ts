@@ -20,7 +20,8 @@ export function useEdgePaging(
 	function loadNearEdge(): void {
 		if (!data || fetchStatus !== 'idle' || isError) return
 		const index = data.rows.findIndex((row) => row.player.id === firstShownId.current)
-		if (index < 0) return
+		// A jump past the end of a list that has shrunk gives no rows, only a way back.
+		if (index < 0 && data.rows.length > 0) return
 		const once = { cancelRefetch: false }
 		if (index < ROWS_ABOVE && query.hasPreviousPage) void query.fetchPreviousPage(once)
 		else if (data.rows.length - index < ROWS_BELOW && query.hasNextPage) {

@@ -18,7 +18,7 @@ export function RankingsScreen(): ReactElement {
 	return (
 		<YStack testID='rankings' flex={1}>
 			<FilterBar list={list} onFind={() => setFinding(true)} />
-			<RankingList ref={view} jumps={jumps} amongFriends={list.scope === 'friends'} />
+			<RankingList view={view} jumps={jumps} amongFriends={list.scope === 'friends'} />
 			{summary && <OwnRow list={list} me={summary.me} total={summary.total} onGoTo={goTo} />}
 			{summary && finding && (
 				<FindSheet

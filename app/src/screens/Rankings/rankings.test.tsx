@@ -3,6 +3,12 @@ import { setRankingFilters } from '@/stores/ranking-filters'
 import { Contenders } from '../../../../server/test/contenders'
 import { fill, openApp, tap, world } from '../../../jest/open-app'
 
+async function openRankings(player) {
+	openApp(player)
+	await screen.findByTestId('home-level')
+	await tap('tab-rankings')
+}
+
 /** Other test files fill the same server, so each test ranks in a country of its own. */
 async function rivalsIn(country: string) {
 	const place = { country, region: '' }
@@ -10,8 +16,7 @@ async function rivalsIn(country: string) {
 	await field.ranked(`Rival ${country}`, 902_000, place)
 	const me = await field.ranked(`Me ${country}`, 900_000, place)
 	setRankingFilters({ scope: 'country' })
-	openApp(me)
-	await tap('tab-rankings')
+	await openRankings(me)
 	await expectNames([`Rival ${country}`, `Me ${country}`])
 	return { field, me }
 }
@@ -31,8 +36,7 @@ test('the docked row counts the charts left, then gives a rank', async () => {
 	const field = await Contenders.on(world)
 	const me = await field.newcomer('Fresh feet')
 	await field.play(me, 900_000, field.charts.slice(1))
-	openApp(me)
-	await tap('tab-rankings')
+	await openRankings(me)
 	await expectText('own-row', /Play 5 charts to rank4 of 5 played/)
 	await field.play(me, 900_000)
 	await expectText('own-row', /#\d+of \d+9\.0000 · Top/)
