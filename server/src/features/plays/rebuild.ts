@@ -11,7 +11,7 @@ export function derivedBests(players: Players): Derived {
 		key: ['player_id', 'pad_only', 'chart_id'],
 		values: ['play_id', 'played_at', 'score', 'points', 'game_type', 'listed'],
 		part: players('player_id'),
-		wanted: bestsOfPlays(sql`${players('plays.player_id')} and ${players('users.id')}`),
+		wanted: bestsOfPlays(players('plays.player_id')),
 	}
 }
 
@@ -24,6 +24,6 @@ export function derivedXp(players: Players): Derived {
 		part: sql`${players('player_id')} and xp <> 0`,
 		wanted: sql`
 			select player_id, xp from (${xpOfPlays(players('plays.player_id'))}) as earned
-			join profiles using (player_id) where xp > 0 and ${players('profiles.player_id')}`,
+			join profiles using (player_id) where xp > 0`,
 	}
 }

@@ -4,7 +4,10 @@ import { type Db, only, type Tx } from '#platform/database/db'
 import { type Derived, mendWrongRows } from '#platform/database/reconcile'
 import { countsOf, ratingsOfBests } from './rating-sql'
 
-/** `players` is a condition on the player id in the named column. */
+/**
+ * `players` is a condition on the player id in the named column. The joined tables go without it:
+ * the planner takes a narrow range of ids for one row, and would scan it again for each rating.
+ */
 export function derivedRatings(players: (column: string) => SQL): Derived {
 	return {
 		table: 'ratings',
@@ -19,8 +22,7 @@ export function derivedRatings(players: (column: string) => SQL): Derived {
 			from (${ratingsOfBests(players('player_id'))}) as earned
 			join profiles using (player_id)
 			join users on users.id = player_id
-			left join (select * from ratings where ${players('player_id')}) as kept using (player_id, board)
-			where ${players('profiles.player_id')} and ${players('users.id')}`,
+			left join ratings as kept using (player_id, board)`,
 	}
 }
 
@@ -38,7 +40,7 @@ export async function mendRatings(tx: Tx, ratings: Derived): Promise<number> {
 		from wrong where listed
 		union all
 		select board, country, region, shortfall, -1 from ratings
-		where listed and ${ratings.part} and (player_id, board) in (select player_id, board from wrong)
+		where listed and (player_id, board) in (select player_id, board from wrong)
 	)`
 	return mendWrongRows(tx, ratings, addToCounts(countsOf(moves)))
 }
