@@ -1,5 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
+import { requestFriend } from '@rhythm/core/contract/friends'
+import { befriend, changeSettings } from '../server/test/friends'
+import { onFriendsTab, openSetting, rowOf } from './support/friends'
 import { expect, test } from './support/test'
 
 async function expectAccessible(app: Page, testId: string) {
@@ -29,5 +32,32 @@ for (const colorScheme of ['dark', 'light'] as const) {
 		await expectAccessible(app, 'game-session')
 		await app.getByTestId('open-settings').click()
 		await expectAccessible(app, 'settings-account')
+	})
+
+	test(`the friends screens break no WCAG AA rule in the ${colorScheme} theme`, async ({
+		openApp,
+		server,
+	}) => {
+		const [me, friend, asker] = [
+			await server.player(),
+			await server.player(),
+			await server.player(),
+		]
+		await befriend(me, friend)
+		await asker.call(requestFriend, { body: { playerId: me.id } })
+		await changeSettings(friend, { shareArcade: true })
+		const [chart] = await server.charts(10)
+		const cabinet = await server.device({ arcadeId: await server.arcade() })
+		for (const player of [me, friend])
+			await (await server.game(player, cabinet)).play(chart!.id, 950_000)
+
+		const app = await onFriendsTab(openApp(me, { colorScheme }))
+		await expectAccessible(app, 'arcade-line')
+		await rowOf(app, friend).click()
+		await expectAccessible(app, 'profile-song')
+		await app.getByTestId('open-compare').click()
+		await expectAccessible(app, 'compare-tally')
+		await openSetting(app, 'privacy')
+		await expectAccessible(app, 'privacy')
 	})
 }

@@ -28,7 +28,7 @@ export function AudiencePicker({
 	const { t } = useTranslation()
 	return (
 		<YStack gap='$sm'>
-			<Text variant='title' role='heading'>
+			<Text variant='title' role='heading' aria-level={2}>
 				{title}
 			</Text>
 			<Card role='radiogroup' aria-label={title} padding='$none' gap='$none'>

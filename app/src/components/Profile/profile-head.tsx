@@ -45,6 +45,7 @@ export function ProfileHead({ profile, online, children }: ProfileHeadProps): Re
 				testID='profile-name'
 				variant='heading'
 				role='heading'
+				aria-level={2}
 				textAlign='center'
 				maxWidth='100%'
 			>
