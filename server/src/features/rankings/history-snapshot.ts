@@ -53,6 +53,8 @@ async function rankSome(
 		ranks: takeRanks(tally, row),
 	}))
 	await appendDay(tx, board, entries, days)
+	// Ranking queries that were planned on an empty history would go on scanning all of it.
+	if (board === 0 && after.shortfall < 0) await tx.execute('analyze (skip_locked) rank_history')
 
 	const last = rows[PLAYERS_PER_STEP - 1]
 	if (last) {
