@@ -10,8 +10,11 @@ import { usePalette } from '@/stores/theme'
 import { medalOf, RankFigure } from './rank-figure'
 import type { RowLayout } from './use-row-layout'
 
-/** Of a letter in a bold name, on the wide side of average. */
-const LETTER_WIDTH = 9.5
+/** Largest first, each with the width of a letter on the wide side of average. */
+const NAME_SIZES = [
+	{ variant: 'strong', letter: 9.5 },
+	{ variant: 'label', letter: 7.4 },
+] as const
 
 // Plain views: a change of filter redraws every row at once, and the kit's stacks cost more each.
 const styles = StyleSheet.create({
@@ -62,6 +65,7 @@ export function RankedRow({
 	const name = player.id ? player.displayName : t('rankings.deletedPlayer')
 	const beside = layout.figureBeside
 	const nameRoom = layout.nameRoom - (!beside && underFigure ? SIZE.touch : 0)
+	const nameSize = NAME_SIZES.find(({ letter }) => name.length * letter <= nameRoom)
 	const figureText = (
 		<Text testID='figure' variant='strong' color={`$${medalOf(rank) ?? 'color'}`}>
 			{figure}
@@ -98,7 +102,7 @@ export function RankedRow({
 					<Text
 						testID='name'
 						flex={1}
-						variant={name.length * LETTER_WIDTH > nameRoom ? 'label' : 'strong'}
+						variant={nameSize?.variant ?? 'tag'}
 						color={mine ? '$primary' : '$color'}
 						numberOfLines={1}
 					>
