@@ -12,6 +12,9 @@ jest.mock(
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
 jest.mock('react-native-vision-camera', () => require('./stand-ins/camera'))
 jest.mock('react-native-vision-camera-barcode-scanner', () => require('./stand-ins/camera'))
+jest.mock('@react-native-documents/picker', () => require('./stand-ins/pickers'))
+jest.mock('react-native-image-picker', () => require('./stand-ins/pickers'))
+jest.mock('react-native-blob-util', () => require('./stand-ins/uploader'))
 jest.mock('react-native-pulsar', () => ({
 	Presets: { System: new Proxy({}, { get: () => () => {} }) },
 }))

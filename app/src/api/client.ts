@@ -30,13 +30,33 @@ export function sessionWasEnded(): void {
 }
 
 /** The error that a refusal stands for. A 401 to a session also ends it. */
-export function refusalOf(route: Route, status: number, body: unknown): ApiError {
+function refusalOf(route: Route, status: number, body: unknown): ApiError {
 	if (status === 401 && route.access !== 'none') {
 		sessionWasEnded()
 		return new SessionGone()
 	}
 	const answer = errorAnswer.safeParse(body)
 	return new ApiError(status, answer.data ?? { code: 'bad_answer', message: `HTTP ${status}` })
+}
+
+/** The error for a request that got no answer. It also asks whether the server is still there. */
+export function noAnswer(): ApiError {
+	recheckReachability()
+	return new ApiError(NO_ANSWER, { code: 'no_answer', message: 'The server did not answer.' })
+}
+
+/** The body of a success; anything else is thrown. `session` is the one that made the request. */
+export function answerOf<R extends Route>(
+	route: R,
+	session: object | null,
+	response: Pick<AxiosResponse<unknown>, 'status' | 'data'>,
+): Answer<R> {
+	// A late answer to the last player must not reach the next one's cache, or sign them out.
+	if (route.access !== 'none' && useSessionStore.getState().session !== session) {
+		throw new SessionGone()
+	}
+	if (response.status >= 300) throw refusalOf(route, response.status, response.data)
+	return (response.status === 204 ? undefined : response.data) as Answer<R>
 }
 
 async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
@@ -49,8 +69,7 @@ async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>
 		return await http.request(request)
 	} catch (error) {
 		if (isCancel(error)) throw error
-		recheckReachability()
-		throw new ApiError(NO_ANSWER, { code: 'no_answer', message: 'The server did not answer.' })
+		throw noAnswer()
 	} finally {
 		clearTimeout(patience)
 		if (overdue) countOverdueReads(-1)
@@ -78,10 +97,5 @@ export async function call<R extends Route>(
 			'Content-Type': body ? 'application/json' : false,
 		},
 	})
-	// A late answer to the last player must not reach the next one's cache, or sign them out.
-	if (route.access !== 'none' && useSessionStore.getState().session !== session) {
-		throw new SessionGone()
-	}
-	if (response.status >= 300) throw refusalOf(route, response.status, response.data)
-	return (response.status === 204 ? undefined : response.data) as Answer<R>
+	return answerOf(route, session, response)
 }

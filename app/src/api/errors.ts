@@ -26,6 +26,9 @@ export class SessionGone extends ApiError {
 	}
 }
 
+/** The player stopped the request, so there is nothing to tell. */
+export class Cancelled extends Error {}
+
 export function hasStatus(error: unknown, status: number): error is ApiError {
 	return error instanceof ApiError && error.status === status
 }
@@ -48,7 +51,7 @@ export function describeError(error: unknown): string {
 
 /** Offers Retry only where it could help. */
 export function showError(error: unknown, retry?: () => void): void {
-	if (error instanceof SessionGone) return
+	if (error instanceof SessionGone || error instanceof Cancelled) return
 	const action = retry && isTransient(error) && { label: i18n.t('common.retry'), onPress: retry }
 	showToast('error', describeError(error), action || undefined)
 }
