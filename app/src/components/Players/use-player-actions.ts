@@ -3,6 +3,7 @@ import type { PlayerCard } from '@rhythm/core/contract/player'
 import type { RelationChange } from '@/api/mutations/friends'
 import { readRelation, type Relation } from '@/api/queries/friends'
 import { showActions, type SheetAction } from '@/components/common'
+import { reportAction } from '@/components/Reports/report-sheet'
 import { i18n } from '@/locales'
 import { CHANGE_ICONS, isDrastic, startChange } from './relation-changes'
 
@@ -53,6 +54,9 @@ export function usePlayerActions({ onProfile = false } = {}): (player: PlayerCar
 				...(onProfile ? [] : [profile]),
 				...(relation === 'self' || relation === 'blocked' ? [] : [compare]),
 				...changesFor(relation, favourite).map((change) => actionOf(change, player)),
+				...(relation === 'self'
+					? []
+					: [reportAction({ targetType: 'user', targetId: playerId })]),
 			],
 		})
 	}

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { Live } from '@/api/live'
 import { ActionSheetHost } from '@/components/common/action-sheet'
 import { ConfirmDialogHost } from '@/components/common/confirm-dialog'
+import { ReportSheetHost } from '@/components/Reports/report-sheet'
 import { useIsSignedIn } from '@/stores/session'
 
 /** Inside the navigation container, so that sheets and live listeners can navigate. */
@@ -13,6 +14,7 @@ export function RootLayout({ children }: PropsWithChildren): ReactElement {
 			{children}
 			{signedIn && <Live />}
 			<ActionSheetHost />
+			<ReportSheetHost />
 			<ConfirmDialogHost />
 		</BottomSheetModalProvider>
 	)

@@ -6,9 +6,11 @@ import { compete } from './compete'
 import { errors } from './errors'
 import { friends } from './friends'
 import { home } from './home'
+import { moderation } from './moderation'
 import { players } from './players'
 import { privacy } from './privacy'
 import { rankings } from './rankings'
+import { reports } from './reports'
 import { scan } from './scan'
 import { settings } from './settings'
 import { songs } from './songs'
@@ -22,9 +24,11 @@ export const en = {
 	fieldProblems: FIELD_PROBLEMS as Record<keyof typeof FIELD_PROBLEMS, string>,
 	friends,
 	home,
+	moderation,
 	players,
 	privacy,
 	rankings,
+	reports,
 	scan,
 	settings,
 	songs,
