@@ -123,19 +123,27 @@ CREATE TABLE "charts" (
 	"position" integer NOT NULL,
 	"game_type" text NOT NULL,
 	"difficulty" smallint NOT NULL,
-	"note_count" integer NOT NULL
+	"note_count" integer NOT NULL,
+	"label" text DEFAULT '' NOT NULL,
+	"clamped_from" integer
 );
 --> statement-breakpoint
 CREATE TABLE "packs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"title" text NOT NULL,
+	"search_key" text collate "C" NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"cover_key" text,
 	"archive_key" text,
+	"archive_bytes" integer DEFAULT 0 NOT NULL,
 	"author_id" uuid,
 	"official" boolean NOT NULL,
 	"status" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"rejection_reason" text,
+	"skipped" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"published_at" timestamp (3) with time zone,
+	"edited_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -145,6 +153,7 @@ CREATE TABLE "songs" (
 	"position" integer NOT NULL,
 	"title" text NOT NULL,
 	"artist" text NOT NULL,
+	"search_key" text collate "C" NOT NULL,
 	"length_sec" integer NOT NULL,
 	"bpm_min" integer NOT NULL,
 	"bpm_max" integer NOT NULL
@@ -279,6 +288,7 @@ ALTER TABLE "progress" ADD CONSTRAINT "progress_player_id_users_id_fk" FOREIGN K
 ALTER TABLE "presence" ADD CONSTRAINT "presence_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rank_history" ADD CONSTRAINT "rank_history_player_id_profiles_player_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."profiles"("player_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "profiles_avatar" ON "profiles" USING btree ("avatar_key") WHERE avatar_key is not null;--> statement-breakpoint
 CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> statement-breakpoint
 CREATE INDEX "profiles_search_within" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
@@ -290,7 +300,17 @@ CREATE INDEX "game_sessions_idle" ON "game_sessions" USING btree ("idle_at");-->
 CREATE INDEX "game_sessions_live" ON "game_sessions" USING btree ("last_heard_at") WHERE live;--> statement-breakpoint
 CREATE INDEX "charts_song" ON "charts" USING btree ("song_id","position");--> statement-breakpoint
 CREATE INDEX "charts_difficulty" ON "charts" USING btree ("difficulty","id");--> statement-breakpoint
+CREATE INDEX "packs_published" ON "packs" USING btree ("published_at","id") WHERE status = 'published';--> statement-breakpoint
+CREATE INDEX "packs_pending" ON "packs" USING btree (coalesce(edited_at, created_at),"id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "packs_author" ON "packs" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "packs_cover" ON "packs" USING btree ("cover_key");--> statement-breakpoint
+CREATE INDEX "packs_archive" ON "packs" USING btree ("archive_key");--> statement-breakpoint
+CREATE INDEX "packs_search" ON "packs" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "songs_pack" ON "songs" USING btree ("pack_id","position");--> statement-breakpoint
+CREATE INDEX "songs_length" ON "songs" USING btree ("length_sec");--> statement-breakpoint
+CREATE INDEX "songs_bpm_min" ON "songs" USING btree ("bpm_min");--> statement-breakpoint
+CREATE INDEX "songs_bpm_max" ON "songs" USING btree ("bpm_max");--> statement-breakpoint
+CREATE INDEX "songs_search" ON "songs" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
 CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at");--> statement-breakpoint
 CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart'
 import websocket from '@fastify/websocket'
 import type { FastifyInstance } from 'fastify'
 import { openPlatform, type Platform, type PlatformOverrides } from '#platform/platform'
@@ -28,6 +29,7 @@ export async function startServer(
 	const platform = await openPlatform(settings, options)
 	const app = createHttp(platform)
 	await app.register(websocket, SOCKET_OPTIONS)
+	await app.register(multipart)
 	await guardRoutes(app, platform)
 	await collectOpenApi(app)
 	await options.extend?.(app, platform)

@@ -7,6 +7,7 @@ import { type BusEvent, EventBus } from './event-bus'
 import { Jobs } from './jobs'
 import { createLog, type Log } from './log'
 import { type SendMail, smtpMailer } from './mail'
+import { Media } from './media/media'
 import type { Settings } from './settings'
 import { Sockets } from './sockets'
 
@@ -21,6 +22,7 @@ export interface Platform {
 	bus: EventBus
 	jobs: Jobs
 	sockets: Sockets
+	media: Media
 	/** Absent when the server cannot send mail. */
 	sendMail?: SendMail
 	close: () => Promise<void>
@@ -52,6 +54,7 @@ export async function openPlatform(
 		jobs,
 		db: engine.db,
 		sockets: new Sockets(),
+		media: new Media(settings.DATA_DIR, log),
 		sendMail: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : sendMail,
 		async transact(work) {
 			const events: BusEvent[] = []

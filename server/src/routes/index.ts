@@ -4,6 +4,7 @@ import type { Edge } from './edge/edge'
 import { friendRoutes } from './friends'
 import { gameSignInRoutes } from './game-sign-in'
 import { libraryRoutes } from './library'
+import { mediaRoutes } from './media'
 import { playerRoutes } from './players'
 import { playRoutes } from './plays'
 import { presenceRoutes } from './presence'
@@ -18,6 +19,7 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	friendRoutes,
 	gameSignInRoutes,
 	libraryRoutes,
+	mediaRoutes,
 	playerRoutes,
 	playRoutes,
 	presenceRoutes,

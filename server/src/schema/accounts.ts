@@ -1,5 +1,6 @@
 import { ALERT_KINDS } from '@rhythm/core/contract/accounts'
 import { ROLES, VISIBILITIES } from '@rhythm/core/contract/fields'
+import { sql } from 'drizzle-orm'
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { moment, sortKey } from './columns'
 
@@ -38,6 +39,9 @@ export const profiles = pgTable(
 		mutedAlerts: text({ enum: ALERT_KINDS }).array().notNull().default([]),
 	},
 	(table) => [
+		index('profiles_avatar')
+			.on(table.avatarKey)
+			.where(sql`avatar_key is not null`),
 		index('profiles_search').on(table.searchKey),
 		index('profiles_search_within').using('gin', table.searchKey.op('gin_trgm_ops')),
 	],

@@ -1,22 +1,47 @@
 import { GAME_TYPES } from '@rhythm/core/contract/fields'
 import { PACK_STATUSES } from '@rhythm/core/contract/library'
-import { boolean, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
+import type { SkippedSong } from '@rhythm/core/contract/pack-sharing'
+import { sql } from 'drizzle-orm'
+import { boolean, index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from './accounts'
-import { moment } from './columns'
+import { moment, sortKey } from './columns'
 
-export const packs = pgTable('packs', {
-	id: uuid().primaryKey().defaultRandom(),
-	title: text().notNull(),
-	description: text().notNull().default(''),
-	coverKey: text(),
-	archiveKey: text(),
-	authorId: uuid().references(() => users.id),
-	official: boolean().notNull(),
-	status: text({ enum: PACK_STATUSES }).notNull(),
-	/** When it was first published; null if it never was. */
-	publishedAt: moment(),
-	createdAt: moment().notNull(),
-})
+export const packs = pgTable(
+	'packs',
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		title: text().notNull(),
+		/** The title through `foldForSearch`. */
+		searchKey: sortKey().notNull(),
+		description: text().notNull().default(''),
+		coverKey: text(),
+		archiveKey: text(),
+		archiveBytes: integer().notNull().default(0),
+		authorId: uuid().references(() => users.id),
+		official: boolean().notNull(),
+		status: text({ enum: PACK_STATUSES }).notNull(),
+		/** Rises with each edit, so that a moderator decides only on what they saw. */
+		version: integer().notNull().default(1),
+		rejectionReason: text(),
+		skipped: jsonb().$type<SkippedSong[]>().notNull().default([]),
+		/** When it was first published; null if it never was. */
+		publishedAt: moment(),
+		editedAt: moment(),
+		createdAt: moment().notNull(),
+	},
+	(table) => [
+		index('packs_published')
+			.on(table.publishedAt, table.id)
+			.where(sql`status = 'published'`),
+		index('packs_pending')
+			.on(sql`coalesce(edited_at, created_at)`, table.id)
+			.where(sql`status = 'pending'`),
+		index('packs_author').on(table.authorId),
+		index('packs_cover').on(table.coverKey),
+		index('packs_archive').on(table.archiveKey),
+		index('packs_search').using('gin', table.searchKey.op('gin_trgm_ops')),
+	],
+)
 
 export const songs = pgTable(
 	'songs',
@@ -28,11 +53,19 @@ export const songs = pgTable(
 		position: integer().notNull(),
 		title: text().notNull(),
 		artist: text().notNull(),
+		/** The title and the artist, a line each, through `foldForSearch`. */
+		searchKey: sortKey().notNull(),
 		lengthSec: integer().notNull(),
 		bpmMin: integer().notNull(),
 		bpmMax: integer().notNull(),
 	},
-	(table) => [index('songs_pack').on(table.packId, table.position)],
+	(table) => [
+		index('songs_pack').on(table.packId, table.position),
+		index('songs_length').on(table.lengthSec),
+		index('songs_bpm_min').on(table.bpmMin),
+		index('songs_bpm_max').on(table.bpmMax),
+		index('songs_search').using('gin', table.searchKey.op('gin_trgm_ops')),
+	],
 )
 
 export const charts = pgTable(
@@ -46,6 +79,10 @@ export const charts = pgTable(
 		gameType: text({ enum: GAME_TYPES }).notNull(),
 		difficulty: smallint().notNull(),
 		noteCount: integer().notNull(),
+		/** The chart file's steps type and difficulty name. */
+		label: text().notNull().default(''),
+		/** The chart file's meter, where it was out of range. */
+		clampedFrom: integer(),
 	},
 	(table) => [
 		index('charts_song').on(table.songId, table.position),

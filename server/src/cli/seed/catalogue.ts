@@ -1,6 +1,7 @@
 import type { Chart } from '@rhythm/core/contract/chart'
 import { GAME_TYPES } from '@rhythm/core/contract/fields'
 import { MAX_DIFFICULTY } from '@rhythm/core/rules/scoring'
+import { withSearchKey } from '#features/library/search-key'
 import { before, DAY } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
 import { charts, packs, songs } from '#schema/library'
@@ -80,8 +81,8 @@ export async function seedCatalogue(tx: Tx, random: Random, since: Date): Promis
 			}),
 		),
 	)
-	await insertAll(tx, packs, packRows)
-	await insertAll(tx, songs, songRows)
+	await insertAll(tx, packs, packRows.map(withSearchKey))
+	await insertAll(tx, songs, songRows.map(withSearchKey))
 	await insertAll(tx, charts, chartRows)
 	return chartRows
 }

@@ -2,17 +2,18 @@ import { randomUUID } from 'node:crypto'
 import type { NewSong, Pack } from '@rhythm/core/contract/library'
 import { only, type Tx } from '#platform/database/db'
 import { charts, packs, songs } from '#schema/library'
+import { withSearchKey } from './search-key'
 
 /** A statement takes at most 65,535 parameters. */
 const ROWS_PER_INSERT = 2000
 
 export async function createPack(
 	tx: Tx,
-	details: typeof packs.$inferInsert,
+	details: Omit<typeof packs.$inferInsert, 'searchKey'>,
 	newSongs: NewSong[],
 ): Promise<Pack> {
 	const { id, title, description, status, official } = only(
-		await tx.insert(packs).values(details).returning(),
+		await tx.insert(packs).values(withSearchKey(details)).returning(),
 	)
 	const packSongs = newSongs.map((song) => ({
 		...song,
@@ -21,7 +22,7 @@ export async function createPack(
 	}))
 	await tx
 		.insert(songs)
-		.values(packSongs.map((song, position) => ({ ...song, packId: id, position })))
+		.values(packSongs.map((song, position) => withSearchKey({ ...song, packId: id, position })))
 	const chartRows = packSongs.flatMap((song) =>
 		song.charts.map((chart, position) => ({ ...chart, songId: song.id, position })),
 	)

@@ -1,0 +1,186 @@
+import { z } from 'zod'
+import { chart } from './chart'
+import { difficulty, id, idParams, instant, pageOf, pageQuery, requiredText, text } from './fields'
+import { PACK_STATUSES } from './library'
+import { pictureFile } from './media'
+import { playerCard } from './player'
+import { route } from './route'
+
+export const MAX_ARCHIVE_BYTES = 200_000_000
+export const MAX_REASON_LENGTH = 500
+export const MAX_CHARTS_IN_PACK = 20_000
+
+export const SKIP_REASONS = ['damaged', 'too_large', 'no_tempo', 'too_long', 'no_charts'] as const
+export type SkipReason = (typeof SKIP_REASONS)[number]
+
+/** What an author types, to share a pack or to edit it. */
+export const packDetails = z.object({
+	title: requiredText(100),
+	description: text(2000).default(''),
+})
+
+const packUpload = packDetails.extend({
+	cover: pictureFile.optional(),
+	archive: z.file('required').max(MAX_ARCHIVE_BYTES),
+})
+
+/** A chart file that gave no song. `message` says `reason` in English. */
+const skippedSong = z.object({
+	file: z.string(),
+	reason: z.enum(SKIP_REASONS),
+	message: z.string(),
+})
+export type SkippedSong = z.input<typeof skippedSong>
+
+/** A pack as its author and the moderators see it. */
+const sharedPackSummary = z.object({
+	id,
+	title: z.string(),
+	description: z.string(),
+	status: z.enum(PACK_STATUSES),
+	official: z.boolean(),
+	coverUrl: z.string().nullable(),
+	author: playerCard.nullable(),
+	songCount: z.int(),
+	/** Rises with each edit. */
+	version: z.int(),
+	/** When it was shared, or last edited. */
+	submittedAt: instant,
+	rejectionReason: z.string().nullable(),
+})
+export type SharedPackSummary = z.input<typeof sharedPackSummary>
+
+const reviewedChart = chart.extend({
+	/** As in the file, such as "dance-single Hard". */
+	label: z.string(),
+	/** The file's meter, where it lay outside 1 to 30 and was clamped. */
+	clampedFrom: z.int().nullable(),
+	notesPerSecond: z.number(),
+})
+export type ReviewedChart = z.input<typeof reviewedChart>
+
+export const sharedPack = sharedPackSummary.extend({
+	songs: z.array(
+		z.object({
+			id,
+			title: z.string(),
+			artist: z.string(),
+			lengthSec: z.int(),
+			bpmMin: z.int(),
+			bpmMax: z.int(),
+			charts: z.array(reviewedChart),
+		}),
+	),
+	skipped: z.array(skippedSong),
+})
+export type SharedPack = z.input<typeof sharedPack>
+
+export const sharePack = route({
+	method: 'POST',
+	path: '/packs',
+	summary: 'Share a pack. It waits for review',
+	access: ['session'],
+	form: packUpload,
+	answers: { 201: sharedPack },
+})
+
+export const importOfficialPack = route({
+	method: 'POST',
+	path: '/operator/packs/import',
+	summary: 'Publish an official pack from a zip',
+	access: ['operator'],
+	form: packUpload,
+	answers: { 201: sharedPack },
+})
+
+export const listMyPacks = route({
+	method: 'GET',
+	path: '/me/packs',
+	summary: 'The packs that you shared, the last shared or edited first',
+	access: ['session'],
+	query: pageQuery,
+	answers: { 200: pageOf(sharedPackSummary) },
+})
+
+export const getPackReview = route({
+	method: 'GET',
+	path: '/packs/:id/review',
+	summary: 'A pack with what reading it found, for its author and the moderators',
+	access: ['session'],
+	params: idParams,
+	answers: { 200: sharedPack },
+})
+
+export const editPack = route({
+	method: 'PATCH',
+	path: '/packs/:id',
+	summary: 'Edit your pack, which sends it back to review. A part left out stays as it is',
+	access: ['session'],
+	params: idParams,
+	form: z
+		.object({
+			title: packDetails.shape.title,
+			description: packDetails.shape.description.unwrap(),
+			cover: pictureFile,
+		})
+		.partial(),
+	answers: { 200: sharedPack },
+})
+
+export const withdrawPack = route({
+	method: 'POST',
+	path: '/packs/:id/withdraw',
+	summary: 'Withdraw your pack. It takes no new plays, and its old ones keep counting',
+	access: ['session'],
+	params: idParams,
+	answers: { 200: sharedPack },
+})
+
+export const listPendingPacks = route({
+	method: 'GET',
+	path: '/moderation/packs',
+	summary: 'The packs that wait for review, longest wait first',
+	access: ['moderator'],
+	query: pageQuery,
+	answers: { 200: pageOf(sharedPackSummary) },
+})
+
+/** The `version` that the moderator saw. If the pack was edited since, the answer is 409. */
+const seenVersion = z.int().optional()
+
+export const publishPack = route({
+	method: 'POST',
+	path: '/packs/:id/publish',
+	summary: 'Publish a pending pack, with any corrections to its meters',
+	access: ['moderator'],
+	params: idParams,
+	body: z
+		.object({
+			version: seenVersion,
+			meters: z
+				.array(z.object({ chartId: id, difficulty }))
+				.max(MAX_CHARTS_IN_PACK)
+				.default([]),
+		})
+		.prefault({}),
+	answers: { 200: sharedPack },
+})
+
+export const rejectPack = route({
+	method: 'POST',
+	path: '/packs/:id/reject',
+	summary: 'Reject a pending pack, with a reason that its author sees',
+	access: ['moderator'],
+	params: idParams,
+	body: z.object({ version: seenVersion, reason: requiredText(MAX_REASON_LENGTH) }),
+	answers: { 200: sharedPack },
+})
+
+export const downloadPack = route({
+	method: 'GET',
+	path: '/packs/:id/archive',
+	summary: "A published pack's zip. Its author and the moderators can also fetch it unpublished",
+	access: ['device', 'session'],
+	params: idParams,
+	answers: { 200: z.file().mime('application/zip') },
+})
