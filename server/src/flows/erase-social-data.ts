@@ -1,3 +1,4 @@
+import { eraseChats } from '#features/chat/membership'
 import { eraseBlocks } from '#features/friends/blocks'
 import { eraseFriendships } from '#features/friends/friendships'
 import { cardChanged } from '#features/presence/events'
@@ -8,6 +9,7 @@ import type { Tx } from '#platform/database/db'
 export async function eraseSocialData(tx: Tx, playerId: string): Promise<void> {
 	await eraseFriendships(tx, playerId)
 	await eraseBlocks(tx, playerId)
+	await eraseChats(tx, playerId)
 	await erasePresence(tx, playerId)
 	tx.announce(cardChanged({ playerId }))
 }

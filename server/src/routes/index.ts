@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts'
 import { arcadeRoutes } from './arcades'
+import { chatRoutes } from './chat'
 import type { Edge } from './edge/edge'
 import { friendRoutes } from './friends'
 import { gameSignInRoutes } from './game-sign-in'
@@ -16,6 +17,7 @@ import { serverInfoRoutes } from './server-info'
 export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	accountRoutes,
 	arcadeRoutes,
+	chatRoutes,
 	friendRoutes,
 	gameSignInRoutes,
 	libraryRoutes,

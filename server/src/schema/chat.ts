@@ -1,0 +1,51 @@
+import { boolean, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { users } from './accounts'
+import { moment } from './columns'
+
+/** A sender locks this row to take the next `seq`, so messages commit in that order. */
+export const conversations = pgTable('conversations', {
+	id: uuid().primaryKey().defaultRandom(),
+	lastSeq: integer().notNull().default(0),
+	createdAt: moment().notNull(),
+})
+
+export const conversationMembers = pgTable(
+	'conversation_members',
+	{
+		conversationId: uuid()
+			.notNull()
+			.references(() => conversations.id, { onDelete: 'cascade' }),
+		playerId: uuid()
+			.notNull()
+			.references(() => users.id),
+		/** The other player of a direct chat. Null in a group. */
+		partnerId: uuid().references(() => users.id),
+		readSeq: integer().notNull().default(0),
+	},
+	(table) => [
+		primaryKey({ columns: [table.conversationId, table.playerId] }),
+		uniqueIndex('conversation_members_pair').on(table.playerId, table.partnerId),
+	],
+)
+
+export const messages = pgTable(
+	'messages',
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		conversationId: uuid()
+			.notNull()
+			.references(() => conversations.id, { onDelete: 'cascade' }),
+		seq: integer().notNull(),
+		senderId: uuid()
+			.notNull()
+			.references(() => users.id),
+		clientId: text().notNull(),
+		text: text().notNull(),
+		sentAt: moment().notNull(),
+		hidden: boolean().notNull().default(false),
+	},
+	(table) => [
+		uniqueIndex('messages_order').on(table.conversationId, table.seq),
+		uniqueIndex('messages_once').on(table.senderId, table.clientId, table.conversationId),
+	],
+)
