@@ -6,8 +6,11 @@ import { useIsOffline } from '@/stores/connection'
 import { onSessionEnd } from '@/stores/session'
 import { applyFrame, type FriendFrame } from './changes'
 
-/** Frames are drawn together, so that a busy evening costs ten small redraws a second and no more. */
-const BATCH_MS = 100
+/** Frames are drawn a few at a time, so that a burst never holds up a tap or a scroll. */
+const BATCH_MS = 50
+const BATCH_SIZE = 3
+/** A longer queue is drawn at once, or its last change would be more than half a second late. */
+const LONGEST_QUEUE = 30
 /** Statuses stand for this long without a socket, so that a quick reconnection does not flicker. */
 const GRACE_MS = 5000
 
@@ -18,11 +21,14 @@ let waiting: FriendFrame[] = []
 let connected = false
 let expiry: ReturnType<typeof setTimeout> | undefined
 
-function drawWaiting(): void {
-	const frames = waiting
-	waiting = []
-	if (frames.length > 0)
-		setAnswer(listFriends, {}, (list) => list && frames.reduce(applyFrame, list))
+function draw(frames: FriendFrame[]): void {
+	if (frames.length === 0) return
+	setAnswer(listFriends, {}, (list) => list && frames.reduce(applyFrame, list))
+}
+
+function drawBatch(): void {
+	draw(waiting.splice(0, waiting.length > LONGEST_QUEUE ? waiting.length : BATCH_SIZE))
+	if (waiting.length > 0) setTimeout(drawBatch, BATCH_MS)
 }
 
 function expireSoon(): void {
@@ -43,7 +49,7 @@ onSessionEnd(() => {
 
 export function receiveFriendFrame(frame: FriendFrame): void {
 	for (const recording of recordings) recording.push(frame)
-	if (waiting.push(frame) === 1) setTimeout(drawWaiting, BATCH_MS)
+	if (waiting.push(frame) === 1) setTimeout(drawBatch, BATCH_MS)
 }
 
 export function noteSocket(open: boolean): void {
@@ -53,7 +59,7 @@ export function noteSocket(open: boolean): void {
 
 /** The snapshot with every frame that overtook it on top, so that no change falls between. */
 export async function fetchFriends({ signal }: { signal: AbortSignal }): Promise<FriendList> {
-	drawWaiting()
+	draw(waiting.splice(0))
 	const recording: FriendFrame[] = []
 	recordings.add(recording)
 	try {
