@@ -58,6 +58,8 @@ export function RankingList({ jumps, amongFriends, view }: RankingListProps): Re
 		<View style={FILL}>
 			<View style={FILL} {...touchHandlers}>
 				<QueryList
+					// A jump mounts a new list: one in use can stay blank when given a new initial index.
+					key={origin && rows ? windowKey : 'top'}
 					ref={view}
 					testID='ranking-list'
 					query={query}

@@ -50,7 +50,7 @@ export function useJumps(list: ListQuery, view: RefObject<LegendListRef | null>)
 		const index = indexOfTarget(rows, target)
 		if (rows[index]?.rank === target.rank) {
 			setLast({ ...position, sought: target })
-			void view.current?.scrollToIndex({ index, viewPosition: MIDDLE })
+			void view.current?.scrollToIndex({ index, viewPosition: MIDDLE, animated: false })
 		} else setLast({ listKey, jump: jump + 1, origin: target, sought: target, before: summary })
 	}
 

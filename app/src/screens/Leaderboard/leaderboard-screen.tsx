@@ -36,7 +36,7 @@ export function LeaderboardScreen({ route }: LeaderboardProps): ReactElement {
 	}
 
 	function showMine(): void {
-		void view.current?.scrollToIndex({ index: myIndex, viewPosition: MIDDLE })
+		void view.current?.scrollToIndex({ index: myIndex, viewPosition: MIDDLE, animated: false })
 	}
 
 	return (
