@@ -83,7 +83,10 @@ test('a block from the profile ends the friendship, and Settings lifts it', asyn
 	await app.getByTestId('confirm-dialog-confirm').click()
 	await expect(shown(app, `unblock-${friend.id}`)).toBeVisible()
 	await expect(shown(theirs, `request-${me.id}`)).toBeVisible()
-	await expect(shown(theirs, 'online-dot')).toHaveCount(0)
+	await expect(theirs.getByTestId('profile-status')).toHaveText('Offline')
+	await theirs.getByTestId('tab-home').click()
+	await expect(theirs.getByTestId('friends-rail')).toHaveCount(0)
+	await theirs.getByTestId('tab-friends').click()
 
 	await openSetting(app, 'blocked')
 	await app.getByTestId('blocked-players').getByTestId(`unblock-${friend.id}`).click()
