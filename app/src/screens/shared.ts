@@ -1,4 +1,5 @@
 import { leaderboardScreens } from './Leaderboard'
+import { moderationScreens } from './Moderation'
 import { privacyScreens } from './Privacy'
 import { profileScreens } from './Profile'
 import { ratingScreens } from './Rating'
@@ -7,6 +8,7 @@ import { settingsScreens } from './Settings'
 /** The screens that open inside whichever tab the player is in. Each topic adds one line. */
 export const sharedScreens = {
 	...leaderboardScreens,
+	...moderationScreens,
 	...privacyScreens,
 	...profileScreens,
 	...ratingScreens,

@@ -29,6 +29,8 @@ export const me = playerCard.extend({
 	email: z.string(),
 	role: z.enum(ROLES),
 	hasPassword: z.boolean(),
+	/** A moderator has replaced the name, and the player has not chosen another yet. */
+	nameHidden: z.boolean(),
 	country: z.string(),
 	region: z.string(),
 	/** When the player may next change country or region; null if they may now. */

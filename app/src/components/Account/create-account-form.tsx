@@ -4,11 +4,12 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { createAccount } from '@/api/mutations/account'
-import { Button, FormField, Icon, Text, useLeaveGuard, XStack } from '@/components/common'
+import { Button, FormField, Icon, Text, useLeaveGuard, XStack, YStack } from '@/components/common'
 import { PlaceFields } from '@/components/Places/place-fields'
 import { useServerForm } from '@/hooks/use-server-form'
 import { EMAIL_FIELD, NAME_FIELD, NEW_PASSWORD_FIELD } from './field-kinds'
 import { CodeFields, ProofSwitch, type Proof } from './proof'
+import { RulesLink } from './rules-link'
 
 const profile = z.object({ email, displayName, country, region })
 const SCHEMAS = {
@@ -87,6 +88,7 @@ export function CreateAccountForm({ proven }: CreateAccountFormProps): ReactElem
 				onPress={form.submit}
 			/>
 			<ProofSwitch proof={proof} onChange={setProof} />
+<YStack><Text variant='quiet' textAlign='center'>{t('settings.rules.agree')}</Text><RulesLink /></YStack>
 		</>
 	)
 }

@@ -9,6 +9,7 @@ import { Button, FormField } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { EMAIL_FIELD, PASSWORD_FIELD } from './field-kinds'
 import { CodeFields, ProofSwitch, type Proof } from './proof'
+import { RulesLink } from './rules-link'
 
 const SCHEMAS = {
 	password: logIn.body.extend({ code: z.string() }),
@@ -68,6 +69,7 @@ export function SignInForm(): ReactElement {
 				onPress={form.submit}
 			/>
 			<ProofSwitch proof={proof} onChange={setProof} />
+<RulesLink />
 		</>
 	)
 }

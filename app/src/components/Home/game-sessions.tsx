@@ -5,7 +5,7 @@ import { useEndGameSession } from '@/api/mutations/games'
 import { useGameSessions } from '@/api/queries/games'
 import { Button, Card, GAME_TYPE_ICONS, Icon, Text, XStack, YStack } from '@/components/common'
 
-function GameCard({ game: { id, device } }: { game: GameSession }): ReactElement {
+export function GameCard({ game: { id, device } }: { game: GameSession }): ReactElement {
 	const { t } = useTranslation()
 	const signOut = useEndGameSession(device.name)
 	return (

@@ -31,9 +31,9 @@ function actionOf(change: RelationChange, player: PlayerCard): SheetAction {
 }
 
 /** Opens the one sheet of what can be done with a player, wherever they are long-pressed. */
-export function usePlayerActions({ onProfile = false } = {}): (player: PlayerCard) => void {
+export function usePlayerActions({ onProfile = false } = {}): (player: PlayerCard, ...more: SheetAction[]) => void {
 	const navigation = useNavigation()
-	return (player) => {
+	return (player, ...more) => {
 		const playerId = player.id
 		const { relation, favourite } = readRelation(playerId)
 		const profile: SheetAction = {
@@ -57,7 +57,8 @@ export function usePlayerActions({ onProfile = false } = {}): (player: PlayerCar
 				...(relation === 'self'
 					? []
 					: [reportAction({ targetType: 'user', targetId: playerId })]),
-			],
+			...more,
+],
 		})
 	}
 }

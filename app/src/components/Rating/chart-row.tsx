@@ -13,6 +13,7 @@ interface ChartRowProps {
 	detail: string
 	figure: string
 	caption: string
+	onLongPress?: () => void
 }
 
 /** A chart with what it means for a rating. It opens the leaderboard of the same board. */

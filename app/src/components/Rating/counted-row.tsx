@@ -1,6 +1,8 @@
 import type { CountedScore } from '@rhythm/core/contract/rankings'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { showActions } from '@/components/common'
+import { reportAction } from '@/components/Reports/report-sheet'
 import { useFormat } from '@/locales/format'
 import { ChartRow } from './chart-row'
 
@@ -22,6 +24,7 @@ export function CountedRow({
 			detail={`${format.number(row.score)} ${row.grade}`}
 			figure={format.rating(row.value)}
 			caption={t(`common.locationType.${row.locationType}`)}
-		/>
+onLongPress={() => showActions({ title: row.chart.title, subtitle: format.number(row.score), actions: [reportAction({ targetType: 'play', targetId: row.playId })] })}
+/>
 	)
 }

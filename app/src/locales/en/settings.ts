@@ -18,6 +18,7 @@ export const settings = {
 	rules: {
 		title: 'Community rules',
 		summary: 'What is allowed, and who runs this server',
+		link: 'Community rules and contact',
 		agree: 'By creating an account you agree to the community rules.',
 		respect: 'Be decent',
 		respectText: 'No harassment, threats, hate or sexual content, in chat, names or pictures.',
@@ -42,7 +43,6 @@ export const settings = {
 		kept: 'Your scores stay on the leaderboards as “Deleted player”, tied to nothing that names you.',
 		word: 'DELETE',
 		prompt: 'Type {{word}} to confirm',
-		mismatch: 'Type {{word}} to delete your account.',
 		submit: 'Delete my account',
 		done: 'Your account is deleted',
 	},

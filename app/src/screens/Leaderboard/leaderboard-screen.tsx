@@ -4,7 +4,7 @@ import type { LeaderboardRow } from '@rhythm/core/contract/plays'
 import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLeaderboard } from '@/api/queries/leaderboards'
-import { Divider, QueryList, Text, XStack, YStack } from '@/components/common'
+import { Divider, QueryList, showActions, Text, XStack, YStack } from '@/components/common'
 import { ChartHeading } from '@/components/Leaderboard/chart-heading'
 import { OwnBest } from '@/components/Leaderboard/own-best'
 import { ScoreRow } from '@/components/Leaderboard/score-row'
@@ -12,6 +12,7 @@ import { usePlayerActions } from '@/components/Players/use-player-actions'
 import { PadOnlyButton, PadOnlyHint } from '@/components/Rankings/pad-only-button'
 import { MIDDLE } from '@/components/Rankings/use-jumps'
 import { useRowLayout } from '@/components/Rankings/use-row-layout'
+import { reportAction } from '@/components/Reports/report-sheet'
 
 type LeaderboardProps = StaticScreenProps<{ chartId: string; padOnly?: boolean }>
 
@@ -28,9 +29,12 @@ export function LeaderboardScreen({ route }: LeaderboardProps): ReactElement {
 
 	function renderRow(row: LeaderboardRow): ReactElement {
 		const { id } = row.player
-		const press = id !== null && {
+		const report = reportAction({ targetType: 'play', targetId: row.playId })
+		const press = id === null ? {
+			onLongPress: () => showActions({ title: t('rankings.deletedPlayer'), actions: [report] }),
+		} : {
 			onPress: () => navigation.navigate('Profile', { playerId: id }),
-			onLongPress: () => showPlayerActions({ ...row.player, id }),
+			onLongPress: () => showPlayerActions({ ...row.player, id }, report),
 		}
 		return <ScoreRow testID='score-row' row={row} layout={layout} {...press} />
 	}

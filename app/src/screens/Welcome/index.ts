@@ -1,4 +1,5 @@
 import { titled } from '../options'
+import { rulesScreens } from '../Settings'
 import { CreateAccountScreen } from './create-account-screen'
 import { SignInScreen } from './sign-in-screen'
 import { WelcomeScreen } from './welcome-screen'
@@ -7,4 +8,5 @@ export const welcomeScreens = {
 	Welcome: { screen: WelcomeScreen, options: titled('common.appName', { headerShown: false }) },
 	SignIn: { screen: SignInScreen, options: titled('auth.signIn') },
 	CreateAccount: { screen: CreateAccountScreen, options: titled('auth.createAccount') },
+	...rulesScreens,
 }

@@ -1,4 +1,5 @@
 import {
+	deleteMe,
 	getMe,
 	logIn,
 	logOut,
@@ -10,8 +11,11 @@ import {
 	type SignedIn,
 } from '@rhythm/core/contract/accounts'
 import type { RouteInput } from '@rhythm/core/contract/route'
+import { useIsMutating } from '@tanstack/react-query'
 import { call } from '@/api/client'
-import { refresh, setAnswer, useRouteMutation, type RouteMutation } from '@/api/route-hooks'
+import { keyOf, refresh, setAnswer, useRouteMutation, type RouteMutation } from '@/api/route-hooks'
+import { i18n } from '@/locales'
+import { showToast } from '@/services/toast'
 import { dismissPasswordOffer, usePasswordOffer } from '@/stores/password-offer'
 import { endSession, startSession } from '@/stores/session'
 
@@ -64,4 +68,18 @@ export async function savePassword(body: BodyOf<typeof setPassword>): Promise<vo
 /** For a setting that saves on a tap. A form uses `saveAccount`. */
 export function useUpdateMe(): RouteMutation<typeof updateMe> {
 	return useRouteMutation(updateMe, { onSuccess: keepMe })
+}
+
+export function useDeleteAccount(): RouteMutation<typeof deleteMe> {
+	return useRouteMutation(deleteMe, {
+		mutationKey: keyOf(deleteMe),
+		onSuccess: () => {
+			endSession()
+			showToast('success', i18n.t('settings.deletion.done'))
+		},
+	})
+}
+
+export function useIsDeletingAccount(): boolean {
+	return useIsMutating({ mutationKey: keyOf(deleteMe) }) > 0
 }

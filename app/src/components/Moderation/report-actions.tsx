@@ -1,0 +1,59 @@
+import type { OpenReport, Resolution } from '@rhythm/core/contract/reports'
+import type { ComponentProps, ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useResolveReport } from '@/api/mutations/reports'
+import { askToConfirm, Button, XStack, YStack } from '@/components/common'
+import { useMyId } from '@/stores/session'
+
+export function ReportActions({ report }: { report: OpenReport }): ReactElement {
+	const { t } = useTranslation()
+	const myId = useMyId()
+	const resolve = useResolveReport()
+	const { id, author, targetType } = report
+
+	/** With a question, the moderator is asked first. */
+	function buttonFor(
+		action: Resolution,
+		question?: { title: string; message: string },
+	): ComponentProps<typeof Button> {
+		const label = t(`moderation.act.${action}`)
+		const onConfirm = (): void => resolve.mutate({ params: { id }, body: { action } })
+		return {
+			label,
+			compact: true,
+			writes: true,
+			testID: `report-${action}`,
+			busy: resolve.isPending && resolve.variables.body.action === action,
+			onPress: question
+				? () => askToConfirm({ ...question, confirmLabel: label, destructive: true, onConfirm })
+				: onConfirm,
+		}
+	}
+
+	return (
+		<YStack gap='$sm'>
+			<XStack gap='$sm'>
+				<Button grow {...buttonFor('dismiss')} />
+				<Button
+					grow
+					tone='danger'
+					{...buttonFor('hide', {
+						title: t('moderation.hideTitle'),
+						message: t(`moderation.hideHints.${targetType}`),
+					})}
+				/>
+			</XStack>
+			{author && author.id !== myId && (
+				<Button
+					variant='plain'
+					tone='danger'
+					icon='account-cancel-outline'
+					{...buttonFor('suspend', {
+						title: t('moderation.suspendTitle', { name: author.displayName }),
+						message: t('moderation.suspendHint'),
+					})}
+				/>
+			)}
+		</YStack>
+	)
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native'
+import type { OpenReport } from '@rhythm/core/contract/reports'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Cover, GradeBadge, Row, Text, YStack } from '@/components/common'
+import { useFormat } from '@/locales/format'
+
+type Play = Extract<OpenReport['content'], { type: 'play' }>
+
+function ReportedPlay({ play: { chart, ...play } }: { play: Play }): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const navigation = useNavigation()
+	const place = t(`common.locationType.${play.locationType}`)
+	const score = format.number(play.score)
+	const grade = <GradeBadge grade={play.grade} />
+	if (!chart) {
+		const subtitle = `${t('moderation.hiddenChart')} · ${place}`
+		return <Row wrap testID='reported-play' title={score} subtitle={subtitle} trailing={grade} />
+	}
+	const kind = t('common.chart', {
+		gameType: t(`common.gameType.${chart.gameType}`),
+		difficulty: chart.difficulty,
+	})
+	return (
+		<Row
+			wrap
+			testID='reported-play'
+			title={score}
+			subtitle={`${chart.title} · ${kind} · ${place}`}
+			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
+			trailing={grade}
+			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
+		/>
+	)
+}
+
+/** It goes under the author's row, which is all that there is to show of a reported player. */
+export function ReportedContent({ report }: { report: OpenReport }): ReactElement | null {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const { content, targetId } = report
+	if (!content) {
+		return (
+			<Text variant='quiet' padding='$lg'>
+				{t('moderation.contentGone')}
+			</Text>
+		)
+	}
+	switch (content.type) {
+		case 'user':
+			return null
+		case 'message':
+			return (
+				<YStack gap='$xs' paddingHorizontal='$lg' paddingBottom='$md'>
+					<Text testID='reported-message'>{content.text}</Text>
+					<Text variant='caption'>{format.dateTime(content.sentAt)}</Text>
+				</YStack>
+			)
+		case 'pack':
+			return (
+				<Row
+					wrap
+					testID='reported-pack'
+					title={content.title}
+					subtitle={content.description || undefined}
+					leading={<Cover id={targetId} url={content.coverUrl} />}
+				/>
+			)
+		case 'play':
+			return <ReportedPlay play={content} />
+	}
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { TopTabs, YStack } from '@/components/common'
+import { ActionLog } from '@/components/Moderation/action-log'
+import { ReportQueue } from '@/components/Moderation/report-queue'
+import { SuspendedList } from '@/components/Moderation/suspended-list'
+
+const TABS = ['reports', 'suspended', 'log'] as const
+const LISTS = { reports: ReportQueue, suspended: SuspendedList, log: ActionLog }
+
+export function ModerationScreen(): ReactElement {
+	const { t } = useTranslation()
+	const [tab, setTab] = useState<(typeof TABS)[number]>('reports')
+	const List = LISTS[tab]
+	return (
+		<YStack testID='moderation' flex={1}>
+			<TopTabs
+				testID='moderation-tab'
+				tabs={TABS.map((value) => ({ value, label: t(`moderation.tabs.${value}`) }))}
+				value={tab}
+				onChange={setTab}
+			/>
+			<List />
+		</YStack>
+	)
+}
