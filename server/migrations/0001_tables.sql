@@ -10,6 +10,8 @@ CREATE TABLE "profiles" (
 	"display_name" text NOT NULL,
 	"name_key" text collate "C" NOT NULL,
 	"search_key" text collate "C" NOT NULL,
+	"name_hidden" boolean DEFAULT false NOT NULL,
+	"hidden_names" text[] DEFAULT '{}' NOT NULL,
 	"avatar_key" text,
 	"country" text NOT NULL,
 	"region" text NOT NULL,
@@ -184,6 +186,31 @@ CREATE TABLE "songs" (
 	"bpm_max" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "moderator_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" integer GENERATED ALWAYS AS IDENTITY (sequence name "moderator_actions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"moderator_id" uuid,
+	"action" text NOT NULL,
+	"target_type" text NOT NULL,
+	"player_id" uuid,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "moderator_actions_order" UNIQUE("seq")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" integer GENERATED ALWAYS AS IDENTITY (sequence name "reports_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"reporter_id" uuid,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid,
+	"reason" text NOT NULL,
+	"note" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"action_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bests" (
 	"player_id" uuid NOT NULL,
 	"chart_id" uuid NOT NULL,
@@ -314,6 +341,11 @@ ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_player_id_users_id_fk"
 ALTER TABLE "charts" ADD CONSTRAINT "charts_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packs" ADD CONSTRAINT "packs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "songs" ADD CONSTRAINT "songs_pack_id_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."packs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_actions" ADD CONSTRAINT "moderator_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_actions" ADD CONSTRAINT "moderator_actions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_action_id_moderator_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderator_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress" ADD CONSTRAINT "progress_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -344,6 +376,12 @@ CREATE INDEX "songs_length" ON "songs" USING btree ("length_sec");--> statement-
 CREATE INDEX "songs_bpm_min" ON "songs" USING btree ("bpm_min");--> statement-breakpoint
 CREATE INDEX "songs_bpm_max" ON "songs" USING btree ("bpm_max");--> statement-breakpoint
 CREATE INDEX "songs_search" ON "songs" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "moderator_actions_moderator" ON "moderator_actions" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "moderator_actions_player" ON "moderator_actions" USING btree ("player_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_once" ON "reports" USING btree ("target_type","target_id","reporter_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "reports_queue" ON "reports" USING btree ("seq") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
 CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at");--> statement-breakpoint
 CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint

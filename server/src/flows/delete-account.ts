@@ -1,6 +1,7 @@
 import { createDeletedPlayer, eraseAccount } from '#features/accounts/erase'
 import { lockCaller } from '#features/accounts/lock'
 import { disownPacks } from '#features/library/pack-status'
+import { eraseFromModeration } from '#features/moderation/reports'
 import { anonymisePlays } from '#features/plays/amend-plays'
 import { dropPassesOf } from '#features/rankings/passes'
 import { expireCachedPages } from '#features/rankings/shared-state'
@@ -14,6 +15,7 @@ export function deleteAccount({ transact }: Platform, playerId: string): Promise
 	return transact(async (tx) => {
 		await lockCaller(tx, playerId)
 		await endAllAccess(tx, playerId)
+		await eraseFromModeration(tx, playerId)
 		await eraseSocialData(tx, playerId)
 		await disownPacks(tx, playerId)
 		await anonymisePlays(tx, playerId, await createDeletedPlayer(tx))

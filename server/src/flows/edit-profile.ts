@@ -2,6 +2,7 @@ import { ALERT_KINDS, type updateMe } from '@rhythm/core/contract/accounts'
 import { FIELD_PROBLEMS } from '@rhythm/core/contract/field-problems'
 import type { ParsedInput } from '@rhythm/core/contract/route'
 import { isRegionOf } from '@rhythm/core/rules/places'
+import { withNameChosen } from '#features/accounts/hidden-names'
 import { lockCaller } from '#features/accounts/lock'
 import { loadMe, type ServedMe } from '#features/accounts/me'
 import { loadProfile, updateProfile } from '#features/accounts/profiles'
@@ -24,7 +25,11 @@ export function editProfile(
 		const mutedAlerts = ALERT_KINDS.filter(
 			(kind) => !(alerts?.[kind] ?? !profile.mutedAlerts.includes(kind)),
 		)
-		await updateProfile(tx, playerId, { ...changes, mutedAlerts })
+		await updateProfile(tx, playerId, {
+			...changes,
+			...withNameChosen(profile, changes.displayName),
+			mutedAlerts,
+		})
 		await announceProfileChange(tx, profile)
 		if (changes.displayName ?? changes.profileVisibility) await expireCachedPages(tx)
 

@@ -12,6 +12,7 @@ import { presenceRoutes } from './presence'
 import { rankHistoryRoutes } from './rank-history'
 import { rankingRoutes } from './rankings'
 import { rebuildRoutes } from './rebuild'
+import { reportRoutes } from './reports'
 import { serverInfoRoutes } from './server-info'
 
 export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
@@ -28,5 +29,6 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	rankHistoryRoutes,
 	rankingRoutes,
 	rebuildRoutes,
+	reportRoutes,
 	serverInfoRoutes,
 ]

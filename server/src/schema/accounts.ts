@@ -28,6 +28,9 @@ export const profiles = pgTable(
 		nameKey: sortKey().notNull().unique('profiles_name_unique'),
 		/** The name through `foldForSearch`. */
 		searchKey: sortKey().notNull(),
+		/** True while `displayName` is a moderator's replacement for the last of `hiddenNames`. */
+		nameHidden: boolean().notNull().default(false),
+		hiddenNames: text().array().notNull().default([]),
 		avatarKey: text(),
 		country: text().notNull(),
 		region: text().notNull(),

@@ -88,7 +88,12 @@ export function CreateAccountForm({ proven }: CreateAccountFormProps): ReactElem
 				onPress={form.submit}
 			/>
 			<ProofSwitch proof={proof} onChange={setProof} />
-<YStack><Text variant='quiet' textAlign='center'>{t('settings.rules.agree')}</Text><RulesLink /></YStack>
+			<YStack>
+				<Text variant='quiet' textAlign='center'>
+					{t('settings.rules.agree')}
+				</Text>
+				<RulesLink />
+			</YStack>
 		</>
 	)
 }

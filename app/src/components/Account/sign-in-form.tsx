@@ -69,7 +69,7 @@ export function SignInForm(): ReactElement {
 				onPress={form.submit}
 			/>
 			<ProofSwitch proof={proof} onChange={setProof} />
-<RulesLink />
+			<RulesLink />
 		</>
 	)
 }

@@ -25,7 +25,13 @@ export function ReportActions({ report }: { report: OpenReport }): ReactElement 
 			testID: `report-${action}`,
 			busy: resolve.isPending && resolve.variables.body.action === action,
 			onPress: question
-				? () => askToConfirm({ ...question, confirmLabel: label, destructive: true, onConfirm })
+				? () =>
+						askToConfirm({
+							...question,
+							confirmLabel: label,
+							destructive: true,
+							onConfirm,
+						})
 				: onConfirm,
 		}
 	}

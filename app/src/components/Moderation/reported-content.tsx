@@ -16,7 +16,9 @@ function ReportedPlay({ play: { chart, ...play } }: { play: Play }): ReactElemen
 	const grade = <GradeBadge grade={play.grade} />
 	if (!chart) {
 		const subtitle = `${t('moderation.hiddenChart')} · ${place}`
-		return <Row wrap testID='reported-play' title={score} subtitle={subtitle} trailing={grade} />
+		return (
+			<Row wrap testID='reported-play' title={score} subtitle={subtitle} trailing={grade} />
+		)
 	}
 	const kind = t('common.chart', {
 		gameType: t(`common.gameType.${chart.gameType}`),

@@ -31,7 +31,10 @@ function actionOf(change: RelationChange, player: PlayerCard): SheetAction {
 }
 
 /** Opens the one sheet of what can be done with a player, wherever they are long-pressed. */
-export function usePlayerActions({ onProfile = false } = {}): (player: PlayerCard, ...more: SheetAction[]) => void {
+export function usePlayerActions({ onProfile = false } = {}): (
+	player: PlayerCard,
+	...more: SheetAction[]
+) => void {
 	const navigation = useNavigation()
 	return (player, ...more) => {
 		const playerId = player.id
@@ -57,8 +60,8 @@ export function usePlayerActions({ onProfile = false } = {}): (player: PlayerCar
 				...(relation === 'self'
 					? []
 					: [reportAction({ targetType: 'user', targetId: playerId })]),
-			...more,
-],
+				...more,
+			],
 		})
 	}
 }

@@ -24,7 +24,13 @@ export function CountedRow({
 			detail={`${format.number(row.score)} ${row.grade}`}
 			figure={format.rating(row.value)}
 			caption={t(`common.locationType.${row.locationType}`)}
-onLongPress={() => showActions({ title: row.chart.title, subtitle: format.number(row.score), actions: [reportAction({ targetType: 'play', targetId: row.playId })] })}
-/>
+			onLongPress={() =>
+				showActions({
+					title: row.chart.title,
+					subtitle: format.number(row.score),
+					actions: [reportAction({ targetType: 'play', targetId: row.playId })],
+				})
+			}
+		/>
 	)
 }

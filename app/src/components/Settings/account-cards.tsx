@@ -41,7 +41,12 @@ export function AccountCards(): ReactElement | null {
 				title={t(me.hasPassword ? 'settings.changePassword' : 'settings.setPassword')}
 				onPress={() => navigation.navigate('ChangePassword')}
 			/>
-<SettingsCard testID='open-games' icon='gamepad-variant-outline' title={t('settings.games')} onPress={() => navigation.navigate('Games')} />
-</>
+			<SettingsCard
+				testID='open-games'
+				icon='gamepad-variant-outline'
+				title={t('settings.games')}
+				onPress={() => navigation.navigate('Games')}
+			/>
+		</>
 	)
 }

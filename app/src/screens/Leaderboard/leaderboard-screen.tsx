@@ -30,12 +30,16 @@ export function LeaderboardScreen({ route }: LeaderboardProps): ReactElement {
 	function renderRow(row: LeaderboardRow): ReactElement {
 		const { id } = row.player
 		const report = reportAction({ targetType: 'play', targetId: row.playId })
-		const press = id === null ? {
-			onLongPress: () => showActions({ title: t('rankings.deletedPlayer'), actions: [report] }),
-		} : {
-			onPress: () => navigation.navigate('Profile', { playerId: id }),
-			onLongPress: () => showPlayerActions({ ...row.player, id }, report),
-		}
+		const press =
+			id === null
+				? {
+						onLongPress: () =>
+							showActions({ title: t('rankings.deletedPlayer'), actions: [report] }),
+					}
+				: {
+						onPress: () => navigation.navigate('Profile', { playerId: id }),
+						onLongPress: () => showPlayerActions({ ...row.player, id }, report),
+					}
 		return <ScoreRow testID='score-row' row={row} layout={layout} {...press} />
 	}
 

@@ -9,7 +9,8 @@ function Contact(): ReactElement {
 	const { t } = useTranslation()
 	const info = useServerInfo()
 	if (!info.data) return <QueryState query={info} />
-	if (info.data.contact === null) return <Text color='$muted'>{t('settings.rules.noContact')}</Text>
+	if (info.data.contact === null)
+		return <Text color='$muted'>{t('settings.rules.noContact')}</Text>
 	return (
 		<YStack gap='$xs'>
 			<Text testID='operator-contact' variant='strong' color='$primary' userSelect='text'>

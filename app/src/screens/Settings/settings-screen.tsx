@@ -14,17 +14,17 @@ export function SettingsScreen(): ReactElement {
 		<FormScreen testID='settings'>
 			<YStack gap='$sm'>
 				<HiddenNameNotice />
-<AccountCards />
+				<AccountCards />
 			</YStack>
 			<PrivacyCards />
 			<YStack gap='$sm'>
 				<ThemeCard />
 				<ServerCard />
-</YStack>
-<CommunityCards />
+			</YStack>
+			<CommunityCards />
 			<YStack gap='$sm'>
 				<SignOutCard />
-<DeleteAccountCard />
+				<DeleteAccountCard />
 			</YStack>
 		</FormScreen>
 	)

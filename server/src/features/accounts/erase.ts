@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
+import { releaseFiles } from '#platform/media/release'
 import { digest } from '#platform/tokens'
 import { oneTimeCodes, profiles, users } from '#schema/accounts'
 import { createUser, loadUser } from './users'
@@ -11,7 +12,8 @@ const NO_DATE = new Date(0)
 export async function eraseAccount(tx: Tx, playerId: string): Promise<void> {
 	const { email } = await loadUser(tx, playerId)
 	if (email) await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.emailHash, digest(email)))
-	await tx.delete(profiles).where(eq(profiles.playerId, playerId))
+	const [profile] = await tx.delete(profiles).where(eq(profiles.playerId, playerId)).returning()
+	releaseFiles(tx, profile?.avatarKey)
 	await tx
 		.update(users)
 		.set({

@@ -27,6 +27,7 @@ export async function loadMe(db: Db, playerId: string, now: Date): Promise<Serve
 		email: row.user.email,
 		role: user.role,
 		hasPassword: user.passwordHash !== null,
+		nameHidden: profile.nameHidden,
 		country: profile.country,
 		region: profile.region,
 		nextMoveAt: nextMoveAt(profile, now),

@@ -1,0 +1,51 @@
+import type { listReports } from '@rhythm/core/contract/reports'
+import type { ServedAnswer } from '@rhythm/core/contract/route'
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm'
+import { toPage } from '#platform/cursor'
+import type { Db } from '#platform/database/db'
+import { reports } from '#schema/moderation'
+import { loadCards, type PageQuery, seqOf } from './paging'
+import { loadReportedContent } from './reported-content'
+
+const OPEN_COUNT = sql<number>`(
+	select count(*)::int from reports same where same.status = 'open'
+	and (same.target_type, same.target_id) = (reports.target_type, reports.target_id))`
+
+export async function loadQueue(
+	db: Db,
+	query: PageQuery,
+): Promise<ServedAnswer<typeof listReports>> {
+	const found = await db
+		.select({ ...getTableColumns(reports), openCount: OPEN_COUNT })
+		.from(reports)
+		.where(and(eq(reports.status, 'open'), gt(reports.seq, seqOf(query) ?? 0)))
+		.orderBy(reports.seq)
+		.limit(query.limit + 1)
+	const { rows, next } = toPage(found, query.limit, ({ seq }) => seq)
+	const contentOf = await loadReportedContent(db, rows)
+	const cardOf = await loadCards(
+		db,
+		rows.flatMap(({ reporterId, authorId }) => [reporterId, authorId]),
+	)
+	return {
+		next,
+		rows: rows.map((report) => {
+			const { id, targetType, targetId, reason, note, createdAt, openCount } = report
+			const reporter = cardOf(report.reporterId)
+			const author = cardOf(report.authorId)
+			const content = contentOf(report)
+			return {
+				id,
+				targetType,
+				targetId,
+				reason,
+				note,
+				createdAt,
+				openCount,
+				reporter,
+				author,
+				content,
+			}
+		}),
+	}
+}

@@ -1,0 +1,30 @@
+import * as api from '@rhythm/core/contract/reports'
+import { loadActions, loadSuspensions } from '#features/moderation/actions'
+import { loadQueue } from '#features/moderation/queue'
+import { fileReport, readmitPlayer, resolveReports } from '#flows/moderate'
+import type { Edge } from './edge/edge'
+
+export function reportRoutes(edge: Edge): void {
+	const { platform } = edge
+	const { db } = platform
+
+	edge.handle(
+		api.createReport,
+		async ({ caller, body }) => ({ id: await fileReport(platform, caller.playerId, body) }),
+		{ perMinute: 10 },
+	)
+
+	edge.handle(api.listReports, ({ query }) => loadQueue(db, query))
+
+	edge.handle(api.resolveReport, async ({ caller, params, body }) => ({
+		resolved: await resolveReports(platform, caller.playerId, params.id, body.action),
+	}))
+
+	edge.handle(api.listModeratorActions, ({ query }) => loadActions(db, query))
+
+	edge.handle(api.listSuspensions, ({ query }) => loadSuspensions(db, query))
+
+	edge.handle(api.endSuspension, ({ caller, params }) =>
+		readmitPlayer(platform, caller.playerId, params.playerId),
+	)
+}
