@@ -6,6 +6,7 @@ import { friendRoutes } from './friends'
 import { gameSignInRoutes } from './game-sign-in'
 import { libraryRoutes } from './library'
 import { mediaRoutes } from './media'
+import { packSharingRoutes } from './pack-sharing'
 import { playerRoutes } from './players'
 import { playRoutes } from './plays'
 import { presenceRoutes } from './presence'
@@ -23,6 +24,7 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	gameSignInRoutes,
 	libraryRoutes,
 	mediaRoutes,
+	packSharingRoutes,
 	playerRoutes,
 	playRoutes,
 	presenceRoutes,

@@ -1,0 +1,54 @@
+import type { Role } from '@rhythm/core/contract/fields'
+import { eq } from 'drizzle-orm'
+import type { Db, Tx } from '#platform/database/db'
+import { notFound, Refusal } from '#platform/refusal'
+import { packs } from '#schema/library'
+
+export type PackRow = typeof packs.$inferSelect
+
+interface Viewer {
+	playerId: string
+	role: Role
+}
+
+function found([pack]: PackRow[]): PackRow {
+	if (!pack) throw notFound('pack')
+	return pack
+}
+
+export async function loadPackRow(db: Db, packId: string): Promise<PackRow> {
+	return found(await db.select().from(packs).where(eq(packs.id, packId)))
+}
+
+export async function lockPack(tx: Tx, packId: string): Promise<PackRow> {
+	return found(await tx.select().from(packs).where(eq(packs.id, packId)).for('no key update'))
+}
+
+/** Others learn nothing of an unpublished pack, not even that it exists. */
+function notYours(pack: PackRow): Refusal {
+	return pack.status === 'published'
+		? new Refusal(403, 'forbidden', 'This pack is not yours.')
+		: notFound('pack')
+}
+
+function mayReview(pack: PackRow, { playerId, role }: Viewer): boolean {
+	return pack.authorId === playerId || role === 'moderator'
+}
+
+export function requireReviewable(pack: PackRow, viewer: Viewer): void {
+	if (!mayReview(pack, viewer)) throw notYours(pack)
+}
+
+export function requireEditable(pack: PackRow, playerId: string): void {
+	if (pack.authorId !== playerId) throw notYours(pack)
+	if (pack.status === 'hidden')
+		throw new Refusal(409, 'pack_hidden', 'A moderator hid this pack, so it cannot be changed.')
+}
+
+/** A game has no `viewer`. Nobody gets a hidden pack's archive. */
+export function archiveKeyFor(pack: PackRow, viewer?: Viewer): string {
+	const reviews = viewer && pack.status !== 'hidden' && mayReview(pack, viewer)
+	if (pack.status !== 'published' && !reviews) throw notFound('pack')
+	if (!pack.archiveKey) throw notFound('archive')
+	return pack.archiveKey
+}

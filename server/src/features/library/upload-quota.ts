@@ -1,0 +1,45 @@
+import { sql } from 'drizzle-orm'
+import { spendAttempt } from '#platform/attempts'
+import { before, DAY } from '#platform/clock'
+import { type Db, only } from '#platform/database/db'
+import type { Platform } from '#platform/platform'
+import { Refusal } from '#platform/refusal'
+
+export const MAX_PENDING_PACKS = 10
+const MAX_MONTHLY_BYTES = 2_000_000_000
+export const UPLOADS = {
+	name: 'pack-upload',
+	max: 30,
+	window: DAY,
+	message: 'You have tried to share too many packs today. Try again tomorrow.',
+}
+
+/** To be exact, call it on a transaction that has locked the player. */
+export async function requireRoomForPack(
+	{ settings, clock }: Platform,
+	db: Db,
+	authorId: string,
+	newBytes = 0,
+): Promise<void> {
+	if (settings.FLOOD_LIMITS === 'off') return
+	const { pending, bytes } = only(
+		await db.rows<{ pending: number; bytes: number }>(sql`
+			select count(*) filter (where status = 'pending')::int as pending,
+				coalesce(sum(archive_bytes) filter (where created_at > ${before(clock.now(), 30 * DAY)}), 0)::float8 as bytes
+			from packs where author_id = ${authorId}`),
+	)
+	if (pending >= MAX_PENDING_PACKS) {
+		const message = `${MAX_PENDING_PACKS} of your packs wait for review. Wait, or withdraw one.`
+		throw new Refusal(429, 'pack_quota', message)
+	}
+	if (bytes + newBytes > MAX_MONTHLY_BYTES) {
+		const message = `You may share ${MAX_MONTHLY_BYTES / 1e9} GB of packs in 30 days.`
+		throw new Refusal(429, 'pack_quota', message)
+	}
+}
+
+/** Comes before the body is read, so that nobody sends 200 MB only to be told to wait. */
+export async function admitUpload(platform: Platform, authorId: string): Promise<void> {
+	await requireRoomForPack(platform, platform.db, authorId, 1)
+	if (platform.settings.FLOOD_LIMITS !== 'off') await spendAttempt(platform, UPLOADS, authorId)
+}

@@ -1,0 +1,36 @@
+import { lockCaller } from '#features/accounts/lock'
+import { readArchive } from '#features/library/archive/read-archive'
+import { createPack } from '#features/library/create-pack'
+import { loadSharedPack, type SharedPack } from '#features/library/shared-packs'
+import { requireRoomForPack } from '#features/library/upload-quota'
+import type { StoredFile } from '#platform/media/media'
+import type { Platform } from '#platform/platform'
+
+export interface PackUpload {
+	title: string
+	description: string
+	coverKey?: string
+	archive: StoredFile
+}
+
+/** A player's pack waits for review. One with no author is official, and is published at once. */
+export async function addPack(
+	platform: Platform,
+	{ archive, ...details }: PackUpload,
+	authorId?: string,
+): Promise<SharedPack> {
+	const { songs, skipped } = await readArchive(archive.path)
+	return platform.transact(async (tx) => {
+		if (authorId) {
+			await lockCaller(tx, authorId)
+			await requireRoomForPack(platform, tx, authorId, archive.bytes)
+		}
+		const createdAt = platform.clock.now()
+		const origin = authorId
+			? ({ authorId, official: false, status: 'pending' } as const)
+			: ({ official: true, status: 'published', publishedAt: createdAt } as const)
+		const file = { archiveKey: archive.key, archiveBytes: archive.bytes, skipped }
+		const { id } = await createPack(tx, { ...details, ...origin, ...file, createdAt }, songs)
+		return loadSharedPack(tx, id)
+	})
+}
