@@ -3,7 +3,7 @@ import { id } from './fields'
 import { BOARD_TYPES } from './rankings'
 import { route } from './route'
 
-/** The players come first, some hundreds at a time, and then the counters of each board. */
+/** The players come first, some hundreds at a time, then each board's counters, then the charts'. */
 const step = z.union([
 	z.object({ afterPlayer: id }),
 	z.object({
@@ -12,11 +12,18 @@ const step = z.union([
 			.min(0)
 			.lt(BOARD_TYPES.length * 2),
 	}),
+	z.object({ afterChart: id }),
 ])
 export type RebuildStep = z.input<typeof step>
 
 /** Rows that were wrong, missing or surplus. */
-const faults = z.object({ bests: z.int(), xp: z.int(), ratings: z.int(), counters: z.int() })
+const faults = z.object({
+	bests: z.int(),
+	xp: z.int(),
+	awards: z.int(),
+	ratings: z.int(),
+	counters: z.int(),
+})
 export type Faults = z.input<typeof faults>
 
 const outcome = z.object({ faults, next: step.nullable() })
@@ -33,7 +40,7 @@ export const checkRankings = route({
 	...stepwise,
 	path: '/operator/rankings/check',
 	summary:
-		'Check a part of the bests, XP, ratings and counters against the plays. Send `next` as ' +
+		'Check a part of the bests, XP, awards, ratings and counters against the plays. Send `next` as ' +
 		'`step` until it is null',
 })
 

@@ -18,8 +18,8 @@ import type { Platform } from '#platform/platform'
 export const RECOUNT_BATCH = 100
 
 async function recount(tx: Tx, playerIds: string[]): Promise<void> {
-	await recountPlays(tx, playerIds)
 	await expireCachedPages(tx)
+	await recountPlays(tx, playerIds)
 	await writeRatings(tx, playerIds)
 	for (const playerId of playerIds) tx.announce(accountChanged({ playerId }))
 }

@@ -18,6 +18,8 @@ const rebuild = () => sweepRankings(server.operator, rebuildRankings)
 const DERIVED = {
 	bests: 'select * from bests order by player_id, pad_only, chart_id',
 	xp: 'select * from progress where xp > 0 order by player_id',
+	awards: 'select * from awards order by player_id, code',
+	scores: 'select * from score_counts where players <> 0 order by chart_id, pad_only, bucket',
 	ratings: `select player_id, board, rating, best_count, listed, country, region
 		from ratings order by 1, 2`,
 	counters: 'select * from rank_counts where players <> 0 order by board, width, place, bucket',
@@ -70,10 +72,11 @@ test('finds nothing wrong with what the play path wrote, and changes nothing', a
 
 test('rebuilds from the plays alone what the play path wrote', async () => {
 	const played = await derivedRows()
-	await db.execute('truncate bests, progress, ratings, rank_counts')
+	await db.execute('truncate awards, score_counts, bests, progress, ratings, rank_counts')
 	expect(await rebuild()).toEqual({
 		bests: played.bests.length,
 		xp: played.xp.length,
+		awards: played.awards.length,
 		ratings: played.ratings.length,
 		counters: 0,
 	})
@@ -98,6 +101,10 @@ test.each([
 	['ratings', `update ratings set listed = not listed where ${oneRow('ratings')}`],
 	['ratings', `delete from ratings where ${oneRow('ratings')}`],
 	['ratings', `update ratings set player_id = gen_random_uuid() where ${oneRow('ratings')}`],
+	['awards', `update awards set play_id = gen_random_uuid() where ${oneRow('awards')}`],
+	['awards', `delete from awards where ${oneRow('awards')}`],
+	['counters', `update score_counts set players = players + 1 where ${oneRow('score_counts')}`],
+	['counters', `delete from score_counts where pad_only`],
 	['counters', `update rank_counts set players = players + 1 where ${oneRow('rank_counts')}`],
 	['counters', `delete from rank_counts where board = 1`],
 	['counters', `insert into rank_counts values (7, 32, 9, 3, 'FI')`],

@@ -1,30 +1,28 @@
 import type { Faults, RebuildStep, StepOutcome } from '@rhythm/core/contract/rebuild'
 import { type SQL, sql } from 'drizzle-orm'
-import { derivedBests, derivedXp } from '#features/plays/rebuild'
+import { derivedAwards, derivedBests, derivedXp, mendBests } from '#features/plays/rebuild'
+import { scoreCounters } from '#features/plays/score-counts'
 import { BOARDS } from '#features/rankings/boards'
-import {
-	countWrongCounters,
-	derivedRatings,
-	mendCounters,
-	mendRatings,
-} from '#features/rankings/rebuild'
+import { derivedRatings, mendRatings, rankCounters } from '#features/rankings/rebuild'
 import { expireCachedPages } from '#features/rankings/shared-state'
+import { type CounterPart, countWrongCounters, mendCounters } from '#platform/database/counters'
 import type { Db, Tx } from '#platform/database/db'
 import {
 	HIGHEST_ID,
 	type IdRange,
 	isWithin,
 	LOWEST_ID,
-	nextPlayerRange,
+	nextRange,
 } from '#platform/database/id-range'
 import { countWrongRows, mendWrongRows } from '#platform/database/reconcile'
 import type { Platform } from '#platform/platform'
 
 /** Few enough that their plays wait only a moment, and the embedded database is soon free. */
 const PLAYERS_PER_STEP = 500
+const CHARTS_PER_STEP = 100
 const FIRST_STEP = { afterPlayer: LOWEST_ID }
 
-export const NO_FAULTS: Faults = { bests: 0, xp: 0, ratings: 0, counters: 0 }
+export const NO_FAULTS: Faults = { bests: 0, xp: 0, awards: 0, ratings: 0, counters: 0 }
 
 /** Each check reads one view of the database, and so needs no lock. */
 async function checkPlayers(db: Db, range: IdRange): Promise<Faults> {
@@ -36,18 +34,20 @@ async function checkPlayers(db: Db, range: IdRange): Promise<Faults> {
 		...NO_FAULTS,
 		bests: await countWrongRows(db, derivedBests(players)),
 		xp: await countWrongRows(db, derivedXp(players)),
+		awards: await countWrongRows(db, derivedAwards(players)),
 		ratings: await countWrongRows(db, derivedRatings(players)),
 	}
 }
 
-/** Works out the bests, XP and ratings of these players from their plays. */
+/** Works out the bests, XP, awards and ratings of these players from their plays. */
 export async function rebuildPlayers(tx: Tx, range: IdRange): Promise<Faults> {
 	const players = (column: string): SQL => isWithin(column, range)
 	await tx.rows(sql`select from users where ${players('id')} order by id for no key update`)
 	return {
 		...NO_FAULTS,
-		bests: await mendWrongRows(tx, derivedBests(players)),
 		xp: await mendWrongRows(tx, derivedXp(players)),
+		awards: await mendWrongRows(tx, derivedAwards(players)),
+		bests: await mendBests(tx, players),
 		ratings: await mendRatings(tx, derivedRatings(players)),
 	}
 }
@@ -56,16 +56,23 @@ async function takeStep<Handle extends Db>(
 	db: Handle,
 	step: RebuildStep,
 	onPlayers: (db: Handle, range: IdRange) => Promise<Faults>,
-	onCounters: (db: Handle, board: number) => Promise<number>,
+	onCounters: (db: Handle, counters: CounterPart) => Promise<number>,
 ): Promise<StepOutcome> {
 	if ('board' in step) {
 		const board = step.board + 1
 		return {
-			faults: { ...NO_FAULTS, counters: await onCounters(db, step.board) },
-			next: board < BOARDS.length ? { board } : null,
+			faults: { ...NO_FAULTS, counters: await onCounters(db, rankCounters(step.board)) },
+			next: board < BOARDS.length ? { board } : { afterChart: LOWEST_ID },
 		}
 	}
-	const range = await nextPlayerRange(db, step.afterPlayer, PLAYERS_PER_STEP)
+	if ('afterChart' in step) {
+		const charts = await nextRange(db, 'charts', step.afterChart, CHARTS_PER_STEP)
+		return {
+			faults: { ...NO_FAULTS, counters: await onCounters(db, scoreCounters(charts)) },
+			next: charts.upTo === HIGHEST_ID ? null : { afterChart: charts.upTo },
+		}
+	}
+	const range = await nextRange(db, 'users', step.afterPlayer, PLAYERS_PER_STEP)
 	return {
 		faults: await onPlayers(db, range),
 		next: range.upTo === HIGHEST_ID ? { board: 0 } : { afterPlayer: range.upTo },

@@ -14,8 +14,8 @@ async function setStatus(tx: Tx, playerId: string, status: 'active' | 'suspended
 	if (current === status) return
 	await updateUser(tx, playerId, { status })
 	if (status === 'suspended') await endAllAccess(tx, playerId)
-	await setBestsListed(tx, playerId, status === 'active')
 	await expireCachedPages(tx)
+	await setBestsListed(tx, playerId, status === 'active')
 	await writeRatings(tx, [playerId])
 	tx.announce(cardChanged({ playerId }))
 }

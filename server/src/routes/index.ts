@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts'
+import { activityRoutes } from './activity'
 import { arcadeRoutes } from './arcades'
 import { chatRoutes } from './chat'
 import type { Edge } from './edge/edge'
@@ -18,6 +19,7 @@ import { serverInfoRoutes } from './server-info'
 
 export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	accountRoutes,
+	activityRoutes,
 	arcadeRoutes,
 	chatRoutes,
 	friendRoutes,

@@ -1,5 +1,7 @@
+import { listAwards } from '@rhythm/core/contract/awards'
 import * as api from '@rhythm/core/contract/plays'
 import { gradeOf } from '@rhythm/core/rules/scoring'
+import { loadAwards } from '#features/plays/awards'
 import { playRecorded } from '#features/plays/events'
 import { loadLeaderboard } from '#features/plays/leaderboard'
 import { loadPlayerBests } from '#features/plays/player-bests'
@@ -26,6 +28,11 @@ export function playRoutes(edge: Edge): void {
 	edge.handle(api.listPlayerBests, async ({ caller, params, query }) => {
 		await requireVisibleProfile(db, caller.playerId, params.id)
 		return loadPlayerBests(db, params.id, query)
+	})
+
+	edge.handle(listAwards, async ({ caller, params }) => {
+		await requireVisibleProfile(db, caller.playerId, params.id)
+		return { rows: await loadAwards(db, params.id) }
 	})
 
 	bus.on(playRecorded, (recorded) => {

@@ -1,4 +1,5 @@
 import { GAME_TYPES } from '@rhythm/core/contract/fields'
+import { AWARD_CODES } from '@rhythm/core/rules/awards'
 import {
 	bigint,
 	boolean,
@@ -6,6 +7,7 @@ import {
 	integer,
 	pgTable,
 	primaryKey,
+	smallint,
 	text,
 	uuid,
 } from 'drizzle-orm/pg-core'
@@ -13,6 +15,9 @@ import { users } from './accounts'
 import { moment } from './columns'
 
 // Plays and bests have no foreign keys: checking millions would triple the time of a bulk load.
+
+/** Who may see a play in the feed. Each takes in the ones before it. */
+export const AUDIENCE = { self: 0, friends: 1, everyone: 2 }
 
 /** A play counts unless it or its pack is hidden. */
 export const plays = pgTable(
@@ -30,9 +35,11 @@ export const plays = pgTable(
 		score: integer().notNull(),
 		onPad: boolean().notNull(),
 		hidden: boolean().notNull().default(false),
+		/** Who could see the player's status at the time. */
+		audience: smallint().notNull().default(AUDIENCE.self),
 	},
 	(table) => [
-		index('plays_player').on(table.playerId, table.playedAt),
+		index('plays_player').on(table.playerId, table.playedAt, table.id),
 		index('plays_newest').on(table.playedAt, table.id),
 	],
 )
@@ -64,6 +71,30 @@ export const bests = pgTable(
 			table.playId,
 		),
 	],
+)
+
+/** How many listed bests of a leaderboard fall in each bucket of scores. A missing row means none. */
+export const scoreCounts = pgTable(
+	'score_counts',
+	{
+		chartId: uuid().notNull(),
+		players: integer().notNull(),
+		bucket: smallint().notNull(),
+		padOnly: boolean().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.chartId, table.padOnly, table.bucket] })],
+)
+
+/** Each names the first play that reached its mark, of those that count. */
+export const awards = pgTable(
+	'awards',
+	{
+		playerId: uuid().notNull(),
+		playId: uuid().notNull(),
+		earnedAt: moment().notNull(),
+		code: text({ enum: AWARD_CODES }).notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.playerId, table.code] })],
 )
 
 /** A player without a row has no XP yet. */

@@ -31,22 +31,22 @@ function progressPrinter(): (step: RebuildStep) => void {
 	let printed = ''
 	return (step) => {
 		const line =
-			'board' in step
-				? 'Counters…'
-				: `Players: ${Math.floor((parseInt(step.afterPlayer.charAt(0), 16) / 16) * 100)}%`
+			'afterPlayer' in step
+				? `Players: ${Math.floor((parseInt(step.afterPlayer.charAt(0), 16) / 16) * 100)}%`
+				: 'Counters…'
 		if (line !== printed) console.error((printed = line))
 	}
 }
 
 export const checkRankingsCommand = operatorCommand('check-rankings')
-	.description('Check best scores, XP, ratings and rank counters against the plays')
+	.description('Check best scores, XP, awards, ratings and rank counters against the plays')
 	.option('--rebuild', 'also rebuild the rows that are wrong. Play goes on meanwhile')
 	.action(async ({ rebuild }: { rebuild?: boolean }, command: Command) => {
 		const faults = await asOperator(command, (operator) =>
 			sweepRankings(operator, rebuild ? rebuildRankings : checkRankings, progressPrinter()),
 		)
-		const { bests, xp, ratings, counters } = faults
-		const tally = `best scores ${bests}, XP ${xp}, ratings ${ratings}, counters ${counters}`
+		const { bests, xp, awards, ratings, counters } = faults
+		const tally = `best scores ${bests}, XP ${xp}, awards ${awards}, ratings ${ratings}, counters ${counters}`
 		if (!Object.values(faults).some(Boolean)) console.log('Everything agrees with the plays.')
 		else if (rebuild) console.log(`Rows rebuilt: ${tally}.`)
 		else throw new OperatorError(`Wrong rows: ${tally}. Mend them with --rebuild.`)

@@ -3,7 +3,7 @@ import { GAME_TYPES, type GameType } from '@rhythm/core/contract/fields'
 import { BESTS_TO_RANK } from '@rhythm/core/rules/rating'
 import { MAX_SCORE } from '@rhythm/core/rules/scoring'
 import { before, HOUR, MINUTE } from '#platform/clock'
-import type { plays } from '#schema/plays'
+import { AUDIENCE, type plays } from '#schema/plays'
 import type { Machine } from './machines'
 import type { GeneratedPlayer } from './players'
 import type { Random } from './random'
@@ -62,6 +62,7 @@ export class PlayMaker {
 				onPad: where.gameType === 'pad',
 				score: isTied ? MAX_SCORE : pickScore(random, player.skill, difficulty),
 				playedAt,
+				audience: AUDIENCE.everyone,
 			})
 			const endsVisit = made.length % PLAYS_PER_VISIT === 0
 			const pause = endsVisit

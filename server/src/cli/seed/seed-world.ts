@@ -4,7 +4,7 @@ import { expireCachedPages } from '#features/rankings/shared-state'
 import { rebuildPlayers } from '#flows/rebuild-rankings'
 import { before, DAY } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
-import { HIGHEST_ID, LOWEST_ID, nextPlayerRange } from '#platform/database/id-range'
+import { HIGHEST_ID, LOWEST_ID, nextRange } from '#platform/database/id-range'
 import type { Platform } from '#platform/platform'
 import { OperatorError } from '#platform/refusal'
 import { plays } from '#schema/plays'
@@ -75,7 +75,7 @@ async function fill(tx: Tx, now: Date, options: SeedOptions): Promise<SeededWorl
 
 	await tx.execute('analyze users, profiles, plays, charts, songs, packs')
 	for (let after = LOWEST_ID, done = 0; after !== HIGHEST_ID;) {
-		const range = await nextPlayerRange(tx, after, RANKED_AT_ONCE)
+		const range = await nextRange(tx, 'users', after, RANKED_AT_ONCE)
 		await rebuildPlayers(tx, range)
 		if (done < total) report('Ranked', (done += RANKED_AT_ONCE))
 		after = range.upTo

@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm'
 import type { Db, Tx } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
-import { bests, pendingRecounts, plays, progress } from '#schema/plays'
+import { awards, bests, pendingRecounts, plays, progress } from '#schema/plays'
+import { audienceOnceDeleted } from '#visibility/activity'
+import { countScores } from './score-counts'
 
 export async function ownerOfPlay(db: Db, playId: string): Promise<string> {
 	const [play] = await db.select().from(plays).where(eq(plays.id, playId))
@@ -15,16 +17,26 @@ export async function markPlayHidden(tx: Tx, playId: string): Promise<void> {
 
 /** Takes a player off the chart leaderboards, or puts them back. */
 export async function setBestsListed(tx: Tx, playerId: string, listed: boolean): Promise<void> {
-	await tx.update(bests).set({ listed }).where(eq(bests.playerId, playerId))
+	const moves = sql`select chart_id, pad_only, score, case when listed then 1 else -1 end from changed`
+	await tx.rows(sql`
+		with changed as (
+			update bests set listed = ${listed} where player_id = ${playerId} and listed <> ${listed}
+			returning *
+		) ${countScores(moves)}`)
 }
 
-/** Hands a player's plays to an id that nobody has seen, and parts them from home devices. */
+/**
+ * Hands a player's plays to an id that nobody has seen, and parts them from home devices. Call it
+ * while the player's settings and blocks are still there.
+ */
 export async function anonymisePlays(tx: Tx, playerId: string, newId: string): Promise<void> {
 	await tx.rows(sql`
 		update plays
-		set player_id = ${newId}, device_id = case when arcade_id is not null then device_id end
+		set player_id = ${newId}, device_id = case when arcade_id is not null then device_id end,
+			audience = least(audience, ${audienceOnceDeleted(playerId)})
 		where player_id = ${playerId}`)
 	await tx.update(bests).set({ playerId: newId }).where(eq(bests.playerId, playerId))
+	await tx.delete(awards).where(eq(awards.playerId, playerId))
 	await tx.delete(progress).where(eq(progress.playerId, playerId))
 	await tx
 		.update(pendingRecounts)

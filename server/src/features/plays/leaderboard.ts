@@ -6,6 +6,7 @@ import { notFound } from '#platform/refusal'
 import { BEST_SCORE_COLUMNS, type BestScoreRow, toBestScore } from '#visibility/best-scores'
 import { DELETED_PLAYER, LISTED_COLUMNS, type ListedRow, toListed } from '#visibility/cards'
 import { loadTitledCharts } from '#visibility/charts'
+import { BUCKET } from './score-counts'
 
 const TOP = 100
 
@@ -17,6 +18,7 @@ function toRow(row: Row): Leaderboard['rows'][number] {
 	return { rank: row.rank, player, ...toBestScore(row) }
 }
 
+/** A rank below the top is the counters of the higher buckets, plus a count within its own. */
 export async function loadLeaderboard(
 	db: Db,
 	viewerId: string,
@@ -32,7 +34,13 @@ export async function loadLeaderboard(
 			select *, row_number() over (order by score desc, played_at, play_id) as rank
 			from (select * from entries order by score desc, played_at, play_id limit ${TOP}) as first
 		), own as (
-			select *, 1 + (select count(*) from entries where score > own.score) + (
+			select *, 1 + (
+				select coalesce(sum(players), 0) from score_counts
+				where chart_id = ${chartId} and pad_only = ${padOnly} and bucket > own.score / ${BUCKET}
+			) + (
+				select count(*) from entries
+				where score > own.score and score < (own.score / ${BUCKET} + 1) * ${BUCKET}
+			) + (
 				select count(*) from entries
 				where score = own.score and (played_at, play_id) < (own.played_at, own.play_id)
 			) as rank

@@ -1,6 +1,9 @@
 import { type SQL, sql } from 'drizzle-orm'
-import type { Derived } from '#platform/database/reconcile'
+import type { Tx } from '#platform/database/db'
+import { type Derived, mendWrongRows } from '#platform/database/reconcile'
+import { awardsOfPlays } from './awards'
 import { bestsOfPlays, xpOfPlays } from './counting-sql'
+import { countScores } from './score-counts'
 
 /** A condition on the player id in the named column. */
 type Players = (column: string) => SQL
@@ -12,6 +15,29 @@ export function derivedBests(players: Players): Derived {
 		values: ['play_id', 'played_at', 'score', 'points', 'game_type', 'listed'],
 		part: players('player_id'),
 		wanted: bestsOfPlays(players('plays.player_id')),
+	}
+}
+
+/** Moves the leaderboards' counters with the bests, so that ranks stay exact throughout. */
+export function mendBests(tx: Tx, players: Players): Promise<number> {
+	const moves = sql`
+		select chart_id, pad_only, score, 1 from wrong where listed
+		union all
+		select chart_id, pad_only, score, -1 from bests where listed and ${players('player_id')}
+			and (player_id, pad_only, chart_id) in (select player_id, pad_only, chart_id from wrong)`
+	return mendWrongRows(tx, derivedBests(players), countScores(moves))
+}
+
+/** A deleted player has no profile, and so no awards. */
+export function derivedAwards(players: Players): Derived {
+	return {
+		table: 'awards',
+		key: ['player_id', 'code'],
+		values: ['play_id', 'earned_at'],
+		part: players('player_id'),
+		wanted: sql`
+			select earned.* from (${awardsOfPlays(players('plays.player_id'))}) as earned
+			join profiles using (player_id)`,
 	}
 }
 

@@ -1,24 +1,15 @@
-import { sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import { type Db, list, type Tx } from '#platform/database/db'
-import { BEST_COLUMNS, bestsOfPlays, REPLACE_BEST, xpOfPlays } from './counting-sql'
+import { mendWrongRows } from '#platform/database/reconcile'
 import { packLock } from './pack-lock'
+import { derivedAwards, derivedXp, mendBests } from './rebuild'
 
-/** Works out locked players' bests and XP again, from their plays that still count. */
+/** Works out locked players' bests, XP and awards again, from their plays that still count. */
 export async function recountPlays(tx: Tx, playerIds: readonly string[]): Promise<void> {
-	const ids = list(playerIds)
-	const theirs = sql`plays.player_id = any(${ids})`
-	await tx.rows(sql`
-		with counted as (${bestsOfPlays(theirs)}), dropped as (
-			delete from bests where player_id = any(${ids})
-			and (player_id, pad_only, chart_id) not in (select player_id, pad_only, chart_id from counted)
-		)
-		insert into bests (${BEST_COLUMNS}) select * from counted
-		${REPLACE_BEST}
-		where (bests.play_id, bests.points) <> (excluded.play_id, excluded.points)`)
-	await tx.rows(sql`delete from progress where player_id = any(${ids})`)
-	await tx.rows(sql`
-		insert into progress (player_id, xp)
-		select player_id, xp from (${xpOfPlays(theirs)}) as earned join profiles using (player_id)`)
+	const players = (column: string): SQL => sql`${sql.raw(column)} = any(${list(playerIds)})`
+	await mendWrongRows(tx, derivedXp(players))
+	await mendWrongRows(tx, derivedAwards(players))
+	await mendBests(tx, players)
 }
 
 /**

@@ -1,16 +1,29 @@
+import { type AwardCode, AWARDS, type Measures } from '@rhythm/core/rules/awards'
 import { eq, sql } from 'drizzle-orm'
 import { type Db, type Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
 import { plays } from '#schema/plays'
+import { audienceOf } from '#visibility/activity'
 import { loadTitledCharts } from '#visibility/charts'
+import { CLEARED, grantAwards } from './awards'
 import { BEST_COLUMNS, JOIN_BEST_KINDS, POINTS, REPLACE_BEST, XP } from './counting-sql'
 import { playRecorded } from './events'
 import { packLock } from './pack-lock'
+import { countScores } from './score-counts'
 
-export type NewPlay = Omit<typeof plays.$inferSelect, 'hidden'>
+export type NewPlay = Omit<typeof plays.$inferSelect, 'hidden' | 'audience'>
 
 /** `best` is a new best score, overall or on a pad: the only kind of play that can move a rating. */
 export type Outcome = 'repeat' | 'played' | 'best'
+
+/** The highest mark for charts played. Counting on would only cost a veteran time. */
+const MOST_CHARTS = sql.raw(`${AWARDS.fullRating.mark}`)
+
+/** Beside its own writes, a statement still sees the bests as they were. */
+const SCORE_MOVES = sql.raw(`
+	select chart_id, pad_only, score, 1 from improved
+	union all
+	select chart_id, pad_only, bests.score, -1 from improved join bests using (player_id, pad_only, chart_id)`)
 
 /** Says why a play was not stored, unless it is one that was stored before. */
 async function requireRepeat(db: Db, play: NewPlay): Promise<void> {
@@ -23,7 +36,7 @@ async function requireRepeat(db: Db, play: NewPlay): Promise<void> {
 		throw new Refusal(409, 'play_id_taken', 'Another play has this id. Make a new one.', 'id')
 }
 
-/** Stores a locked player's play, with the best scores and XP that it earns. */
+/** Stores a locked player's play, with the best scores, XP and awards that it earns. */
 export async function storePlay(tx: Tx, play: NewPlay): Promise<Outcome> {
 	const { id, playerId, chartId, deviceId, arcadeId, playedAt, score, onPad } = play
 	const [pack] = await tx.rows<{ id: string }>(sql`
@@ -32,10 +45,13 @@ export async function storePlay(tx: Tx, play: NewPlay): Promise<Outcome> {
 	if (!pack) throw notFound('chart')
 
 	// A later statement than the lock, so that it sees any change that it had to wait for.
-	const [stored] = await tx.rows<{ isBest: boolean }>(sql`
+	const [stored] = await tx.rows<Measures & { isBest: boolean; held: AwardCode[] }>(sql`
 		with stored as (
-			insert into plays (id, player_id, chart_id, device_id, arcade_id, played_at, score, on_pad)
-			select ${id}, ${playerId}, ${chartId}, ${deviceId}, ${arcadeId}, ${playedAt}, ${score}, ${onPad}
+			insert into plays (
+				id, player_id, chart_id, device_id, arcade_id, played_at, score, on_pad, audience
+			)
+			select ${id}, ${playerId}, ${chartId}, ${deviceId}, ${arcadeId}, ${playedAt}, ${score}, ${onPad},
+				${audienceOf(sql`${playerId}`)}
 			from packs where id = ${pack.id} and status = 'published'
 			on conflict do nothing returning *
 		), play as (
@@ -43,18 +59,26 @@ export async function storePlay(tx: Tx, play: NewPlay): Promise<Outcome> {
 		), earned as (
 			insert into progress (player_id, xp) select player_id, ${XP} from play
 			on conflict (player_id) do update set xp = progress.xp + excluded.xp
+			returning xp
 		), improved as (
 			insert into bests (${BEST_COLUMNS})
 			select player_id, pad_only, chart_id, id, played_at, score, ${POINTS}, game_type, true
 			from play ${JOIN_BEST_KINDS}
 			${REPLACE_BEST} where excluded.score > bests.score
-			returning 1
-		)
-		select exists (select from improved) as "isBest" from stored`)
+			returning player_id, pad_only, chart_id, score
+		), counted as (${countScores(SCORE_MOVES)})
+		select exists (select from improved) as "isBest", score, ${CLEARED} as cleared, xp,
+			1 + (select count(*)::int from (
+				select from bests where player_id = play.player_id and not pad_only
+				and chart_id <> play.chart_id limit ${MOST_CHARTS}
+			) as others) as charts,
+			array(select code from awards where player_id = play.player_id) as held
+		from play, earned`)
 	if (!stored) {
 		await requireRepeat(tx, play)
 		return 'repeat'
 	}
+	await grantAwards(tx, play, stored, stored.held)
 	tx.announce(playRecorded({ playerId, playId: id, chartId }))
 	return stored.isBest ? 'best' : 'played'
 }

@@ -5,7 +5,7 @@ import { setImmediate } from 'node:timers/promises'
 import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
 import { desc, eq, sql } from 'drizzle-orm'
 import { only, type Tx } from '#platform/database/db'
-import { HIGHEST_ID, isWithin, LOWEST_ID, nextPlayerRange } from '#platform/database/id-range'
+import { HIGHEST_ID, isWithin, LOWEST_ID, nextRange } from '#platform/database/id-range'
 import type { Platform } from '#platform/platform'
 import {
 	type FrozenKey,
@@ -25,7 +25,7 @@ function topOf(board: number): SnapshotProgress {
 }
 
 async function freezeSome(tx: Tx, afterPlayer: string): Promise<SnapshotProgress> {
-	const range = await nextPlayerRange(tx, afterPlayer, PLAYERS_PER_STEP)
+	const range = await nextRange(tx, 'users', afterPlayer, PLAYERS_PER_STEP)
 	const columns = sql.raw('board, shortfall, reached_at, player_id, country, region')
 	await tx.rows(sql`
 		insert into frozen_ratings (${columns})

@@ -9,10 +9,15 @@ export interface IdRange {
 	upTo: string
 }
 
-/** The ids of the next `count` players. The last range runs on to `HIGHEST_ID`. */
-export async function nextPlayerRange(db: Db, after: string, count: number): Promise<IdRange> {
+/** The ids of a table's next `count` rows. The last range runs on to `HIGHEST_ID`. */
+export async function nextRange(
+	db: Db,
+	table: 'users' | 'charts',
+	after: string,
+	count: number,
+): Promise<IdRange> {
 	const [last] = await db.rows<{ id: string }>(
-		sql`select id from users where id > ${after} order by id offset ${count - 1} limit 1`,
+		sql`select id from ${sql.raw(table)} where id > ${after} order by id offset ${count - 1} limit 1`,
 	)
 	return { after, upTo: last?.id ?? HIGHEST_ID }
 }

@@ -1,0 +1,77 @@
+import type { listAwards } from '@rhythm/core/contract/awards'
+import type { ServedAnswer } from '@rhythm/core/contract/route'
+import {
+	AWARD_CODES,
+	type AwardCode,
+	AWARDS,
+	awardsReached,
+	CLEARING_SCORE,
+	type Measures,
+} from '@rhythm/core/rules/awards'
+import { type SQL, sql } from 'drizzle-orm'
+import { type Db, list, type Tx } from '#platform/database/db'
+import type { plays } from '#schema/plays'
+import {
+	TITLED_CHART_COLUMNS,
+	TITLED_CHARTS,
+	type TitledChartRow,
+	toTitledChart,
+} from '#visibility/charts'
+import { COUNTED_PLAYS, XP } from './counting-sql'
+
+type Award = ServedAnswer<typeof listAwards>['rows'][number]
+
+/** The `cleared` measure, for a row of a play and its chart. */
+export const CLEARED = sql.raw(`case when score >= ${CLEARING_SCORE} then difficulty else 0 end`)
+
+const MARKS = sql.raw(
+	Object.entries(AWARDS)
+		.map(([code, { measure, mark }]) => `('${code}', ${measure} >= ${mark})`)
+		.join(', '),
+)
+
+/** Gives a locked player what their newest play has earned. Most earn nothing, and cost nothing. */
+export async function grantAwards(
+	tx: Tx,
+	play: Pick<typeof plays.$inferSelect, 'id' | 'playerId' | 'playedAt'>,
+	measures: Measures,
+	held: AwardCode[],
+): Promise<void> {
+	const earned = awardsReached(measures).filter((code) => !held.includes(code))
+	if (earned.length === 0) return
+	await tx.rows(sql`
+		insert into awards (player_id, code, play_id, earned_at)
+		select ${play.playerId}, unnest(${list(earned)}::text[]), ${play.id}, ${play.playedAt}`)
+}
+
+/** The `awards` rows that the `plays` rows that meet a condition earn, played again in order. */
+export function awardsOfPlays(condition: SQL): SQL {
+	return sql`
+		select distinct on (player_id, code) player_id, code, id as play_id, played_at as earned_at
+		from (
+			select player_id, id, played_at, score, cleared,
+				sum(gained) over so_far as xp, count(*) filter (where attempt = 1) over so_far as charts
+			from (
+				select plays.player_id, plays.id, played_at, score, ${CLEARED} as cleared, ${XP} as gained,
+					row_number() over (partition by plays.player_id, chart_id order by played_at, plays.id)
+						as attempt
+				from ${COUNTED_PLAYS} where ${condition}
+			) as counted
+			window so_far as (partition by player_id order by played_at, id rows unbounded preceding)
+		) as measured, lateral (values ${MARKS}) as marks (code, reached)
+		where reached order by player_id, code, played_at, id`
+}
+
+/** A hidden pack's awards are left out at once; its recount then hands them on. */
+export async function loadAwards(db: Db, playerId: string): Promise<Award[]> {
+	const rows = await db.rows<Omit<Award, 'chart'> & { chart: TitledChartRow }>(sql`
+		select code, date_trunc('day', earned_at) as "earnedAt", play_id as "playId", score,
+			to_json(chart) as chart
+		from awards join plays on plays.id = play_id, lateral (
+			select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
+			where charts.id = plays.chart_id and packs.status <> 'hidden'
+		) as chart
+		where awards.player_id = ${playerId}
+		order by earned_at desc, array_position(${list(AWARD_CODES)}::text[], code) desc`)
+	return rows.map((row) => ({ ...row, chart: toTitledChart(row.chart) }))
+}

@@ -1,0 +1,72 @@
+import { type SQL, sql } from 'drizzle-orm'
+import { AUDIENCE } from '#schema/plays'
+import type { Relation } from './rules'
+import { relationOf } from './sights'
+
+/*
+ * A play shows in the feed only to viewers who could see its player's status when it was made, and
+ * still can. Without the first half, coming out of hiding would show when one had been online.
+ */
+
+const { self, friends, everyone } = AUDIENCE
+
+/** `maySeeStatus` as the `AUDIENCE` of a `profiles` row. */
+const STATUS_AUDIENCE = sql.raw(`case
+	when appear_offline or 'nobody' in (profile_visibility, online_visibility) then ${self}
+	when 'friends' in (profile_visibility, online_visibility) then ${friends}
+	else ${everyone}
+end`)
+
+/** What a viewer needs of a play's audience, by how they stand to its player. */
+const NEEDED: Record<Relation, number> = {
+	self,
+	friend: friends,
+	stranger: everyone,
+	blocked: everyone + 1,
+}
+
+/** Who may see a player's status now. A deleted player's was settled by `audienceOnceDeleted`. */
+export function audienceOf(player: SQL): SQL {
+	return sql`(
+		select case users.status
+			when 'active' then (select ${STATUS_AUDIENCE} from profiles where profiles.player_id = users.id)
+			else ${sql.raw(`case users.status when 'deleted' then ${everyone} else ${self} end`)}
+		end
+		from users where users.id = ${player})`
+}
+
+/** The audience of a `plays` row at present. */
+export const PLAY_AUDIENCE = sql`least(plays.audience, ${audienceOf(sql`plays.player_id`)})`
+
+export function reaches(audience: number, relation: Relation): boolean {
+	return audience >= NEEDED[relation]
+}
+
+/** `reaches`, for a viewer whose `Relation` is known or is an expression. */
+export function reachesSql(audience: SQL, relation: Relation | SQL): SQL {
+	if (typeof relation === 'string') return sql`${audience} >= ${sql.raw(`${NEEDED[relation]}`)}`
+	const cases = Object.entries(NEEDED).map(([name, needed]) => `when '${name}' then ${needed}`)
+	return sql`${audience} >= case ${relation} ${sql.raw(cases.join(' '))} end`
+}
+
+/** The condition that a viewer may see a `plays` row as it happens. */
+export function playReaches(viewerId: string): SQL {
+	return reachesSql(PLAY_AUDIENCE, relationOf(sql`${viewerId}`, sql`plays.player_id`))
+}
+
+/** The condition that moderators have hidden neither a `plays` row nor its pack. */
+export const PLAY_STANDS = sql.raw(`not plays.hidden and plays.chart_id not in (
+	select charts.id from packs join songs on songs.pack_id = packs.id
+	join charts on charts.song_id = songs.id where packs.status = 'hidden')`)
+
+/**
+ * The widest audience for the plays of a player who is about to be deleted. Settings and blocks go
+ * with the account, so the plays stay in the feed only if neither kept them from anyone.
+ */
+export function audienceOnceDeleted(playerId: string): SQL {
+	return sql`case
+		when ${reachesSql(audienceOf(sql`${playerId}`), 'stranger')}
+			and not exists (select from blocks where blocker_id = ${playerId} or blocked_id = ${playerId})
+		then ${sql.raw(`${everyone} else ${self}`)}
+	end`
+}
