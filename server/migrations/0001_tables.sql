@@ -211,6 +211,14 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "awards" (
+	"player_id" uuid NOT NULL,
+	"play_id" uuid NOT NULL,
+	"earned_at" timestamp (3) with time zone NOT NULL,
+	"code" text NOT NULL,
+	CONSTRAINT "awards_player_id_code_pk" PRIMARY KEY("player_id","code")
+);
+--> statement-breakpoint
 CREATE TABLE "bests" (
 	"player_id" uuid NOT NULL,
 	"chart_id" uuid NOT NULL,
@@ -237,12 +245,21 @@ CREATE TABLE "plays" (
 	"played_at" timestamp (3) with time zone NOT NULL,
 	"score" integer NOT NULL,
 	"on_pad" boolean NOT NULL,
-	"hidden" boolean DEFAULT false NOT NULL
+	"hidden" boolean DEFAULT false NOT NULL,
+	"audience" smallint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "progress" (
 	"player_id" uuid PRIMARY KEY NOT NULL,
 	"xp" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "score_counts" (
+	"chart_id" uuid NOT NULL,
+	"players" integer NOT NULL,
+	"bucket" smallint NOT NULL,
+	"pad_only" boolean NOT NULL,
+	CONSTRAINT "score_counts_chart_id_pad_only_bucket_pk" PRIMARY KEY("chart_id","pad_only","bucket")
 );
 --> statement-breakpoint
 CREATE TABLE "presence" (
@@ -383,7 +400,7 @@ CREATE INDEX "reports_queue" ON "reports" USING btree ("seq") WHERE status = 'op
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
-CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at");--> statement-breakpoint
+CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at","id");--> statement-breakpoint
 CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint
 CREATE INDEX "presence_present" ON "presence" USING btree ("last_seen_at") WHERE phase <> 'left';--> statement-breakpoint
 CREATE INDEX "presence_at_arcade" ON "presence" USING btree ("arcade_played_at") WHERE arcade_played_at is not null;--> statement-breakpoint
