@@ -45,6 +45,15 @@ export const profiles = pgTable(
 		index('profiles_avatar')
 			.on(table.avatarKey)
 			.where(sql`avatar_key is not null`),
+		// Holds all that a list shows of a player, so that a page's rows never visit the table.
+		index('profiles_listed').on(
+			table.playerId,
+			table.displayName,
+			table.avatarKey,
+			table.country,
+			table.region,
+			table.profileVisibility,
+		),
 		index('profiles_search').on(table.searchKey),
 		index('profiles_search_within').using('gin', table.searchKey.op('gin_trgm_ops')),
 	],

@@ -98,12 +98,17 @@ export const awards = pgTable(
 )
 
 /** A player without a row has no XP yet. */
-export const progress = pgTable('progress', {
-	playerId: uuid()
-		.primaryKey()
-		.references(() => users.id),
-	xp: bigint({ mode: 'number' }).notNull(),
-})
+export const progress = pgTable(
+	'progress',
+	{
+		playerId: uuid()
+			.primaryKey()
+			.references(() => users.id),
+		xp: bigint({ mode: 'number' }).notNull(),
+	},
+	// So that a page's levels are read without visiting the table.
+	(table) => [index('progress_listed').on(table.playerId, table.xp)],
+)
 
 /** Players whose bests, XP and ratings wait to be worked out again, after a change to a pack. */
 export const pendingRecounts = pgTable('pending_recounts', { playerId: uuid().primaryKey() })

@@ -3,7 +3,8 @@ import type { ListedOrDeletedPlayer, ListedPlayer, PlayerCard } from '@rhythm/co
 import { DELETED_PLAYER_NAME } from '@rhythm/core/rules/display-name'
 import { levelOf } from '@rhythm/core/rules/scoring'
 import { sql } from 'drizzle-orm'
-import { type Db, list } from '#platform/database/db'
+import type { Db } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { mediaUrl } from '#platform/media-url'
 import { maySeeProfile } from './rules'
 
@@ -50,7 +51,7 @@ export async function loadListed(
 	ids: readonly string[],
 ): Promise<Map<string, ListedPlayer>> {
 	const rows = await db.rows<ListedRow>(
-		sql`select ${LISTED_COLUMNS} from profiles where player_id = any(${list(ids)})`,
+		sql`select ${LISTED_COLUMNS} from profiles where player_id = any(${idList(ids)})`,
 	)
 	return new Map(rows.map((row) => [row.playerId, toListed(row)]))
 }

@@ -1,6 +1,7 @@
 import type { TitledChart } from '@rhythm/core/contract/chart'
 import { sql } from 'drizzle-orm'
-import { type Db, list } from '#platform/database/db'
+import type { Db } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { mediaUrl } from '#platform/media-url'
 
 export type TitledChartRow = Omit<TitledChart, 'coverUrl'> & { coverKey: string | null }
@@ -29,6 +30,6 @@ export async function loadTitledCharts(
 ): Promise<Map<string, TitledChart>> {
 	const rows = await db.rows<TitledChartRow>(sql`
 		select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
-		where charts.id = any(${list(ids)}) and packs.published_at is not null and packs.status <> 'hidden'`)
+		where charts.id = any(${idList(ids)}) and packs.published_at is not null and packs.status <> 'hidden'`)
 	return new Map(rows.map((row) => [row.id, toTitledChart(row)]))
 }

@@ -1,5 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm'
-import { type Db, list } from '#platform/database/db'
+import type { Db } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { notFound } from '#platform/refusal'
 import { LISTED_COLUMNS, type ListedRow } from './cards'
 import { maySeeProfile, type Privacy, type Relation } from './rules'
@@ -36,7 +37,7 @@ export async function loadSights(
 			online_visibility as "onlineVisibility", appear_offline as "appearOffline",
 			${relationOf(sql`${viewerId}`, sql`users.id`)} as relation
 		from users join profiles on profiles.player_id = users.id
-		where users.id = any(${list(playerIds)}) and users.status = 'active'`)
+		where users.id = any(${idList(playerIds)}) and users.status = 'active'`)
 	return new Map(rows.map((row) => [row.playerId, row]))
 }
 

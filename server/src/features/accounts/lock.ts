@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
-import { list, type Tx } from '#platform/database/db'
+import type { Tx } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { unauthorized } from '#platform/refusal'
 import type { users } from '#schema/accounts'
 
@@ -11,7 +12,7 @@ export async function lockPlayers(
 	ids: readonly string[],
 ): Promise<Map<string, AccountStatus>> {
 	const rows = await tx.rows<{ id: string; status: AccountStatus }>(
-		sql`select id, status from users where id = any(${list(ids)}) order by id for no key update`,
+		sql`select id, status from users where id = any(${idList(ids)}) order by id for no key update`,
 	)
 	return new Map(rows.map(({ id, status }) => [id, status]))
 }

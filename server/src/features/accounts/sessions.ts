@@ -1,6 +1,7 @@
 import type { Role } from '@rhythm/core/contract/fields'
 import { and, eq, ne, sql } from 'drizzle-orm'
-import { type Db, list, type Tx } from '#platform/database/db'
+import type { Db, Tx } from '#platform/database/db'
+import { idList, textList } from '#platform/database/id-list'
 import { mintToken } from '#platform/tokens'
 import { sessions } from '#schema/accounts'
 import { sessionsEnded } from './events'
@@ -29,12 +30,12 @@ export async function findSessions(
 	return db.rows(sql`
 		select token_hash as "tokenHash", sessions.id as "sessionId", player_id as "playerId", role
 		from sessions join users on users.id = player_id
-		where token_hash = any(${list(tokenHashes)}) and status = 'active'`)
+		where token_hash = any(${textList(tokenHashes)}) and status = 'active'`)
 }
 
 export async function liveSessionIds(db: Db, ids: readonly string[]): Promise<Set<string>> {
 	const rows = await db.rows<{ id: string }>(
-		sql`select id from sessions where id = any(${list(ids)})`,
+		sql`select id from sessions where id = any(${idList(ids)})`,
 	)
 	return new Set(rows.map(({ id }) => id))
 }

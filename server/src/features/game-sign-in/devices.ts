@@ -1,7 +1,8 @@
 import type { GameType, LocationType } from '@rhythm/core/contract/fields'
 import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
 import { eq, sql } from 'drizzle-orm'
-import { type Db, list, only } from '#platform/database/db'
+import { type Db, only } from '#platform/database/db'
+import { textList } from '#platform/database/id-list'
 import { brokenConstraint } from '#platform/database/errors'
 import { notFound } from '#platform/refusal'
 import { mintToken } from '#platform/tokens'
@@ -57,7 +58,7 @@ export async function findDevices(
 ): Promise<(Device & { tokenHash: string })[]> {
 	return db.rows(sql`
 		select token_hash as "tokenHash", ${DEVICE_COLUMNS}
-		from devices where token_hash = any(${list(tokenHashes)})`)
+		from devices where token_hash = any(${textList(tokenHashes)})`)
 }
 
 export async function markDeviceHeard(db: Db, deviceId: string, now: Date): Promise<void> {

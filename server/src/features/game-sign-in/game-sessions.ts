@@ -3,7 +3,8 @@ import type { listGameSessions } from '@rhythm/core/contract/game-sign-in'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, desc, eq, gt, lte, type SQL, sql } from 'drizzle-orm'
 import { after, DAY, MINUTE } from '#platform/clock'
-import { type Db, list, type Tx } from '#platform/database/db'
+import type { Db, Tx } from '#platform/database/db'
+import { textList } from '#platform/database/id-list'
 import { mintToken } from '#platform/tokens'
 import { arcades } from '#schema/arcades'
 import { devices, gameSessions } from '#schema/games'
@@ -64,7 +65,7 @@ export async function findGameSessions(
 	return db.rows(sql`
 		select g.token_hash as "tokenHash", g.id as "gameSessionId", g.player_id as "playerId", ${DEVICE_COLUMNS}
 		from game_sessions g join devices on devices.id = g.device_id
-		where g.token_hash = any(${list(tokenHashes)}) and g.idle_at > ${now}`)
+		where g.token_hash = any(${textList(tokenHashes)}) and g.idle_at > ${now}`)
 }
 
 export async function loadGameSessions(

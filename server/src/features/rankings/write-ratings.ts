@@ -1,6 +1,7 @@
 import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
 import { sql } from 'drizzle-orm'
-import { list, type Tx } from '#platform/database/db'
+import type { Tx } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { countsOf, ratingsOfBests } from './rating-sql'
 
 export interface Rise {
@@ -22,8 +23,7 @@ const ENTRY_CHANGES = sql.raw(`(
  * until the commit, so call it late, and once.
  */
 export function writeRatings(tx: Tx, playerIds: readonly string[]): Promise<Rise[]> {
-	// The subquery hides the ids from the planner, which then keeps one plan for every call.
-	const theirs = sql`player_id = any((select ${list(playerIds)}::uuid[])::uuid[])`
+	const theirs = sql`player_id = any(${idList(playerIds)})`
 	return tx.rows(sql`
 		with former as (select * from ratings where ${theirs}),
 		fresh as (
