@@ -368,6 +368,7 @@ ALTER TABLE "presence" ADD CONSTRAINT "presence_player_id_users_id_fk" FOREIGN K
 ALTER TABLE "presence" ADD CONSTRAINT "presence_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rank_history" ADD CONSTRAINT "rank_history_player_id_profiles_player_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."profiles"("player_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_avatar" ON "profiles" USING btree ("avatar_key") WHERE avatar_key is not null;--> statement-breakpoint
+CREATE INDEX "profiles_listed" ON "profiles" USING btree ("player_id","display_name","avatar_key","country","region","profile_visibility");--> statement-breakpoint
 CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> statement-breakpoint
 CREATE INDEX "profiles_search_within" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
@@ -402,6 +403,7 @@ CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> stateme
 CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
 CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at","id");--> statement-breakpoint
 CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint
+CREATE INDEX "progress_listed" ON "progress" USING btree ("player_id","xp");--> statement-breakpoint
 CREATE INDEX "presence_present" ON "presence" USING btree ("last_seen_at") WHERE phase <> 'left';--> statement-breakpoint
 CREATE INDEX "presence_at_arcade" ON "presence" USING btree ("arcade_played_at") WHERE arcade_played_at is not null;--> statement-breakpoint
 CREATE INDEX "ratings_world" ON "ratings" USING btree ("board","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
