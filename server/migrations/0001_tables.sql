@@ -44,9 +44,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "arcade_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"arcade_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "arcades" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"search_key" text collate "C" NOT NULL,
 	"country" text NOT NULL,
 	"region" text NOT NULL,
 	"lat" double precision NOT NULL,
@@ -211,6 +219,18 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "arcade_bests" (
+	"player_id" uuid NOT NULL,
+	"arcade_id" uuid NOT NULL,
+	"chart_id" uuid NOT NULL,
+	"play_id" uuid NOT NULL,
+	"played_at" timestamp (3) with time zone NOT NULL,
+	"score" integer NOT NULL,
+	"difficulty" integer NOT NULL,
+	"listed" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "arcade_bests_player_id_arcade_id_chart_id_pk" PRIMARY KEY("player_id","arcade_id","chart_id")
+);
+--> statement-breakpoint
 CREATE TABLE "awards" (
 	"player_id" uuid NOT NULL,
 	"play_id" uuid NOT NULL,
@@ -337,8 +357,50 @@ CREATE TABLE "ratings" (
 	CONSTRAINT "ratings_player_id_board_pk" PRIMARY KEY("player_id","board")
 );
 --> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"player_id" uuid,
+	"active" boolean DEFAULT true NOT NULL,
+	"qualifier_score" integer,
+	"reached" integer NOT NULL,
+	"seed" integer,
+	CONSTRAINT "entries_once" UNIQUE("tournament_id","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"slot" integer NOT NULL,
+	"seed_a" integer,
+	"seed_b" integer,
+	"winner_seed" integer,
+	"walkover" boolean NOT NULL,
+	CONSTRAINT "matches_place" UNIQUE("tournament_id","round","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "qualifier_plays" (
+	"entry_id" uuid NOT NULL,
+	"play_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	CONSTRAINT "qualifier_plays_entry_id_play_id_pk" PRIMARY KEY("entry_id","play_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tournaments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"status" text DEFAULT 'announced' NOT NULL,
+	"chart_ids" uuid[] NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"entrant_count" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"prominence" integer GENERATED ALWAYS AS (array_position(array['finished', 'announced', 'bracket', 'qualifiers', 'registration'], status)) STORED NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "arcade_events" ADD CONSTRAINT "arcade_events_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -367,11 +429,20 @@ ALTER TABLE "progress" ADD CONSTRAINT "progress_player_id_users_id_fk" FOREIGN K
 ALTER TABLE "presence" ADD CONSTRAINT "presence_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_arcade_id_arcades_id_fk" FOREIGN KEY ("arcade_id") REFERENCES "public"."arcades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rank_history" ADD CONSTRAINT "rank_history_player_id_profiles_player_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."profiles"("player_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifier_plays" ADD CONSTRAINT "qualifier_plays_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_avatar" ON "profiles" USING btree ("avatar_key") WHERE avatar_key is not null;--> statement-breakpoint
 CREATE INDEX "profiles_listed" ON "profiles" USING btree ("player_id","display_name","avatar_key","country","region","profile_visibility");--> statement-breakpoint
 CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> statement-breakpoint
 CREATE INDEX "profiles_search_within" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "arcade_events_upcoming" ON "arcade_events" USING btree ("arcade_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "arcades_by_name" ON "arcades" USING btree ("search_key","id");--> statement-breakpoint
+CREATE INDEX "arcades_in_country" ON "arcades" USING btree ("country","search_key","id");--> statement-breakpoint
+CREATE INDEX "arcades_in_region" ON "arcades" USING btree ("region","search_key","id");--> statement-breakpoint
+CREATE INDEX "arcades_search_within" ON "arcades" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "conversation_members_pair" ON "conversation_members" USING btree ("player_id","partner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","client_id","conversation_id");--> statement-breakpoint
@@ -400,6 +471,7 @@ CREATE UNIQUE INDEX "reports_once" ON "reports" USING btree ("target_type","targ
 CREATE INDEX "reports_queue" ON "reports" USING btree ("seq") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "arcade_bests_boards" ON "arcade_bests" USING btree ("arcade_id","difficulty" DESC NULLS FIRST,"chart_id" DESC NULLS FIRST,"score" DESC NULLS FIRST,"played_at","play_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
 CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at","id");--> statement-breakpoint
 CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint
@@ -408,4 +480,6 @@ CREATE INDEX "presence_present" ON "presence" USING btree ("last_seen_at") WHERE
 CREATE INDEX "presence_at_arcade" ON "presence" USING btree ("arcade_played_at") WHERE arcade_played_at is not null;--> statement-breakpoint
 CREATE INDEX "ratings_world" ON "ratings" USING btree ("board","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "ratings_country" ON "ratings" USING btree ("board","country","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
-CREATE INDEX "ratings_region" ON "ratings" USING btree ("board","country","region","shortfall","reached_at","player_id") WHERE listed;
+CREATE INDEX "ratings_region" ON "ratings" USING btree ("board","country","region","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "entries_player" ON "entries" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "tournaments_list" ON "tournaments" USING btree ("prominence","starts_at","id");

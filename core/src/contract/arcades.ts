@@ -1,6 +1,94 @@
 import { z } from 'zod'
-import { country, id, region, regionInCountry, requiredText } from './fields'
+import { titledChart } from './chart'
+import {
+	country,
+	gameType,
+	grade,
+	id,
+	idParams,
+	instant,
+	nothing,
+	pageOf,
+	pageQuery,
+	region,
+	regionInCountry,
+	requiredText,
+	score,
+	text,
+} from './fields'
+import { cardOrDeletedPlayer } from './player'
 import { route } from './route'
+
+const arcade = z.object({ id, name: z.string(), country: z.string(), region: z.string() })
+
+const listedArcade = arcade.extend({ machineCount: z.int() })
+export type ListedArcade = z.input<typeof listedArcade>
+
+const machine = z.object({
+	id,
+	name: z.string(),
+	model: z.string().nullable(),
+	gameType,
+	online: z.boolean(),
+})
+
+const arcadeDetails = arcade.extend({
+	lat: z.number(),
+	lng: z.number(),
+	machines: z.array(machine),
+	events: z.array(z.object({ id, title: z.string(), startsAt: instant })),
+})
+export type ArcadeDetails = z.input<typeof arcadeDetails>
+
+/** It says where someone was, so it has no time, and no player unless you may see their profile. */
+const localScore = z.object({ player: cardOrDeletedPlayer.optional(), score, grade })
+export type LocalScore = z.input<typeof localScore>
+
+const localRecord = localScore.extend({ chart: titledChart })
+export type LocalRecord = z.input<typeof localRecord>
+
+export const listArcades = route({
+	method: 'GET',
+	path: '/arcades',
+	summary: 'Arcades by name. `q` is any part of a name',
+	access: ['session', 'operator'],
+	query: pageQuery.extend({
+		q: text(100).optional(),
+		country: country.optional(),
+		region: text(6).toUpperCase().optional(),
+	}),
+	answers: { 200: pageOf(listedArcade) },
+})
+
+export const getArcade = route({
+	method: 'GET',
+	path: '/arcades/:id',
+	summary: 'An arcade with its machines and its next 50 events',
+	access: ['session', 'operator'],
+	params: idParams,
+	answers: { 200: arcadeDetails },
+})
+
+export const listArcadeBoards = route({
+	method: 'GET',
+	path: '/arcades/:id/boards',
+	summary: "Each chart played at an arcade, hardest first, with the arcade's top score on it",
+	access: ['session'],
+	params: idParams,
+	query: pageQuery,
+	answers: { 200: pageOf(localRecord) },
+})
+
+export const getArcadeBoard = route({
+	method: 'GET',
+	path: '/arcades/:id/boards/:chartId',
+	summary: "The top 50 players on a chart, by scores made on an arcade's machines",
+	access: ['session'],
+	params: idParams.extend({ chartId: id }),
+	answers: {
+		200: z.object({ chart: titledChart, rows: z.array(localScore.extend({ rank: z.int() })) }),
+	},
+})
 
 export const createArcade = route({
 	method: 'POST',
@@ -17,4 +105,32 @@ export const createArcade = route({
 		})
 		.check(regionInCountry),
 	answers: { 201: z.object({ id }) },
+})
+
+export const revokeMachine = route({
+	method: 'DELETE',
+	path: '/operator/machines/:id',
+	summary: "Revoke an arcade machine's token, and sign out whoever is on it. Its scores stay",
+	access: ['operator'],
+	params: idParams,
+	answers: { 204: nothing },
+})
+
+export const createArcadeEvent = route({
+	method: 'POST',
+	path: '/operator/arcades/:id/events',
+	summary: 'Add an upcoming event to an arcade',
+	access: ['operator'],
+	params: idParams,
+	body: z.object({ title: requiredText(100), startsAt: instant }),
+	answers: { 201: z.object({ id }) },
+})
+
+export const removeArcadeEvent = route({
+	method: 'DELETE',
+	path: '/operator/events/:id',
+	summary: "Remove an arcade's event",
+	access: ['operator'],
+	params: idParams,
+	answers: { 204: nothing },
 })

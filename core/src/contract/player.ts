@@ -10,6 +10,9 @@ export const playerCard = z.object({
 })
 export type PlayerCard = z.input<typeof playerCard>
 
+/** A deleted player's id is null. */
+export const cardOrDeletedPlayer = playerCard.extend({ id: id.nullable() })
+
 /** A player in a public list: place and level show only for a profile that everyone may see. */
 export const listedPlayer = playerCard.extend({
 	country: z.string().optional(),

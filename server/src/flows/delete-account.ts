@@ -6,6 +6,7 @@ import { anonymisePlays } from '#features/plays/amend-plays'
 import { dropPassesOf } from '#features/rankings/passes'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
+import { reviewEntrants } from '#features/tournaments/review-entrants'
 import type { Platform } from '#platform/platform'
 import { endAllAccess } from './end-all-access'
 import { eraseSocialData } from './erase-social-data'
@@ -22,6 +23,7 @@ export function deleteAccount({ transact }: Platform, playerId: string): Promise
 		await dropPassesOf(tx, playerId)
 		await eraseAccount(tx, playerId)
 		await expireCachedPages(tx)
+		await reviewEntrants(tx, [playerId])
 		await writeRatings(tx, [playerId])
 	})
 }

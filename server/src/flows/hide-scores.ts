@@ -11,6 +11,7 @@ import {
 } from '#features/plays/recount'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
+import { reviewEntrants } from '#features/tournaments/review-entrants'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 
@@ -20,6 +21,7 @@ export const RECOUNT_BATCH = 100
 async function recount(tx: Tx, playerIds: string[]): Promise<void> {
 	await expireCachedPages(tx)
 	await recountPlays(tx, playerIds)
+	await reviewEntrants(tx, playerIds)
 	await writeRatings(tx, playerIds)
 	for (const playerId of playerIds) tx.announce(accountChanged({ playerId }))
 }

@@ -1,6 +1,12 @@
 import type { Faults, RebuildStep, StepOutcome } from '@rhythm/core/contract/rebuild'
 import { type SQL, sql } from 'drizzle-orm'
-import { derivedAwards, derivedBests, derivedXp, mendBests } from '#features/plays/rebuild'
+import {
+	derivedArcadeBests,
+	derivedAwards,
+	derivedBests,
+	derivedXp,
+	mendBests,
+} from '#features/plays/rebuild'
 import { scoreCounters } from '#features/plays/score-counts'
 import { BOARDS } from '#features/rankings/boards'
 import { derivedRatings, mendRatings, rankCounters } from '#features/rankings/rebuild'
@@ -32,7 +38,9 @@ async function checkPlayers(db: Db, range: IdRange): Promise<Faults> {
 		where id_waiting = ${sql.raw(column)})`
 	return {
 		...NO_FAULTS,
-		bests: await countWrongRows(db, derivedBests(players)),
+		bests:
+			(await countWrongRows(db, derivedBests(players))) +
+			(await countWrongRows(db, derivedArcadeBests(players))),
 		xp: await countWrongRows(db, derivedXp(players)),
 		awards: await countWrongRows(db, derivedAwards(players)),
 		ratings: await countWrongRows(db, derivedRatings(players)),
@@ -47,7 +55,8 @@ export async function rebuildPlayers(tx: Tx, range: IdRange): Promise<Faults> {
 		...NO_FAULTS,
 		xp: await mendWrongRows(tx, derivedXp(players)),
 		awards: await mendWrongRows(tx, derivedAwards(players)),
-		bests: await mendBests(tx, players),
+		bests:
+			(await mendWrongRows(tx, derivedArcadeBests(players))) + (await mendBests(tx, players)),
 		ratings: await mendRatings(tx, derivedRatings(players)),
 	}
 }

@@ -3,6 +3,7 @@ import type { GameSession } from '#features/game-sign-in/game-sessions'
 import { type NewPlay, storePlay } from '#features/plays/store-play'
 import { findPassed, savePasses } from '#features/rankings/passes'
 import { writeRatings } from '#features/rankings/write-ratings'
+import { countQualifierPlay } from '#features/tournaments/qualifiers'
 import type { Platform } from '#platform/platform'
 import { markPlayed } from './game-sign-in'
 
@@ -26,6 +27,7 @@ export async function recordPlay(
 			playedAt,
 		})
 		if (outcome === 'repeat') return { isRepeat: true, rises: [] }
+		await countQualifierPlay(tx, playerId, play)
 		await markPlayed(tx, session, play.id, playedAt)
 		return {
 			isRepeat: false,

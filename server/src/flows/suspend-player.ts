@@ -4,6 +4,7 @@ import { setBestsListed } from '#features/plays/amend-plays'
 import { cardChanged } from '#features/presence/events'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
+import { reviewEntrants } from '#features/tournaments/review-entrants'
 import type { Tx } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import { endAllAccess } from './end-all-access'
@@ -16,6 +17,7 @@ async function setStatus(tx: Tx, playerId: string, status: 'active' | 'suspended
 	if (status === 'suspended') await endAllAccess(tx, playerId)
 	await expireCachedPages(tx)
 	await setBestsListed(tx, playerId, status === 'active')
+	await reviewEntrants(tx, [playerId])
 	await writeRatings(tx, [playerId])
 	tx.announce(cardChanged({ playerId }))
 }

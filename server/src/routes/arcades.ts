@@ -1,9 +1,29 @@
 import * as api from '@rhythm/core/contract/arcades'
-import { addArcade } from '#features/arcades/arcades'
+import { addArcade, findArcades, loadArcade } from '#features/arcades/arcades'
+import { loadBoard, loadBoards } from '#features/arcades/boards'
+import { addEvent, removeEvent } from '#features/arcades/calendar'
+import { retireMachine } from '#flows/retire-machine'
 import type { Edge } from './edge/edge'
 
 export function arcadeRoutes(edge: Edge): void {
-	const { db } = edge.platform
+	const { platform } = edge
+	const { db, clock } = platform
+
+	edge.handle(api.listArcades, ({ query }) => findArcades(db, query))
+
+	edge.handle(api.getArcade, ({ params }) => loadArcade(db, params.id, clock.now()))
+
+	edge.handle(api.listArcadeBoards, (call) => loadBoards(db, call.caller.playerId, call))
+
+	edge.handle(api.getArcadeBoard, ({ caller, params }) => loadBoard(db, caller.playerId, params))
 
 	edge.handle(api.createArcade, ({ body }) => addArcade(db, body))
+
+	edge.handle(api.revokeMachine, ({ params }) => retireMachine(platform, params.id))
+
+	edge.handle(api.createArcadeEvent, ({ params, body }) =>
+		addEvent(db, { ...body, arcadeId: params.id }, clock.now()),
+	)
+
+	edge.handle(api.removeArcadeEvent, ({ params }) => removeEvent(db, params.id))
 }

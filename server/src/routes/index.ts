@@ -16,6 +16,7 @@ import { rankingRoutes } from './rankings'
 import { rebuildRoutes } from './rebuild'
 import { reportRoutes } from './reports'
 import { serverInfoRoutes } from './server-info'
+import { tournamentRoutes } from './tournaments'
 
 export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	accountRoutes,
@@ -35,4 +36,5 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	rebuildRoutes,
 	reportRoutes,
 	serverInfoRoutes,
+	tournamentRoutes,
 ]

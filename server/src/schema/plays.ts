@@ -1,5 +1,6 @@
 import { GAME_TYPES } from '@rhythm/core/contract/fields'
 import { AWARD_CODES } from '@rhythm/core/rules/awards'
+import { sql } from 'drizzle-orm'
 import {
 	bigint,
 	boolean,
@@ -70,6 +71,36 @@ export const bests = pgTable(
 			table.playedAt,
 			table.playId,
 		),
+	],
+)
+
+/** A player's best play on a chart among those made at one arcade. */
+export const arcadeBests = pgTable(
+	'arcade_bests',
+	{
+		playerId: uuid().notNull(),
+		arcadeId: uuid().notNull(),
+		chartId: uuid().notNull(),
+		playId: uuid().notNull(),
+		playedAt: moment().notNull(),
+		score: integer().notNull(),
+		/** The chart's, so that one index orders both an arcade's boards and the scores on each. */
+		difficulty: integer().notNull(),
+		/** False while the player is suspended. */
+		listed: boolean().notNull().default(true),
+	},
+	(table) => [
+		primaryKey({ columns: [table.playerId, table.arcadeId, table.chartId] }),
+		index('arcade_bests_boards')
+			.on(
+				table.arcadeId,
+				table.difficulty.desc().nullsFirst(),
+				table.chartId.desc().nullsFirst(),
+				table.score.desc().nullsFirst(),
+				table.playedAt,
+				table.playId,
+			)
+			.where(sql`listed`),
 	],
 )
 

@@ -1,4 +1,5 @@
 import { GAME_TYPES, type GameType } from '@rhythm/core/contract/fields'
+import { foldForSearch } from '@rhythm/core/rules/text'
 import type { Tx } from '#platform/database/db'
 import { mintToken } from '#platform/tokens'
 import { arcades } from '#schema/arcades'
@@ -36,6 +37,7 @@ export async function seedMachines(tx: Tx, random: Random, createdAt: Date): Pro
 	const arcadeRows = ARCADES.map((arcade) => ({
 		...arcade,
 		id: random.id(),
+		searchKey: foldForSearch(arcade.name),
 		country: arcade.region.slice(0, 2),
 	}))
 	const cabinets = arcadeRows.flatMap(({ id: arcadeId, country }) =>

@@ -1,6 +1,6 @@
 import type { GameType, LocationType } from '@rhythm/core/contract/fields'
 import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
-import { eq, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import { type Db, only } from '#platform/database/db'
 import { textList } from '#platform/database/id-list'
 import { brokenConstraint } from '#platform/database/errors'
@@ -63,4 +63,14 @@ export async function findDevices(
 
 export async function markDeviceHeard(db: Db, deviceId: string, now: Date): Promise<void> {
 	await db.update(devices).set({ lastHeardAt: now }).where(eq(devices.id, deviceId))
+}
+
+/** The row stays, since plays name it. */
+export async function revokeMachineToken(db: Db, deviceId: string): Promise<void> {
+	const revoked = await db
+		.update(devices)
+		.set({ tokenHash: null })
+		.where(and(eq(devices.id, deviceId), eq(devices.locationType, 'arcade')))
+		.returning({ id: devices.id })
+	if (revoked.length === 0) throw notFound('machine')
 }

@@ -5,6 +5,7 @@ import { and, desc, eq, gt, lte, type SQL, sql } from 'drizzle-orm'
 import { after, DAY, MINUTE } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
 import { textList } from '#platform/database/id-list'
+import { unauthorized } from '#platform/refusal'
 import { mintToken } from '#platform/tokens'
 import { arcades } from '#schema/arcades'
 import { devices, gameSessions } from '#schema/games'
@@ -40,8 +41,11 @@ export async function startGameSession(
 ): Promise<string> {
 	const { deviceId, locationType } = device
 	const { token, tokenHash } = mintToken('play')
-	// Two claims on one device take turns.
-	await tx.rows(sql`select from devices where id = ${deviceId} for no key update`)
+	// Two claims on one device take turns, and one that a revocation overtook fails.
+	const locked = await tx.rows(
+		sql`select from devices where id = ${deviceId} and token_hash is not null for no key update`,
+	)
+	if (locked.length === 0) throw unauthorized()
 	await endGameSessionOn(tx, deviceId)
 	await tx.insert(gameSessions).values({
 		id: randomUUID(),

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm'
 import type { Db, Tx } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
-import { awards, bests, pendingRecounts, plays, progress } from '#schema/plays'
+import { arcadeBests, awards, bests, pendingRecounts, plays, progress } from '#schema/plays'
 import { audienceOnceDeleted } from '#visibility/activity'
 import { countScores } from './score-counts'
 
@@ -15,8 +15,9 @@ export async function markPlayHidden(tx: Tx, playId: string): Promise<void> {
 	await tx.update(plays).set({ hidden: true }).where(eq(plays.id, playId))
 }
 
-/** Takes a player off the chart leaderboards, or puts them back. */
+/** Takes a player off the chart leaderboards and arcade boards, or puts them back. */
 export async function setBestsListed(tx: Tx, playerId: string, listed: boolean): Promise<void> {
+	await tx.update(arcadeBests).set({ listed }).where(eq(arcadeBests.playerId, playerId))
 	const moves = sql`select chart_id, pad_only, score, case when listed then 1 else -1 end from changed`
 	await tx.rows(sql`
 		with changed as (
@@ -36,6 +37,7 @@ export async function anonymisePlays(tx: Tx, playerId: string, newId: string): P
 			audience = least(audience, ${audienceOnceDeleted(playerId)})
 		where player_id = ${playerId}`)
 	await tx.update(bests).set({ playerId: newId }).where(eq(bests.playerId, playerId))
+	await tx.update(arcadeBests).set({ playerId: newId }).where(eq(arcadeBests.playerId, playerId))
 	await tx.delete(awards).where(eq(awards.playerId, playerId))
 	await tx.delete(progress).where(eq(progress.playerId, playerId))
 	await tx

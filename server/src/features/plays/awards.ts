@@ -17,7 +17,8 @@ import {
 	type TitledChartRow,
 	toTitledChart,
 } from '#visibility/charts'
-import { COUNTED_PLAYS, XP } from './counting-sql'
+import { COUNTED_PLAYS } from '#visibility/counted-plays'
+import { XP } from './counting-sql'
 
 type Award = ServedAnswer<typeof listAwards>['rows'][number]
 

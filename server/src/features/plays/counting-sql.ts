@@ -1,10 +1,6 @@
 import { POINTS_PER_XP } from '@rhythm/core/rules/scoring'
 import { type SQL, sql } from 'drizzle-orm'
-
-export const COUNTED_PLAYS = sql.raw(`
-	plays join charts on charts.id = plays.chart_id and not plays.hidden
-	join songs on songs.id = charts.song_id
-	join packs on packs.id = songs.pack_id and packs.status <> 'hidden'`)
+import { COUNTED_PLAYS } from '#visibility/counted-plays'
 
 /** `pointsOf` and `xpOfPlay`, for a row of a play and its chart. */
 export const POINTS = sql.raw('score * difficulty')

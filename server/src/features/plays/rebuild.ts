@@ -1,6 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
 import { type Derived, mendWrongRows } from '#platform/database/reconcile'
+import { COUNTED_PLAYS } from '#visibility/counted-plays'
 import { awardsOfPlays } from './awards'
 import { bestsOfPlays, xpOfPlays } from './counting-sql'
 import { countScores } from './score-counts'
@@ -15,6 +16,22 @@ export function derivedBests(players: Players): Derived {
 		values: ['play_id', 'played_at', 'score', 'points', 'game_type', 'listed'],
 		part: players('player_id'),
 		wanted: bestsOfPlays(players('plays.player_id')),
+	}
+}
+
+export function derivedArcadeBests(players: Players): Derived {
+	return {
+		table: 'arcade_bests',
+		key: ['player_id', 'arcade_id', 'chart_id'],
+		values: ['play_id', 'played_at', 'score', 'difficulty', 'listed'],
+		part: players('player_id'),
+		wanted: sql`
+			select distinct on (plays.player_id, arcade_id, plays.chart_id)
+				plays.player_id, arcade_id, plays.chart_id, plays.id as play_id, played_at, score,
+				difficulty, users.status <> 'suspended' as listed
+			from ${COUNTED_PLAYS} join users on users.id = plays.player_id
+			where arcade_id is not null and ${players('plays.player_id')}
+			order by plays.player_id, arcade_id, plays.chart_id, score desc, played_at, plays.id`,
 	}
 }
 

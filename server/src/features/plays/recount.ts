@@ -2,13 +2,14 @@ import { type SQL, sql } from 'drizzle-orm'
 import { type Db, list, type Tx } from '#platform/database/db'
 import { mendWrongRows } from '#platform/database/reconcile'
 import { packLock } from './pack-lock'
-import { derivedAwards, derivedXp, mendBests } from './rebuild'
+import { derivedArcadeBests, derivedAwards, derivedXp, mendBests } from './rebuild'
 
 /** Works out locked players' bests, XP and awards again, from their plays that still count. */
 export async function recountPlays(tx: Tx, playerIds: readonly string[]): Promise<void> {
 	const players = (column: string): SQL => sql`${sql.raw(column)} = any(${list(playerIds)})`
 	await mendWrongRows(tx, derivedXp(players))
 	await mendWrongRows(tx, derivedAwards(players))
+	await mendWrongRows(tx, derivedArcadeBests(players))
 	await mendBests(tx, players)
 }
 

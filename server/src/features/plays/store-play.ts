@@ -60,6 +60,13 @@ export async function storePlay(tx: Tx, play: NewPlay): Promise<Outcome> {
 			insert into progress (player_id, xp) select player_id, ${XP} from play
 			on conflict (player_id) do update set xp = progress.xp + excluded.xp
 			returning xp
+		), at_arcade as (
+			insert into arcade_bests (player_id, arcade_id, chart_id, play_id, played_at, score, difficulty)
+			select player_id, arcade_id, chart_id, id, played_at, score, difficulty
+			from play where arcade_id is not null
+			on conflict (player_id, arcade_id, chart_id) do update
+			set (play_id, played_at, score) = (excluded.play_id, excluded.played_at, excluded.score)
+			where excluded.score > arcade_bests.score
 		), improved as (
 			insert into bests (${BEST_COLUMNS})
 			select player_id, pad_only, chart_id, id, played_at, score, ${POINTS}, game_type, true

@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm'
+import { list, type Tx } from '#platform/database/db'
+import { COUNTED_PLAYS } from '#visibility/counted-plays'
+
+export const STANDING_ORDER = sql.raw('qualifier_score desc nulls last, reached, entries.id')
+
+/** Sums each entry's best counted play on each chart. A score of 0 adds nothing, so it dates nothing. */
+export async function scoreEntries(tx: Tx, entryIds: readonly string[]): Promise<void> {
+	await tx.rows(sql`
+		update entries set (qualifier_score, reached) = (
+			select sum(score),
+				coalesce(max(revision) filter (where score > 0), min(revision), entries.reached)
+			from (
+				select distinct on (chart_id) score, revision
+				from ${COUNTED_PLAYS} join qualifier_plays on play_id = plays.id
+				where entry_id = entries.id order by chart_id, score desc, revision
+			) as best
+		) where id = any(${list(entryIds)})`)
+}
+
+/** The tournament's lock puts each play clearly before or after the close of the qualifiers. */
+export async function countQualifierPlay(
+	tx: Tx,
+	playerId: string,
+	play: { id: string; chartId: string },
+): Promise<void> {
+	const counted = await tx.rows<{ entryId: string }>(sql`
+		with open as (
+			select tournaments.id, entries.id as entry_id
+			from entries join tournaments on tournaments.id = tournament_id
+			where player_id = ${playerId} and status = 'qualifiers' and ${play.chartId} = any(chart_ids)
+			order by tournaments.id for no key update of tournaments
+		), revised as (
+			update tournaments set revision = revision + 1 from open where tournaments.id = open.id
+			returning entry_id, revision
+		)
+		insert into qualifier_plays (entry_id, play_id, revision)
+		select entry_id, ${play.id}, revision from revised returning entry_id as "entryId"`)
+	if (counted.length > 0)
+		await scoreEntries(
+			tx,
+			counted.map(({ entryId }) => entryId),
+		)
+}
+
+/** Seeds the active entrants who have a score, and gives their number. */
+export async function seedEntries(tx: Tx, tournamentId: string): Promise<number> {
+	const seeded = await tx.rows(sql`
+		update entries set seed = standing.place
+		from (
+			select id, row_number() over (order by ${STANDING_ORDER}) as place from entries
+			where tournament_id = ${tournamentId} and active and qualifier_score is not null
+		) as standing
+		where entries.id = standing.id returning seed`)
+	return seeded.length
+}
