@@ -1,5 +1,6 @@
 import { useAccountLive } from './account'
 import { useAlerts } from './alerts'
+import { useCompeteLive } from './compete'
 import { useFriendsLive } from './friends'
 import { useRankingsLive } from './rankings'
 import { useSocket } from './socket'
@@ -9,6 +10,7 @@ export function Live(): null {
 	useSocket()
 	useAccountLive()
 	useAlerts()
+	useCompeteLive()
 	useFriendsLive()
 	useRankingsLive()
 	return null

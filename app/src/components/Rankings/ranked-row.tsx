@@ -37,6 +37,8 @@ export interface RowFrameProps {
 interface RankedRowProps extends RowFrameProps {
 	rank: number
 	player: ListedOrDeletedPlayer
+	/** For a player without an id who has not been deleted. */
+	anonymousName?: string
 	/** The rating or the score. */
 	figure: string
 	/** Beside the flag. */
@@ -51,6 +53,7 @@ export function RankedRow({
 	layout,
 	rank,
 	player,
+	anonymousName,
 	figure,
 	detail,
 	underRank,
@@ -62,7 +65,7 @@ export function RankedRow({
 	const palette = usePalette()
 	const mine = useMyId() === player.id
 	const friend = useIsFriend(player.id)
-	const name = player.id ? player.displayName : t('rankings.deletedPlayer')
+	const name = player.id ? player.displayName : (anonymousName ?? t('rankings.deletedPlayer'))
 	const beside = layout.figureBeside
 	const nameRoom = layout.nameRoom - (!beside && underFigure ? SIZE.touch : 0)
 	const nameSize = NAME_SIZES.find(({ letter }) => name.length * letter <= nameRoom)

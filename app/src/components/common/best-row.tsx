@@ -11,12 +11,17 @@ import { Text } from './text'
 
 interface BestRowProps {
 	best: Pick<PlayerBest, 'chart' | 'score' | 'grade'>
+	/** In place of the artist. */
+	byline?: string
+	onPress?: () => void
 	onLongPress?: () => void
 }
 
-/** A score on a chart. It opens that chart's leaderboard. */
+/** A score on a chart. Unless told otherwise, it opens that chart's leaderboard. */
 export function BestRow({
 	best: { chart, score, grade },
+	byline = chart.artist,
+	onPress,
 	onLongPress,
 }: BestRowProps): ReactElement {
 	const { t } = useTranslation()
@@ -31,14 +36,14 @@ export function BestRow({
 			testID={`best-${chart.id}`}
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
 			title={chart.title}
-			subtitle={[kind, chart.artist].filter(Boolean).join(' · ')}
+			subtitle={[kind, byline].filter(Boolean).join(' · ')}
 			trailing={
 				<YStack alignItems='flex-end' gap='$xxs'>
 					<Text variant='strong'>{format.number(score)}</Text>
 					<GradeBadge grade={grade} />
 				</YStack>
 			}
-			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
+			onPress={onPress ?? (() => navigation.navigate('Leaderboard', { chartId: chart.id }))}
 			onLongPress={onLongPress}
 		/>
 	)

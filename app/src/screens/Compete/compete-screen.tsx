@@ -1,8 +1,19 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState } from '@/components/common'
+import { ArcadeList } from '@/components/Arcades/arcade-list'
+import { KeyboardSafe, TopTabs } from '@/components/common'
+import { TournamentList } from '@/components/Tournaments/tournament-list'
+
+const TABS = ['tournaments', 'arcades'] as const
 
 export function CompeteScreen(): ReactElement {
 	const { t } = useTranslation()
-	return <EmptyState icon='flag-outline' title={t('compete.empty')} />
+	const [tab, setTab] = useState<(typeof TABS)[number]>('tournaments')
+	const tabs = TABS.map((value) => ({ value, label: t(`compete.tabs.${value}`) }))
+	return (
+		<KeyboardSafe>
+			<TopTabs testID='compete-tab' tabs={tabs} value={tab} onChange={setTab} />
+			{tab === 'tournaments' ? <TournamentList /> : <ArcadeList />}
+		</KeyboardSafe>
+	)
 }

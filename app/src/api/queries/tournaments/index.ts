@@ -1,0 +1,17 @@
+import {
+	getTournament,
+	listTournaments,
+	type ListedTournament,
+	type Tournament,
+} from '@rhythm/core/contract/tournaments'
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query'
+import { usePagedQuery, useRouteQuery } from '@/api/route-hooks'
+import { usePolling } from '@/hooks/use-polling'
+
+export function useTournaments(): UseInfiniteQueryResult<ListedTournament[]> {
+	return usePagedQuery(listTournaments, { query: {} }, usePolling())
+}
+
+export function useTournament(id: string): UseQueryResult<Tournament> {
+	return useRouteQuery(getTournament, { params: { id } }, usePolling())
+}

@@ -1,0 +1,31 @@
+import type { LocalScore } from '@rhythm/core/contract/arcades'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GradeBadge } from '@/components/common'
+import { usePlayerPress } from '@/components/Players/use-player-press'
+import { RankedRow } from '@/components/Rankings/ranked-row'
+import { useRowLayout } from '@/components/Rankings/use-row-layout'
+import { useFormat } from '@/locales/format'
+import { holderName } from './holder-name'
+
+const NOBODY = { id: null, displayName: '', avatarUrl: null }
+
+export function LocalScoreRow({ row }: { row: LocalScore & { rank: number } }): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const layout = useRowLayout(row.rank)
+	const press = usePlayerPress(row.player)
+	return (
+		<RankedRow
+			testID='local-score'
+			layout={layout}
+			rank={row.rank}
+			player={row.player ?? NOBODY}
+			anonymousName={holderName(t, row)}
+			figure={format.number(row.score)}
+			underFigure={<GradeBadge grade={row.grade} />}
+			detail=''
+			{...press}
+		/>
+	)
+}

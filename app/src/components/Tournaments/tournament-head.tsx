@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import type { Tournament } from '@rhythm/core/contract/tournaments'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Cover, Rail, RailCard, Text, XStack, YStack } from '@/components/common'
+import { useFormat } from '@/locales/format'
+import { EntryButton } from './entry-button'
+import { StatusChip } from './status-chip'
+
+export function TournamentHead({ tournament }: { tournament: Tournament }): ReactElement {
+	const { t } = useTranslation()
+	const format = useFormat()
+	const navigation = useNavigation()
+	const { name, status, startsAt, entrantCount: count, charts } = tournament
+	const entrants = t('compete.tournaments.entrants', { count, number: format.number(count) })
+	return (
+		<YStack gap='$xs' paddingBottom='$md'>
+			<YStack gap='$sm' paddingHorizontal='$lg' paddingTop='$sm'>
+				<Text variant='heading' role='heading' aria-level={2}>
+					{name}
+				</Text>
+				<XStack flexWrap='wrap' gap='$sm'>
+					<StatusChip status={status} />
+					<Text variant='quiet' flexShrink={1}>
+						{`${format.dateTime(startsAt)} · ${entrants}`}
+					</Text>
+				</XStack>
+				{status === 'registration' && <EntryButton tournament={tournament} />}
+			</YStack>
+			{charts.length > 0 && (
+				<Rail testID='tournament-charts' title={t('compete.tournaments.charts')}>
+					{charts.map(({ id, songId, coverUrl, title, gameType, difficulty }) => (
+						<RailCard
+							key={id}
+							testID={`tournament-chart-${id}`}
+							picture={<Cover id={songId} url={coverUrl} size='lg' />}
+							title={title}
+							subtitle={t('common.chart', {
+								gameType: t(`common.gameType.${gameType}`),
+								difficulty,
+							})}
+							onPress={() => navigation.navigate('Leaderboard', { chartId: id })}
+						/>
+					))}
+				</Rail>
+			)}
+			{status !== 'bracket' && status !== 'finished' && (
+				<Text variant='quiet' paddingHorizontal='$lg'>
+					{t('compete.tournaments.howToQualify')}
+				</Text>
+			)}
+		</YStack>
+	)
+}

@@ -1,0 +1,10 @@
+import { createAccountStore } from './account-store'
+
+export interface ArcadePlace {
+	country: string | undefined
+	region: string | undefined
+}
+
+export const EVERYWHERE: ArcadePlace = { country: undefined, region: undefined }
+
+export const useArcadePlace = createAccountStore('arcade-place', EVERYWHERE)
