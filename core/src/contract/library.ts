@@ -1,11 +1,18 @@
 import { z } from 'zod'
 import { chart, titledChart } from './chart'
-import { id, pageOf, pageQuery, requiredText, text } from './fields'
+import { id, idParams, pageOf, pageQuery, requiredText, text } from './fields'
+import { playerCard } from './player'
 import { route } from './route'
 
 export const PACK_STATUSES = ['pending', 'published', 'rejected', 'withdrawn', 'hidden'] as const
+export type PackStatus = (typeof PACK_STATUSES)[number]
+export const SOURCES = ['official', 'player'] as const
+export type Source = (typeof SOURCES)[number]
+export const MAX_LENGTH_SEC = 86_400
+export const MAX_BPM = 1_000_000
+export const MAX_SEARCH_LENGTH = 200
 
-const bpm = z.int().min(0).max(1_000_000)
+const bpm = z.int().min(0).max(MAX_BPM)
 
 /** `10-20` in a query string. Both ends are inclusive. */
 const range = z
@@ -17,7 +24,7 @@ const range = z
 const songDetails = z.object({
 	title: requiredText(200),
 	artist: text(200),
-	lengthSec: z.int().min(0).max(86_400),
+	lengthSec: z.int().min(0).max(MAX_LENGTH_SEC),
 	bpmMin: bpm,
 	bpmMax: bpm,
 })
@@ -29,11 +36,14 @@ const newSong = songDetails
 			.min(1)
 			.max(200),
 	})
-	.refine((song) => song.bpmMin <= song.bpmMax, {
+	.refine(({ bpmMin, bpmMax }) => bpmMin <= bpmMax, {
 		path: ['bpmMax'],
 		error: 'Must not be below bpmMin.',
 	})
 export type NewSong = z.output<typeof newSong>
+
+const song = songDetails.extend({ id, charts: z.array(chart) })
+export type Song = z.input<typeof song>
 
 const pack = z.object({
 	id,
@@ -41,7 +51,7 @@ const pack = z.object({
 	description: z.string(),
 	status: z.enum(PACK_STATUSES),
 	official: z.boolean(),
-	songs: z.array(songDetails.extend({ id, charts: z.array(chart) })),
+	songs: z.array(song),
 })
 export type Pack = z.input<typeof pack>
 
@@ -58,11 +68,68 @@ export const createOfficialPack = route({
 	answers: { 201: pack },
 })
 
+/** `author` is null for an official pack, and once its author's account is deleted. */
+const packCredits = { coverUrl: z.string().nullable(), author: playerCard.nullable() }
+
+const listedPack = pack.omit({ songs: true, description: true }).extend({
+	...packCredits,
+	songCount: z.int(),
+	/** The first song that the search matched. */
+	foundSong: z.object({ id, title: z.string(), artist: z.string() }).nullable(),
+})
+export type ListedPack = z.input<typeof listedPack>
+
+const packDetail = pack.extend(packCredits)
+export type PackDetail = z.input<typeof packDetail>
+
+const songDetail = song.extend({
+	/** Null while the pack is withdrawn or back in review. Old scores still name its songs. */
+	pack: z.object({ id, title: z.string(), coverUrl: z.string().nullable() }).nullable(),
+})
+export type SongDetail = z.input<typeof songDetail>
+
+const foundChart = titledChart.extend({ lengthSec: z.int(), bpmMin: bpm, bpmMax: bpm })
+export type FoundChart = z.input<typeof foundChart>
+
+const libraryQuery = pageQuery.extend({ source: z.enum(SOURCES).optional() })
+
+export const listPacks = route({
+	method: 'GET',
+	path: '/packs',
+	summary:
+		"The published packs, newest first. `search` looks in titles, songs' titles and artists",
+	access: ['session', 'device'],
+	query: libraryQuery.extend({ search: text(MAX_SEARCH_LENGTH).default('') }),
+	answers: { 200: pageOf(listedPack) },
+})
+
+export const getPack = route({
+	method: 'GET',
+	path: '/packs/:id',
+	summary: 'A pack with its songs. Only its author and the moderators see an unpublished one',
+	access: ['session', 'device'],
+	params: idParams,
+	answers: { 200: packDetail },
+})
+
+export const getSong = route({
+	method: 'GET',
+	path: '/songs/:id',
+	summary: 'A song with its charts',
+	access: ['session', 'device'],
+	params: idParams,
+	answers: { 200: songDetail },
+})
+
 export const listCharts = route({
 	method: 'GET',
 	path: '/charts',
-	summary: 'The published charts, easiest first',
+	summary: 'The published charts, easiest first. `bpm` matches a song whose range overlaps it',
 	access: ['session', 'device'],
-	query: pageQuery.extend({ difficulty: range.optional() }),
-	answers: { 200: pageOf(titledChart) },
+	query: libraryQuery.extend({
+		difficulty: range.optional(),
+		length: range.optional(),
+		bpm: range.optional(),
+	}),
+	answers: { 200: pageOf(foundChart) },
 })

@@ -1,6 +1,8 @@
 import * as api from '@rhythm/core/contract/library'
 import { createPack } from '#features/library/create-pack'
 import { findCharts } from '#features/library/find-charts'
+import { findPacks } from '#features/library/find-packs'
+import { showPack, showSong } from '#features/library/show-pack'
 import type { Edge } from './edge/edge'
 
 const MAX_CATALOGUE_BYTES = 10_000_000
@@ -29,5 +31,12 @@ export function libraryRoutes(edge: Edge): void {
 		{ bodyBytes: MAX_CATALOGUE_BYTES },
 	)
 
+	edge.handle(api.listPacks, ({ query }) => findPacks(db, query))
+	edge.handle(api.getPack, ({ caller, params }) =>
+		showPack(db, params.id, caller.kind === 'session' ? caller : null),
+	)
+	edge.handle(api.getSong, ({ caller, params }) =>
+		showSong(db, params.id, caller.kind === 'session' ? caller : null),
+	)
 	edge.handle(api.listCharts, ({ query }) => findCharts(db, query))
 }

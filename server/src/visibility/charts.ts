@@ -16,20 +16,25 @@ export const TITLED_CHARTS = sql.raw(
 	'charts join songs on songs.id = charts.song_id join packs on packs.id = songs.pack_id',
 )
 
-export function toTitledChart({ coverKey, ...chart }: TitledChartRow): TitledChart {
+/** The packs whose charts scores may name: those that were published once and are not hidden. */
+export const NAMED_BY_SCORES = sql.raw(
+	"(packs.published_at is not null and packs.status <> 'hidden')",
+)
+
+export function toTitledChart<Row extends TitledChartRow>({
+	coverKey,
+	...chart
+}: Row): Omit<Row, 'coverKey'> & Pick<TitledChart, 'coverUrl'> {
 	return { ...chart, coverUrl: mediaUrl(coverKey) }
 }
 
-/**
- * The charts that scores may name: those of a pack that was published once and is not hidden. The
- * rest are absent from the map.
- */
+/** Charts that scores may not name are absent from the map. */
 export async function loadTitledCharts(
 	db: Db,
 	ids: readonly string[],
 ): Promise<Map<string, TitledChart>> {
 	const rows = await db.rows<TitledChartRow>(sql`
 		select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
-		where charts.id = any(${idList(ids)}) and packs.published_at is not null and packs.status <> 'hidden'`)
+		where charts.id = any(${idList(ids)}) and ${NAMED_BY_SCORES}`)
 	return new Map(rows.map((row) => [row.id, toTitledChart(row)]))
 }

@@ -1,7 +1,7 @@
 import { difficulty, id } from '@rhythm/core/contract/fields'
-import type { listCharts } from '@rhythm/core/contract/library'
+import type { FoundChart, listCharts } from '@rhythm/core/contract/library'
 import type { ParsedInput, ServedAnswer } from '@rhythm/core/contract/route'
-import { sql } from 'drizzle-orm'
+import { and, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
@@ -11,19 +11,28 @@ import {
 	type TitledChartRow,
 	toTitledChart,
 } from '#visibility/charts'
+import { publishedBy } from './browse-sql'
 
 const position = z.tuple([difficulty, id])
 
+type ChartRow = TitledChartRow & Omit<FoundChart, 'coverUrl'>
+
 export async function findCharts(
 	db: Db,
-	{ cursor, limit, difficulty: range }: ParsedInput<typeof listCharts>['query'],
+	query: ParsedInput<typeof listCharts>['query'],
 ): Promise<ServedAnswer<typeof listCharts>> {
-	const start = cursor && decodeCursor(position, cursor)
-	const rows = await db.rows<TitledChartRow>(sql`
-		select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
-		where packs.status = 'published'
-			${range ? sql`and charts.difficulty between ${range[0]}::int and ${range[1]}::int` : sql``}
-			${start ? sql`and (charts.difficulty, charts.id) > (${start[0]}, ${start[1]})` : sql``}
+	const { cursor, limit, source, difficulty: level, length, bpm } = query
+	const start = cursor ? decodeCursor(position, cursor) : undefined
+	const wanted = and(
+		publishedBy(source),
+		level && sql`charts.difficulty between ${level[0]}::int and ${level[1]}::int`,
+		length && sql`length_sec between ${length[0]} and ${length[1]}`,
+		bpm && sql`bpm_max >= ${bpm[0]} and bpm_min <= ${bpm[1]}`,
+		start && sql`(charts.difficulty, charts.id) > (${start[0]}, ${start[1]})`,
+	)
+	const rows = await db.rows<ChartRow>(sql`
+		select ${TITLED_CHART_COLUMNS}, length_sec as "lengthSec", bpm_min as "bpmMin", bpm_max as "bpmMax"
+		from ${TITLED_CHARTS} where ${wanted}
 		order by charts.difficulty, charts.id limit ${limit + 1}`)
 	return toPage(rows.map(toTitledChart), limit, (chart) => [chart.difficulty, chart.id])
 }

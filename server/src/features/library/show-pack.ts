@@ -1,0 +1,48 @@
+import type { Role } from '@rhythm/core/contract/fields'
+import type { Pack, PackDetail, Song, SongDetail } from '@rhythm/core/contract/library'
+import { type SQL, sql } from 'drizzle-orm'
+import type { Db } from '#platform/database/db'
+import { mediaUrl } from '#platform/media-url'
+import { notFound } from '#platform/refusal'
+import { NAMED_BY_SCORES } from '#visibility/charts'
+import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './browse-sql'
+
+/** Null for a game. */
+type Viewer = { playerId: string; role: Role } | null
+
+const SONG = sql.raw(`json_build_object(
+	'id', songs.id, 'title', songs.title, 'artist', artist,
+	'lengthSec', length_sec, 'bpmMin', bpm_min, 'bpmMax', bpm_max,
+	'charts', (
+		select json_agg(json_build_object(
+			'id', id, 'gameType', game_type, 'difficulty', difficulty, 'noteCount', note_count
+		) order by position) from charts where song_id = songs.id
+	))`)
+
+function visibleTo(viewer: Viewer): SQL {
+	if (viewer?.role === 'moderator') return sql`true`
+	return sql`(packs.status = 'published' or packs.author_id = ${viewer?.playerId ?? null})`
+}
+
+export async function showPack(db: Db, packId: string, viewer: Viewer): Promise<PackDetail> {
+	const [row] = await db.rows<Pack & CreditsRow>(sql`
+		select id, title, description, status, official, ${CREDITS_COLUMNS},
+			(select json_agg(${SONG} order by position) from songs where pack_id = packs.id) as songs
+		from packs where id = ${packId} and ${visibleTo(viewer)}`)
+	if (!row) throw notFound('pack')
+	const { id, title, description, status, official, songs } = row
+	return { id, title, description, status, official, songs, ...toCredits(row) }
+}
+
+/** A song that scores may name stays visible, though its pack's title and cover do not. */
+export async function showSong(db: Db, songId: string, viewer: Viewer): Promise<SongDetail> {
+	const [row] = await db.rows<
+		CreditsRow & { song: Song; id: string; title: string; visible: boolean | null }
+	>(sql`
+		select ${SONG} as song, packs.id, packs.title, ${CREDITS_COLUMNS}, ${visibleTo(viewer)} as visible
+		from songs join packs on packs.id = songs.pack_id
+		where songs.id = ${songId} and (${visibleTo(viewer)} or ${NAMED_BY_SCORES})`)
+	if (!row) throw notFound('song')
+	const { song, id, title, coverKey, visible } = row
+	return { ...song, pack: visible ? { id, title, coverUrl: mediaUrl(coverKey) } : null }
+}
