@@ -1,5 +1,6 @@
 import { leaderboardScreens } from './Leaderboard'
 import { moderationScreens } from './Moderation'
+import { packScreens } from './Pack'
 import { privacyScreens } from './Privacy'
 import { profileScreens } from './Profile'
 import { ratingScreens } from './Rating'
@@ -9,6 +10,7 @@ import { settingsScreens } from './Settings'
 export const sharedScreens = {
 	...leaderboardScreens,
 	...moderationScreens,
+	...packScreens,
 	...privacyScreens,
 	...profileScreens,
 	...ratingScreens,

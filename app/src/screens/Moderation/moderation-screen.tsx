@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TopTabs, YStack } from '@/components/common'
+import { SettingsCard, TopTabs, YStack } from '@/components/common'
 import { ActionLog } from '@/components/Moderation/action-log'
 import { ReportQueue } from '@/components/Moderation/report-queue'
 import { SuspendedList } from '@/components/Moderation/suspended-list'
@@ -10,6 +11,7 @@ const LISTS = { reports: ReportQueue, suspended: SuspendedList, log: ActionLog }
 
 export function ModerationScreen(): ReactElement {
 	const { t } = useTranslation()
+	const navigation = useNavigation()
 	const [tab, setTab] = useState<(typeof TABS)[number]>('reports')
 	const List = LISTS[tab]
 	return (
@@ -20,6 +22,16 @@ export function ModerationScreen(): ReactElement {
 				value={tab}
 				onChange={setTab}
 			/>
+			{tab === 'reports' && (
+				<YStack paddingHorizontal='$lg' paddingTop='$md'>
+					<SettingsCard
+						testID='open-pending-packs'
+						icon='folder-music-outline'
+						title={t('moderation.reviewPacks')}
+						onPress={() => navigation.navigate('PendingPacks')}
+					/>
+				</YStack>
+			)}
 			<List />
 		</YStack>
 	)

@@ -1,8 +1,23 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState } from '@/components/common'
+import { KeyboardSafe, TopTabs } from '@/components/common'
+import { ChartFinder } from '@/components/Songs/chart-finder'
+import { PackBrowser } from '@/components/Songs/pack-browser'
+
+const TABS = ['packs', 'charts'] as const
 
 export function SongsScreen(): ReactElement {
 	const { t } = useTranslation()
-	return <EmptyState icon='music-box-multiple-outline' title={t('songs.empty')} />
+	const [tab, setTab] = useState<(typeof TABS)[number]>('packs')
+	return (
+		<KeyboardSafe>
+			<TopTabs
+				testID='songs-tab'
+				tabs={TABS.map((value) => ({ value, label: t(`songs.tabs.${value}`) }))}
+				value={tab}
+				onChange={setTab}
+			/>
+			{tab === 'packs' ? <PackBrowser /> : <ChartFinder />}
+		</KeyboardSafe>
+	)
 }

@@ -1,0 +1,54 @@
+import {
+	getPack,
+	getSong,
+	listCharts,
+	listPacks,
+	type FoundChart,
+	type ListedPack,
+	type PackDetail,
+	type SongDetail,
+	type Source,
+} from '@rhythm/core/contract/library'
+import {
+	getPackReview,
+	listMyPacks,
+	listPendingPacks,
+	type SharedPack,
+	type SharedPackSummary,
+} from '@rhythm/core/contract/pack-sharing'
+import type { RouteInput } from '@rhythm/core/contract/route'
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query'
+import { SHORT_LIVED, usePagedQuery, useRouteQuery } from '@/api/route-hooks'
+
+export type ChartQuery = RouteInput<typeof listCharts>['query']
+
+/** For what another person decides at any moment. */
+const EVERY_VISIT = { staleTime: 0 }
+
+export function usePacks(search: string, source?: Source): UseInfiniteQueryResult<ListedPack[]> {
+	return usePagedQuery(listPacks, { query: { search, source } }, search ? SHORT_LIVED : undefined)
+}
+
+export function usePack(id: string): UseQueryResult<PackDetail> {
+	return useRouteQuery(getPack, { params: { id } })
+}
+
+export function useSong(id: string): UseQueryResult<SongDetail> {
+	return useRouteQuery(getSong, { params: { id } })
+}
+
+export function useCharts(query: ChartQuery): UseInfiniteQueryResult<FoundChart[]> {
+	return usePagedQuery(listCharts, { query })
+}
+
+export function useMyPacks(): UseInfiniteQueryResult<SharedPackSummary[]> {
+	return usePagedQuery(listMyPacks, { query: {} }, EVERY_VISIT)
+}
+
+export function usePendingPacks(): UseInfiniteQueryResult<SharedPackSummary[]> {
+	return usePagedQuery(listPendingPacks, { query: {} }, { ...SHORT_LIVED, ...EVERY_VISIT })
+}
+
+export function usePackReview(id: string): UseQueryResult<SharedPack> {
+	return useRouteQuery(getPackReview, { params: { id } }, { ...SHORT_LIVED, ...EVERY_VISIT })
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import type { SharedPack } from '@rhythm/core/contract/pack-sharing'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWithdrawPack } from '@/api/mutations/packs'
+import { askToConfirm, Button, XStack } from '@/components/common'
+import { showToast } from '@/services/toast'
+
+export function AuthorActions({ pack }: { pack: SharedPack }): ReactElement | null {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const withdraw = useWithdrawPack()
+	const { id, title, status } = pack
+	if (status === 'hidden') return null
+
+	function askToWithdraw(): void {
+		askToConfirm({
+			title: t('songs.mine.withdrawTitle', { title }),
+			message: t('songs.mine.withdrawHint'),
+			confirmLabel: t('songs.mine.withdraw'),
+			destructive: true,
+			onConfirm: () =>
+				withdraw.mutate(
+					{ params: { id } },
+					{ onSuccess: () => showToast('success', t('songs.mine.withdrawn')) },
+				),
+		})
+	}
+
+	return (
+		<XStack gap='$md'>
+			<Button
+				grow
+				writes
+				testID='edit-pack'
+				icon='pencil-outline'
+				label={t('songs.mine.edit')}
+				onPress={() => navigation.navigate('EditPack', { packId: id })}
+			/>
+			{(status === 'pending' || status === 'published') && (
+				<Button
+					grow
+					writes
+					testID='withdraw-pack'
+					tone='danger'
+					icon='undo-variant'
+					label={t('songs.mine.withdraw')}
+					busy={withdraw.isPending}
+					onPress={askToWithdraw}
+				/>
+			)}
+		</XStack>
+	)
+}

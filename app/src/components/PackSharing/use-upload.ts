@@ -1,0 +1,39 @@
+import { useEffect, useRef, useState } from 'react'
+import { isTransient } from '@/api/errors'
+import type { UploadOptions } from '@/api/upload'
+
+export interface Upload {
+	/** From 0 to 1. */
+	progress: number
+	/** The last try failed in a way that another might not. */
+	retryable: boolean
+	start: <Result>(send: (options: UploadOptions) => Promise<Result>) => Promise<Result>
+	cancel: () => void
+}
+
+/** One upload at a time. Leaving the screen cancels it. */
+export function useUpload(): Upload {
+	const running = useRef<AbortController>(null)
+	const [progress, setProgress] = useState(0)
+	const [retryable, setRetryable] = useState(false)
+	useEffect(() => () => running.current?.abort(), [])
+
+	function cancel(): void {
+		running.current?.abort()
+	}
+
+	function start<Result>(send: (options: UploadOptions) => Promise<Result>): Promise<Result> {
+		cancel()
+		running.current = new AbortController()
+		setProgress(0)
+		setRetryable(false)
+		return send({ signal: running.current.signal, onProgress: setProgress }).catch(
+			(error: unknown) => {
+				setRetryable(isTransient(error))
+				throw error
+			},
+		)
+	}
+
+	return { progress, retryable, start, cancel }
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native'
+import type { FoundChart } from '@rhythm/core/contract/library'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useCharts } from '@/api/queries/library'
+import { Cover, Divider, QueryList, Row, XStack } from '@/components/common'
+import { clearChartFilters, setSource, useChartFilters, type Range } from '@/stores/chart-filters'
+import { Meter } from './meter'
+import { RangeFilter } from './range-filter'
+import { SourceFilter } from './source-filter'
+import { joinFacts, useSongFacts } from './use-song-facts'
+
+function toQuery(range: Range | undefined): string | undefined {
+	return range && `${range.min}-${range.max}`
+}
+
+function FoundChartRow({ chart }: { chart: FoundChart }): ReactElement {
+	const navigation = useNavigation()
+	const facts = useSongFacts()
+	return (
+		<Row
+			testID='chart-row'
+			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
+			title={chart.title}
+			subtitle={joinFacts(facts.timing(chart), chart.artist)}
+			trailing={<Meter chart={chart} />}
+			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
+		/>
+	)
+}
+
+export function ChartFinder(): ReactElement {
+	const { t } = useTranslation()
+	const { difficulty, length, bpm, source } = useChartFilters()
+	const filters = {
+		difficulty: toQuery(difficulty),
+		length: toQuery(length),
+		bpm: toQuery(bpm),
+		source,
+	}
+	const query = useCharts(filters)
+	const widen = {
+		hint: t('songs.noChartsHint'),
+		action: {
+			testID: 'clear-filters',
+			label: t('songs.filters.clearAll'),
+			onPress: clearChartFilters,
+		},
+	}
+	return (
+		<>
+			<XStack flexWrap='wrap' paddingHorizontal='$sm'>
+				<RangeFilter kind='difficulty' />
+				<RangeFilter kind='length' />
+				<RangeFilter kind='bpm' />
+				<SourceFilter source={source} onChange={setSource} />
+			</XStack>
+			<Divider />
+			<QueryList
+				// Other filters give another list, which starts at its top.
+				key={JSON.stringify(filters)}
+				testID='chart-list'
+				picture='square'
+				query={query}
+				rows={query.data}
+				keyExtractor={(chart) => chart.id}
+				renderRow={(chart) => <FoundChartRow chart={chart} />}
+				empty={{
+					icon: 'music-note-off-outline',
+					title: t('songs.noCharts'),
+					...(Object.values(filters).some(Boolean) && widen),
+				}}
+			/>
+		</>
+	)
+}

@@ -1,0 +1,32 @@
+import type { Chart } from '@rhythm/core/contract/chart'
+import type { Song } from '@rhythm/core/contract/library'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '@/locales/format'
+
+interface SongFacts {
+	/** "2:05 · 90–180 BPM" */
+	timing: (song: Pick<Song, 'lengthSec' | 'bpmMin' | 'bpmMax'>) => string
+	/** "Pad 12" */
+	chartName: (chart: Pick<Chart, 'gameType' | 'difficulty'>) => string
+	source: (pack: { official: boolean }) => string
+}
+
+export function spanOf(min: number, max: number): string {
+	return min === max ? String(min) : `${min}–${max}`
+}
+
+export function joinFacts(...facts: (string | undefined)[]): string {
+	return facts.filter(Boolean).join(' · ')
+}
+
+export function useSongFacts(): SongFacts {
+	const { t } = useTranslation()
+	const format = useFormat()
+	return {
+		timing: ({ lengthSec, bpmMin, bpmMax }) =>
+			joinFacts(format.duration(lengthSec), t('songs.bpm', { bpm: spanOf(bpmMin, bpmMax) })),
+		chartName: ({ gameType, difficulty }) =>
+			t('common.chart', { gameType: t(`common.gameType.${gameType}`), difficulty }),
+		source: ({ official }) => t(official ? 'songs.source.official' : 'songs.source.player'),
+	}
+}

@@ -1,0 +1,54 @@
+import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { listMyPacks, MAX_ARCHIVE_BYTES } from '@rhythm/core/contract/pack-sharing'
+import { screen } from '@testing-library/react-native'
+import { coverPng, packZip } from '../../../../server/test/pack-files'
+import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { choices } from '../../../jest/stand-ins/pickers'
+
+const folder = mkdtempSync(join(tmpdir(), 'share-pack-'))
+afterAll(() => rmSync(folder, { recursive: true }))
+
+function fileOf(name: string, content: Buffer | string) {
+	writeFileSync(join(folder, name), content)
+	return join(folder, name)
+}
+
+async function openForm() {
+	const player = await world.player()
+	openApp(player)
+	await tap('tab-songs')
+	await tap('open-share-pack')
+	await fill('pack-title', '夜の Tapes')
+	return player
+}
+
+test('shares files whose names have spaces, quotes and kanji', async () => {
+	const player = await openForm()
+	choices.push(fileOf('my cover.png', await coverPng()), fileOf('100% "夜".zip', await packZip()))
+	await tap('pack-cover')
+	await tap('pack-archive')
+	await screen.findByText('100% "夜".zip')
+	await tap('pack-submit')
+
+	expect(await screen.findByText('Pending review')).toBeOnTheScreen()
+	expect((await player.call(listMyPacks)).rows).toMatchObject([
+		{ title: '夜の Tapes', songCount: 1, coverUrl: expect.any(String) },
+	])
+})
+
+test('backing out of a picker changes nothing, and a file over 200 MB is refused', async () => {
+	await openForm()
+	await tap('pack-cover')
+	await tap('pack-archive')
+	await tap('pack-submit')
+	expect(await screen.findByTestId('pack-archive-error')).toHaveTextContent(/Choose the .zip/)
+	expect(screen.queryByTestId('toast-error')).toBeNull()
+
+	const huge = fileOf('huge.zip', '')
+	truncateSync(huge, MAX_ARCHIVE_BYTES + 1)
+	choices.push(huge)
+	await tap('pack-archive')
+	expect(await screen.findByText('This file is over the limit of 200 MB.')).toBeOnTheScreen()
+})
