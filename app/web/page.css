@@ -57,3 +57,8 @@ textarea {
 button {
 	text-align: start;
 }
+
+/* A phone's text box grows with its text. */
+textarea {
+	field-sizing: content;
+}

@@ -1,3 +1,4 @@
+import { chatScreens } from './Chat'
 import { leaderboardScreens } from './Leaderboard'
 import { moderationScreens } from './Moderation'
 import { packScreens } from './Pack'
@@ -8,6 +9,7 @@ import { settingsScreens } from './Settings'
 
 /** The screens that open inside whichever tab the player is in. Each topic adds one line. */
 export const sharedScreens = {
+	...chatScreens,
 	...leaderboardScreens,
 	...moderationScreens,
 	...packScreens,

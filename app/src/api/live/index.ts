@@ -1,6 +1,7 @@
 import { useAccountLive } from './account'
 import { useAlerts } from './alerts'
 import { useCompeteLive } from './compete'
+import { useChatLive } from './chat'
 import { useFriendsLive } from './friends'
 import { useRankingsLive } from './rankings'
 import { useSocket } from './socket'
@@ -11,6 +12,7 @@ export function Live(): null {
 	useAccountLive()
 	useAlerts()
 	useCompeteLive()
+	useChatLive()
 	useFriendsLive()
 	useRankingsLive()
 	return null

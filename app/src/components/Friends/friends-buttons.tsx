@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ConversationsButton } from '@/components/Chat/chat-buttons'
 import { IconButton } from '@/components/common'
 import { HeaderButtons } from '@/components/Shell/header-buttons'
 
@@ -15,6 +16,7 @@ export function FriendsButtons(): ReactElement {
 				label={t('friends.find.title')}
 				onPress={() => navigation.navigate('FindPlayers')}
 			/>
+			<ConversationsButton />
 		</HeaderButtons>
 	)
 }

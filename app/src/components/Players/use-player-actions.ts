@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { PlayerCard } from '@rhythm/core/contract/player'
+import { useMessagePlayer } from '@/api/mutations/chat'
 import type { RelationChange } from '@/api/mutations/friends'
 import { readRelation, type Relation } from '@/api/queries/friends'
 import { showActions, type SheetAction } from '@/components/common'
@@ -36,6 +37,7 @@ export function usePlayerActions({ onProfile = false } = {}): (
 	...more: SheetAction[]
 ) => void {
 	const navigation = useNavigation()
+	const messagePlayer = useMessagePlayer()
 	return (player, ...more) => {
 		const playerId = player.id
 		const { relation, favourite } = readRelation(playerId)
@@ -51,11 +53,18 @@ export function usePlayerActions({ onProfile = false } = {}): (
 			icon: 'compare-horizontal',
 			onPress: () => navigation.navigate('Compare', { playerId }),
 		}
+		const message: SheetAction = {
+			testID: 'action-message',
+			label: i18n.t('chat.message'),
+			icon: 'message-outline',
+			writes: true,
+			onPress: () => messagePlayer(playerId),
+		}
 		showActions({
 			title: player.displayName,
 			actions: [
 				...(onProfile ? [] : [profile]),
-				...(relation === 'self' || relation === 'blocked' ? [] : [compare]),
+				...(relation === 'self' || relation === 'blocked' ? [] : [message, compare]),
 				...changesFor(relation, favourite).map((change) => actionOf(change, player)),
 				...(relation === 'self'
 					? []

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { RelationChange } from '@/api/mutations/friends'
 import type { Relation } from '@/api/queries/friends'
+import { MessageButton } from '@/components/Chat/chat-buttons'
 import { Button, IconButton, Text, XStack, YStack } from '@/components/common'
 import { ChangeButton } from '@/components/Players/change-button'
 import { usePlayerActions } from '@/components/Players/use-player-actions'
@@ -15,7 +16,7 @@ interface ProfileActionsProps {
 	comparable: boolean
 }
 
-/** The next step with this player, and Compare. The rest are behind the dots. */
+/** The next step with this player, Compare and Message. The rest are behind the dots. */
 export function ProfileActions({
 	player,
 	relation,
@@ -57,6 +58,7 @@ export function ProfileActions({
 						onPress={() => navigation.navigate('Compare', { playerId: player.id })}
 					/>
 				)}
+				{relation !== 'blocked' && <MessageButton player={player} />}
 				<IconButton
 					testID='profile-more'
 					icon='dots-horizontal'

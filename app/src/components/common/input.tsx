@@ -21,6 +21,8 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 	testID: string
 	label: string
 	invalid?: boolean
+	/** With `multiline`: starts one line high, and grows with its text up to the usual height. */
+	grows?: boolean
 	leading?: ReactNode
 	trailing?: ReactNode
 	ref?: Ref<TextInput>
@@ -30,6 +32,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({
 	label,
 	invalid = false,
+	grows = false,
 	leading,
 	trailing,
 	onFocus,
@@ -41,6 +44,7 @@ export function Input({
 	const [focused, setFocused] = useState(false)
 	const inSheet = useBottomSheetInternal(true) !== null
 	const Box = (inSheet ? BottomSheetTextInput : TextInput) as typeof TextInput
+	const tall = props.multiline && !grows
 	const idleBorder = focused ? '$primary' : '$borderColor'
 	return (
 		<InputFrame borderColor={invalid ? '$danger' : idleBorder}>
@@ -50,7 +54,7 @@ export function Input({
 				placeholderTextColor={palette.muted}
 				selectionColor={palette.primary}
 				keyboardAppearance={theme === 'light' ? 'light' : 'dark'}
-				textAlignVertical={props.multiline ? 'top' : 'center'}
+				textAlignVertical={tall ? 'top' : 'center'}
 				onFocus={(event) => {
 					setFocused(true)
 					onFocus?.(event)
@@ -63,8 +67,9 @@ export function Input({
 					...fontFace(400),
 					flex: 1,
 					minWidth: 0,
-					minHeight: props.multiline ? SIZE.textArea : SIZE.touch,
-					paddingVertical: SPACE.sm,
+					minHeight: tall ? SIZE.textArea : SIZE.touch,
+					maxHeight: grows ? SIZE.textArea : undefined,
+					paddingVertical: grows ? SPACE.md : SPACE.sm,
 					paddingLeft: 0,
 					paddingRight: trailing ? 0 : SPACE.md,
 					fontSize: FONT_SIZE.md,

@@ -32,7 +32,7 @@ interface QueryListProps<Item> extends Omit<
 	ref?: Ref<LegendListRef>
 }
 
-function NextPage({ query }: { query: ListQuery }): ReactElement | null {
+export function NextPage({ query }: { query: ListQuery }): ReactElement | null {
 	const { t } = useTranslation()
 	if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null
 	return (

@@ -1,6 +1,7 @@
 import { FIELD_PROBLEMS } from '@rhythm/core/contract/field-problems'
 import { alerts } from './alerts'
 import { auth } from './auth'
+import { chat } from './chat'
 import { common } from './common'
 import { compete } from './compete'
 import { errors } from './errors'
@@ -18,6 +19,7 @@ import { songs } from './songs'
 export const en = {
 	alerts,
 	auth,
+	chat,
 	common,
 	compete,
 	errors,

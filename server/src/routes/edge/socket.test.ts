@@ -49,7 +49,7 @@ test('a bad frame gets an error and an oversized one closes the socket', async (
 	expect((await socket.next('error')).message).toContain('not valid JSON')
 	socket.send({ type: 'profile.watch', playerId: 'nobody' })
 	expect((await socket.next('error')).message).toContain('playerId')
-	socket.socket.send('x'.repeat(32_001))
+	socket.socket.send('x'.repeat(64_001))
 	expect(await socket.closed).toBe(1009)
 })
 

@@ -15,7 +15,7 @@ import type { Edge } from './edge'
 import { toRefusal } from './errors'
 import { admitFrame, limitSockets } from './socket-limits'
 
-const MAX_FRAME_BYTES = 32_000
+const MAX_FRAME_BYTES = 64_000
 const PROBE_INTERVAL = 30 * SECOND
 const TRY_AGAIN_LATER = 1013
 

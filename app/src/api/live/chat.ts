@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native'
+import { getConversation, getUnread, listConversations } from '@rhythm/core/contract/chat'
+import type { Route } from '@rhythm/core/contract/route'
+import { receiveRefusal, sendWaiting, settle } from '@/api/mutations/chat/outbox'
+import { addToHistory, reloadChat } from '@/api/queries/chat/history'
+import { isOnScreen } from '@/api/queries/chat/reading'
+import { refresh } from '@/api/route-hooks'
+import { i18n } from '@/locales'
+import { useFrame } from '@/services/socket'
+import { useMyId } from '@/stores/session'
+import { excerptOf } from '@/utils/excerpt'
+import { showAlert } from './alerts'
+
+const GATHER_MS = 300
+const due = new Set<Route>()
+
+/** A busy group makes many frames a second. They share one fetch. */
+function refreshSoon(...routes: Route[]): void {
+	if (due.size === 0) {
+		setTimeout(() => {
+			void refresh(...due)
+			due.clear()
+		}, GATHER_MS)
+	}
+	for (const route of routes) due.add(route)
+}
+
+export function useChatLive(): void {
+	const navigation = useNavigation()
+	const myId = useMyId()
+
+	useFrame('socket.opened', sendWaiting)
+	useFrame('resync', sendWaiting)
+	useFrame('error', receiveRefusal)
+
+	useFrame('message.new', ({ message, clientId }) => {
+		const { conversationId, sender } = message
+		addToHistory(message)
+		if (clientId !== undefined) settle(clientId)
+		refreshSoon(listConversations)
+		if (sender.id === myId || isOnScreen(conversationId)) return
+		refreshSoon(getUnread)
+		showAlert({
+			kind: 'messages',
+			text: i18n.t('chat.alert', { name: sender.displayName, text: excerptOf(message.text) }),
+			onOpen: () =>
+				navigation.navigate(
+					'Tabs',
+					{
+						screen: 'FriendsTab',
+						params: { screen: 'Chat', params: { conversationId }, initial: false },
+					},
+					{ pop: true },
+				),
+		})
+	})
+
+	useFrame('message.read', ({ playerId }) =>
+		playerId === myId
+			? refreshSoon(listConversations, getUnread)
+			: refreshSoon(getConversation),
+	)
+
+	useFrame('conversation.changed', ({ conversationId }) => {
+		reloadChat(conversationId)
+		refreshSoon(listConversations, getUnread)
+	})
+}

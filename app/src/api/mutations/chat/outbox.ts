@@ -1,0 +1,37 @@
+import { ApiError, showError } from '@/api/errors'
+import { sendFrame, type FrameOf } from '@/services/socket'
+import { useOutbox } from '@/stores/chat'
+
+/** The server's own troubles, after which the message stays and can be sent again. */
+const FAULTS = ['server_error', 'unavailable']
+
+/** It has only to differ from this player's other messages in one conversation. */
+function newClientId(): string {
+	return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`
+}
+
+/** The server stores a repeat once, so whatever has no answer is simply sent again, in order. */
+export function sendWaiting(): void {
+	for (const outgoing of useOutbox.getState().waiting) {
+		sendFrame({ type: 'message.send', ...outgoing })
+	}
+}
+
+export function sendMessage(conversationId: string, text: string): void {
+	const outgoing = { clientId: newClientId(), conversationId, text }
+	useOutbox.setState(({ waiting }) => ({ waiting: [...waiting, outgoing] }))
+	sendFrame({ type: 'message.send', ...outgoing })
+}
+
+export function settle(clientId: string): void {
+	useOutbox.setState(({ waiting }) => ({
+		waiting: waiting.filter((outgoing) => outgoing.clientId !== clientId),
+	}))
+}
+
+export function receiveRefusal({ clientId, code, message }: FrameOf<'error'>): void {
+	if (clientId === undefined) return
+	const fault = FAULTS.includes(code)
+	if (!fault) settle(clientId)
+	showError(new ApiError(fault ? 500 : 400, { code, message }), sendWaiting)
+}
