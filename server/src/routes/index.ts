@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts'
 import { activityRoutes } from './activity'
 import { arcadeRoutes } from './arcades'
+import { avatarRoutes } from './avatar'
 import { chatRoutes } from './chat'
 import type { Edge } from './edge/edge'
 import { friendRoutes } from './friends'
@@ -22,6 +23,7 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	accountRoutes,
 	activityRoutes,
 	arcadeRoutes,
+	avatarRoutes,
 	chatRoutes,
 	friendRoutes,
 	gameSignInRoutes,
