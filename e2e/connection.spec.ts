@@ -67,8 +67,8 @@ test('a game sign-in and its play reach Home without a refresh', async ({ openAp
 
 	const game = await server.game(player, await server.device({ name: 'Attic pad' }))
 	await expect(app.getByTestId('game-session')).toContainText('Attic pad')
-	await game.play(chart!.id, 950_000)
+	const playId = await game.play(chart!.id, 950_000)
 	await expect(app.getByTestId('home-level')).toHaveText('Level 4')
 	await expect(app.getByTestId('home-xp')).toHaveText('950 XP')
-	await expect(app.getByTestId(`best-${chart!.id}`)).toContainText('950,000')
+	await expect(app.getByTestId(`play-${playId}`)).toContainText('950,000')
 })

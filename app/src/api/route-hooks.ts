@@ -54,6 +54,10 @@ export function keyOf<R extends Route>(route: R, input?: Partial<RouteInput<R>>)
 	return [route.path, input ?? {}]
 }
 
+export function pagedKeyOf<R extends PagedRoute>(route: R, input: RouteInput<R>): QueryKey {
+	return [...keyOf(route, input), 'pages']
+}
+
 /** Fetches these routes again where they are on screen, and elsewhere when next shown. */
 export async function refresh(...routes: Route[]): Promise<void> {
 	await Promise.all(routes.map((route) => refreshMatching(keyOf(route))))
@@ -102,7 +106,7 @@ export function usePagedQuery<R extends PagedRoute>(
 ): UseInfiniteQueryResult<RowOf<R>[]> {
 	const { query } = input as { query: object }
 	return useInfiniteQuery({
-		queryKey: [...keyOf(route, input), 'pages'],
+		queryKey: pagedKeyOf(route, input),
 		queryFn: ({ pageParam: cursor, signal }) =>
 			callWith(route, { ...input, query: { ...query, cursor } }, signal) as Promise<
 				Page<RowOf<R>>

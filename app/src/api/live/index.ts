@@ -1,7 +1,8 @@
 import { useAccountLive } from './account'
 import { useAlerts } from './alerts'
-import { useCompeteLive } from './compete'
 import { useChatLive } from './chat'
+import { useCompeteLive } from './compete'
+import { useFeedLive } from './feed'
 import { useFriendsLive } from './friends'
 import { useRankingsLive } from './rankings'
 import { useSocket } from './socket'
@@ -11,8 +12,9 @@ export function Live(): null {
 	useSocket()
 	useAccountLive()
 	useAlerts()
-	useCompeteLive()
 	useChatLive()
+	useCompeteLive()
+	useFeedLive()
 	useFriendsLive()
 	useRankingsLive()
 	return null

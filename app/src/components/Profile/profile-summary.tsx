@@ -9,6 +9,7 @@ import { XStack, YStack } from '@/components/common'
 import { SongButton } from '@/components/Players/song-button'
 import { Activity, AtArcade, StatusLine } from '@/components/Players/status-lines'
 import { useSeenOnline } from '@/components/Privacy/appear-offline-row'
+import { AvatarButtons } from './avatar-buttons'
 import { ProfileActions } from './profile-actions'
 import { ProfileHead } from './profile-head'
 
@@ -58,6 +59,7 @@ export function ProfileSummary({ profile, watchedOnline }: ProfileSummaryProps):
 					</YStack>
 				)}
 			</ProfileHead>
+			{relation === 'self' && <AvatarButtons hasPicture={profile.avatarUrl !== null} />}
 			{relation && relation !== 'self' && (
 				<ProfileActions
 					player={profile}

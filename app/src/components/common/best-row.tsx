@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import type { PlayerBest } from '@rhythm/core/contract/plays'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useFormat } from '@/locales/format'
-import { GradeBadge } from './badge'
 import { Cover } from './cover'
 import { Row } from './row'
-import { YStack } from './stacks'
-import { Text } from './text'
+import { ScoreFigure } from './score-figure'
 
 interface BestRowProps {
 	best: Pick<PlayerBest, 'chart' | 'score' | 'grade'>
@@ -25,7 +22,6 @@ export function BestRow({
 	onLongPress,
 }: BestRowProps): ReactElement {
 	const { t } = useTranslation()
-	const format = useFormat()
 	const navigation = useNavigation()
 	const kind = t('common.chart', {
 		gameType: t(`common.gameType.${chart.gameType}`),
@@ -37,12 +33,7 @@ export function BestRow({
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
 			title={chart.title}
 			subtitle={[kind, byline].filter(Boolean).join(' · ')}
-			trailing={
-				<YStack alignItems='flex-end' gap='$xxs'>
-					<Text variant='strong'>{format.number(score)}</Text>
-					<GradeBadge grade={grade} />
-				</YStack>
-			}
+			trailing={<ScoreFigure score={score} grade={grade} />}
 			onPress={onPress ?? (() => navigation.navigate('Leaderboard', { chartId: chart.id }))}
 			onLongPress={onLongPress}
 		/>

@@ -7,7 +7,6 @@ export const home = {
 	signOut: 'Sign out',
 	signOutOf: 'Sign out of {{device}}',
 	signedOutOf: 'Signed out of {{device}}',
-	bests: 'Your best scores',
 	noScores: 'No scores yet',
 	noScoresHint: "Scan the code on the game's sign-in screen, then play a chart.",
 	scanToPlay: 'Scan to sign in',

@@ -1,10 +1,12 @@
 import { FIELD_PROBLEMS } from '@rhythm/core/contract/field-problems'
 import { alerts } from './alerts'
 import { auth } from './auth'
+import { awards } from './awards'
 import { chat } from './chat'
 import { common } from './common'
 import { compete } from './compete'
 import { errors } from './errors'
+import { feed } from './feed'
 import { friends } from './friends'
 import { home } from './home'
 import { moderation } from './moderation'
@@ -19,10 +21,12 @@ import { songs } from './songs'
 export const en = {
 	alerts,
 	auth,
+	awards,
 	chat,
 	common,
 	compete,
 	errors,
+	feed,
 	fieldProblems: FIELD_PROBLEMS as Record<keyof typeof FIELD_PROBLEMS, string>,
 	friends,
 	home,

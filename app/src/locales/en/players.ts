@@ -14,6 +14,14 @@ export const players = {
 	wantsToBeFriends: 'Wants to be your friend',
 	requestSent: 'Request sent',
 	friend: 'Friend',
+	avatar: {
+		add: 'Add a picture',
+		change: 'Change picture',
+		remove: 'Remove picture',
+		changed: 'Your picture is changed',
+		removed: 'Your picture is removed',
+		tooLarge: 'Choose a picture of {{megabytes}} MB or less.',
+	},
 	act: {
 		request: 'Add friend',
 		accept: 'Accept',

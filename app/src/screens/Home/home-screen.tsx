@@ -1,46 +1,47 @@
-import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { usePlayerBests } from '@/api/queries/bests'
+import { useFeed } from '@/api/queries/feed'
 import { refreshMatching } from '@/api/route-hooks'
-import { BestRow, Heading, QueryList, YStack } from '@/components/common'
+import { AwardsRail } from '@/components/Awards/awards-rail'
+import { QueryList, YStack } from '@/components/common'
+import { FeedHeading } from '@/components/Feed/feed-heading'
+import { PlayRow } from '@/components/Feed/play-row'
 import { FriendsRail } from '@/components/Friends/friends-rail'
 import { GameSessions } from '@/components/Home/game-sessions'
 import { LevelCard } from '@/components/Home/level-card'
+import { NoScores } from '@/components/Home/no-scores'
 import { PasswordOffer } from '@/components/Home/password-offer'
 import { ArcadeOffer } from '@/components/Privacy/arcade-offer'
+import { useFeedScope } from '@/stores/feed-scope'
 import { useMyId } from '@/stores/session'
-
-const SHOWN_BESTS = 10
 
 export function HomeScreen(): ReactElement {
 	const { t } = useTranslation()
-	const navigation = useNavigation()
 	const playerId = useMyId()
-	const bests = usePlayerBests(playerId)
+	const { scope } = useFeedScope()
+	const [headerHeight, setHeaderHeight] = useState(Infinity)
+	const [readingOn, setReadingOn] = useState(false)
+	// New plays would push away the rows that someone has scrolled down to read.
+	const feed = useFeed(scope, useIsFocused() && !readingOn)
 	return (
 		<QueryList
 			testID='home'
-			query={{ ...bests, refetch: refreshMatching }}
-			rows={bests.data?.slice(0, SHOWN_BESTS)}
-			keyExtractor={(best) => best.chart.id}
-			renderRow={(best) => <BestRow best={best} />}
-			onEndReached={undefined}
-			picture='square'
+			query={{ ...feed, refetch: refreshMatching }}
+			rows={feed.data}
+			keyExtractor={(play) => play.id}
+			renderRow={(play) => <PlayRow play={play} />}
+			onScroll={({ nativeEvent }) => setReadingOn(nativeEvent.contentOffset.y > headerHeight)}
 			empty={{
-				icon: 'music-note-outline',
-				title: t('home.noScores'),
-				hint: t('home.noScoresHint'),
-				action: {
-					testID: 'home-scan',
-					icon: 'qrcode-scan',
-					label: t('home.scanToPlay'),
-					writes: true,
-					onPress: () => navigation.navigate('Scan'),
-				},
+				icon: 'pulse',
+				title: t('feed.empty'),
+				hint: t(`feed.emptyHint.${scope}`),
 			}}
 			ListHeaderComponent={
-				<YStack gap='$md'>
+				<YStack
+					gap='$md'
+					onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+				>
 					<YStack gap='$md' paddingHorizontal='$lg' paddingTop='$xs'>
 						<PasswordOffer />
 						<GameSessions />
@@ -48,11 +49,13 @@ export function HomeScreen(): ReactElement {
 						<LevelCard />
 					</YStack>
 					<FriendsRail />
-					<Heading
-						testID='home-bests'
-						title={t('home.bests')}
-						onPress={() => navigation.navigate('Profile', { playerId })}
+					<AwardsRail
+						testID='home-awards'
+						title={t('awards.latest')}
+						playerId={playerId}
 					/>
+					<NoScores playerId={playerId} />
+					<FeedHeading />
 				</YStack>
 			}
 		/>

@@ -4,15 +4,14 @@ import type { LeaderboardRow } from '@rhythm/core/contract/plays'
 import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLeaderboard } from '@/api/queries/leaderboards'
-import { Divider, QueryList, showActions, Text, XStack, YStack } from '@/components/common'
+import { Divider, QueryList, Text, XStack, YStack } from '@/components/common'
 import { ChartHeading } from '@/components/Leaderboard/chart-heading'
 import { OwnBest } from '@/components/Leaderboard/own-best'
 import { ScoreRow } from '@/components/Leaderboard/score-row'
-import { usePlayerActions } from '@/components/Players/use-player-actions'
+import { usePlayActions } from '@/components/Players/use-play-actions'
 import { PadOnlyButton, PadOnlyHint } from '@/components/Rankings/pad-only-button'
 import { MIDDLE } from '@/components/Rankings/use-jumps'
 import { useRowLayout } from '@/components/Rankings/use-row-layout'
-import { reportAction } from '@/components/Reports/report-sheet'
 
 type LeaderboardProps = StaticScreenProps<{ chartId: string; padOnly?: boolean }>
 
@@ -20,7 +19,7 @@ export function LeaderboardScreen({ route }: LeaderboardProps): ReactElement {
 	const { chartId, padOnly = false } = route.params
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const showPlayerActions = usePlayerActions()
+	const showPlayActions = usePlayActions()
 	const view = useRef<LegendListRef>(null)
 	const query = useLeaderboard(chartId, padOnly)
 	const board = query.data
@@ -29,18 +28,17 @@ export function LeaderboardScreen({ route }: LeaderboardProps): ReactElement {
 
 	function renderRow(row: LeaderboardRow): ReactElement {
 		const { id } = row.player
-		const report = reportAction({ targetType: 'play', targetId: row.playId })
-		const press =
-			id === null
-				? {
-						onLongPress: () =>
-							showActions({ title: t('rankings.deletedPlayer'), actions: [report] }),
-					}
-				: {
-						onPress: () => navigation.navigate('Profile', { playerId: id }),
-						onLongPress: () => showPlayerActions({ ...row.player, id }, report),
-					}
-		return <ScoreRow testID='score-row' row={row} layout={layout} {...press} />
+		return (
+			<ScoreRow
+				testID='score-row'
+				row={row}
+				layout={layout}
+				onPress={
+					id === null ? undefined : () => navigation.navigate('Profile', { playerId: id })
+				}
+				onLongPress={() => showPlayActions(row.playId, row.player)}
+			/>
+		)
 	}
 
 	function showMine(): void {

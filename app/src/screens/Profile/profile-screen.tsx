@@ -6,6 +6,7 @@ import { usePlayerBests } from '@/api/queries/bests'
 import { useRelation } from '@/api/queries/friends'
 import { forgetPlayer, useProfile } from '@/api/queries/players'
 import { useWatchedOnline } from '@/api/queries/players/watch'
+import { AwardsRail } from '@/components/Awards/awards-rail'
 import {
 	BestRow,
 	EmptyState,
@@ -15,6 +16,7 @@ import {
 	YStack,
 	type EmptyStateProps,
 } from '@/components/common'
+import { usePlayActions } from '@/components/Players/use-play-actions'
 import { ProfileSummary } from '@/components/Profile/profile-summary'
 import { PlayerRanks } from '@/components/Rankings/player-ranks'
 
@@ -25,7 +27,9 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 	const { playerId } = route.params
 	const query = useProfile(playerId)
 	const watchedOnline = useWatchedOnline(playerId)
-	const blocked = useRelation(playerId) === 'blocked'
+	const showPlayActions = usePlayActions({ onProfile: true })
+	const relation = useRelation(playerId)
+	const blocked = relation === 'blocked'
 	const gone = hasStatus(query.error, 404)
 	const profile = query.data
 	const visible = !gone && profile?.level !== undefined
@@ -68,13 +72,29 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 			query={visible ? bests : query}
 			rows={visible ? bests.data : []}
 			keyExtractor={(best) => best.chart.id}
-			renderRow={(best) => <BestRow best={best} />}
+			renderRow={(best) => (
+				<BestRow
+					best={best}
+					onLongPress={
+						relation === 'self'
+							? undefined
+							: () => showPlayActions(best.playId, profile)
+					}
+				/>
+			)}
 			picture='square'
 			empty={whyEmpty(profile.displayName)}
 			ListHeaderComponent={
 				<YStack gap='$lg'>
 					<ProfileSummary profile={profile} watchedOnline={watchedOnline} />
 					{visible && <PlayerRanks playerId={playerId} />}
+					{visible && (
+						<AwardsRail
+							testID='profile-awards'
+							title={t('awards.title')}
+							playerId={playerId}
+						/>
+					)}
 					{visible && <Heading testID='profile-bests' title={t('players.bests')} />}
 				</YStack>
 			}

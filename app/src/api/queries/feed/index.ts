@@ -1,0 +1,61 @@
+import { listActivity, type FeedPlay, type FeedScope } from '@rhythm/core/contract/activity'
+import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { queryClient } from '@/api/query-client'
+import { pagedKeyOf, refreshMatching, usePagedQuery } from '@/api/route-hooks'
+import { sendFrame, useFrame } from '@/services/socket'
+import { joinPlays, type FeedPage } from './join-plays'
+
+/** A first page that live plays have grown past this is fetched afresh. */
+const MOST_LIVE_ROWS = 200
+
+type Feed = InfiniteData<FeedPage>
+
+function keyOfFeed(scope: FeedScope): QueryKey {
+	return pagedKeyOf(listActivity, { query: { scope } })
+}
+
+async function startOver(scope: FeedScope): Promise<void> {
+	const queryKey = keyOfFeed(scope)
+	const feed = queryClient.getQueryData<Feed>(queryKey)
+	if (feed && feed.pages.length > 1) {
+		const { pages, pageParams } = feed
+		queryClient.setQueryData<Feed>(queryKey, {
+			pages: pages.slice(0, 1),
+			pageParams: pageParams.slice(0, 1),
+		})
+	}
+	await refreshMatching(queryKey)
+}
+
+async function addPlays(scope: FeedScope, plays: FeedPlay[]): Promise<void> {
+	const queryKey = keyOfFeed(scope)
+	const query = queryClient.getQueryCache().find({ queryKey })
+	// An answer on its way may be older than these plays, and would overwrite them.
+	if (query?.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined)
+	const feed = queryClient.setQueryData<Feed>(
+		queryKey,
+		(old) => old && { ...old, pages: joinPlays(old.pages, plays) },
+	)
+	if ((feed?.pages[0]?.rows.length ?? 0) > MOST_LIVE_ROWS) await startOver(scope)
+}
+
+/** While `live`, the server sends new plays. Each time that begins, the feed catches up. */
+export function useFeed(scope: FeedScope, live: boolean): UseInfiniteQueryResult<FeedPlay[]> {
+	useEffect(() => {
+		if (!live) return undefined
+		sendFrame({ type: 'feed.watch', scope })
+		return () => void sendFrame({ type: 'feed.watch', scope: null })
+	}, [live, scope])
+
+	useFrame('socket.opened', () => {
+		if (live) sendFrame({ type: 'feed.watch', scope })
+	})
+	useFrame('feed.watching', (frame) => {
+		if (live) void startOver(frame.scope)
+	})
+	useFrame('feed.plays', (frame) => {
+		if (live) void addPlays(frame.scope, frame.rows)
+	})
+	return usePagedQuery(listActivity, { query: { scope } })
+}
