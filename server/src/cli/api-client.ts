@@ -47,15 +47,26 @@ export class ApiClient {
 		readonly token?: string,
 	) {}
 
-	async call<R extends Route>(route: R, input: Partial<RouteInput<R>> = {}): Promise<Answer<R>> {
-		const response = await requestRoute(this, route, input as RequestParts).catch(
-			(error: Error) => {
-				const { message } = (error.cause ?? error) as Error
-				throw new OperatorError(
-					`No server answers at ${this.url} (${message}). Is it running?`,
-				)
-			},
-		)
+	call<R extends Route>(route: R, input: Partial<RouteInput<R>> = {}): Promise<Answer<R>> {
+		return this.request(route, input as RequestParts)
+	}
+
+	/** Sends a multipart form. An undefined part is left out. */
+	upload<R extends Route>(
+		route: R,
+		parts: Record<string, string | Blob | undefined>,
+	): Promise<Answer<R>> {
+		const body = new FormData()
+		for (const [name, part] of Object.entries(parts))
+			if (part !== undefined) body.set(name, part)
+		return this.request(route, { body })
+	}
+
+	private async request<R extends Route>(route: R, parts: RequestParts): Promise<Answer<R>> {
+		const response = await requestRoute(this, route, parts).catch((error: Error) => {
+			const { message } = (error.cause ?? error) as Error
+			throw new OperatorError(`No server answers at ${this.url} (${message}). Is it running?`)
+		})
 		if (response.status === 204) return undefined as Answer<R>
 		const answer: unknown = await response.json().catch(() => undefined)
 		if (response.ok && answer !== undefined) return answer as Answer<R>

@@ -3,6 +3,7 @@ import { OperatorError } from '#platform/refusal'
 import manifest from '../../../package.json' with { type: 'json' }
 import { demoCommand } from './demo/demo'
 import { grantModeratorCommand } from './operator/moderators'
+import { importPackCommand } from './operator/packs'
 import { checkRankingsCommand } from './operator/rankings'
 import { seedCommand } from './seed/command'
 import { serveCommand } from './serve'
@@ -15,6 +16,7 @@ const program = new Command('rhythm-companion')
 	.addCommand(seedCommand)
 	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
+	.addCommand(importPackCommand)
 
 try {
 	await program.parseAsync()

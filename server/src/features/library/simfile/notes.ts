@@ -42,7 +42,7 @@ export function readNotes(text: string): Notes {
 		const symbol = text.charAt(position)
 		if (symbol === '0') inRow = true
 		else if (symbol === '\n' || symbol === '\r') endRow()
-		else if (inBrackets) inBrackets = !']}>'.includes(symbol)
+		else if (inBrackets) inBrackets = symbol !== ']' && symbol !== '}' && symbol !== '>'
 		else if (symbol === ',') endMeasure()
 		else if (symbol === '&') {
 			endMeasure()
@@ -50,9 +50,10 @@ export function readNotes(text: string): Notes {
 		} else if (symbol > ' ' && symbol !== '\u00a0') {
 			inRow = true
 			// Keysounds, attacks and items trail a note in brackets, and hold digits of their own.
-			inBrackets = '[{<'.includes(symbol)
-			if ('124L'.includes(symbol)) hasNote = true
-			if ('1234L'.includes(symbol)) lastPlayedRow = rowsInMeasure
+			inBrackets = symbol === '[' || symbol === '{' || symbol === '<'
+			const isNote = symbol === '1' || symbol === '2' || symbol === '4' || symbol === 'L'
+			hasNote ||= isNote
+			if (isNote || symbol === '3') lastPlayedRow = rowsInMeasure
 		}
 	}
 	endMeasure()

@@ -81,8 +81,8 @@ test.each([
 	expect(readSimfile(bytes)).toEqual({ ...read(TEXT), title: 'Déjà vu – Señor’s' })
 })
 
-test.each([':', '#NOTEDATA:;', '\n#'])('a flood of %j is refused', (unit) => {
-	expect(() => read(`#BPMS:0=60;#X${unit.repeat(400_000)}`)).toThrow(Unreadable)
+test.each([':', '#NOTEDATA:;', '\n#', '1=1,'])('a flood of %j is refused', (unit) => {
+	expect(() => read(`#BPMS:0=60;#STOPS:${unit.repeat(400_000)}`)).toThrow(Unreadable)
 })
 
 test('mangled input gives a song that the library can hold, or a clear refusal', () => {

@@ -1,7 +1,7 @@
 import { decodeText } from '#platform/decode-text'
 import { readNotes } from './notes'
 import { readTags } from './tags'
-import { readTiming, secondsAt, type Timing } from './timing'
+import { limitChanges, readTiming, secondsAt, type Timing } from './timing'
 import { Unreadable } from './unreadable'
 
 const MAX_CHARTS = 200
@@ -73,6 +73,7 @@ function bpmRange(displayed = '', { bpms }: Timing): { bpmMin: number; bpmMax: n
 /** Reads either format, whatever the file's extension. Throws only `Unreadable`. */
 export function readSimfile(bytes: Buffer): Simfile {
 	const { song, charts: sections } = readSections(decodeText(bytes))
+	limitChanges([song, ...sections])
 	const songTiming = readTiming(song)
 	const allowsChartTiming = !(
 		parseFloat(song.get('VERSION') ?? '') < FIRST_VERSION_WITH_CHART_TIMING

@@ -2,7 +2,8 @@ import { Unreadable } from './unreadable'
 
 /** The game snaps each timing change to this grid, so 1.333 means a third. */
 const TICKS_PER_BEAT = 48
-const MAX_CHANGES = 50_000
+const MAX_CHANGES_IN_FILE = 100_000
+const CHANGE_TAGS = ['BPMS', 'STOPS', 'FREEZES', 'DELAYS', 'WARPS']
 
 interface Change {
 	beat: number
@@ -24,15 +25,21 @@ function snap(beat: number): number {
 
 /** Reads `beat=value,…` in beat order. Like the game, it passes over pairs that make no sense. */
 function readChanges(text = ''): Change[] {
-	const pairs = text.split(',', MAX_CHANGES + 1)
-	if (pairs.length > MAX_CHANGES) throw new Unreadable('too_large')
-	return pairs
+	return text
+		.split(',')
 		.map((pair) => {
 			const [beat = NaN, value = NaN] = pair.split('=', 2).map(parseFloat)
 			return { beat: snap(beat), value }
 		})
 		.filter(({ beat, value }) => Number.isFinite(beat + value) && value !== 0)
 		.sort((a, b) => a.beat - b.beat)
+}
+
+/** Changes are the slowest part of a file to read, so a flood of them is refused unread. */
+export function limitChanges(sections: ReadonlyMap<string, string>[]): void {
+	const changes = sections.flatMap((tags) => CHANGE_TAGS.map((tag) => tags.get(tag))).join('')
+	if (changes.split(',', MAX_CHANGES_IN_FILE).length === MAX_CHANGES_IN_FILE)
+		throw new Unreadable('too_large')
 }
 
 /** A chart's own timing replaces its song's, except for an offset or a tempo that it leaves out. */

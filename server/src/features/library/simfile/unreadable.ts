@@ -2,7 +2,7 @@ import type { SkipReason } from '@rhythm/core/contract/pack-sharing'
 
 const MESSAGES: Record<SkipReason, string> = {
 	damaged: 'The file is damaged inside the zip.',
-	too_large: 'The file is larger, or holds more charts, than a song may.',
+	too_large: 'The file is too large, or holds too many charts or timing changes.',
 	no_tempo: 'The file gives no usable #BPMS.',
 	too_long: 'The song would last more than a day.',
 	no_charts: 'The file has no playable chart.',
