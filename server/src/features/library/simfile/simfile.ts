@@ -40,7 +40,7 @@ function readSections(text: string): { song: Section; charts: Section[] } {
 	let section = song
 	for (const { name, values } of readTags(text)) {
 		const isNotes = name === 'NOTES' || name === 'NOTES2'
-		if (name === 'NOTEDATA') charts.push((section = new Map()))
+		if (name === 'NOTEDATA') charts.push((section = new Map<string, string>()))
 		else if (isNotes && section === song) {
 			const chart = new Map(
 				SM_CHART_PARTS.map((part) => [part, values.shift()?.trim() ?? '']),
@@ -73,7 +73,7 @@ function bpmRange(displayed = '', { bpms }: Timing): { bpmMin: number; bpmMax: n
 /** Reads either format, whatever the file's extension. Throws only `Unreadable`. */
 export function readSimfile(bytes: Buffer): Simfile {
 	const { song, charts: sections } = readSections(decodeText(bytes))
-	limitChanges([song, ...sections])
+	limitChanges(song, sections)
 	const songTiming = readTiming(song)
 	const allowsChartTiming = !(
 		parseFloat(song.get('VERSION') ?? '') < FIRST_VERSION_WITH_CHART_TIMING

@@ -2,8 +2,11 @@ import { Unreadable } from './unreadable'
 
 /** The game snaps each timing change to this grid, so 1.333 means a third. */
 const TICKS_PER_BEAT = 48
-const MAX_CHANGES_IN_FILE = 100_000
+const MAX_CHANGES_READ = 100_000
+const MAX_CHANGES_WALKED = 1_000_000
 const CHANGE_TAGS = ['BPMS', 'STOPS', 'FREEZES', 'DELAYS', 'WARPS']
+
+type Tags = ReadonlyMap<string, string>
 
 interface Change {
 	beat: number
@@ -35,15 +38,22 @@ function readChanges(text = ''): Change[] {
 		.sort((a, b) => a.beat - b.beat)
 }
 
-/** Changes are the slowest part of a file to read, so a flood of them is refused unread. */
-export function limitChanges(sections: ReadonlyMap<string, string>[]): void {
+function countChanges(sections: Tags[]): number {
 	const changes = sections.flatMap((tags) => CHANGE_TAGS.map((tag) => tags.get(tag))).join('')
-	if (changes.split(',', MAX_CHANGES_IN_FILE).length === MAX_CHANGES_IN_FILE)
+	return changes.split(',', MAX_CHANGES_READ + 1).length
+}
+
+/** Changes are the slowest part of a file, and a song's are walked again for each of its charts. */
+export function limitChanges(song: Tags, charts: Tags[]): void {
+	if (
+		countChanges([song, ...charts]) > MAX_CHANGES_READ ||
+		countChanges([song]) * charts.length > MAX_CHANGES_WALKED
+	)
 		throw new Unreadable('too_large')
 }
 
 /** A chart's own timing replaces its song's, except for an offset or a tempo that it leaves out. */
-export function readTiming(tags: ReadonlyMap<string, string>, song?: Timing): Timing {
+export function readTiming(tags: Tags, song?: Timing): Timing {
 	const offset = parseFloat(tags.get('OFFSET') ?? '')
 	const bpms = readChanges(tags.get('BPMS'))
 	return {
