@@ -71,3 +71,10 @@ test('sweeps only stray files, and only once no upload can own them', async () =
 	await server.passTime(2 * DAY)
 	expect(storedFiles(server)).toEqual(before.filter((name) => !name.includes('stray')))
 })
+
+test('OpenAPI gives a download its own media type', async () => {
+	const { paths } = await (await fetch(`${server.url}/openapi.json`)).json()
+	expect(paths['/packs/{id}/archive'].get.responses[200].content).toHaveProperty([
+		'application/zip',
+	])
+})

@@ -18,10 +18,18 @@ function jsonSchemaOf(schema: z.ZodType): object {
 	return z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' })
 }
 
+function describeAnswer(answer: z.ZodType): object {
+	const schema: { contentMediaType?: string } = jsonSchemaOf(answer)
+	return schema.contentMediaType ? { content: { [schema.contentMediaType]: { schema } } } : schema
+}
+
 function describe({ summary, access, params, query, body, form, answers }: Route): FastifySchema {
 	const parts = Object.entries({ params, querystring: query, body: body ?? form })
 	const response = Object.entries({ ...answers, default: errorAnswer }).map(
-		([status, answer]) => [status, status === '204' ? { type: 'null' } : jsonSchemaOf(answer)],
+		([status, answer]) => [
+			status,
+			status === '204' ? { type: 'null' } : describeAnswer(answer),
+		],
 	)
 	return {
 		summary,
