@@ -3,7 +3,7 @@ import type { FoundChart } from '@rhythm/core/contract/library'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCharts } from '@/api/queries/library'
-import { Cover, Divider, QueryList, Row, XStack } from '@/components/common'
+import { Cover, Divider, QueryList, Row, XStack, YStack } from '@/components/common'
 import { clearChartFilters, setSource, useChartFilters, type Range } from '@/stores/chart-filters'
 import { Meter } from './meter'
 import { RangeFilter } from './range-filter'
@@ -49,11 +49,15 @@ export function ChartFinder(): ReactElement {
 	}
 	return (
 		<>
-			<XStack flexWrap='wrap' paddingHorizontal='$sm'>
-				<RangeFilter kind='difficulty' />
-				<RangeFilter kind='length' />
-				<RangeFilter kind='bpm' />
-				<SourceFilter source={source} onChange={setSource} />
+			<XStack paddingHorizontal='$sm'>
+				<YStack width='55%'>
+					<RangeFilter kind='difficulty' />
+					<RangeFilter kind='bpm' />
+				</YStack>
+				<YStack width='45%'>
+					<RangeFilter kind='length' />
+					<SourceFilter source={source} onChange={setSource} />
+				</YStack>
 			</XStack>
 			<Divider />
 			<QueryList

@@ -25,6 +25,8 @@ export function PackActions({ pack }: { pack: PackDetail }): ReactElement | null
 		<Button
 			writes
 			testID='report-pack'
+			compact
+			variant='plain'
 			tone='muted'
 			icon='flag-outline'
 			label={t('reports.title.pack')}

@@ -22,7 +22,7 @@ export const songs = {
 		bpm: 'Speed',
 		difficultyHint: 'From 1 to 30',
 		lengthHint: 'In seconds',
-		bpmHint: 'In BPM. A song matches if any part of it does.',
+		bpmHint: 'In beats per minute (BPM)',
 		difficultyValue: 'Difficulty {{range}}',
 		lengthValue: '{{range}} s',
 		bpmValue: '{{range}} BPM',

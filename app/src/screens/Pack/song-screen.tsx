@@ -9,7 +9,7 @@ import { Icon, Row, SectionHeader } from '@/components/common'
 import { AlbumHead } from '@/components/Songs/album-head'
 import { AlbumList } from '@/components/Songs/album-list'
 import { Meter } from '@/components/Songs/meter'
-import { joinFacts, useSongFacts } from '@/components/Songs/use-song-facts'
+import { useSongFacts } from '@/components/Songs/use-song-facts'
 
 function byTypeThenDifficulty(a: Chart, b: Chart): number {
 	return (
@@ -30,7 +30,7 @@ export function SongScreen({ route }: StaticScreenProps<{ songId: string }>): Re
 					id={song.id}
 					coverUrl={pack?.coverUrl ?? null}
 					title={song.title}
-					facts={joinFacts(song.artist, facts.timing(song))}
+					facts={`${song.artist}\n${facts.timing(song)}`.trim()}
 					link={
 						pack && {
 							testID: 'song-pack',
