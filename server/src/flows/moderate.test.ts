@@ -1,7 +1,7 @@
 import { deleteMe, getMe, logIn, updateMe } from '@rhythm/core/contract/accounts'
 import { SESSION_ENDED } from '@rhythm/core/contract/frames'
 import { getPack } from '@rhythm/core/contract/library'
-import { getProfile } from '@rhythm/core/contract/players'
+import { getPlayer } from '@rhythm/core/contract/players'
 import { getLeaderboard } from '@rhythm/core/contract/plays'
 import { getRankings } from '@rhythm/core/contract/rankings'
 import { endSuspension, listModeratorActions, listSuspensions } from '@rhythm/core/contract/reports'
@@ -60,7 +60,7 @@ test('a hidden player loses avatar and name everywhere, until they choose anothe
 	await resolve(moderator, await report(reporter, 'user', player.id), 'hide')
 	await server.platform.bus.settled()
 
-	const seen = await reporter.call(getProfile, { params: player })
+	const seen = await reporter.call(getPlayer, { params: player })
 	expect(seen).toMatchObject({ displayName: expect.stringMatching(/^Player /), avatarUrl: null })
 	expect(JSON.stringify(await reporter.call(getRankings))).not.toContain('Rude Name')
 	expect(storedFiles(server).join()).not.toContain(avatarKey)
