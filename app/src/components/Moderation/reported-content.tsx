@@ -41,6 +41,7 @@ function ReportedPlay({ play: { chart, ...play } }: { play: Play }): ReactElemen
 export function ReportedContent({ report }: { report: OpenReport }): ReactElement | null {
 	const { t } = useTranslation()
 	const format = useFormat()
+	const navigation = useNavigation()
 	const { content, targetId } = report
 	if (!content) {
 		return (
@@ -67,6 +68,7 @@ export function ReportedContent({ report }: { report: OpenReport }): ReactElemen
 					title={content.title}
 					subtitle={content.description || undefined}
 					leading={<Cover id={targetId} url={content.coverUrl} />}
+					onPress={() => navigation.navigate('Pack', { packId: targetId })}
 				/>
 			)
 		case 'play':
