@@ -63,7 +63,9 @@ test('a note survives closing the sheet and going offline, and has a limit', asy
 	await app.context().setOffline(false)
 	await app.getByTestId('report-submit').click()
 	await expect(app.getByTestId('toast-success')).toBeVisible()
-	expect(await queuedOn(await server.moderator(), rival.id)).toMatchObject([{ note: 'Rude name' }])
+	expect(await queuedOn(await server.moderator(), rival.id)).toMatchObject([
+		{ note: 'Rude name' },
+	])
 })
 
 test('a suspended player is signed out and told why, until a moderator lifts it', async ({
@@ -94,7 +96,9 @@ test('a suspended player is signed out and told why, until a moderator lifts it'
 	await desk.getByTestId('confirm-dialog-confirm').click()
 	await expect(desk.getByTestId('suspended-list')).toContainText('Nobody is suspended')
 	await desk.getByTestId('moderation-tab-log').click()
-	await expect(desk.getByTestId('moderator-action').filter({ hasText: moderator.displayName })).toHaveCount(2)
+	await expect(
+		desk.getByTestId('moderator-action').filter({ hasText: moderator.displayName }),
+	).toHaveCount(2)
 
 	await app.getByTestId('sign-in-submit').click()
 	await expect(app.getByTestId('tab-home')).toBeVisible()

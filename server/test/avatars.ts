@@ -1,12 +1,12 @@
-import { updateProfile } from '#features/accounts/profiles'
-import { coverPng } from './pack-files'
-import type { TestServer } from './server'
+import assert from 'node:assert/strict'
+import { normalize } from 'node:path'
+import { setAvatar } from '@rhythm/core/contract/avatar'
+import type { Client } from './client'
+import { coverPng, formOf } from './pack-files'
 
-/** Gives the key of the stored picture. */
-export function giveAvatar({ platform }: TestServer, { id }: { id: string }): Promise<string> {
-	return platform.media.draft(async ({ storePicture }) => {
-		const avatarKey = await storePicture('avatars', await coverPng(), 'avatar')
-		await platform.transact((tx) => updateProfile(tx, id, { avatarKey }))
-		return avatarKey
-	})
+/** Gives the picture's name as `storedFiles` lists it. */
+export async function giveAvatar(player: Client): Promise<string> {
+	const { body } = await player.send(setAvatar, { body: formOf({ avatar: await coverPng() }) })
+	assert(body.avatarUrl, body.message)
+	return normalize(body.avatarUrl.replace('/media/', ''))
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { join, normalize } from 'node:path'
+import { join } from 'node:path'
 import { deleteMe, getMe, grantModerator, oneTimeSignIn } from '@rhythm/core/contract/accounts'
 import { SESSION_ENDED } from '@rhythm/core/contract/frames'
 import { blockPlayer } from '@rhythm/core/contract/friends'
@@ -43,7 +43,7 @@ const charts = await server.charts(10, 10, 10, 10, 10)
 const moderator = await server.moderator()
 const friend = await playerWithScore(server, charts, 910_000)
 const third = await talker(server)
-const friendsFiles = [await giveAvatar(server, friend)]
+const friendsFiles = [await giveAvatar(friend)]
 
 // A player who has used everything.
 const player = await playerWithScore(server, charts, 900_000, { displayName: 'Zebulon Quist' })
@@ -58,7 +58,7 @@ await (await server.game(friend)).play(charts[0].id, 920_000)
 await tournament.advance()
 const cabinet = await server.device({ arcadeId: await server.arcade() })
 await (await server.game(player, cabinet)).play(charts[1].id, 950_000)
-await giveAvatar(server, player)
+await giveAvatar(player)
 const pack = await publishedPack(player, moderator)
 const signed = { 'Song/song.sm': smFile(), 'credits.txt': player.email }
 await pendingPack(player, { archive: await zipOf(signed, { compress: false }) })
@@ -106,7 +106,7 @@ test('no table or file holds the address, the name or a message', async () => {
 
 test("their avatar, covers and archives are gone, and nobody else's", () => {
 	expect(filesBefore).toHaveLength(1)
-	expect(storedFiles(server).map(normalize)).toEqual(friendsFiles.map(normalize))
+	expect(storedFiles(server)).toEqual(friendsFiles)
 })
 
 test('no table ties anything to the player or to their home device', async () => {

@@ -24,7 +24,9 @@ const logInAs = ({ email }) => server.guest.send(logIn, { body: { email, passwor
 
 async function actionsOn({ id }) {
 	const { rows } = await moderator.call(listModeratorActions)
-	return rows.filter(({ player }) => player?.id === id).map((row) => [row.action, row.moderator.id])
+	return rows
+		.filter(({ player }) => player?.id === id)
+		.map((row) => [row.action, row.moderator.id])
 }
 
 test('dismissing closes every report on the target, and leaves the content and other reports', async () => {
@@ -55,7 +57,8 @@ test('a hidden message leaves the chat for both, and cannot be reported again', 
 
 test('a hidden player loses avatar and name everywhere, until they choose another', async () => {
 	const player = await playerWithScore(server, charts, 800_000, { displayName: 'Rude Name' })
-	const avatarKey = await giveAvatar(server, player)
+	const avatarKey = await giveAvatar(player)
+	expect(storedFiles(server)).toContain(avatarKey)
 	await reporter.call(getRankings)
 	await resolve(moderator, await report(reporter, 'user', player.id), 'hide')
 	await server.platform.bus.settled()
@@ -63,7 +66,7 @@ test('a hidden player loses avatar and name everywhere, until they choose anothe
 	const seen = await reporter.call(getPlayer, { params: player })
 	expect(seen).toMatchObject({ displayName: expect.stringMatching(/^Player /), avatarUrl: null })
 	expect(JSON.stringify(await reporter.call(getRankings))).not.toContain('Rude Name')
-	expect(storedFiles(server).join()).not.toContain(avatarKey)
+	expect(storedFiles(server)).not.toContain(avatarKey)
 
 	const rename = (displayName) => player.send(updateMe, { body: { displayName } })
 	expect((await rename(seen.displayName)).body.nameHidden).toBe(true)
@@ -122,7 +125,10 @@ test('a suspension that cannot be made changes nothing', async () => {
 
 test('of two moderators on one target, one acts and the other is told', async () => {
 	const target = await server.player()
-	const ids = [await report(reporter, 'user', target.id), await report(colleague, 'user', target.id)]
+	const ids = [
+		await report(reporter, 'user', target.id),
+		await report(colleague, 'user', target.id),
+	]
 	const [suspending, dismissing] = await Promise.all([
 		resolve(moderator, ids[0], 'suspend'),
 		resolve(colleague, ids[1], 'dismiss'),
@@ -135,7 +141,10 @@ test('of two moderators on one target, one acts and the other is told', async ()
 test('two moderators cannot suspend each other at once', async () => {
 	const [one, other] = [await server.moderator(), await server.moderator()]
 	const ids = [await report(one, 'user', other.id), await report(other, 'user', one.id)]
-	const outcomes = await Promise.all([resolve(one, ids[0], 'suspend'), resolve(other, ids[1], 'suspend')])
+	const outcomes = await Promise.all([
+		resolve(one, ids[0], 'suspend'),
+		resolve(other, ids[1], 'suspend'),
+	])
 	expect(outcomes.map(({ status }) => status).sort()).toEqual([200, 401])
 })
 

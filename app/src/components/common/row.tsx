@@ -39,7 +39,13 @@ export function Row({
 			{leading}
 			<YStack flex={1}>
 				<XStack gap='$xs'>
-					<Text variant='strong' color={`$${tone}`} numberOfLines={lines} flexShrink={1}>
+					<Text
+						variant='strong'
+						color={`$${tone}`}
+						numberOfLines={lines}
+						flexShrink={1}
+						minWidth={0}
+					>
 						{title}
 					</Text>
 					{titleSuffix}

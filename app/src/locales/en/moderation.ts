@@ -1,6 +1,6 @@
 export const moderation = {
 	title: 'Moderation',
-	summary: 'Reports, suspensions and packs to review',
+	summary: 'Reports and packs to review',
 	reviewPacks: 'Packs to review',
 	tabs: { reports: 'Reports', suspended: 'Suspended', log: 'Log' },
 	targets: { user: 'Player', message: 'Message', pack: 'Pack', play: 'Score' },

@@ -17,7 +17,7 @@ export const settings = {
 	noGamesHint: 'Scan the code on a game’s sign-in screen, and it is listed here.',
 	rules: {
 		title: 'Community rules',
-		summary: 'What is allowed, and who runs this server',
+		summary: 'And who runs this server',
 		link: 'Community rules and contact',
 		agree: 'By creating an account you agree to the community rules.',
 		respect: 'Be decent',

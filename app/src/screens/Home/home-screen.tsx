@@ -13,6 +13,7 @@ import { LevelCard } from '@/components/Home/level-card'
 import { NoScores } from '@/components/Home/no-scores'
 import { PasswordOffer } from '@/components/Home/password-offer'
 import { ArcadeOffer } from '@/components/Privacy/arcade-offer'
+import { HiddenNameNotice } from '@/components/Settings/hidden-name-notice'
 import { useFeedScope } from '@/stores/feed-scope'
 import { useMyId } from '@/stores/session'
 
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
 					onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
 				>
 					<YStack gap='$md' paddingHorizontal='$lg' paddingTop='$xs'>
+						<HiddenNameNotice />
 						<PasswordOffer />
 						<GameSessions />
 						<ArcadeOffer />

@@ -36,13 +36,23 @@ test('the queue shows the content of each kind, with its author and the reporter
 	for (const [targetId, content] of Object.entries(contents)) {
 		const id = await report(reporter, content.type, targetId, '  Look at this ')
 		expect(await queuedOn(moderator, targetId)).toMatchObject([
-			{ id, content, note: 'Look at this', author: { id: author.id }, reporter: { id: reporter.id } },
+			{
+				id,
+				content,
+				note: 'Look at this',
+				author: { id: author.id },
+				reporter: { id: reporter.id },
+			},
 		])
 	}
 })
 
 test('what the reporter may not see answers like what does not exist', async () => {
-	const [author, partner, reporter] = [await talker(server), await talker(server), await talker(server)]
+	const [author, partner, reporter] = [
+		await talker(server),
+		await talker(server),
+		await talker(server),
+	]
 	const toOther = await say(author.socket, await startChat(author, partner), 'Private')
 	const acrossBlock = await say(author.socket, await startChat(author, reporter), 'Old')
 	await reporter.call(blockPlayer, { body: { playerId: author.id } })
