@@ -23,7 +23,11 @@ type QueryOptions<R extends Route, Data> = Omit<
 
 type PagedRoute = Route & { query: object }
 type RowOf<R extends Route> = Answer<R> extends { rows: (infer Row)[] } ? Row : never
-type PagedOptions = Pick<UseQueryOptions, 'gcTime' | 'meta'> & { enabled?: boolean; staleTime?: number; refetchInterval?: number | false }
+type PagedOptions = Pick<UseQueryOptions, 'gcTime' | 'meta'> & {
+	enabled?: boolean
+	staleTime?: number
+	refetchInterval?: number | false
+}
 
 interface Page<Row> {
 	rows: Row[]

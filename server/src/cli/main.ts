@@ -2,9 +2,11 @@ import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import manifest from '../../../package.json' with { type: 'json' }
 import { demoCommand } from './demo/demo'
+import { arcadeCommand } from './operator/arcades'
 import { grantModeratorCommand } from './operator/moderators'
 import { importPackCommand } from './operator/packs'
 import { checkRankingsCommand } from './operator/rankings'
+import { tournamentCommand } from './operator/tournaments'
 import { seedCommand } from './seed/command'
 import { serveCommand } from './serve'
 
@@ -14,9 +16,11 @@ const program = new Command('rhythm-companion')
 	.addCommand(serveCommand)
 	.addCommand(demoCommand)
 	.addCommand(seedCommand)
+	.addCommand(arcadeCommand)
 	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
 	.addCommand(importPackCommand)
+	.addCommand(tournamentCommand)
 
 try {
 	await program.parseAsync()

@@ -1,0 +1,159 @@
+import * as api from '@rhythm/core/contract/tournaments'
+import { isBye } from '@rhythm/core/rules/bracket'
+import { foldText } from '@rhythm/core/rules/text'
+import { Command } from 'commander'
+import { OperatorError } from '#platform/refusal'
+import type { ApiClient } from '../api-client'
+import { anId, aNumber, aTime, someIds, TIME_HELP } from './arguments'
+import { asOperator, operatorCommand } from './operator-command'
+import { printPages } from './print-pages'
+
+interface Details {
+	name: string
+	charts: string[]
+	starts: string
+}
+
+function describe({
+	id,
+	name,
+	status,
+	startsAt,
+	entrantCount,
+}: Omit<api.ListedTournament, 'entered'>): string {
+	return `${id}  ${name}: ${status}, starts ${startsAt}, entrants: ${entrantCount}`
+}
+
+function print(tournament: api.Tournament): void {
+	const { charts, entries, matches } = tournament
+	const nameOf = (seed: number | null): string =>
+		entries[Number(seed) - 1]?.player.displayName ?? '?'
+	console.log(describe(tournament))
+	for (const { id, title, gameType, difficulty } of charts)
+		console.log(`Chart ${id}  ${title} (${gameType} ${difficulty})`)
+	for (const { player, qualifierScore, seed } of entries)
+		console.log(
+			`${seed ? `Seed ${seed}` : 'Entrant'}: ${player.displayName}, ${qualifierScore ?? 'no score'}`,
+		)
+	for (const match of matches.filter((each) => !isBye(each))) {
+		const { round, slot, seedA, seedB, winnerSeed, walkover } = match
+		const result = winnerSeed
+			? `, won by ${nameOf(winnerSeed)}${walkover ? ' (walkover)' : ''}`
+			: ''
+		console.log(`Round ${round}, match ${slot}: ${nameOf(seedA)} v ${nameOf(seedB)}${result}`)
+	}
+}
+
+async function enterWinner(
+	operator: ApiClient,
+	id: string,
+	round: number,
+	typed: string,
+): Promise<void> {
+	const { status, entries, matches } = await operator.call(api.getTournament, { params: { id } })
+	if (matches.length === 0)
+		throw new OperatorError(`This tournament has no matches. Its status is ${status}.`)
+	const wanted = foldText(typed.trim())
+	const player = entries.find(({ player }) =>
+		[player.id, foldText(player.displayName)].includes(wanted),
+	)?.player
+	if (!player?.id) throw new OperatorError(`No entrant has the name or id "${typed}".`)
+	const match = matches.find(
+		(each) => each.round === round && [each.playerA, each.playerB].includes(player.id),
+	)
+	if (!match) throw new OperatorError(`${player.displayName} has no match in round ${round}.`)
+
+	const { clearedResults } = await operator.call(api.setMatchWinner, {
+		params: match,
+		body: { playerId: player.id },
+	})
+	console.log(`${player.displayName} wins match ${match.slot} of round ${round}.`)
+	if (clearedResults > 0)
+		console.log(`Later results cleared, to be entered again: ${clearedResults}.`)
+}
+
+function tournamentAction(name: string, description: string): Command {
+	return operatorCommand(name)
+		.description(description)
+		.argument('<id>', "the tournament's id", anId)
+}
+
+const list = operatorCommand('list')
+	.description('List the tournaments, with their ids')
+	.action((_: unknown, command: Command) =>
+		asOperator(command, (operator) =>
+			printPages(
+				(cursor) => operator.call(api.listTournaments, { query: { cursor } }),
+				describe,
+				'No tournaments yet.',
+			),
+		),
+	)
+
+const show = tournamentAction('show', "Print a tournament's charts, entrants and matches").action(
+	async (id: string, _: unknown, command: Command) =>
+		print(
+			await asOperator(command, (operator) =>
+				operator.call(api.getTournament, { params: { id } }),
+			),
+		),
+)
+
+const create = operatorCommand('create')
+	.description('Announce a tournament')
+	.requiredOption('--name <name>', 'what players see')
+	.requiredOption('--charts <ids...>', 'the qualifier charts', someIds)
+	.requiredOption('--starts <time>', TIME_HELP, aTime)
+	.action(async ({ name, charts, starts }: Details, command: Command) => {
+		const body = { name, chartIds: charts, startsAt: starts }
+		console.log(
+			describe(
+				await asOperator(command, (operator) =>
+					operator.call(api.createTournament, { body }),
+				),
+			),
+		)
+	})
+
+const edit = tournamentAction('edit', "Change a tournament's name, charts or start")
+	.option('--name <name>', 'what players see')
+	.option('--charts <ids...>', 'the qualifier charts, until qualifiers open', someIds)
+	.option('--starts <time>', TIME_HELP, aTime)
+	.action(async (id: string, { name, charts, starts }: Partial<Details>, command: Command) => {
+		if ((name ?? charts ?? starts) === undefined)
+			throw new OperatorError('Give --name, --charts or --starts.')
+		const input = { params: { id }, body: { name, chartIds: charts, startsAt: starts } }
+		console.log(
+			describe(
+				await asOperator(command, (operator) => operator.call(api.editTournament, input)),
+			),
+		)
+	})
+
+const advance = tournamentAction(
+	'advance',
+	`Move one status on: ${api.TOURNAMENT_STATUSES.join(', ')}`,
+).action((id: string, _: unknown, command: Command) =>
+	asOperator(command, async (operator) => {
+		await operator.call(api.advanceTournament, { params: { id } })
+		const tournament = await operator.call(api.getTournament, { params: { id } })
+		console.log(describe(tournament))
+		if (tournament.status === 'bracket' && tournament.matches.length === 0)
+			console.log(
+				'Fewer than two entrants set a score, so there are no matches. Advance again to finish.',
+			)
+	}),
+)
+
+const winner = tournamentAction('winner', "Enter a match's winner, or correct it")
+	.argument('<round>', 'from 1', aNumber)
+	.argument('<player>', "the winner's display name or id")
+	.action((id: string, round: number, player: string, _: unknown, command: Command) =>
+		asOperator(command, (operator) => enterWinner(operator, id, round, player)),
+	)
+
+export const tournamentCommand = new Command('tournament')
+	.helpGroup('Operator commands:')
+	.description('Create and run tournaments')
+for (const command of [list, show, create, edit, advance, winner])
+	tournamentCommand.addCommand(command)
