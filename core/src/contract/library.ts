@@ -125,7 +125,7 @@ export const listCharts = route({
 	method: 'GET',
 	path: '/charts',
 	summary: 'The published charts, easiest first. `bpm` matches a song whose range overlaps it',
-	access: ['session', 'device'],
+	access: ['session', 'device', 'operator'],
 	query: libraryQuery.extend({
 		difficulty: range.optional(),
 		length: range.optional(),

@@ -16,6 +16,7 @@ const idIn = ({ stdout }) => /[\da-f-]{36}/.exec(stdout)[0]
 const SLOW = { timeout: 180_000 }
 
 test('a tournament is created, edited and advanced', SLOW, async () => {
+	expect(idIn(await run('tournament', 'charts', 'song 2'))).toBe(two.id)
 	const created = await run(
 		'tournament',
 		'create',

@@ -4,11 +4,13 @@ export async function printPages<Row>(
 	describe: (row: Row) => string,
 	none: string,
 ): Promise<void> {
-	let page = await loadPage()
-	if (page.rows.length === 0) console.log(none)
-	for (;;) {
-		for (const row of page.rows) console.log(describe(row))
-		if (!page.next) return
-		page = await loadPage(page.next)
-	}
+	let printed = 0
+	let cursor: string | undefined
+	do {
+		const { rows, next } = await loadPage(cursor)
+		for (const row of rows) console.log(describe(row))
+		printed += rows.length
+		cursor = next ?? undefined
+	} while (cursor)
+	if (printed === 0) console.log(none)
 }

@@ -1,6 +1,8 @@
+import type { TitledChart } from '@rhythm/core/contract/chart'
+import { listCharts } from '@rhythm/core/contract/library'
 import * as api from '@rhythm/core/contract/tournaments'
 import { isBye } from '@rhythm/core/rules/bracket'
-import { foldText } from '@rhythm/core/rules/text'
+import { foldForSearch, foldText } from '@rhythm/core/rules/text'
 import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import type { ApiClient } from '../api-client'
@@ -24,13 +26,16 @@ function describe({
 	return `${id}  ${name}: ${status}, starts ${startsAt}, entrants: ${entrantCount}`
 }
 
+function describeChart({ id, title, gameType, difficulty }: TitledChart): string {
+	return `${id}  ${title} (${gameType} ${difficulty})`
+}
+
 function print(tournament: api.Tournament): void {
 	const { charts, entries, matches } = tournament
 	const nameOf = (seed: number | null): string =>
 		entries[Number(seed) - 1]?.player.displayName ?? '?'
 	console.log(describe(tournament))
-	for (const { id, title, gameType, difficulty } of charts)
-		console.log(`Chart ${id}  ${title} (${gameType} ${difficulty})`)
+	for (const chart of charts) console.log(`Chart ${describeChart(chart)}`)
 	for (const { player, qualifierScore, seed } of entries)
 		console.log(
 			`${seed ? `Seed ${seed}` : 'Entrant'}: ${player.displayName}, ${qualifierScore ?? 'no score'}`,
@@ -86,6 +91,27 @@ const list = operatorCommand('list')
 				(cursor) => operator.call(api.listTournaments, { query: { cursor } }),
 				describe,
 				'No tournaments yet.',
+			),
+		),
+	)
+
+const findCharts = operatorCommand('charts')
+	.description('List the charts that a tournament can use, with their ids')
+	.argument('[title]', "part of a song's title", foldForSearch, '')
+	.action((wanted: string, _: unknown, command: Command) =>
+		asOperator(command, (operator) =>
+			printPages(
+				async (cursor) => {
+					const { rows, next } = await operator.call(listCharts, {
+						query: { cursor, limit: 100 },
+					})
+					return {
+						rows: rows.filter(({ title }) => foldForSearch(title).includes(wanted)),
+						next,
+					}
+				},
+				describeChart,
+				'No charts found.',
 			),
 		),
 	)
@@ -155,5 +181,5 @@ const winner = tournamentAction('winner', "Enter a match's winner, or correct it
 export const tournamentCommand = new Command('tournament')
 	.helpGroup('Operator commands:')
 	.description('Create and run tournaments')
-for (const command of [list, show, create, edit, advance, winner])
+for (const command of [list, show, findCharts, create, edit, advance, winner])
 	tournamentCommand.addCommand(command)
