@@ -5,11 +5,10 @@ import { loadProfile } from '#features/accounts/profiles'
 import type { Session } from '#features/accounts/sessions'
 import { advanceCode, CODE_ATTEMPTS, deadCode, loadCode } from '#features/game-sign-in/codes'
 import type { Device } from '#features/game-sign-in/devices'
-import { markGameHeard } from '#features/game-sign-in/game-activity'
+import { markGamesHeard } from '#features/game-sign-in/game-activity'
 import { type GameSession, startGameSession } from '#features/game-sign-in/game-sessions'
-import { markAtArcade, markSeen } from '#features/presence/seen'
+import { markSeen } from '#features/presence/seen'
 import { spendAttempt } from '#platform/attempts'
-import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { notFound } from '#platform/refusal'
 import { toCard } from '#visibility/cards'
@@ -62,7 +61,7 @@ export async function claimCode(
 		await lockPlayers(tx, [approverId])
 		await advanceCode(tx, code, { from: 'approved', to: 'consumed' }, now)
 		const token = await startGameSession(tx, device, approverId, now)
-		await markSeen(tx, approverId, now)
+		await markSeen(tx, [approverId], now)
 		return { token, player: toCard(await loadProfile(tx, approverId)) }
 	})
 }
@@ -75,19 +74,7 @@ export async function recordHeartbeat(
 	if (chartId && !(await loadTitledCharts(db, [chartId])).has(chartId)) throw notFound('chart')
 	await transact(async (tx) => {
 		await lockCaller(tx, session.playerId)
-		await markGameHeard(tx, session, { chartId }, clock.now())
-		await markSeen(tx, session.playerId, clock.now())
+		await markGamesHeard(tx, [{ ...session, chartId }], clock.now())
+		await markSeen(tx, [session.playerId], clock.now())
 	})
-}
-
-/** Shows a locked player's friends the play that has just been recorded. */
-export async function markPlayed(
-	tx: Tx,
-	session: GameSession,
-	playId: string,
-	now: Date,
-): Promise<void> {
-	await markGameHeard(tx, session, { playId }, now)
-	await markSeen(tx, session.playerId, now)
-	if (session.arcadeId) await markAtArcade(tx, session.playerId, session.arcadeId, now)
 }

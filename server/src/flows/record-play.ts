@@ -1,42 +1,66 @@
-import { lockCaller } from '#features/accounts/lock'
+import { lockCallers } from '#features/accounts/lock'
+import { markGamesHeard } from '#features/game-sign-in/game-activity'
 import type { GameSession } from '#features/game-sign-in/game-sessions'
-import { type NewPlay, storePlay } from '#features/plays/store-play'
+import { type NewPlay, storePlays } from '#features/plays/store-play'
+import { markAtArcades, markSeen } from '#features/presence/seen'
 import { findPassed, savePasses } from '#features/rankings/passes'
-import { writeRatings } from '#features/rankings/write-ratings'
-import { countQualifierPlay } from '#features/tournaments/qualifiers'
+import { type Rise, writeRatings } from '#features/rankings/write-ratings'
+import { countQualifierPlays } from '#features/tournaments/qualifiers'
+import type { Clock } from '#platform/clock'
+import type { Tx } from '#platform/database/db'
+import { grouped } from '#platform/grouped'
 import type { Platform } from '#platform/platform'
-import { markPlayed } from './game-sign-in'
 
-/** The play, its bests, XP and ratings commit together. A repeat changes nothing. */
-export async function recordPlay(
-	{ db, clock, transact }: Platform,
-	session: GameSession,
-	play: Pick<NewPlay, 'id' | 'chartId' | 'score'>,
-): Promise<{ isRepeat: boolean }> {
-	const { playerId, deviceId, arcadeId, gameType } = session
-	const { isRepeat, rises } = await transact(async (tx) => {
-		await lockCaller(tx, playerId)
-		const playedAt = clock.now()
-		const onPad = gameType === 'pad'
-		const outcome = await storePlay(tx, {
-			...play,
-			playerId,
-			deviceId,
-			arcadeId,
-			onPad,
-			playedAt,
-		})
-		if (outcome === 'repeat') return { isRepeat: true, rises: [] }
-		await countQualifierPlay(tx, playerId, play)
-		await markPlayed(tx, session, play.id, playedAt)
-		return {
-			isRepeat: false,
-			rises: outcome === 'best' ? await writeRatings(tx, [playerId]) : [],
-		}
-	})
+type Submission = GameSession & Pick<NewPlay, 'id' | 'chartId' | 'score'>
 
-	// After the commit, so that other players' plays do not wait on the counters meanwhile.
-	const passed = rises.length > 0 ? await findPassed(db, playerId, rises) : []
-	if (passed.length > 0) await transact((tx) => savePasses(tx, playerId, passed, clock.now()))
-	return { isRepeat }
+export type RecordPlay = (submission: Submission) => Promise<{ isRepeat: boolean }>
+
+function playerIdsOf(plays: { playerId: string }[]): string[] {
+	return plays.map(({ playerId }) => playerId)
+}
+
+/** Takes one play from each of several players. */
+async function recordTogether(
+	tx: Tx,
+	clock: Clock,
+	submissions: Submission[],
+): Promise<{ isRepeat: boolean; rises: Rise[] }[]> {
+	await lockCallers(tx, playerIdsOf(submissions))
+	const playedAt = clock.now()
+	const stored = await storePlays(
+		tx,
+		submissions.map((play) => ({ ...play, onPad: play.gameType === 'pad', playedAt })),
+	)
+	await countQualifierPlays(tx, stored)
+	await markGamesHeard(
+		tx,
+		stored.map((play) => ({ ...play, chartId: null, playId: play.id })),
+		playedAt,
+	)
+	await markSeen(tx, playerIdsOf(stored), playedAt)
+	await markAtArcades(tx, stored, playedAt)
+	const improvers = playerIdsOf(stored.filter(({ isBest }) => isBest))
+	const rises = improvers.length > 0 ? await writeRatings(tx, improvers) : []
+
+	return submissions.map(({ id, playerId }) => ({
+		isRepeat: !stored.some((play) => play.id === id),
+		rises: rises.filter((rise) => rise.playerId === playerId),
+	}))
+}
+
+/** A play, its bests, XP, awards and ratings commit together. A repeat changes nothing. */
+export function createPlayRecorder({ db, clock, transact }: Platform): RecordPlay {
+	const record = grouped(
+		(submissions: Submission[]) => transact((tx) => recordTogether(tx, clock, submissions)),
+		({ playerId, id }) => [`player ${playerId}`, id],
+	)
+
+	return async (submission) => {
+		const { playerId } = submission
+		const { isRepeat, rises } = await record(submission)
+		// After the commit, so that other players' plays do not wait on the counters meanwhile.
+		const passed = rises.length > 0 ? await findPassed(db, playerId, rises) : []
+		if (passed.length > 0) await transact((tx) => savePasses(tx, playerId, passed, clock.now()))
+		return { isRepeat }
+	}
 }

@@ -6,7 +6,7 @@ import { playRecorded } from '#features/plays/events'
 import { loadLeaderboard } from '#features/plays/leaderboard'
 import { loadPlayerBests } from '#features/plays/player-bests'
 import { runRecounts } from '#flows/hide-scores'
-import { recordPlay } from '#flows/record-play'
+import { createPlayRecorder } from '#flows/record-play'
 import { SECOND } from '#platform/clock'
 import { requireVisibleProfile } from '#visibility/sights'
 import type { Edge } from './edge/edge'
@@ -14,9 +14,10 @@ import type { Edge } from './edge/edge'
 export function playRoutes(edge: Edge): void {
 	const { platform } = edge
 	const { db, bus, sockets, jobs } = platform
+	const recordPlay = createPlayRecorder(platform)
 
 	edge.handle(api.submitPlay, async ({ caller, body, reply }) => {
-		const { isRepeat } = await recordPlay(platform, caller, body)
+		const { isRepeat } = await recordPlay({ ...caller, ...body })
 		reply.code(isRepeat ? 200 : 201)
 		return { id: body.id, grade: gradeOf(body.score) }
 	})

@@ -17,7 +17,12 @@ export async function lockPlayers(
 	return new Map(rows.map(({ id, status }) => [id, status]))
 }
 
-/** Locks the caller, who may have been suspended or deleted since their token was checked. */
-export async function lockCaller(tx: Tx, playerId: string): Promise<void> {
-	if ((await lockPlayers(tx, [playerId])).get(playerId) !== 'active') throw unauthorized()
+/** Locks callers, who may have been suspended or deleted since their tokens were checked. */
+export async function lockCallers(tx: Tx, playerIds: readonly string[]): Promise<void> {
+	const statuses = await lockPlayers(tx, playerIds)
+	if (playerIds.some((id) => statuses.get(id) !== 'active')) throw unauthorized()
+}
+
+export function lockCaller(tx: Tx, playerId: string): Promise<void> {
+	return lockCallers(tx, [playerId])
 }

@@ -10,6 +10,7 @@ import {
 } from '@rhythm/core/rules/awards'
 import { type SQL, sql } from 'drizzle-orm'
 import { type Db, list, type Tx } from '#platform/database/db'
+import { records } from '#platform/database/records'
 import type { plays } from '#schema/plays'
 import {
 	TITLED_CHART_COLUMNS,
@@ -31,18 +32,21 @@ const MARKS = sql.raw(
 		.join(', '),
 )
 
-/** Gives a locked player what their newest play has earned. Most earn nothing, and cost nothing. */
-export async function grantAwards(
-	tx: Tx,
-	play: Pick<typeof plays.$inferSelect, 'id' | 'playerId' | 'playedAt'>,
-	measures: Measures,
-	held: AwardCode[],
-): Promise<void> {
-	const earned = awardsReached(measures).filter((code) => !held.includes(code))
+type MeasuredPlay = Pick<typeof plays.$inferSelect, 'id' | 'playerId' | 'playedAt'> &
+	Measures & { held: AwardCode[] }
+
+/** Gives locked players what their newest play has earned. Most earn nothing, and cost nothing. */
+export async function grantAwards(tx: Tx, measured: MeasuredPlay[]): Promise<void> {
+	const earned = measured.flatMap((play) =>
+		awardsReached(play)
+			.filter((code) => !play.held.includes(code))
+			.map((code) => ({ ...play, code })),
+	)
 	if (earned.length === 0) return
+	const types = { playerId: 'uuid', code: 'text', id: 'uuid', playedAt: 'timestamptz' }
 	await tx.rows(sql`
 		insert into awards (player_id, code, play_id, earned_at)
-		select ${play.playerId}, unnest(${list(earned)}::text[]), ${play.id}, ${play.playedAt}`)
+		select * from ${records('earned', earned, types)}`)
 }
 
 /** The `awards` rows that the `plays` rows that meet a condition earn, played again in order. */

@@ -1,10 +1,12 @@
 import { type AwardCode, AWARDS, type Measures } from '@rhythm/core/rules/awards'
 import { eq, sql } from 'drizzle-orm'
 import { type Db, type Tx } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
+import { records } from '#platform/database/records'
 import { notFound, Refusal } from '#platform/refusal'
 import { plays } from '#schema/plays'
 import { audienceOf } from '#visibility/activity'
-import { loadTitledCharts } from '#visibility/charts'
+import { loadTitledCharts, TITLED_CHARTS } from '#visibility/charts'
 import { CLEARED, grantAwards } from './awards'
 import { BEST_COLUMNS, JOIN_BEST_KINDS, POINTS, REPLACE_BEST, XP } from './counting-sql'
 import { playRecorded } from './events'
@@ -13,8 +15,23 @@ import { countScores } from './score-counts'
 
 export type NewPlay = Omit<typeof plays.$inferSelect, 'hidden' | 'audience'>
 
-/** `best` is a new best score, overall or on a pad: the only kind of play that can move a rating. */
-export type Outcome = 'repeat' | 'played' | 'best'
+const PLAY_TYPES = {
+	id: 'uuid',
+	playerId: 'uuid',
+	chartId: 'uuid',
+	deviceId: 'uuid',
+	arcadeId: 'uuid',
+	playedAt: 'timestamptz',
+	score: 'int',
+	onPad: 'boolean',
+}
+
+interface Effects extends Measures {
+	id: string
+	/** A new best score, overall or on a pad: the only kind of play that can move a rating. */
+	isBest: boolean
+	held: AwardCode[]
+}
 
 /** The highest mark for charts played. Counting on would only cost a veteran time. */
 const MOST_CHARTS = sql.raw(`${AWARDS.fullRating.mark}`)
@@ -23,7 +40,11 @@ const MOST_CHARTS = sql.raw(`${AWARDS.fullRating.mark}`)
 const SCORE_MOVES = sql.raw(`
 	select chart_id, pad_only, score, 1 from improved
 	union all
-	select chart_id, pad_only, bests.score, -1 from improved join bests using (player_id, pad_only, chart_id)`)
+	select chart_id, pad_only, beaten.score, -1 from improved, lateral (
+		select score from bests
+		where (player_id, pad_only, chart_id) = (improved.player_id, improved.pad_only, improved.chart_id)
+		limit 1
+	) as beaten`)
 
 /** Says why a play was not stored, unless it is one that was stored before. */
 async function requireRepeat(db: Db, play: NewPlay): Promise<void> {
@@ -36,30 +57,37 @@ async function requireRepeat(db: Db, play: NewPlay): Promise<void> {
 		throw new Refusal(409, 'play_id_taken', 'Another play has this id. Make a new one.', 'id')
 }
 
-/** Stores a locked player's play, with the best scores, XP and awards that it earns. */
-export async function storePlay(tx: Tx, play: NewPlay): Promise<Outcome> {
-	const { id, playerId, chartId, deviceId, arcadeId, playedAt, score, onPad } = play
-	const [pack] = await tx.rows<{ id: string }>(sql`
-		select pack_id as id, pg_advisory_xact_lock_shared(${packLock(sql`pack_id`)})
-		from charts join songs on songs.id = song_id where charts.id = ${chartId}`)
-	if (!pack) throw notFound('chart')
+/**
+ * Stores one play each for locked players, with the best scores, XP and awards that it earns. Gives
+ * those that were not repeats.
+ */
+export async function storePlays<Play extends NewPlay>(
+	tx: Tx,
+	sent: Play[],
+): Promise<(Play & Effects)[]> {
+	await tx.rows(sql`
+		select pg_advisory_xact_lock_shared(${packLock(sql`pack_id`)}) from (
+			select distinct pack_id from charts join songs on songs.id = song_id
+			where charts.id = any(${idList(sent.map(({ chartId }) => chartId))}) order by pack_id
+		) as played`)
 
 	// A later statement than the lock, so that it sees any change that it had to wait for.
-	const [stored] = await tx.rows<Measures & { isBest: boolean; held: AwardCode[] }>(sql`
+	const effects = await tx.rows<Effects>(sql`
 		with stored as (
 			insert into plays (
 				id, player_id, chart_id, device_id, arcade_id, played_at, score, on_pad, audience
 			)
-			select ${id}, ${playerId}, ${chartId}, ${deviceId}, ${arcadeId}, ${playedAt}, ${score}, ${onPad},
-				${audienceOf(sql`${playerId}`)}
-			from packs where id = ${pack.id} and status = 'published'
+			select sent.*, ${audienceOf(sql`sent.player_id`)} from ${records('sent', sent, PLAY_TYPES)}
+			where (select status from ${TITLED_CHARTS} where charts.id = sent.chart_id) = 'published'
 			on conflict do nothing returning *
 		), play as (
-			select stored.*, difficulty, game_type from stored join charts on charts.id = chart_id
+			select * from stored, lateral (
+				select difficulty, game_type from charts where charts.id = chart_id limit 1
+			) as chart
 		), earned as (
 			insert into progress (player_id, xp) select player_id, ${XP} from play
 			on conflict (player_id) do update set xp = progress.xp + excluded.xp
-			returning xp
+			returning player_id, xp
 		), at_arcade as (
 			insert into arcade_bests (player_id, arcade_id, chart_id, play_id, played_at, score, difficulty)
 			select player_id, arcade_id, chart_id, id, played_at, score, difficulty
@@ -74,18 +102,22 @@ export async function storePlay(tx: Tx, play: NewPlay): Promise<Outcome> {
 			${REPLACE_BEST} where excluded.score > bests.score
 			returning player_id, pad_only, chart_id, score
 		), counted as (${countScores(SCORE_MOVES)})
-		select exists (select from improved) as "isBest", score, ${CLEARED} as cleared, xp,
+		select id, player_id in (select player_id from improved) as "isBest", score, ${CLEARED} as cleared, xp,
 			1 + (select count(*)::int from (
 				select from bests where player_id = play.player_id and not pad_only
 				and chart_id <> play.chart_id limit ${MOST_CHARTS}
 			) as others) as charts,
 			array(select code from awards where player_id = play.player_id) as held
-		from play, earned`)
-	if (!stored) {
-		await requireRepeat(tx, play)
-		return 'repeat'
+		from play join earned using (player_id)`)
+
+	const stored: (Play & Effects)[] = []
+	for (const play of sent) {
+		const effect = effects.find(({ id }) => id === play.id)
+		if (effect) stored.push({ ...play, ...effect })
+		else await requireRepeat(tx, play)
 	}
-	await grantAwards(tx, play, stored, stored.held)
-	tx.announce(playRecorded({ playerId, playId: id, chartId }))
-	return stored.isBest ? 'best' : 'played'
+	await grantAwards(tx, stored)
+	for (const { playerId, id, chartId } of stored)
+		tx.announce(playRecorded({ playerId, playId: id, chartId }))
+	return stored
 }

@@ -2,6 +2,7 @@ import { ARCADE_WINDOW_MS, ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import { type SQL, sql } from 'drizzle-orm'
 import { before } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
+import { records } from '#platform/database/records'
 import { idList } from '#platform/database/id-list'
 import type { Platform } from '#platform/platform'
 import { presenceChanged } from './events'
@@ -22,12 +23,12 @@ function upsertSeen(players: SQL, now: Date): SQL {
 		returning player_id as "playerId", phase = 'arrived' as arrived`
 }
 
-/** For a locked player, on a game's sign-in, heartbeat or play. */
-export async function markSeen(tx: Tx, playerId: string, now: Date): Promise<void> {
-	const [seen] = await tx.rows<Seen>(
-		upsertSeen(sql`(select ${playerId}::uuid as id) player`, now),
+/** For locked players, on a game's sign-in, heartbeat or play. */
+export async function markSeen(tx: Tx, playerIds: readonly string[], now: Date): Promise<void> {
+	const seen = await tx.rows<Seen>(
+		upsertSeen(sql`unnest(${idList(playerIds)}) as player (id)`, now),
 	)
-	if (seen?.arrived) tx.announce(presenceChanged(seen))
+	for (const player of seen) if (player.arrived) tx.announce(presenceChanged(player))
 }
 
 /**
@@ -47,14 +48,17 @@ export async function markSocketsSeen(
 }
 
 /** Call after `markSeen`. The play's own event tells friends. */
-export async function markAtArcade(
+export async function markAtArcades(
 	tx: Tx,
-	playerId: string,
-	arcadeId: string,
+	plays: { playerId: string; arcadeId: string | null }[],
 	now: Date,
 ): Promise<void> {
+	const visits = plays.filter(({ arcadeId }) => arcadeId)
+	if (visits.length === 0) return
 	await tx.rows(sql`
-		update presence set arcade_id = ${arcadeId}, arcade_played_at = ${now} where player_id = ${playerId}`)
+		update presence set arcade_id = visit.arcade_id, arcade_played_at = ${now}
+		from ${records('visit', visits, { playerId: 'uuid', arcadeId: 'uuid' })}
+		where presence.player_id = visit.player_id`)
 }
 
 /**

@@ -5,6 +5,7 @@ import { idList } from '#platform/database/id-list'
 import { countsOf, ratingsOfBests } from './rating-sql'
 
 export interface Rise {
+	playerId: string
 	board: number
 	rating: number
 	oldRating: number
@@ -54,6 +55,6 @@ export function writeRatings(tx: Tx, playerIds: readonly string[]): Promise<Rise
 			on conflict (board, width, place, bucket) do update
 			set players = rank_counts.players + excluded.players
 		)
-		select board, fresh.rating, former.rating as "oldRating", former.reached_at as "oldReachedAt"
+		select player_id as "playerId", board, fresh.rating, former.rating as "oldRating", former.reached_at as "oldReachedAt"
 		from fresh join former using (player_id, board) where fresh.rating > former.rating`)
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { list, type Tx } from '#platform/database/db'
+import { records } from '#platform/database/records'
 import { COUNTED_PLAYS } from '#visibility/counted-plays'
 
 export const STANDING_ORDER = sql.raw('qualifier_score desc nulls last, reached, entries.id')
@@ -19,28 +20,29 @@ export async function scoreEntries(tx: Tx, entryIds: readonly string[]): Promise
 }
 
 /** The tournament's lock puts each play clearly before or after the close of the qualifiers. */
-export async function countQualifierPlay(
+export async function countQualifierPlays(
 	tx: Tx,
-	playerId: string,
-	play: { id: string; chartId: string },
+	plays: { id: string; playerId: string; chartId: string }[],
 ): Promise<void> {
-	const counted = await tx.rows<{ entryId: string }>(sql`
-		with open as (
-			select tournaments.id, entries.id as entry_id
-			from entries join tournaments on tournaments.id = tournament_id
-			where player_id = ${playerId} and status = 'qualifiers' and ${play.chartId} = any(chart_ids)
-			order by tournaments.id for no key update of tournaments
-		), revised as (
-			update tournaments set revision = revision + 1 from open where tournaments.id = open.id
-			returning entry_id, revision
-		)
-		insert into qualifier_plays (entry_id, play_id, revision)
-		select entry_id, ${play.id}, revision from revised returning entry_id as "entryId"`)
-	if (counted.length > 0)
-		await scoreEntries(
-			tx,
-			counted.map(({ entryId }) => entryId),
-		)
+	const counted = await tx.rows<{ tournamentId: string; entryId: string; playId: string }>(sql`
+		select tournaments.id as "tournamentId", entries.id as "entryId", play.id as "playId"
+		from ${records('play', plays, { id: 'uuid', playerId: 'uuid', chartId: 'uuid' })}
+		join entries using (player_id) join tournaments on tournaments.id = tournament_id
+		where status = 'qualifiers' and chart_id = any(chart_ids)
+		order by tournaments.id for no key update of tournaments`)
+	if (counted.length === 0) return
+	for (const { tournamentId, entryId, playId } of counted) {
+		await tx.rows(sql`
+			with revised as (
+				update tournaments set revision = revision + 1 where id = ${tournamentId} returning revision
+			)
+			insert into qualifier_plays (entry_id, play_id, revision)
+			select ${entryId}, ${playId}, revision from revised`)
+	}
+	await scoreEntries(
+		tx,
+		counted.map(({ entryId }) => entryId),
+	)
 }
 
 /** Seeds the active entrants who have a score, and gives their number. */
