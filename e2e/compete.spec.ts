@@ -84,8 +84,8 @@ test("a score made at an arcade machine lands on that arcade's board", async ({
 	await app.getByRole('button', { name: 'Scan a sign-in code' }).click()
 	await app.getByTestId('code-field').fill(code)
 	await app.getByTestId('code-submit').click()
-	await expect(app.getByText('Arcade', { exact: true })).toBeVisible()
-	await app.getByRole('button', { name: 'Approve' }).click()
+	await expect(app.getByTestId('confirm-place')).toHaveText('Arcade · Test Arcade')
+	await app.getByTestId('approve').click()
 	await playSong(game, 'Song 1', 961_234)
 
 	await openArcades(app)

@@ -50,10 +50,10 @@ export type LocalRecord = z.input<typeof localRecord>
 export const listArcades = route({
 	method: 'GET',
 	path: '/arcades',
-	summary: 'Arcades by name. `q` is any part of a name',
+	summary: 'Arcades by name. `search` is any part of a name',
 	access: ['session', 'operator'],
 	query: pageQuery.extend({
-		q: text(100).optional(),
+		search: text(100).optional(),
 		country: country.optional(),
 		region: text(6).toUpperCase().optional(),
 	}),

@@ -3,7 +3,7 @@ import type { ListedArcade } from '@rhythm/core/contract/arcades'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useArcades } from '@/api/queries/arcades'
-import { Flag, IconDisc, QueryList, Row, SearchField, YStack } from '@/components/common'
+import { Flag, IconDisc, QueryList, Row, SearchField, Text, YStack } from '@/components/common'
 import { useDebounced } from '@/hooks/use-debounced'
 import { useFormat } from '@/locales/format'
 import { useArcadePlace } from '@/stores/arcade-place'
@@ -23,7 +23,8 @@ function ArcadeRow({ arcade }: { arcade: ListedArcade }): ReactElement {
 			leading={<IconDisc icon='storefront-outline' />}
 			title={arcade.name}
 			titleSuffix={<Flag country={arcade.country} />}
-			subtitle={`${format.place(arcade.country, arcade.region)} · ${machines}`}
+			subtitle={format.place(arcade.country, arcade.region)}
+			trailing={<Text variant='caption'>{machines}</Text>}
 			onPress={() => navigation.navigate('Arcade', { arcadeId: arcade.id })}
 		/>
 	)
@@ -32,10 +33,10 @@ function ArcadeRow({ arcade }: { arcade: ListedArcade }): ReactElement {
 export function ArcadeList(): ReactElement {
 	const { t } = useTranslation()
 	const [name, setName] = useState('')
-	const q = useDebounced(name.trim()) || undefined
+	const search = useDebounced(name.trim()) || undefined
 	const { country, region } = useArcadePlace()
-	const query = useArcades({ q, country, region })
-	const reason = (q ?? country) ? 'noMatches' : 'empty'
+	const query = useArcades({ search, country, region })
+	const reason = (search ?? country) ? 'noMatches' : 'empty'
 	return (
 		<>
 			<YStack paddingHorizontal='$lg' paddingTop='$md'>

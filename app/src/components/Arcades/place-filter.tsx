@@ -15,7 +15,7 @@ export function PlaceFilter(): ReactElement {
 	const [picking, setPicking] = useState<'country' | 'region'>()
 	const close = (): void => setPicking(undefined)
 	return (
-		<XStack paddingHorizontal='$sm'>
+		<XStack flexWrap='wrap' paddingHorizontal='$sm'>
 			<FilterButton
 				opens
 				testID='arcade-country'

@@ -1,7 +1,7 @@
 import type { Entry, Tournament } from '@rhythm/core/contract/tournaments'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Avatar, Row } from '@/components/common'
+import { Avatar, Row, YStack } from '@/components/common'
 import { usePlayerPress } from '@/components/Players/use-player-press'
 import { RankedRow } from '@/components/Rankings/ranked-row'
 import { useRowLayout } from '@/components/Rankings/use-row-layout'
@@ -27,10 +27,15 @@ export function EntrantRow({ tournament, entry, rank, placed }: EntrantRowProps)
 
 	if (rank === null) {
 		const why = t(`compete.tournaments.${isDrawn(tournament) ? 'notSeeded' : 'noScore'}`)
+		const someRanked = tournament.entries[0]?.qualifierScore !== null
 		return (
 			<Row
 				testID='entrant'
-				leading={<Avatar player={player} />}
+				leading={
+					<YStack marginLeft={someRanked ? layout.rankWidth : 0}>
+						<Avatar player={player} />
+					</YStack>
+				}
 				title={player.displayName}
 				subtitle={tournament.status === 'registration' ? undefined : why}
 				highlighted={mine}

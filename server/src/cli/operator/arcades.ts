@@ -26,10 +26,10 @@ function actionOn(thing: string, name: string, description: string): Command {
 const list = operatorCommand('list')
 	.description('List the arcades, with their ids')
 	.argument('[name]', 'any part of a name')
-	.action((q: string | undefined, _: unknown, command: Command) =>
+	.action((search: string | undefined, _: unknown, command: Command) =>
 		asOperator(command, (operator) =>
 			printPages(
-				(cursor) => operator.call(api.listArcades, { query: { q, cursor } }),
+				(cursor) => operator.call(api.listArcades, { query: { search, cursor } }),
 				describe,
 				'No arcades found.',
 			),

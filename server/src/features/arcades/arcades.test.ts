@@ -52,9 +52,9 @@ test('arcades are found by any words of the name, by country and by region', asy
 	}
 	const find = async (query) =>
 		(await allPages(api.listArcades, { query })).map(({ name }) => name)
-	expect(await find({ q: ' SALON ' })).toEqual(['100% Salon', 'Salón Norte', 'salon sur'])
-	expect(await find({ q: 'norte  sal' })).toEqual(['Salón Norte'])
-	expect(await find({ q: '%' })).toEqual(['100% Salon'])
+	expect(await find({ search: ' SALON ' })).toEqual(['100% Salon', 'Salón Norte', 'salon sur'])
+	expect(await find({ search: 'norte  sal' })).toEqual(['Salón Norte'])
+	expect(await find({ search: '%' })).toEqual(['100% Salon'])
 	expect(await find({ country: 'mx' })).toEqual(['Salón Norte', 'salon sur'])
 	expect(await find({ country: 'MX', region: 'mx-cmx' })).toEqual(['salon sur'])
 })

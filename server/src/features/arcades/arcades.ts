@@ -36,13 +36,13 @@ function wordPatterns(typed: string): string[] {
 
 export async function findArcades(
 	db: Db,
-	{ q, country, region, cursor, limit }: ParsedInput<typeof listArcades>['query'],
+	{ search, country, region, cursor, limit }: ParsedInput<typeof listArcades>['query'],
 ): Promise<Page> {
 	const last = cursor ? decodeCursor(position, cursor) : undefined
-	const patterns = q ? wordPatterns(q) : []
+	const patterns = search ? wordPatterns(search) : []
 	const conditions = and(
 		// The trigram index serves a plain `like`, and not `like all`.
-		q
+		search
 			? sql`search_key like ${patterns[0]} and search_key like all(${list(patterns)})`
 			: undefined,
 		country ? sql`country = ${country}` : undefined,

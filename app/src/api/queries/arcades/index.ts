@@ -15,7 +15,7 @@ import { usePolling } from '@/hooks/use-polling'
 export function useArcades(
 	query: RouteInput<typeof listArcades>['query'],
 ): UseInfiniteQueryResult<ListedArcade[]> {
-	return usePagedQuery(listArcades, { query }, query.q ? SHORT_LIVED : undefined)
+	return usePagedQuery(listArcades, { query }, query.search ? SHORT_LIVED : undefined)
 }
 
 export function useArcade(id: string): UseQueryResult<ArcadeDetails> {
