@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next'
 import { useMessagePlayer } from '@/api/mutations/chat'
 import { useUnreadCount } from '@/api/queries/chat'
 import { IconButton } from '@/components/common'
-import { HeaderButtons } from '@/components/Shell/header-buttons'
 
 export function ConversationsButton(): ReactElement {
 	const { t } = useTranslation()
@@ -37,18 +36,16 @@ export function MessageButton({ player }: { player: PlayerCard }): ReactElement 
 	)
 }
 
-export function ConversationsHeaderButtons(): ReactElement {
+export function NewConversationButton(): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	return (
-		<HeaderButtons>
-			<IconButton
-				testID='new-conversation'
-				icon='square-edit-outline'
-				label={t('chat.start.title')}
-				onPress={() => navigation.navigate('NewConversation')}
-			/>
-		</HeaderButtons>
+		<IconButton
+			testID='new-conversation'
+			icon='square-edit-outline'
+			label={t('chat.start.title')}
+			onPress={() => navigation.navigate('NewConversation')}
+		/>
 	)
 }
 

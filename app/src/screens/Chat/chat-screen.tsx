@@ -2,6 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native'
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { hasStatus } from '@/api/errors'
 import { sendMessage } from '@/api/mutations/chat/outbox'
 import { useConversation, useMessages } from '@/api/queries/chat'
@@ -12,7 +13,6 @@ import { chatTitle } from '@/components/Chat/chat-title'
 import { Composer } from '@/components/Chat/composer'
 import { MessageList } from '@/components/Chat/message-list'
 import { EmptyState, KeyboardSafe } from '@/components/common'
-import { HeaderButtons } from '@/components/Shell/header-buttons'
 
 export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactElement {
 	const { conversationId } = route.params
@@ -32,13 +32,18 @@ export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string
 		const others = conversation?.others.map(({ player }) => player)
 		navigation.setOptions({
 			title: others ? chatTitle(t, others) : '',
-			headerRight: () => (
-				<HeaderButtons>
-					{conversation && <PeopleButton conversation={conversation} />}
-				</HeaderButtons>
-			),
+			// No Scan here: the names need the room.
+			headerRight: () => conversation && <PeopleButton conversation={conversation} />,
 		})
 	}, [navigation, conversation, t])
+
+	useEffect(() => {
+		const shown = Keyboard.addListener(
+			'keyboardDidShow',
+			() => void list.current?.scrollToEnd(),
+		)
+		return () => shown.remove()
+	}, [])
 
 	function send(text: string): void {
 		sendMessage(conversationId, text)

@@ -1,5 +1,5 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack'
-import { ConversationsHeaderButtons } from '@/components/Chat/chat-buttons'
+import { NewConversationButton } from '@/components/Chat/chat-buttons'
 import { titled } from '../options'
 import { ChatScreen } from './chat-screen'
 import { ConversationsScreen } from './conversations-screen'
@@ -9,7 +9,7 @@ import { NewConversationScreen } from './new-conversation-screen'
 export const chatScreens = {
 	Conversations: createNativeStackScreen({
 		screen: ConversationsScreen,
-		options: titled('chat.title', { headerRight: () => <ConversationsHeaderButtons /> }),
+		options: titled('chat.title', { headerRight: () => <NewConversationButton /> }),
 	}),
 	NewConversation: createNativeStackScreen({
 		screen: NewConversationScreen,
