@@ -17,18 +17,13 @@ export function cannotMessage(): Refusal {
 	return new Refusal(404, 'cannot_message', 'Messages cannot be sent to this player or group.')
 }
 
-/** Undefined unless the conversation is open to the player. */
-export async function typeOfChat(db: Db, seat: Seat): Promise<'direct' | 'group' | undefined> {
+/** Refuses unless the conversation is open to the player, and gives its type. */
+export async function requireChat(db: Db, seat: Seat): Promise<'direct' | 'group'> {
 	const [row] = await db.rows<{ isGroup: boolean }>(sql`
 		select partner_id is null as "isGroup" from ${chatsOpenTo(sql`${seat.playerId}`)} mine
 		where conversation_id = ${seat.conversationId}`)
-	return row && (row.isGroup ? 'group' : 'direct')
-}
-
-export async function requireChat(db: Db, seat: Seat): Promise<'direct' | 'group'> {
-	const type = await typeOfChat(db, seat)
-	if (!type) throw notFound('conversation')
-	return type
+	if (!row) throw notFound('conversation')
+	return row.isGroup ? 'group' : 'direct'
 }
 
 async function createConversation(

@@ -6,6 +6,7 @@ import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only, type Tx } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import {
+	chatsOpenTo,
 	findVisibleMessage,
 	MESSAGE_COLUMNS,
 	type MessageRow,
@@ -14,7 +15,7 @@ import {
 	toMessage,
 } from '#visibility/chat'
 import { conversationChanged, messageRead, messageSent } from './events'
-import { cannotMessage, requireChat, type Seat, typeOfChat } from './membership'
+import { cannotMessage, requireChat, type Seat } from './membership'
 
 const PAST_EVERY_SEQ = 2 ** 31 - 1
 
@@ -28,22 +29,30 @@ export async function storeMessage(
 	clock: Clock,
 ): Promise<ServedMessage | undefined> {
 	const { playerId, conversationId, clientId, text } = draft
-	const [earlier] = await tx.rows<{ id: string }>(sql`
-		select id from messages
-		where sender_id = ${playerId} and client_id = ${clientId} and conversation_id = ${conversationId}`)
-	if (earlier) {
-		const message = await findVisibleMessage(tx, playerId, earlier.id)
-		if (!message) throw cannotMessage()
-		return message
+	const { earlierId, seq } = only(
+		await tx.rows<{ earlierId: string | null; seq: number | null }>(sql`
+			with earlier as (
+				select id from messages
+				where sender_id = ${playerId} and client_id = ${clientId}
+					and conversation_id = ${conversationId}
+			), turn as (
+				update conversations set last_seq = last_seq + 1
+				where id = ${conversationId} and not exists (select from earlier) and exists (
+					select from ${chatsOpenTo(sql`${playerId}`)} mine
+					where conversation_id = ${conversationId})
+				returning last_seq
+			)
+			select (select id from earlier) as "earlierId", (select last_seq from turn) as seq`),
+	)
+	if (seq === null) {
+		const earlier = earlierId && (await findVisibleMessage(tx, playerId, earlierId))
+		if (!earlier) throw cannotMessage()
+		return earlier
 	}
-	if (!(await typeOfChat(tx, draft))) throw cannotMessage()
-	const [turn] = await tx.rows<{ seq: number }>(sql`
-		update conversations set last_seq = last_seq + 1 where id = ${conversationId}
-		returning last_seq as seq`)
-	if (!turn) throw cannotMessage()
+	// The clock is read under the conversation's lock, so that times follow the order.
 	const stored = await tx.rows<{ messageId: string }>(sql`
 		insert into messages (conversation_id, seq, sender_id, client_id, text, sent_at)
-		values (${conversationId}, ${turn.seq}, ${playerId}, ${clientId}, ${text}, ${clock.now()})
+		values (${conversationId}, ${seq}, ${playerId}, ${clientId}, ${text}, ${clock.now()})
 		returning id as "messageId"`)
 	tx.announce(messageSent(only(stored)))
 	return undefined
