@@ -160,7 +160,10 @@ CREATE TABLE "charts" (
 	"difficulty" smallint NOT NULL,
 	"note_count" integer NOT NULL,
 	"label" text DEFAULT '' NOT NULL,
-	"clamped_from" integer
+	"clamped_from" integer,
+	"song_length" integer NOT NULL,
+	"song_bpm_min" integer NOT NULL,
+	"song_bpm_max" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "packs" (
@@ -453,7 +456,10 @@ CREATE INDEX "game_sessions_player" ON "game_sessions" USING btree ("player_id")
 CREATE INDEX "game_sessions_idle" ON "game_sessions" USING btree ("idle_at");--> statement-breakpoint
 CREATE INDEX "game_sessions_live" ON "game_sessions" USING btree ("last_heard_at") WHERE live;--> statement-breakpoint
 CREATE INDEX "charts_song" ON "charts" USING btree ("song_id","position");--> statement-breakpoint
-CREATE INDEX "charts_difficulty" ON "charts" USING btree ("difficulty","id");--> statement-breakpoint
+CREATE INDEX "charts_difficulty" ON "charts" USING btree ("difficulty","id","song_length","song_bpm_min","song_bpm_max");--> statement-breakpoint
+CREATE INDEX "charts_length" ON "charts" USING btree ("song_length");--> statement-breakpoint
+CREATE INDEX "charts_bpm_min" ON "charts" USING btree ("song_bpm_min");--> statement-breakpoint
+CREATE INDEX "charts_bpm_max" ON "charts" USING btree ("song_bpm_max");--> statement-breakpoint
 CREATE INDEX "packs_published" ON "packs" USING btree ("published_at","id") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "packs_pending" ON "packs" USING btree (coalesce(edited_at, created_at),"id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "packs_author" ON "packs" USING btree ("author_id");--> statement-breakpoint
@@ -461,9 +467,6 @@ CREATE INDEX "packs_cover" ON "packs" USING btree ("cover_key");--> statement-br
 CREATE INDEX "packs_archive" ON "packs" USING btree ("archive_key");--> statement-breakpoint
 CREATE INDEX "packs_search" ON "packs" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "songs_pack" ON "songs" USING btree ("pack_id","position");--> statement-breakpoint
-CREATE INDEX "songs_length" ON "songs" USING btree ("length_sec");--> statement-breakpoint
-CREATE INDEX "songs_bpm_min" ON "songs" USING btree ("bpm_min");--> statement-breakpoint
-CREATE INDEX "songs_bpm_max" ON "songs" USING btree ("bpm_max");--> statement-breakpoint
 CREATE INDEX "songs_search" ON "songs" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "moderator_actions_moderator" ON "moderator_actions" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "moderator_actions_player" ON "moderator_actions" USING btree ("player_id","seq");--> statement-breakpoint

@@ -61,9 +61,6 @@ export const songs = pgTable(
 	},
 	(table) => [
 		index('songs_pack').on(table.packId, table.position),
-		index('songs_length').on(table.lengthSec),
-		index('songs_bpm_min').on(table.bpmMin),
-		index('songs_bpm_max').on(table.bpmMax),
 		index('songs_search').using('gin', table.searchKey.op('gin_trgm_ops')),
 	],
 )
@@ -83,9 +80,22 @@ export const charts = pgTable(
 		label: text().notNull().default(''),
 		/** The chart file's meter, where it was out of range. */
 		clampedFrom: integer(),
+		/** Copies of the song's values, which never change, so that the finder filters in one index. */
+		songLength: integer().notNull(),
+		songBpmMin: integer().notNull(),
+		songBpmMax: integer().notNull(),
 	},
 	(table) => [
 		index('charts_song').on(table.songId, table.position),
-		index('charts_difficulty').on(table.difficulty, table.id),
+		index('charts_difficulty').on(
+			table.difficulty,
+			table.id,
+			table.songLength,
+			table.songBpmMin,
+			table.songBpmMax,
+		),
+		index('charts_length').on(table.songLength),
+		index('charts_bpm_min').on(table.songBpmMin),
+		index('charts_bpm_max').on(table.songBpmMax),
 	],
 )

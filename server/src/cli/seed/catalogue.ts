@@ -1,6 +1,7 @@
 import type { Chart } from '@rhythm/core/contract/chart'
 import { GAME_TYPES } from '@rhythm/core/contract/fields'
 import { MAX_DIFFICULTY } from '@rhythm/core/rules/scoring'
+import { songColumnsOf } from '#features/library/create-pack'
 import { withSearchKey } from '#features/library/search-key'
 import { before, DAY } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
@@ -72,7 +73,7 @@ export async function seedCatalogue(tx: Tx, random: Random, since: Date): Promis
 				const notesPerSecond = 0.6 + difficulty * (0.33 + random.fraction() * 0.06)
 				return {
 					id: random.id(),
-					songId: song.id,
+					...songColumnsOf(song),
 					position: typeIndex * TIERS + tier,
 					gameType,
 					difficulty,

@@ -1,11 +1,23 @@
 import { randomUUID } from 'node:crypto'
-import type { NewSong, Pack } from '@rhythm/core/contract/library'
+import type { NewSong, Pack, Song } from '@rhythm/core/contract/library'
 import { only, type Tx } from '#platform/database/db'
 import { charts, packs, songs } from '#schema/library'
 import { withSearchKey } from './search-key'
 
 /** A statement takes at most 65,535 parameters. */
 const ROWS_PER_INSERT = 2000
+
+/** What a chart's row keeps of its song. */
+export function songColumnsOf(
+	song: Omit<Song, 'charts'>,
+): Pick<typeof charts.$inferInsert, 'songId' | 'songLength' | 'songBpmMin' | 'songBpmMax'> {
+	return {
+		songId: song.id,
+		songLength: song.lengthSec,
+		songBpmMin: song.bpmMin,
+		songBpmMax: song.bpmMax,
+	}
+}
 
 export async function createPack(
 	tx: Tx,
@@ -24,7 +36,7 @@ export async function createPack(
 		.insert(songs)
 		.values(packSongs.map((song, position) => withSearchKey({ ...song, packId: id, position })))
 	const chartRows = packSongs.flatMap((song) =>
-		song.charts.map((chart, position) => ({ ...chart, songId: song.id, position })),
+		song.charts.map((chart, position) => ({ ...chart, ...songColumnsOf(song), position })),
 	)
 	while (chartRows.length > 0)
 		await tx.insert(charts).values(chartRows.splice(0, ROWS_PER_INSERT))

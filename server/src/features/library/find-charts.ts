@@ -26,8 +26,8 @@ export async function findCharts(
 	const wanted = and(
 		publishedBy(source),
 		level && sql`charts.difficulty between ${level[0]}::int and ${level[1]}::int`,
-		length && sql`length_sec between ${length[0]} and ${length[1]}`,
-		bpm && sql`bpm_max >= ${bpm[0]} and bpm_min <= ${bpm[1]}`,
+		length && sql`song_length between ${length[0]} and ${length[1]}`,
+		bpm && sql`song_bpm_max >= ${bpm[0]} and song_bpm_min <= ${bpm[1]}`,
 		start && sql`(charts.difficulty, charts.id) > (${start[0]}, ${start[1]})`,
 	)
 	const rows = await db.rows<ChartRow>(sql`
