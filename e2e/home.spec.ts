@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { blockPlayer } from '@rhythm/core/contract/friends'
 import { listReports } from '@rhythm/core/contract/reports'
+import { openFeed } from '../server/test/feed'
 import { befriend, changeSettings } from '../server/test/friends'
 import { coverPng } from '../server/test/pack-files'
 import { expect, test } from './support/test'
@@ -75,10 +76,11 @@ test('the feed holds still while it is read, and catches up at the top', async (
 		await expect(app.getByTestId(`play-${oldest}`)).toBeInViewport({ ratio: 1, timeout: 500 })
 	}).toPass()
 
-	for (let score = 56; score < 60; score++) await game.play(chart.id, score)
-	await (await server.game(me)).play(chart.id, 777_777)
-	await server.passTime(0)
-	await expect(app.getByTestId('home-xp')).toHaveText('770 XP')
+	const onlooker = await openFeed(server, await server.player(), 'everyone')
+	for (const score of [56, 57, 58, 777_777]) {
+		await game.play(chart.id, score)
+		expect(await onlooker.frames()).toHaveLength(1)
+	}
 	await expect(app.getByTestId(`play-${oldest}`)).toBeInViewport()
 	await app.mouse.wheel(0, -10_000)
 	await expect(plays(app).filter({ hasText: '777,777' })).toBeVisible()
