@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { requestFriend } from '@rhythm/core/contract/friends'
 import { befriend, changeSettings } from '../server/test/friends'
 import { onFriendsTab, openSetting, rowOf } from './support/friends'
+import { fillShareForm, onSongsTab } from './support/songs'
 import { expect, test } from './support/test'
 
 async function expectAccessible(app: Page, testId: string) {
@@ -59,5 +60,25 @@ for (const colorScheme of ['dark', 'light'] as const) {
 		await expectAccessible(app, 'compare-tally')
 		await openSetting(app, 'privacy')
 		await expectAccessible(app, 'privacy')
+	})
+
+	test(`the songs screens break no WCAG AA rule in the ${colorScheme} theme`, async ({
+		openApp,
+		server,
+	}) => {
+		await server.charts(10)
+		const app = await onSongsTab(openApp(await server.moderator(), { colorScheme }))
+		await expectAccessible(app, 'pack-row')
+		await app.getByTestId('pack-row').click()
+		await expectAccessible(app, 'song-row')
+		await app.getByTestId('song-row').click()
+		await expectAccessible(app, 'song-chart')
+		await app.getByTestId('tab-songs').click()
+		await app.getByTestId('songs-tab-charts').click()
+		await expectAccessible(app, 'chart-row')
+		await fillShareForm(app)
+		await expectAccessible(app, 'pack-form')
+		await app.getByTestId('pack-submit').click()
+		await expectAccessible(app, 'publish-pack')
 	})
 }
