@@ -24,5 +24,5 @@ export async function sendForm(request: FormRequest): Promise<FormAnswer> {
 	).uploadProgress((sent, total) => onProgress?.(total > 0 ? sent / total : 0))
 	signal?.addEventListener('abort', () => void task.cancel())
 	const response = await task
-	return { status: response.info().status, text: await response.text() }
+	return { status: response.info().status, text: String(await response.text()) }
 }
