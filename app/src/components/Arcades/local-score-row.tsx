@@ -23,8 +23,9 @@ export function LocalScoreRow({ row }: { row: LocalScore & { rank: number } }): 
 			player={row.player ?? NOBODY}
 			anonymousName={holderName(t, row)}
 			figure={format.number(row.score)}
-			underFigure={<GradeBadge grade={row.grade} />}
-			detail=''
+			// Beside the name, the badge would cut a long one short.
+			underFigure={layout.figureBeside && <GradeBadge grade={row.grade} />}
+			detail={layout.figureBeside ? '' : t('common.grade', { grade: row.grade })}
 			{...press}
 		/>
 	)

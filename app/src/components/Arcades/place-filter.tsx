@@ -15,42 +15,46 @@ export function PlaceFilter(): ReactElement {
 	const [picking, setPicking] = useState<'country' | 'region'>()
 	const close = (): void => setPicking(undefined)
 	return (
-		<XStack flexWrap='wrap' paddingHorizontal='$sm'>
-			<FilterButton
-				opens
-				testID='arcade-country'
-				icon='earth'
-				label={country ? format.country(country) : t('compete.arcades.anyCountry')}
-				active={country !== undefined}
-				onPress={() => setPicking('country')}
-			/>
-			<CountryPicker
-				open={picking === 'country'}
-				onClose={close}
-				first={me?.country}
-				value={country}
-				onChoose={(chosen) => useArcadePlace.setState({ ...EVERYWHERE, country: chosen })}
-			/>
-			{country !== undefined && regionsOf(country).length > 0 && (
-				<>
-					<FilterButton
-						opens
-						testID='arcade-region'
-						icon='map-marker-outline'
-						label={regionName(region ?? '') ?? t('compete.arcades.anyRegion')}
-						active={region !== undefined}
-						onPress={() => setPicking('region')}
-					/>
-					<RegionPicker
-						open={picking === 'region'}
-						onClose={close}
-						country={country}
-						first={me?.region}
-						value={region}
-						onChoose={(chosen) => useArcadePlace.setState({ region: chosen })}
-					/>
-				</>
-			)}
+		<XStack paddingHorizontal='$sm'>
+			<XStack flex={1} flexWrap='wrap'>
+				<FilterButton
+					opens
+					testID='arcade-country'
+					icon='earth'
+					label={country ? format.country(country) : t('compete.arcades.anyCountry')}
+					active={country !== undefined}
+					onPress={() => setPicking('country')}
+				/>
+				<CountryPicker
+					open={picking === 'country'}
+					onClose={close}
+					first={me?.country}
+					value={country}
+					onChoose={(chosen) =>
+						useArcadePlace.setState({ ...EVERYWHERE, country: chosen })
+					}
+				/>
+				{country !== undefined && regionsOf(country).length > 0 && (
+					<>
+						<FilterButton
+							opens
+							testID='arcade-region'
+							icon='map-marker-outline'
+							label={regionName(region ?? '') ?? t('compete.arcades.anyRegion')}
+							active={region !== undefined}
+							onPress={() => setPicking('region')}
+						/>
+						<RegionPicker
+							open={picking === 'region'}
+							onClose={close}
+							country={country}
+							first={me?.region}
+							value={region}
+							onChoose={(chosen) => useArcadePlace.setState({ region: chosen })}
+						/>
+					</>
+				)}
+			</XStack>
 			{country !== undefined && (
 				<IconButton
 					testID='arcade-everywhere'

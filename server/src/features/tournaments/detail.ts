@@ -68,21 +68,18 @@ async function loadDetail(db: Db, id: string, charts: TitledChart[]): Promise<De
 	}
 }
 
-/** A mark that changes whenever anything in the detail does, an entrant's name or picture included. */
+/** A mark that changes whenever the detail does. The epoch rises with any new name or picture. */
 async function loadState(
 	db: Db,
 	id: string,
 ): Promise<{ mark: string; charts: TitledChart[] } | undefined> {
-	const [found] = await db.rows<{ revision: number; cards: string; chartIds: string[] }>(sql`
-		select revision, chart_ids as "chartIds", (
-			select sum(hashtextextended(concat(player_id, display_name, '/', avatar_key), 0))::text
-			from entries join profiles using (player_id) where tournament_id = ${id}
-		) as cards
+	const [found] = await db.rows<{ revision: number; epoch: number; chartIds: string[] }>(sql`
+		select revision, (select epoch from ranking_state), chart_ids as "chartIds"
 		from tournaments where id = ${id}`)
 	if (!found) return undefined
 	const titled = await loadTitledCharts(db, found.chartIds)
 	const charts = found.chartIds.flatMap((chartId) => titled.get(chartId) ?? [])
-	return { mark: JSON.stringify([found.revision, found.cards, charts]), charts }
+	return { mark: JSON.stringify([found.revision, found.epoch, charts]), charts }
 }
 
 /**
