@@ -3,11 +3,11 @@ import { id, text } from '@rhythm/core/contract/fields'
 import type { ParsedInput, ServedAnswer } from '@rhythm/core/contract/route'
 import { ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import { foldForSearch } from '@rhythm/core/rules/text'
-import { and, sql } from 'drizzle-orm'
+import { and, eq, like, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { before } from '#platform/clock'
 import { decodeCursor, toPage } from '#platform/cursor'
-import { type Db, list, only } from '#platform/database/db'
+import { type Db, only } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import { arcades } from '#schema/arcades'
 import { loadUpcomingEvents } from './calendar'
@@ -39,20 +39,29 @@ export async function findArcades(
 	{ search, country, region, cursor, limit }: ParsedInput<typeof listArcades>['query'],
 ): Promise<Page> {
 	const last = cursor ? decodeCursor(position, cursor) : undefined
-	const patterns = search ? wordPatterns(search) : []
-	const conditions = and(
-		// The trigram index serves a plain `like`, and not `like all`.
-		search
-			? sql`search_key like ${patterns[0]} and search_key like all(${list(patterns)})`
-			: undefined,
-		country ? sql`country = ${country}` : undefined,
-		region ? sql`region = ${region}` : undefined,
-		last && sql`(search_key, id) > (${last[0]}, ${last[1]})`,
-	)
-	const found = await db.rows<Page['rows'][number] & { searchKey: string }>(sql`
-		select id, name, country, region, search_key as "searchKey",
-			(select count(*)::int from ${MACHINES}) as "machineCount"
-		from arcades where ${conditions ?? sql`true`} order by search_key, id limit ${limit + 1}`)
+	// Planned anew for each call: a kept plan would sort every match of a common word.
+	const found = await db
+		.select({
+			id: arcades.id,
+			name: arcades.name,
+			country: arcades.country,
+			region: arcades.region,
+			searchKey: arcades.searchKey,
+			machineCount: sql<number>`(select count(*)::int from ${MACHINES})`,
+		})
+		.from(arcades)
+		.where(
+			and(
+				...(search ? wordPatterns(search) : []).map((word) =>
+					like(arcades.searchKey, word),
+				),
+				country ? eq(arcades.country, country) : undefined,
+				region ? eq(arcades.region, region) : undefined,
+				last && sql`(search_key, id) > (${last[0]}, ${last[1]})`,
+			),
+		)
+		.orderBy(arcades.searchKey, arcades.id)
+		.limit(limit + 1)
 	const { rows, next } = toPage(found, limit, (row) => [row.searchKey, row.id])
 	return { rows: rows.map(({ searchKey: _, ...row }) => row), next }
 }
