@@ -1,4 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises'
 import { render, screen, userEvent } from '@testing-library/react-native'
 import { startSession } from '@/stores/session'
 import { type Player, World } from '../../server/test/world'
@@ -8,9 +7,6 @@ const { SERVER_URL, OPERATOR_TOKEN, GAME_KEY } = process.env as Record<string, s
 
 /** Fills the real server. Every test file shares it, so assert only on what you made. */
 export const world = new World(SERVER_URL, { OPERATOR_TOKEN, GAME_KEY })
-
-// The saved cache writes at most once a second. Its last timers would outlive the worker.
-afterAll(() => delay(2000))
 
 /** Renders the phone version of the whole app: signed in as the player, or else on Welcome. */
 export function openApp(player?: Player) {

@@ -1,12 +1,11 @@
-import { focusManager, onlineManager } from '@tanstack/react-query'
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
 import { useIsForeground } from '@/services/foreground'
 import { watchReachability } from '@/services/reachability'
 import { useConnectionStore } from '@/stores/connection'
 import { useMyId, useServer } from '@/stores/session'
 import { queryClient } from './query-client'
-import { savedCacheOf } from './saved-cache'
+import { keepCacheSaved, restoreCache } from './saved-cache'
 
 function setReachable(reachable: boolean): void {
 	useConnectionStore.setState({ reachable })
@@ -15,6 +14,7 @@ function setReachable(reachable: boolean): void {
 
 // Only our server's health says whether we are online, not the browser's events.
 onlineManager.setEventListener(() => undefined)
+restoreCache()
 
 export function ServerDataProvider({ children }: PropsWithChildren): ReactElement {
 	const server = useServer()
@@ -23,15 +23,13 @@ export function ServerDataProvider({ children }: PropsWithChildren): ReactElemen
 
 	useEffect(() => watchReachability(server, setReachable), [server])
 	useEffect(() => focusManager.setFocused(foreground), [foreground])
+	// Leaving the foreground saves at once, since a phone may never run the next timer.
+	useEffect(() => keepCacheSaved(playerId), [playerId, foreground])
 
 	// The key starts every screen afresh for each player, so that no state passes between them.
 	return (
-		<PersistQueryClientProvider
-			key={playerId}
-			client={queryClient}
-			persistOptions={savedCacheOf(playerId)}
-		>
+		<QueryClientProvider key={playerId} client={queryClient}>
 			{children}
-		</PersistQueryClientProvider>
+		</QueryClientProvider>
 	)
 }

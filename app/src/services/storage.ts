@@ -4,6 +4,7 @@ export interface TextStorage {
 	getItem: (key: string) => string | null
 	setItem: (key: string, value: string) => void
 	removeItem: (key: string) => void
+	keys: () => string[]
 	clear: () => void
 }
 
@@ -13,6 +14,7 @@ function openStorage(id: string): TextStorage {
 		getItem: (key) => mmkv.getString(key) ?? null,
 		setItem: (key, value) => mmkv.set(key, value),
 		removeItem: (key) => void mmkv.remove(key),
+		keys: () => mmkv.getAllKeys(),
 		clear: () => mmkv.clearAll(),
 	}
 }
