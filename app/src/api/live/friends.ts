@@ -1,14 +1,19 @@
 import { listBlocks } from '@rhythm/core/contract/friends'
+import { useEffect } from 'react'
 import { useBlocks, useRequestCount } from '@/api/queries/friends'
 import { noteSocket, receiveFriendFrame } from '@/api/queries/friends/sync'
 import { reloadPlayer } from '@/api/queries/players'
+import { dropPrivateParts, watchForHiddenProfiles } from '@/api/queries/players/hidden'
 import { refresh } from '@/api/route-hooks'
 import { useFrame } from '@/services/socket'
 
 export function useFriendsLive(): void {
 	// Both lists stay loaded, so that a long press anywhere knows what to offer.
 	useRequestCount()
-	useBlocks()
+	const blocks = useBlocks().data
+
+	useEffect(() => watchForHiddenProfiles(), [])
+	useEffect(() => blocks?.rows.forEach(({ player }) => dropPrivateParts(player.id)), [blocks])
 
 	useFrame('socket.opened', () => noteSocket(true))
 	useFrame('socket.closed', () => noteSocket(false))
