@@ -52,6 +52,26 @@ test('scrolls to last place and back, showing everyone once while others play', 
 	expect(stoodStill(await scrollTo(app, 1, -400)).reverse()).toEqual(names)
 })
 
+test('a player who falls past the loaded rows is not met again', async ({ openApp, server }) => {
+	test.slow()
+	const [me] = await seedPlayers(server, { players: 350 })
+	const field = await Contenders.on(server)
+	const faller = await field.newcomer('Faller')
+	await field.play(faller, 1_000_000, await server.charts(22, 22, 22, 22, 22))
+	const rankOfFaller = async () => (await faller.call(getRankings, { query: {} })).me.rank
+	const before = await rankOfFaller()
+	const easy = await server.charts(...Array(25).fill(1))
+	const app = await openRankings(openApp(me))
+	await expectRankOnScreen(app, 1)
+
+	let fall
+	const names = await scrollTo(app, 350, 400, async (rank) => {
+		if (rank > before) fall ??= await field.play(faller, 1000, easy).then(rankOfFaller)
+	})
+	expect(fall - before).toBeGreaterThan(200)
+	expect(names.filter((name) => name === 'Faller')).toHaveLength(1)
+})
+
 test('goes to you, a rank or a name in one request each', async ({ openApp, server }) => {
 	const players = await seedPlayers(server, { players: PLAYERS })
 	const standings = await Promise.all(

@@ -1,7 +1,9 @@
 import type { RankingPage, RankingRow } from '@rhythm/core/contract/rankings'
+import { wasPassed, type Trail } from './trail'
 
 export interface FetchedPage extends RankingPage {
 	fetchedAt: number
+	trail?: Trail
 }
 
 export interface RankingWindow extends Pick<RankingPage, 'total' | 'me'> {
@@ -31,13 +33,18 @@ function countedFrom(newest: FetchedPage, rows: RankingRow[]): RankingRow[] {
 	return rows.map((row, at) => (row.rank === first + at ? row : { ...row, rank: first + at }))
 }
 
+export function newestOf(pages: FetchedPage[]): FetchedPage {
+	return pages.reduce((newest, page) => (page.fetchedAt >= newest.fetchedAt ? page : newest))
+}
+
 /** Makes one list of pages that were fetched at different moments. */
 export function joinPages({ pages }: { pages: FetchedPage[] }): RankingWindow {
 	const oldestFirst = [...pages].sort((a, b) => a.fetchedAt - b.fetchedAt)
-	const newest = oldestFirst.reduce((_older, page) => page)
-	return {
-		total: newest.total,
-		me: newest.me,
-		rows: countedFrom(newest, withoutRepeats(pages, oldestFirst)),
-	}
+	const newest = newestOf(pages)
+	const { total, me, trail } = newest
+	// Left out after the counting, so that the others keep their true ranks.
+	const rows = countedFrom(newest, withoutRepeats(pages, oldestFirst)).filter(
+		(row) => row.rank === me.rank || !wasPassed(trail, row),
+	)
+	return { total, me, rows }
 }

@@ -9,7 +9,8 @@ import { call } from '@/api/client'
 import { queryClient } from '@/api/query-client'
 import { keyOf } from '@/api/route-hooks'
 import { useIsOffline } from '@/stores/connection'
-import { joinPages, type FetchedPage, type RankingWindow } from './join-pages'
+import { joinPages, newestOf, type FetchedPage, type RankingWindow } from './join-pages'
+import { trailAfter, type Trail } from './trail'
 
 export const PAGE_ROWS = 50
 /** Scrolling on drops the page at the far end, so memory stays the same down to last place. */
@@ -52,6 +53,13 @@ async function fetchPage(
 	return page
 }
 
+function trailOf(windowKey: QueryKey, { cursor }: PageStart): Trail | undefined {
+	const pages = queryClient.getQueryData<InfiniteData<FetchedPage>>(windowKey)?.pages ?? []
+	if (pages.length < MAX_PAGES) return undefined
+	const { trail } = newestOf(pages)
+	return cursor ? trailAfter(trail, pages, cursor) : trail
+}
+
 /** A few pages of a list, which grow in either direction from `start`. */
 export function useRankingWindow(
 	list: ListQuery,
@@ -63,7 +71,10 @@ export function useRankingWindow(
 
 	return useInfiniteQuery({
 		queryKey: [...savedKey(list, start), 'window', jump],
-		queryFn: ({ pageParam, signal }) => fetchPage(list, pageParam, signal),
+		queryFn: async ({ queryKey, pageParam, signal }): Promise<FetchedPage> => ({
+			...(await fetchPage(list, pageParam, signal)),
+			trail: trailOf(queryKey, pageParam),
+		}),
 		initialPageParam: start,
 		getNextPageParam: ({ next }): PageStart | null => (next ? { cursor: next } : null),
 		getPreviousPageParam: ({ prev }): PageStart | null => (prev ? { cursor: prev } : null),
