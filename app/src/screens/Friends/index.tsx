@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { FriendsButtons } from '@/components/Friends/friends-buttons'
+import { FriendsTabButton } from '@/components/Friends/friends-tab-button'
 import { FriendsTabIcon } from '@/components/Friends/friends-tab-icon'
 import { TAB_STACK, tabOptions, titled } from '../options'
 import { sharedScreens } from '../shared'
@@ -25,6 +26,7 @@ export const friendsTab = {
 	}),
 	options: tabOptions('friends.title', 'account-group', {
 		tabBarButtonTestID: 'tab-friends',
+		tabBarButton: (props) => <FriendsTabButton {...props} />,
 		tabBarIcon: ({ focused }) => <FriendsTabIcon focused={focused} />,
 	}),
 }
