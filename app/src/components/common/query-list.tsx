@@ -13,7 +13,7 @@ import { YStack } from './stacks'
 type Paging = Pick<
 	UseInfiniteQueryResult,
 	'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
-> & { fetchNextPage: () => unknown }
+> & { fetchNextPage: (options?: { cancelRefetch: boolean }) => unknown }
 
 type ListQuery = QueryStatus & Partial<Paging> & { dataUpdatedAt: number }
 
@@ -70,7 +70,9 @@ export function QueryList<Item>({
 	}
 
 	function loadMore(): void {
-		if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.()
+		if (!query.hasNextPage || query.isFetchingNextPage) return
+		// It takes over from a refresh, but not from a request for this page that is yet to be drawn.
+		query.fetchNextPage?.({ cancelRefetch: query.isFetching })
 	}
 
 	return (
