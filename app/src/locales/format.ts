@@ -1,7 +1,8 @@
 import { regionName } from '@rhythm/core/rules/places'
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
-import { useTranslation } from 'react-i18next'
+import { useSyncExternalStore } from 'react'
+import { i18n } from '.'
 import { LANGUAGES, type Language, type LanguageTag } from './languages'
 
 type Instant = string | number | Date
@@ -65,7 +66,16 @@ const FORMATS = Object.fromEntries(
 	Object.entries(LANGUAGES).map(([tag, language]) => [tag, createFormat(tag, language)]),
 ) as Record<LanguageTag, Format>
 
-/** Numbers, dates and place names in the current language. */
+function onLanguageChange(listener: () => void): () => void {
+	i18n.on('languageChanged', listener)
+	return () => i18n.off('languageChanged', listener)
+}
+
+function currentFormat(): Format {
+	return FORMATS[i18n.resolvedLanguage as LanguageTag]
+}
+
+/** Numbers, dates and place names in the current language. Cheap enough for every row. */
 export function useFormat(): Format {
-	return FORMATS[useTranslation().i18n.resolvedLanguage as LanguageTag]
+	return useSyncExternalStore(onLanguageChange, currentFormat)
 }

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native'
+import { Appearance } from 'react-native'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 import { PALETTES, type Palette, type ThemeName } from '@/configs/styling/palettes'
@@ -7,12 +7,29 @@ import { deviceStorage } from '@/services/storage'
 export const THEME_CHOICES = ['system', 'light', 'dark', 'black'] as const
 export type ThemeChoice = (typeof THEME_CHOICES)[number]
 
-const useThemeStore = create<{ choice: ThemeChoice }>()(
-	persist((): { choice: ThemeChoice } => ({ choice: 'system' }), {
+interface ThemeState {
+	choice: ThemeChoice
+	system: ThemeName
+}
+
+function systemTheme(): ThemeName {
+	return Appearance.getColorScheme() === 'light' ? 'light' : 'dark'
+}
+
+const useThemeStore = create<ThemeState>()(
+	persist((): ThemeState => ({ choice: 'system', system: systemTheme() }), {
 		name: 'theme',
+		partialize: ({ choice }) => ({ choice }),
 		storage: createJSONStorage(() => deviceStorage),
 	}),
 )
+
+// One listener for the whole app: `useColorScheme` would add one for every icon and row.
+Appearance.addChangeListener(() => useThemeStore.setState({ system: systemTheme() }))
+
+function nameOf({ choice, system }: ThemeState): ThemeName {
+	return choice === 'system' ? system : choice
+}
 
 export function useThemeChoice(): ThemeChoice {
 	return useThemeStore((state) => state.choice)
@@ -23,9 +40,7 @@ export function chooseTheme(choice: ThemeChoice): void {
 }
 
 export function useThemeName(): ThemeName {
-	const choice = useThemeChoice()
-	const system = useColorScheme() === 'light' ? 'light' : 'dark'
-	return choice === 'system' ? system : choice
+	return useThemeStore(nameOf)
 }
 
 /** Plain colours, for what Tamagui does not draw: icons, SVG and native controls. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Text, XStack } from '@/components/common'
+import { RowText, Text, XStack } from '@/components/common'
 import { ARTWORK_INK } from '@/configs/styling/artwork'
 import { FONT_SIZE } from '@/configs/styling/fonts'
 import { PALETTES } from '@/configs/styling/palettes'
@@ -29,9 +29,9 @@ export function RankFigure({ rank }: { rank: number }): ReactElement {
 	const medal = medalOf(rank)
 	if (!medal) {
 		return (
-			<Text testID='rank' variant='label'>
+			<RowText testID='rank' variant='label'>
 				{format.number(rank)}
-			</Text>
+			</RowText>
 		)
 	}
 	return (

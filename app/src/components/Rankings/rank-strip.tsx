@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type AccessibilityActionEvent, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type AccessibilityActionEvent, type ViewStyle } from 'react-native'
 import { useStore, type StoreApi } from 'zustand'
-import { Icon, Text, XStack, YStack } from '@/components/common'
+import { Icon, RowText, Text, XStack, YStack } from '@/components/common'
+import { FONT_SIZE, LINE_HEIGHT } from '@/configs/styling/fonts'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { useScrub } from '@/hooks/use-scrub'
 import { useFormat } from '@/locales/format'
@@ -20,7 +21,42 @@ const LANE = {
 	width: SPACE.xxl,
 	borderRadius: '$full',
 } as const
+const styles = StyleSheet.create({
+	mark: {
+		position: 'absolute',
+		right: SPACE.xs,
+		width: LANE.width,
+		textAlign: 'center',
+		fontSize: FONT_SIZE.xxs,
+	},
+})
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }]
+
+function topAt(rank: number, total: number, length: number, height: number): number {
+	return INSET + shareOfRank(rank, total) * length - height / 2
+}
+
+/** The scale, which stays as it is while the list scrolls. */
+function Marks({ total, length }: { total: number; length: number }): ReactElement[] {
+	const short = useShortNumber()
+	const topOf = (rank: number): number => topAt(rank, total, length, LINE_HEIGHT.xs)
+	return [
+		...marksOf(total).map((mark) => (
+			<RowText
+				key={mark}
+				variant='caption'
+				tone='color'
+				allowFontScaling={false}
+				style={[styles.mark, { top: topOf(mark) }]}
+			>
+				{short(mark)}
+			</RowText>
+		)),
+		<XStack key='last' {...LANE} top={topOf(total)} justifyContent='center'>
+			<Icon name='arrow-collapse-down' size='xs' tone='muted' />
+		</XStack>,
+	]
+}
 
 interface RankStripProps {
 	total: number
@@ -33,7 +69,6 @@ interface RankStripProps {
 export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const short = useShortNumber()
 	const shown = useStore(shownRank)
 	const [length, setLength] = useState(0)
 	const rankAt = (offset: number): number => rankAtShare((offset - INSET) / length, total)
@@ -46,8 +81,7 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 		if (marksPassed > 0) playHaptic('selection')
 	}, [marksPassed])
 
-	const topOf = (rank: number, height: number): number =>
-		INSET + shareOfRank(rank, total) * length - height / 2
+	const topOf = (rank: number, height: number): number => topAt(rank, total, length, height)
 
 	function step({ nativeEvent }: AccessibilityActionEvent): void {
 		const direction = nativeEvent.actionName === 'increment' ? 1 : -1
@@ -77,28 +111,7 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 					height='$badge'
 					backgroundColor='$borderColor'
 				/>
-				{[...marks, total].map((mark) => (
-					<XStack
-						key={mark}
-						{...LANE}
-						top={topOf(mark, SIZE.badge)}
-						height='$badge'
-						justifyContent='center'
-					>
-						{mark === total ? (
-							<Icon name='arrow-collapse-down' size='xs' tone='muted' />
-						) : (
-							<Text
-								variant='caption'
-								color='$color'
-								fontSize='$xxs'
-								maxFontSizeMultiplier={1}
-							>
-								{short(mark)}
-							</Text>
-						)}
-					</XStack>
-				))}
+				<Marks total={total} length={length} />
 				{myRank !== null && (
 					<XStack
 						{...LANE}

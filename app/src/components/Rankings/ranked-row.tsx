@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useIsFriend } from '@/api/queries/friends'
-import { Avatar, Flag, Icon, Text, Touchable, YStack } from '@/components/common'
+import { Avatar, Flag, Icon, RowText, Touchable, YStack } from '@/components/common'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
+import { i18n } from '@/locales'
 import { useMyId } from '@/stores/session'
 import { usePalette } from '@/stores/theme'
 import { medalOf, RankFigure } from './rank-figure'
@@ -20,7 +21,8 @@ const NAME_SIZES = [
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingLeft: SPACE.sm },
 	rank: { alignItems: 'center' },
-	lines: { flex: 1 },
+	fill: { flex: 1 },
+	start: { alignSelf: 'flex-start', maxWidth: '100%' },
 	line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 	figure: { alignItems: 'flex-end' },
 })
@@ -48,12 +50,16 @@ interface RankedRowProps extends RowFrameProps {
 	underFigure?: ReactNode
 }
 
+function FriendMark(): ReactElement {
+	const { t } = useTranslation()
+	return <Icon name='account-heart' size='sm' tone='success' label={t('rankings.friend')} />
+}
+
 /** A player's place in a ranking or on a leaderboard. */
 export function RankedRow({
 	layout,
 	rank,
 	player,
-	anonymousName,
 	figure,
 	detail,
 	underRank,
@@ -61,29 +67,36 @@ export function RankedRow({
 	sought = false,
 	...press
 }: RankedRowProps): ReactElement {
-	const { t } = useTranslation()
 	const palette = usePalette()
 	const mine = useMyId() === player.id
 	const friend = useIsFriend(player.id)
-	const name = player.id ? player.displayName : (anonymousName ?? t('rankings.deletedPlayer'))
+	const name = player.id ? player.displayName : i18n.t('rankings.deletedPlayer')
 	const beside = layout.figureBeside
-	const nameRoom = layout.nameRoom - (!beside && underFigure ? SIZE.touch : 0)
+	const besideName = !beside && underFigure
+	const nameRoom = layout.nameRoom - (besideName ? SIZE.touch : 0)
 	const nameSize = NAME_SIZES.find(({ letter }) => name.length * letter <= nameRoom)
+	const nameText = (
+		<RowText
+			testID='name'
+			variant={nameSize?.variant ?? 'tag'}
+			tone={mine ? 'primary' : 'color'}
+			numberOfLines={1}
+			style={besideName ? styles.fill : styles.start}
+		>
+			{name}
+		</RowText>
+	)
 	const figureText = (
-		<Text testID='figure' variant='strong' color={`$${medalOf(rank) ?? 'color'}`}>
+		<RowText testID='figure' variant='strong' tone={medalOf(rank)}>
 			{figure}
-		</Text>
+		</RowText>
 	)
 
-	const frame = {
-		...styles.row,
-		height: layout.height,
-		paddingRight: layout.paddingRight,
-		backgroundColor: mine || sought ? palette.highlight : undefined,
-	}
+	const { height, paddingRight, rankWidth } = layout
+	const backgroundColor = mine || sought ? palette.highlight : undefined
 
 	return (
-		<Touchable style={frame} {...press}>
+		<Touchable style={[styles.row, { height, paddingRight, backgroundColor }]} {...press}>
 			{sought && (
 				<YStack
 					testID='sought'
@@ -95,47 +108,38 @@ export function RankedRow({
 					backgroundColor='$primary'
 				/>
 			)}
-			<View style={[styles.rank, { width: layout.rankWidth }]}>
+			<View style={[styles.rank, { width: rankWidth }]}>
 				<RankFigure rank={rank} />
 				{underRank}
 			</View>
 			<Avatar player={player} />
-			<View style={styles.lines}>
-				<View style={styles.line}>
-					<Text
-						testID='name'
-						flex={1}
-						variant={nameSize?.variant ?? 'tag'}
-						color={mine ? '$primary' : '$color'}
-						numberOfLines={1}
-					>
-						{name}
-					</Text>
-					{!beside && underFigure}
-				</View>
+			<View style={styles.fill}>
+				{besideName ? (
+					<View style={styles.line}>
+						{nameText}
+						{besideName}
+					</View>
+				) : (
+					nameText
+				)}
 				<View style={styles.line}>
 					{player.country !== undefined && <Flag country={player.country} />}
-					{friend && (
-						<Icon
-							name='account-heart'
-							size='sm'
-							tone='success'
-							label={t('rankings.friend')}
-						/>
-					)}
+					{friend && <FriendMark />}
 					{(detail !== '' || !beside) && (
-						<Text variant='quiet' numberOfLines={1} flex={1}>
+						<RowText variant='quiet' numberOfLines={1} style={styles.fill}>
 							{detail}
-						</Text>
+						</RowText>
 					)}
 					{!beside && figureText}
 				</View>
 			</View>
-			{beside && (
+			{beside && underFigure ? (
 				<View style={styles.figure}>
 					{figureText}
 					{underFigure}
 				</View>
+			) : (
+				beside && figureText
 			)}
 		</Touchable>
 	)

@@ -64,8 +64,8 @@ export function RankingList({ jumps, amongFriends, view }: RankingListProps): Re
 					testID='ranking-list'
 					query={query}
 					rows={rows}
-					dataKey={windowKey}
-					keyExtractor={(row) => row.player.id}
+					// Not `dataKey`, with which the list would unmount its last rows and mount them again.
+					keyExtractor={(row) => windowKey + row.player.id}
 					renderRow={(row) => (
 						<RatingRow
 							testID='ranking-row'

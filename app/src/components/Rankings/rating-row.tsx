@@ -19,7 +19,7 @@ export function RatingRow({ row, ...props }: RowFrameProps & { row: RankingRow }
 			rank={row.rank}
 			player={row.player}
 			figure={format.rating(row.rating)}
-			underRank={<Movement places={row.movement} />}
+			underRank={row.movement ? <Movement places={row.movement} /> : null}
 			detail={facts.filter(Boolean).join(' · ')}
 			{...props}
 		/>

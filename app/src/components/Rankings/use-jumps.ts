@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native'
 import { useIsFocused } from '@react-navigation/native'
 import type { ListQuery } from '@rhythm/core/contract/rankings'
 import { hashKey, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useState, type RefObject } from 'react'
+import { useDeferredValue, useState, type RefObject } from 'react'
 import type { RankingWindow } from '@/api/queries/rankings/join-pages'
 import { useRankingWindow } from '@/api/queries/rankings/window'
 import { useMyId } from '@/stores/session'
@@ -42,7 +42,9 @@ export function useJumps(list: ListQuery, view: RefObject<LegendListRef | null>)
 
 	const { jump, origin, sought, before } = position
 	const start = startFor(origin, myId)
-	const query = useRankingWindow(list, { start, jump, onScreen: useIsFocused() })
+	// A new list is drawn from the cache first, and only then asked for.
+	const drawn = useDeferredValue(listKey) === listKey
+	const query = useRankingWindow(list, { start, jump, onScreen: useIsFocused() && drawn })
 	const summary = query.data ?? before
 
 	function goTo(target: Target): void {

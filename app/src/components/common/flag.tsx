@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useFormat } from '@/locales/format'
-import { Text } from './text'
+import { RowText } from './row-text'
 
 const LETTER_TO_REGIONAL_INDICATOR = 0x1f1a5
 
@@ -10,8 +10,12 @@ export function Flag({ country, large }: { country: string; large?: boolean }): 
 		(letter) => letter.charCodeAt(0) + LETTER_TO_REGIONAL_INDICATOR,
 	)
 	return (
-		<Text variant={large ? 'heading' : 'label'} role='img' aria-label={format.country(country)}>
+		<RowText
+			variant={large ? 'heading' : 'label'}
+			role='img'
+			aria-label={format.country(country)}
+		>
 			{String.fromCodePoint(...letters)}
-		</Text>
+		</RowText>
 	)
 }

@@ -12,50 +12,67 @@ interface TopTabsProps<Value extends string> {
 	testID: string
 }
 
-export function TopTabs<Value extends string>({
-	tabs,
-	value,
-	onChange,
+interface TabProps<Value extends string> extends Omit<TopTabsProps<Value>, 'tabs'> {
+	label: string
+	selected: boolean
+}
+
+const SHARES_ROW = { flexGrow: 1, flexShrink: 1 }
+
+function Tab<Value extends string>({
 	testID,
-}: TopTabsProps<Value>): ReactElement {
-	function choose(chosen: Value): void {
+	value,
+	label,
+	selected,
+	onChange,
+}: TabProps<Value>): ReactElement {
+	function choose(): void {
 		playHaptic('selection')
-		onChange(chosen)
+		onChange(value)
 	}
 
 	return (
+		<Touchable
+			testID={`${testID}-${value}`}
+			role='tab'
+			aria-selected={selected}
+			onPress={choose}
+			style={SHARES_ROW}
+		>
+			<YStack minHeight='$touch' justifyContent='center' paddingHorizontal='$sm'>
+				<Text
+					variant={selected ? 'strong' : 'body'}
+					color='$onPrimary'
+					textAlign='center'
+					numberOfLines={1}
+				>
+					{label}
+				</Text>
+				{selected && (
+					<YStack
+						position='absolute'
+						left='$sm'
+						right='$sm'
+						bottom='$xs'
+						height='$indicator'
+						borderRadius='$full'
+						backgroundColor='$onPrimary'
+					/>
+				)}
+			</YStack>
+		</Touchable>
+	)
+}
+
+export function TopTabs<Value extends string>({
+	tabs,
+	value,
+	...shared
+}: TopTabsProps<Value>): ReactElement {
+	return (
 		<XStack role='tablist' backgroundColor='$primary'>
 			{tabs.map((tab) => (
-				<Touchable
-					key={tab.value}
-					testID={`${testID}-${tab.value}`}
-					role='tab'
-					aria-selected={tab.value === value}
-					onPress={() => choose(tab.value)}
-					style={{ flexGrow: 1, flexShrink: 1 }}
-				>
-					<YStack minHeight='$touch' justifyContent='center' paddingHorizontal='$sm'>
-						<Text
-							variant={tab.value === value ? 'strong' : 'body'}
-							color='$onPrimary'
-							textAlign='center'
-							numberOfLines={1}
-						>
-							{tab.label}
-						</Text>
-						{tab.value === value && (
-							<YStack
-								position='absolute'
-								left='$sm'
-								right='$sm'
-								bottom='$xs'
-								height='$indicator'
-								borderRadius='$full'
-								backgroundColor='$onPrimary'
-							/>
-						)}
-					</YStack>
-				</Touchable>
+				<Tab key={tab.value} {...tab} {...shared} selected={tab.value === value} />
 			))}
 		</XStack>
 	)

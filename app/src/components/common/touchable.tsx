@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native'
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import { OPACITY, PRESSED_SCALE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
-import { useIsReachable } from '@/stores/connection'
+import { useConnectionStore } from '@/stores/connection'
 
 const PRESSED: Record<'fade' | 'shrink', ViewStyle> = {
 	fade: { opacity: OPACITY.pressed },
@@ -12,7 +12,7 @@ const PRESSED: Record<'fade' | 'shrink', ViewStyle> = {
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onLongPress'> {
 	testID: string
 	children: ReactNode
-	style?: ViewStyle
+	style?: StyleProp<ViewStyle>
 	feedback?: keyof typeof PRESSED
 	/** For a control that writes to the server: disables it while that is unreachable. */
 	writes?: boolean
@@ -28,8 +28,8 @@ export function Touchable({
 	onLongPress,
 	...props
 }: TouchableProps): ReactElement {
-	const reachable = useIsReachable()
-	const off = Boolean(disabled) || (writes && !reachable)
+	const cutOff = useConnectionStore(({ reachable }) => writes && !reachable)
+	const off = Boolean(disabled) || cutOff
 
 	function longPress(): void {
 		playHaptic('impactMedium')

@@ -8,7 +8,8 @@ import {
 } from '@rhythm/core/contract/friends'
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import type { Answer } from '@rhythm/core/contract/route'
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { hashKey, notifyManager, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useSyncExternalStore } from 'react'
 import { queryClient } from '@/api/query-client'
 import { keyOf, useRouteQuery } from '@/api/route-hooks'
 import { useMyId, useSessionStore } from '@/stores/session'
@@ -64,12 +65,25 @@ export function useFriend(playerId: string): Friend | undefined {
 	return rowOf(useFriends().list?.friends, playerId)
 }
 
-/** Cheap enough for every row of a ranking: it redraws only when the answer changes. */
+const LIST_HASH = hashKey(keyOf(listFriends))
+
+function onCacheChange(listener: () => void): () => void {
+	return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener))
+}
+
+const friendIds = new WeakMap<Friend[], Set<string | null>>()
+
+function isFriend(playerId: string | null): boolean {
+	const friends = queryClient.getQueryCache().get<FriendList>(LIST_HASH)?.state.data?.friends
+	if (!friends) return false
+	const ids = friendIds.get(friends) ?? new Set(friends.map(({ player }) => player.id))
+	friendIds.set(friends, ids)
+	return ids.has(playerId)
+}
+
+/** For every row of a ranking. It reads the cache, which costs far less than a query per row. */
 export function useIsFriend(playerId: string | null): boolean {
-	return (
-		useFriendsQuery((list) => playerId !== null && friendshipIn(list, playerId) === 'friend')
-			.data === true
-	)
+	return useSyncExternalStore(onCacheChange, () => isFriend(playerId))
 }
 
 export function useRequestCount(): number {
