@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 import { requestFriend } from '@rhythm/core/contract/friends'
 import { befriend, changeSettings } from '../server/test/friends'
+import { report } from '../server/test/reports'
 import { onFriendsTab, openSetting, rowOf } from './support/friends'
 import { fillShareForm, onSongsTab } from './support/songs'
 import { expect, test } from './support/test'
@@ -33,6 +34,21 @@ for (const colorScheme of ['dark', 'light'] as const) {
 		await expectAccessible(app, 'game-session')
 		await app.getByTestId('open-settings').click()
 		await expectAccessible(app, 'settings-account')
+	})
+
+	test(`the moderation screens break no WCAG AA rule in the ${colorScheme} theme`, async ({
+		openApp,
+		server,
+	}) => {
+		const moderator = await server.moderator()
+		await report(moderator, 'user', (await server.player()).id, 'A note')
+		const app = await openApp(moderator, { colorScheme })
+		await openSetting(app, 'moderation')
+		await expectAccessible(app, 'report')
+		await app.getByTestId('report-author').click({ delay: 700 })
+		await app.getByTestId('action-report-user').click()
+		await expect(app.getByTestId('action-sheet')).toBeHidden()
+		await expectAccessible(app, 'report-sheet')
 	})
 
 	test(`the friends screens break no WCAG AA rule in the ${colorScheme} theme`, async ({

@@ -6,6 +6,7 @@ import { join } from 'node:path'
 import { logIn, oneTimeSignIn } from '@rhythm/core/contract/accounts'
 import { listFriends } from '@rhythm/core/contract/friends'
 import { getRankings } from '@rhythm/core/contract/rankings'
+import { listReports } from '@rhythm/core/contract/reports'
 import { Client } from '../server/test/client'
 import { switchOn } from './support/game'
 import { expect, test as base } from './support/test'
@@ -53,7 +54,8 @@ test('the demo serves a living world, and the same one next time', async ({
 	const demo = await start('demo')
 	const guest = new Client(demo.url)
 	const [asPlayer, asModerator] = signInsOf(demo)
-	expect((await guest.call(logIn, { body: asModerator })).user.role).toBe('moderator')
+	const moderator = new Client(demo.url, (await guest.call(logIn, { body: asModerator })).token)
+	expect((await moderator.call(listReports)).rows).toHaveLength(3)
 
 	const player = new Client(demo.url, (await guest.call(logIn, { body: asPlayer })).token)
 	const { total, me } = await player.call(getRankings)
