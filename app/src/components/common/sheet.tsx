@@ -1,20 +1,25 @@
 import {
 	BottomSheetBackdrop,
+	BottomSheetHandle,
 	BottomSheetModal,
 	BottomSheetScrollView,
 	type BottomSheetBackdropProps,
+	type BottomSheetBackgroundProps,
+	type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet'
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, Platform } from 'react-native'
+import { BackHandler, Keyboard, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { SPACE } from '@/configs/styling/tokens'
+import { RADIUS, SPACE } from '@/configs/styling/tokens'
 import { usePalette } from '@/stores/theme'
 import { IconButton } from './icon-button'
 import { XStack, YStack } from './stacks'
 import { Text } from './text'
 
 const TALL = ['88%']
+/** The library's parts call themselves sliders, in English. A screen reader has the close button. */
+const UNANNOUNCED = { accessible: false, accessibilityRole: null, accessibilityLabel: null }
 
 export interface SheetProps {
 	open: boolean
@@ -36,6 +41,14 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 			accessible={false}
 		/>
 	)
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+	return <View pointerEvents='none' style={style} />
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+	return <BottomSheetHandle {...props} {...UNANNOUNCED} />
 }
 
 /** Its content is drawn at the app's root, so it sees no context of the screen that opened it. */
@@ -107,13 +120,15 @@ export function Sheet({
 			ref={modal}
 			onDismiss={dismissed}
 			stackBehavior='push'
-			accessible={false}
+			{...UNANNOUNCED}
 			topInset={insets.top}
 			snapPoints={tall ? TALL : undefined}
 			enableDynamicSizing={!tall}
 			keyboardBlurBehavior='restore'
 			backdropComponent={Backdrop}
-			backgroundStyle={{ backgroundColor: palette.surface }}
+			backgroundComponent={Background}
+			handleComponent={Handle}
+			backgroundStyle={{ backgroundColor: palette.surface, borderRadius: RADIUS.lg }}
 			handleIndicatorStyle={{ backgroundColor: palette.muted }}
 		>
 			{tall ? (
