@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useFeed } from '@/api/queries/feed'
 import { refreshMatching } from '@/api/route-hooks'
 import { AwardsRail } from '@/components/Awards/awards-rail'
@@ -14,6 +15,7 @@ import { NoScores } from '@/components/Home/no-scores'
 import { PasswordOffer } from '@/components/Home/password-offer'
 import { ArcadeOffer } from '@/components/Privacy/arcade-offer'
 import { HiddenNameNotice } from '@/components/Settings/hidden-name-notice'
+import { SPACE } from '@/configs/styling/tokens'
 import { useFeedScope } from '@/stores/feed-scope'
 import { useMyId } from '@/stores/session'
 
@@ -39,8 +41,9 @@ export function HomeScreen(): ReactElement {
 				hint: t(`feed.emptyHint.${scope}`),
 			}}
 			ListHeaderComponent={
-				<YStack
-					gap='$md'
+				// Tamagui's own `onLayout` would measure at every frame in a browser.
+				<View
+					style={{ gap: SPACE.md }}
 					onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
 				>
 					<YStack gap='$md' paddingHorizontal='$lg' paddingTop='$xs'>
@@ -58,7 +61,7 @@ export function HomeScreen(): ReactElement {
 					/>
 					<NoScores playerId={playerId} />
 					<FeedHeading />
-				</YStack>
+				</View>
 			}
 		/>
 	)
