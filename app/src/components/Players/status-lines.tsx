@@ -3,12 +3,19 @@ import { ARCADE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import type { TFunction } from 'i18next'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { GAME_TYPE_ICONS, Icon, Text, XStack, type IconName } from '@/components/common'
+import { StyleSheet, View } from 'react-native'
+import { GAME_TYPE_ICONS, Icon, RowText, type IconName } from '@/components/common'
 import type { ColorName } from '@/configs/styling/palettes'
+import { SPACE } from '@/configs/styling/tokens'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
 
 const MINUTE_MS = 60_000
+
+const styles = StyleSheet.create({
+	line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+	text: { flexShrink: 1 },
+})
 
 type Playing = NonNullable<PlayerStatus['playing']>
 export type ArcadeVisit = NonNullable<PlayerStatus['arcade']>
@@ -36,12 +43,12 @@ interface LineProps {
 
 export function StatusLine({ icon, tone = 'muted', lines = 1, text }: LineProps): ReactElement {
 	return (
-		<XStack gap='$xs' maxWidth='100%'>
+		<View style={styles.line}>
 			{icon && <Icon name={icon} size='xs' tone={tone} />}
-			<Text variant='quiet' color={`$${tone}`} numberOfLines={lines} flexShrink={1}>
+			<RowText variant='quiet' tone={tone} numberOfLines={lines} style={styles.text}>
 				{text}
-			</Text>
-		</XStack>
+			</RowText>
+		</View>
 	)
 }
 

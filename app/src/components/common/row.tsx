@@ -1,8 +1,27 @@
 import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import type { ColorName } from '@/configs/styling/palettes'
-import { XStack, YStack } from './stacks'
-import { Text } from './text'
+import { SIZE, SPACE } from '@/configs/styling/tokens'
+import { usePalette } from '@/stores/theme'
+import { RowText } from './row-text'
 import { Touchable, type TouchableProps } from './touchable'
+
+const ACROSS = { flexDirection: 'row', alignItems: 'center' } as const
+
+const styles = StyleSheet.create({
+	row: ACROSS,
+	content: {
+		...ACROSS,
+		minHeight: SIZE.row,
+		gap: SPACE.md,
+		paddingHorizontal: SPACE.lg,
+		paddingVertical: SPACE.sm,
+	},
+	fill: { flex: 1 },
+	line: { ...ACROSS, gap: SPACE.xs },
+	title: { flexShrink: 1 },
+	actions: { ...ACROSS, gap: SPACE.xs, paddingRight: SPACE.md },
+})
 
 export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
 	title: string
@@ -33,45 +52,46 @@ export function Row({
 	highlighted = false,
 	...press
 }: RowProps): ReactElement {
+	const palette = usePalette()
 	const lines = wrap ? undefined : 1
 	const content = (
-		<XStack minHeight='$row' gap='$md' paddingHorizontal='$lg' paddingVertical='$sm'>
+		<View style={styles.content}>
 			{leading}
-			<YStack flex={1}>
-				<XStack gap='$xs'>
-					<Text
+			<View style={styles.fill}>
+				<View style={styles.line}>
+					<RowText
 						variant='strong'
-						color={`$${tone}`}
+						tone={tone}
 						numberOfLines={lines}
-						flexShrink={1}
-						minWidth={0}
+						style={styles.title}
 					>
 						{title}
-					</Text>
+					</RowText>
 					{titleSuffix}
-				</XStack>
+				</View>
 				{typeof subtitle === 'string' ? (
-					<Text variant='quiet' numberOfLines={lines}>
+					<RowText variant='quiet' numberOfLines={lines}>
 						{subtitle}
-					</Text>
+					</RowText>
 				) : (
 					subtitle
 				)}
-			</YStack>
+			</View>
 			{trailing}
-		</XStack>
+		</View>
 	)
-	const pressable = Boolean(press.onPress ?? press.onLongPress)
 	return (
-		<XStack backgroundColor={highlighted ? '$highlight' : undefined}>
-			<YStack flex={1} testID={pressable ? undefined : press.testID}>
-				{pressable ? <Touchable {...press}>{content}</Touchable> : content}
-			</YStack>
-			{actions && (
-				<XStack gap='$xs' paddingRight='$md'>
-					{actions}
-				</XStack>
+		<View style={[styles.row, highlighted && { backgroundColor: palette.highlight }]}>
+			{(press.onPress ?? press.onLongPress) ? (
+				<Touchable style={styles.fill} {...press}>
+					{content}
+				</Touchable>
+			) : (
+				<View testID={press.testID} style={styles.fill}>
+					{content}
+				</View>
 			)}
-		</XStack>
+			{actions && <View style={styles.actions}>{actions}</View>}
+		</View>
 	)
 }
