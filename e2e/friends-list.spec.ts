@@ -76,7 +76,7 @@ test('a row, the profile and Home follow a friend through a game and out of it',
 	await expect(rowOf(app, friend)).toContainText('Offline')
 
 	await friend.call(approveSignInCode, { params: { code: await switchOn(game, 'Keyboard') } })
-	await expect(rowOf(app, friend)).toContainText('Keyboard · In the game')
+	await expect(rowOf(app, friend)).toContainText('In the game · Keyboard')
 	await expect(home.getByTestId(`online-${friend.id}`)).toContainText('In the game')
 
 	await game.getByRole('button', { name: 'Song 1' }).click()

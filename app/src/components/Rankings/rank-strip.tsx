@@ -36,12 +36,21 @@ function topAt(rank: number, total: number, length: number, height: number): num
 	return INSET + shareOfRank(rank, total) * length - height / 2
 }
 
+interface MarksProps {
+	total: number
+	myRank: number | null
+	length: number
+}
+
 /** The scale, which stays as it is while the list scrolls. */
-function Marks({ total, length }: { total: number; length: number }): ReactElement[] {
+function Marks({ total, myRank, length }: MarksProps): ReactElement[] {
 	const short = useShortNumber()
 	const topOf = (rank: number): number => topAt(rank, total, length, LINE_HEIGHT.xs)
+	const isClearOfMe = (mark: number): boolean =>
+		myRank === null || Math.abs(topOf(mark) - topOf(myRank)) >= LINE_HEIGHT.xs
+	const marks = marksOf(total).filter(isClearOfMe)
 	return [
-		...marksOf(total).map((mark) => (
+		...marks.map((mark) => (
 			<RowText
 				key={mark}
 				variant='caption'
@@ -111,7 +120,7 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 					height='$badge'
 					backgroundColor='$borderColor'
 				/>
-				<Marks total={total} length={length} />
+				<Marks total={total} myRank={myRank} length={length} />
 				{myRank !== null && (
 					<XStack
 						{...LANE}

@@ -33,7 +33,7 @@ export const friends = {
 		inGame: 'In the game',
 		playing: 'Playing {{title}}',
 		played: 'Played {{title}}',
-		withDevice: '{{device}} · {{doing}}',
+		withDevice: '{{doing}} · {{device}}',
 		lastSeen: 'Last seen {{time}}',
 		justSeen: 'Last seen just now',
 		arcade: 'At {{arcade}}, {{count}} min ago',

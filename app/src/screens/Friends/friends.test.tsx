@@ -47,16 +47,16 @@ test('one change redraws one row', async () => {
 	const [busy, ...others] = [await friendOf(me), await friendOf(me), await friendOf(me)]
 	const game = await world.game(busy)
 	await openFriends(me)
-	await (await rowOf(busy)).findByText('Pad · In the game')
+	await (await rowOf(busy)).findByText('In the game · Pad')
 	// Only a frame can bring this, so the socket is open and its catch-up fetch has begun.
 	await game.play(chart!.id, 960_000)
-	await (await rowOf(busy)).findByText('Pad · Played Song 1')
+	await (await rowOf(busy)).findByText('Played Song 1 · Pad')
 	await waitFor(() => expect(queryClient.isFetching()).toBe(0))
 	expect(mockDrawnRows).toEqual(expect.arrayContaining(others.map(({ id }) => id)))
 
 	mockDrawnRows.length = 0
 	await game.call(sendHeartbeat, { body: { chartId: chart!.id } })
-	await (await rowOf(busy)).findByText('Pad · Playing Song 1')
+	await (await rowOf(busy)).findByText('Playing Song 1 · Pad')
 	expect(mockDrawnRows).toEqual([busy.id])
 })
 
