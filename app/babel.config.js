@@ -7,6 +7,7 @@ module.exports = (api) => ({
 	presets: ['module:@react-native/babel-preset'],
 	plugins: [
 		'babel-plugin-react-compiler',
+		'babel-plugin-preval',
 		['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
 		// zod's ES modules use `export * as`, which React Native's preset leaves alone.
 		'@babel/plugin-transform-export-namespace-from',

@@ -7,7 +7,8 @@ const SOURCE = normalizePath(fileURLToPath(new URL('src', import.meta.url)))
 
 /** Babel is the slow step, so only what needs it passes through. */
 function babelPluginsFor(id: string): string[] {
-	if (id.startsWith(SOURCE)) return ['babel-plugin-react-compiler', WORKLETS]
+	if (id.startsWith(SOURCE))
+		return ['babel-plugin-react-compiler', 'babel-plugin-preval', WORKLETS]
 	// Without its worklets, a sheet's backdrop lets taps through.
 	return id.includes('/@gorhom/') ? [WORKLETS] : []
 }

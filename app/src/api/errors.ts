@@ -46,7 +46,7 @@ export function describeProblem(problem: string): string {
 
 export function describeError(error: unknown): string {
 	if (!(error instanceof ApiError)) return i18n.t('errors.unexpected')
-	return i18n.t(`errors.${error.code}`, { defaultValue: describeProblem(error.message) })
+	return i18n.t(`errors.${error.code}`, { defaultValue: error.message })
 }
 
 /** Offers Retry only where it could help. */

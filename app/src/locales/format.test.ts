@@ -1,14 +1,31 @@
-import { renderHook } from '@testing-library/react-native'
-import { COUNTRY_CODES } from '@rhythm/core/rules/places'
-import '.'
-import { useFormat } from './format'
+import { COUNTRY_CODES, regionsOf } from '@rhythm/core/rules/places'
+import { formatOf } from './format'
+import { LANGUAGE_TAGS } from './languages'
 
-const format = () => renderHook(useFormat).result.current
-
-test('names every country, by its everyday name', () => {
-	const { country } = format()
+test.each(LANGUAGE_TAGS)('no two countries, or regions of one, share a name in %s', (tag) => {
+	const { country, region } = formatOf(tag)
 	expect(COUNTRY_CODES.filter((code) => country(code) === code)).toEqual([])
 	expect(new Set(COUNTRY_CODES.map(country)).size).toBe(COUNTRY_CODES.length)
+	const regions = COUNTRY_CODES.flatMap(regionsOf).map(
+		({ code }) => `${code.slice(0, 2)} ${region(code)}`,
+	)
+	expect(regions.filter((name, index) => regions.indexOf(name) !== index)).toEqual([])
+})
+
+test('names regions as people do', () => {
+	const named = (tag) => ['JP-23', 'DE-BY', 'ES-RI', 'MX-MEX'].map(formatOf(tag).region)
+	expect(named('en')).toEqual(['Aichi', 'Bavaria', 'La Rioja', 'Mexico State'])
+	expect(named('ja')).toEqual(['愛知県', 'バイエルン自由州', 'ラ・リオハ州', 'メヒコ州'])
+	expect(named('es')).toEqual(['Aichi', 'Baviera', 'La Rioja', 'Estado de México'])
+	expect(['AR-B', 'AR-C'].map(formatOf('es').region)).toEqual([
+		'Provincia de Buenos Aires',
+		'Buenos Aires',
+	])
+	expect(['', 'JP-99'].map(formatOf('ja').region)).toEqual([undefined, undefined])
+})
+
+test('names countries by their everyday names', () => {
+	const { country } = formatOf('en')
 	expect(['US', 'GB', 'CN', 'TW'].map(country)).toEqual([
 		'United States',
 		'United Kingdom',
@@ -18,7 +35,7 @@ test('names every country, by its everyday name', () => {
 })
 
 test('writes figures and times', () => {
-	const { number, rating, duration, utcDay, relative, place } = format()
+	const { number, rating, duration, utcDay, relative, place } = formatOf('en')
 	expect(number(1_000_000)).toBe('1,000,000')
 	expect(rating(12.34)).toBe('12.3400')
 	expect(duration(125)).toBe('2:05')
@@ -28,4 +45,26 @@ test('writes figures and times', () => {
 		'California, United States',
 		'Hong Kong',
 	])
+})
+
+test.each([
+	['ja', ['1,000,000', '12.3400', '2026/03/01', '3時間前', '日本 東京都']],
+	['es', ['1.000.000', '12,3400', '1 mar 2026', 'hace 3 horas', 'Tokio, Japón']],
+])('writes them in %s', (tag, written) => {
+	const { number, rating, utcDay, relative, place } = formatOf(tag)
+	expect([
+		number(1_000_000),
+		rating(12.34),
+		utcDay('2026-03-01T00:00:00.000Z'),
+		relative('2026-03-01T09:10:00Z', Date.parse('2026-03-01T13:00:00Z')),
+		place('JP', 'JP-13'),
+	]).toEqual(written)
+})
+
+test.each([
+	['en', ['999', '1.2K', '12K', '1M']],
+	['ja', ['999', '1299', '1.2万', '100万']],
+	['es', ['999', '1,2K', '12K', '1M']],
+])('shortens numbers in %s, never rounding up', (tag, written) => {
+	expect([999, 1299, 12_999, 1_000_000].map(formatOf(tag).short)).toEqual(written)
 })

@@ -1,9 +1,10 @@
-import { regionName } from '@rhythm/core/rules/places'
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { useSyncExternalStore } from 'react'
+import { getLocales } from 'react-native-localize'
 import { i18n } from '.'
-import { LANGUAGES, type Language, type LanguageTag } from './languages'
+import { LANGUAGES, type LanguageTag } from './languages'
+import { regionName } from './regions'
 
 type Instant = string | number | Date
 
@@ -12,6 +13,8 @@ const RATING_DECIMALS = 4
 export interface Format {
 	/** 1,234,567 */
 	number: (value: number) => string
+	/** 12,345 is 12K, and 1,299 is 1.2K. */
+	short: (value: number) => string
 	/** 12.3400 */
 	rating: (value: number) => string
 	/** 0.0123 is 1.2%. */
@@ -29,11 +32,17 @@ export interface Format {
 	country: (code: string) => string
 	/** Every name of a country, for searching: "UK" as well as "United Kingdom". */
 	countryNames: (code: string) => string[]
+	/** Undefined for a code that is no region, such as the empty one. */
+	region: (code: string) => string | undefined
 	/** "California, United States", or the country alone. */
 	place: (country: string, region?: string) => string
 }
 
-function createFormat(tag: string, { dates: locale, countries }: Language): Format {
+function createFormat(language: LanguageTag): Format {
+	const { dates: locale, dateTime, countries, place, units } = LANGUAGES[language]
+	// Mexico writes 1,234.5 where Spain writes 1234,5, so the phone's own variety comes first.
+	const tag =
+		getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language
 	const whole = new Intl.NumberFormat(tag)
 	const rating = new Intl.NumberFormat(tag, {
 		minimumFractionDigits: RATING_DECIMALS,
@@ -45,6 +54,12 @@ function createFormat(tag: string, { dates: locale, countries }: Language): Form
 		countries.everyday[code] ?? countryNames(code)[0] ?? code
 	return {
 		number: (value) => whole.format(value),
+		short: (value) => {
+			const [size, mark] = units.find(([unit]) => value >= unit) ?? []
+			if (size === undefined) return String(value)
+			const tenths = Math.floor((value * 10) / size)
+			return whole.format(tenths < 100 ? tenths / 10 : Math.floor(tenths / 10)) + mark
+		},
 		rating: (value) => rating.format(value),
 		percent: (share) => percent.format(share),
 		duration: (seconds) =>
@@ -52,19 +67,26 @@ function createFormat(tag: string, { dates: locale, countries }: Language): Form
 		time: (at) => format(at, 'HH:mm'),
 		date: (at) => format(at, 'PP', { locale }),
 		utcDay: (at) => format(`${at.slice(0, 10)}T12:00:00`, 'PP', { locale }),
-		dateTime: (at) => format(at, 'PP, HH:mm', { locale }),
+		dateTime: (at) => format(at, dateTime, { locale }),
 		relative: (at, now) =>
 			formatDistanceStrict(at, now, { addSuffix: true, roundingMethod: 'floor', locale }),
 		country,
 		countryNames,
-		place: (code, region = '') =>
-			[regionName(region), country(code)].filter(Boolean).join(', '),
+		region: (code) => regionName(language, code),
+		place: (code, regionCode = '') => {
+			const region = regionName(language, regionCode)
+			return region === undefined ? country(code) : place(region, country(code))
+		},
 	}
 }
 
-const FORMATS = Object.fromEntries(
-	Object.entries(LANGUAGES).map(([tag, language]) => [tag, createFormat(tag, language)]),
-) as Record<LanguageTag, Format>
+const formats: Partial<Record<LanguageTag, Format>> = {}
+
+/** Made on first use: a number format is slow to build on a phone. */
+export function formatOf(language: LanguageTag): Format {
+	formats[language] ??= createFormat(language)
+	return formats[language]
+}
 
 function onLanguageChange(listener: () => void): () => void {
 	i18n.on('languageChanged', listener)
@@ -72,7 +94,7 @@ function onLanguageChange(listener: () => void): () => void {
 }
 
 function currentFormat(): Format {
-	return FORMATS[i18n.resolvedLanguage as LanguageTag]
+	return formatOf(i18n.resolvedLanguage as LanguageTag)
 }
 
 /** Numbers, dates and place names in the current language. Cheap enough for every row. */

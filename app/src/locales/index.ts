@@ -1,23 +1,41 @@
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
+import { AppState } from 'react-native'
 import { findBestLanguageTag } from 'react-native-localize'
-import { LANGUAGES, type Language } from './languages'
+import { useLanguageChoice } from '@/stores/language'
+import type { en } from './en'
+import { LANGUAGE_TAGS, LANGUAGES, type LanguageTag } from './languages'
 
 declare module 'i18next' {
 	interface CustomTypeOptions {
-		resources: { translation: Language['catalogue'] }
+		resources: { translation: typeof en }
 	}
+}
+
+function wantedLanguage(): LanguageTag {
+	const { choice } = useLanguageChoice.getState()
+	if (choice !== 'system') return choice
+	return findBestLanguageTag(LANGUAGE_TAGS)?.languageTag ?? 'en'
 }
 
 export const i18n = createInstance()
 
 void i18n.use(initReactI18next).init({
 	resources: Object.fromEntries(
-		Object.entries(LANGUAGES).map(([tag, { catalogue }]) => [tag, { translation: catalogue }]),
+		LANGUAGE_TAGS.map((tag) => [tag, { translation: LANGUAGES[tag].catalogue }]),
 	),
-	lng: findBestLanguageTag(Object.keys(LANGUAGES))?.languageTag,
+	lng: wantedLanguage(),
 	fallbackLng: 'en',
 	initAsync: false,
 	// React draws text as text.
 	interpolation: { escapeValue: false },
 })
+
+function applyLanguage(): void {
+	const wanted = wantedLanguage()
+	if (wanted !== i18n.language) void i18n.changeLanguage(wanted)
+}
+
+useLanguageChoice.subscribe(applyLanguage)
+// Android keeps the app running while its language is changed in the phone's settings.
+AppState.addEventListener('change', applyLanguage)

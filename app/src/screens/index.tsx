@@ -1,6 +1,7 @@
 import { createStaticNavigation, type StaticParamList } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { LinkFollower } from '@/components/Scan/link-follower'
 import { RootLayout } from '@/components/Shell/root-layout'
 import { navigationTheme } from '@/configs/styling/navigation-theme'
@@ -42,5 +43,8 @@ declare global {
 const Navigation = createStaticNavigation(RootStack)
 
 export function AppNavigation(): ReactElement {
-	return <Navigation theme={navigationTheme(useThemeName())} />
+	const language = useTranslation().i18n.resolvedLanguage
+	// Navigators read their screens' titles again when the theme changes, so it carries the language.
+	const theme = { ...navigationTheme(useThemeName()), language }
+	return <Navigation theme={theme} />
 }

@@ -3,6 +3,7 @@ import { iso31662 } from 'iso-3166/2.js'
 
 export interface Region {
 	code: string
+	/** As ISO spells it, which may be unfamiliar: "Aiti" for Aichi. */
 	name: string
 }
 
@@ -12,8 +13,12 @@ export const COUNTRY_CODES: readonly string[] = [...iso31661.map(({ alpha2 }) =>
 // The data lists some 200 councils beside these, too small to make a ranking.
 const UK_NATIONS = ['GB-ENG', 'GB-NIR', 'GB-SCT', 'GB-WLS']
 
+// It also keeps Denmark's abolished counties and Luxembourg's districts, which repeat names.
+const ABOLISHED = /^(DK-\d{3}|LU-[DGL])$/
+
 const regionsByCountry = new Map<string, Region[]>(COUNTRY_CODES.map((code) => [code, []]))
 for (const { code, name, parent } of iso31662) {
+	if (ABOLISHED.test(code)) continue
 	if (parent !== 'GB' || UK_NATIONS.includes(code))
 		regionsByCountry.get(parent)?.push({ code, name })
 }
@@ -25,10 +30,6 @@ export function isCountry(code: string): boolean {
 /** The top-level ISO 3166-2 subdivisions; empty for a country that has none. */
 export function regionsOf(country: string): readonly Region[] {
 	return regionsByCountry.get(country) ?? []
-}
-
-export function regionName(code: string): string | undefined {
-	return regionsOf(code.slice(0, 2)).find((region) => region.code === code)?.name
 }
 
 export function isRegionOf(country: string, region: string): boolean {

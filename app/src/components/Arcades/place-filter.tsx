@@ -1,4 +1,4 @@
-import { regionName, regionsOf } from '@rhythm/core/rules/places'
+import { regionsOf } from '@rhythm/core/rules/places'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useMe } from '@/api/queries/account'
@@ -40,7 +40,7 @@ export function PlaceFilter(): ReactElement {
 							opens
 							testID='arcade-region'
 							icon='map-marker-outline'
-							label={regionName(region ?? '') ?? t('compete.arcades.anyRegion')}
+							label={format.region(region ?? '') ?? t('compete.arcades.anyRegion')}
 							active={region !== undefined}
 							onPress={() => setPicking('region')}
 						/>

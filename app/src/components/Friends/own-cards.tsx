@@ -19,7 +19,9 @@ function RequestsShortcut(): ReactElement | null {
 				testID='open-requests'
 				aria-label={t('friends.requestCount', { count: incoming.length })}
 				title={t('friends.requests')}
-				subtitle={incoming.map(({ player }) => player.displayName).join(', ')}
+				subtitle={incoming
+					.map(({ player }) => player.displayName)
+					.join(t('chat.group.separator'))}
 				leading={<IconDisc icon='account-clock-outline' />}
 				trailing={
 					<>

@@ -1,4 +1,4 @@
-import { regionName, regionsOf } from '@rhythm/core/rules/places'
+import { regionsOf } from '@rhythm/core/rules/places'
 import { useState, type ReactElement } from 'react'
 import { useController, type Control, type FieldError, type Path } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -56,7 +56,7 @@ export function PlaceFields<Typed extends { country: string; region?: string }, 
 					testID='region'
 					label={t('common.region')}
 					placeholder={t('common.chooseRegion')}
-					value={regionName(regionCode) ?? ''}
+					value={format.region(regionCode) ?? ''}
 					problem={problemOf(region, t('common.regionMissing'))}
 					onPress={() => setPicking('region')}
 				/>

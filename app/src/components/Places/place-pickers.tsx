@@ -3,7 +3,7 @@ import { foldForSearch } from '@rhythm/core/rules/text'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Flag, PickerSheet, type PickerOption, type PickerSheetProps } from '@/components/common'
-import { useFormat } from '@/locales/format'
+import { formatOf, useFormat } from '@/locales/format'
 
 interface PlacePickerProps extends Pick<
 	PickerSheetProps,
@@ -17,6 +17,13 @@ interface PlacePickerProps extends Pick<
 	weights?: Map<string, number>
 }
 
+const STARTS_WITH_KANJI = /^[\u4e00-\u9fff]/
+
+/** Kanji have no alphabet. They go last, by code, which lists Japan from north to south. */
+function sortKey({ label, value }: PickerOption): string {
+	return STARTS_WITH_KANJI.test(label) ? `\uffff${value}` : foldForSearch(label)
+}
+
 function arranged(
 	options: PickerOption[],
 	{ first, detailOf, weights }: PlacePickerProps,
@@ -26,7 +33,7 @@ function arranged(
 			...option,
 			detail: detailOf?.(option.value),
 			weight: option.value === first ? Infinity : (weights?.get(option.value) ?? 0),
-			order: foldForSearch(option.label),
+			order: sortKey(option),
 		}))
 		.sort((a, b) => b.weight - a.weight || (a.order < b.order ? -1 : 1))
 }
@@ -37,7 +44,7 @@ export function CountryPicker(props: PlacePickerProps): ReactElement {
 	const options = COUNTRY_CODES.map((code) => ({
 		value: code,
 		label: format.country(code),
-		aliases: [code, ...format.countryNames(code)],
+		aliases: [code, ...format.countryNames(code), formatOf('en').country(code)],
 		leading: <Flag large country={code} />,
 	}))
 	return (
@@ -53,7 +60,11 @@ export function CountryPicker(props: PlacePickerProps): ReactElement {
 export function RegionPicker(props: PlacePickerProps & { country: string }): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const options = regionsOf(props.country).map(({ code, name }) => ({ value: code, label: name }))
+	const options = regionsOf(props.country).map(({ code, name }) => ({
+		value: code,
+		label: format.region(code) ?? name,
+		aliases: [formatOf('en').region(code) ?? name, name],
+	}))
 	return (
 		<PickerSheet
 			testID='region-picker'

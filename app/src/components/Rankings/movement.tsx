@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RowText } from '@/components/common'
-import { useShortNumber } from './use-short-number'
+import { useFormat } from '@/locales/format'
 
 /** Places gained or lost in 7 days. It draws nothing for a player who stood still. */
 export function Movement({ places }: { places: number | null }): ReactElement | null {
 	const { t } = useTranslation()
-	const short = useShortNumber()
+	const { short } = useFormat()
 	if (!places) return null
 	const count = Math.abs(places)
 	return (

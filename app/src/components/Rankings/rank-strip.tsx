@@ -9,7 +9,6 @@ import { useScrub } from '@/hooks/use-scrub'
 import { useFormat } from '@/locales/format'
 import { playHaptic } from '@/services/haptics'
 import { marksOf, rankAtShare, shareOfRank } from './strip-scale'
-import { useShortNumber } from './use-short-number'
 
 export const STRIP_WIDTH = SIZE.touch
 
@@ -44,7 +43,7 @@ interface MarksProps {
 
 /** The scale, which stays as it is while the list scrolls. */
 function Marks({ total, myRank, length }: MarksProps): ReactElement[] {
-	const short = useShortNumber()
+	const { short } = useFormat()
 	const topOf = (rank: number): number => topAt(rank, total, length, LINE_HEIGHT.xs)
 	const isClearOfMe = (mark: number): boolean =>
 		myRank === null || Math.abs(topOf(mark) - topOf(myRank)) >= LINE_HEIGHT.xs

@@ -1,5 +1,4 @@
 import type { RankingRow } from '@rhythm/core/contract/rankings'
-import { regionName } from '@rhythm/core/rules/places'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/locales/format'
@@ -12,7 +11,7 @@ export function RatingRow({ row, ...props }: RowFrameProps & { row: RankingRow }
 	const { level, region = '' } = row.player
 	const facts = [
 		level !== undefined && t('rankings.level', { level }),
-		props.layout.figureBeside && regionName(region),
+		props.layout.figureBeside && format.region(region),
 	]
 	return (
 		<RankedRow

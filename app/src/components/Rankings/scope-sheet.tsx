@@ -1,5 +1,5 @@
 import type { Scope } from '@rhythm/core/contract/rankings'
-import { regionName, regionsOf } from '@rhythm/core/rules/places'
+import { regionsOf } from '@rhythm/core/rules/places'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Icon, Row, Sheet, type IconName } from '@/components/common'
@@ -64,7 +64,7 @@ export function ScopeSheet({ scope, place, onPick, onClose }: ScopeSheetProps): 
 			{option('world', t('rankings.worldHint'))}
 			{option('country', format.country(place.country))}
 			{regionsOf(place.country).length > 0 &&
-				option('region', regionName(place.region) ?? t('common.chooseRegion'))}
+				option('region', format.region(place.region) ?? t('common.chooseRegion'))}
 			{option('friends', t('rankings.friendsHint'))}
 		</Sheet>
 	)

@@ -1,5 +1,4 @@
 import type { ListQuery } from '@rhythm/core/contract/rankings'
-import { regionName } from '@rhythm/core/rules/places'
 import { useTranslation } from 'react-i18next'
 import { useMe } from '@/api/queries/account'
 import { useFormat } from '@/locales/format'
@@ -24,6 +23,6 @@ export function useRankingList(): ListQuery {
 export function useListName({ scope, country, region }: ListQuery): string {
 	const { t } = useTranslation()
 	const format = useFormat()
-	if (region) return regionName(region) ?? region
+	if (region) return format.region(region) ?? region
 	return country ? format.country(country) : t(`rankings.scope.${scope}`)
 }

@@ -6,8 +6,6 @@ export const rankings = {
 	rank: '#{{rank}}',
 	ofTotal: 'of {{total}}',
 	level: 'Lv {{level}}',
-	thousands: '{{value}}K',
-	millions: '{{value}}M',
 	players_one: '{{number}} player',
 	players_other: '{{number}} players',
 	rose_one: 'Up {{count}} place in 7 days',

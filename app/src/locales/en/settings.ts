@@ -9,6 +9,8 @@ export const settings = {
 	oldPassword: 'Current password',
 	newPassword: 'New password',
 	passwordSaved: 'Password saved',
+	language: 'Language',
+	phoneLanguage: 'Same as the phone',
 	theme: 'Theme',
 	themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark', black: 'True black' },
 	nameHidden: 'A moderator hid your name and picture. Choose another name.',

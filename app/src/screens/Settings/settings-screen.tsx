@@ -5,6 +5,7 @@ import { AccountCards } from '@/components/Settings/account-cards'
 import { CommunityCards } from '@/components/Settings/community-cards'
 import { DeleteAccountCard } from '@/components/Settings/delete-account-card'
 import { HiddenNameNotice } from '@/components/Settings/hidden-name-notice'
+import { LanguageCard } from '@/components/Settings/language-card'
 import { ServerCard } from '@/components/Settings/server-card'
 import { SignOutCard } from '@/components/Settings/sign-out-card'
 import { ThemeCard } from '@/components/Settings/theme-card'
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
 			</YStack>
 			<PrivacyCards />
 			<YStack gap='$sm'>
+				<LanguageCard />
 				<ThemeCard />
 				<ServerCard />
 			</YStack>

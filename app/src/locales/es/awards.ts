@@ -1,0 +1,26 @@
+export const awards = {
+	title: 'Logros',
+	latest: 'Últimos logros',
+	earnedWith: '{{score}} en {{song}}',
+	names: {
+		firstPlay: 'Primeros pasos',
+		ranked: 'En el ranking',
+		fullRating: 'Set completo',
+		level5: 'Nivel 5',
+		level10: 'Nivel 10',
+		level25: 'Nivel 25',
+		clear10: 'Con ritmo',
+		clear20: 'Experto',
+		gradeA: 'Primera A',
+		gradeAA: 'Primera AA',
+		gradeAAA: 'Primera AAA',
+		perfect: 'Impecable',
+	},
+	how: {
+		charts_one: 'Juega un chart',
+		charts_other: 'Juega {{count}} charts distintos',
+		xp: 'Llega a {{mark}} XP',
+		cleared: 'Saca C o mejor en dificultad {{mark}} o más',
+		score: 'Haz {{mark}} puntos o más',
+	},
+}

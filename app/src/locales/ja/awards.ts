@@ -1,0 +1,25 @@
+export const awards = {
+	title: '実績',
+	latest: '最近の実績',
+	earnedWith: '{{song}}で{{score}}点',
+	names: {
+		firstPlay: 'はじめの一歩',
+		ranked: 'ランクイン',
+		fullRating: 'フルセット',
+		level5: 'レベル5',
+		level10: 'レベル10',
+		level25: 'レベル25',
+		clear10: 'ノリノリ',
+		clear20: 'エキスパート',
+		gradeA: '初A',
+		gradeAA: '初AA',
+		gradeAAA: '初AAA',
+		perfect: '理論値',
+	},
+	how: {
+		charts_other: '{{count}}譜面をプレイ',
+		xp: '{{mark}} XPに到達',
+		cleared: '難易度{{mark}}以上でC以上',
+		score: '{{mark}}点以上を獲得',
+	},
+}
