@@ -2,38 +2,24 @@ import type { ReportTarget, TargetType } from '@rhythm/core/contract/reports'
 import { sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
+import { PLAY_STANDS, playReaches } from './activity'
 import { findVisibleMessage } from './chat'
-import { loadTitledCharts } from './charts'
-import { maySeeStatus } from './rules'
 import { loadSights } from './sights'
 
 /** Null for an official pack, and for what a deleted player left. */
 type AuthorId = string | null
 type FindAuthor = (db: Db, viewerId: string, targetId: string) => Promise<AuthorId | undefined>
 
-interface PlayRow {
-	playerId: string
-	chartId: string
-	ownerDeleted: boolean
-	onABoard: boolean
-}
-
 /** A best, or a score at an arcade, is public. Any other play shows only in the feed. */
 const authorOfPlay: FindAuthor = async (db, viewerId, playId) => {
-	const [play] = await db.rows<PlayRow>(sql`
-		select player_id as "playerId", chart_id as "chartId",
-			users.status = 'deleted' as "ownerDeleted",
-			arcade_id is not null or exists (
-				select from bests where bests.player_id = plays.player_id and play_id = plays.id
-			) as "onABoard"
-		from plays join users on users.id = player_id
-		where plays.id = ${playId} and not hidden`)
-	if (!play || (await loadTitledCharts(db, [play.chartId])).size === 0) return undefined
-	if (play.ownerDeleted) return play.onABoard ? null : undefined
-	const owner = (await loadSights(db, viewerId, [play.playerId])).get(play.playerId)
-	return owner && (play.onABoard || maySeeStatus(owner, owner.relation))
-		? play.playerId
-		: undefined
+	const [play] = await db.rows<{ authorId: AuthorId }>(sql`
+		select case when users.status = 'active' then users.id end as "authorId"
+		from plays join users on users.id = plays.player_id
+		where plays.id = ${playId} and ${PLAY_STANDS} and users.status <> 'suspended' and (
+			plays.arcade_id is not null
+			or exists (select from bests where bests.player_id = users.id and play_id = plays.id)
+			or ${playReaches(viewerId)})`)
+	return play?.authorId
 }
 
 const FIND_AUTHOR: Record<TargetType, FindAuthor> = {

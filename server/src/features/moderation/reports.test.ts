@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { deleteMe } from '@rhythm/core/contract/accounts'
 import { blockPlayer } from '@rhythm/core/contract/friends'
 import { createReport, listReports } from '@rhythm/core/contract/reports'
 import { expect, test } from 'vitest'
@@ -105,4 +106,20 @@ test('the queue pages oldest first, even while it is being worked', async () => 
 	const rest = await moderator.call(listReports, { query: { cursor: first.next } })
 	expect([...first.rows, ...rest.rows]).toEqual(all)
 	expect((await moderator.send(listReports, { query: { cursor: 'x' } })).status).toBe(400)
+})
+
+test('a play that is on no board can be reported by just those whose feed shows it', async () => {
+	const [author, reporter] = [await server.player(), await server.player()]
+	const game = await server.game(author)
+	await game.play(chart.id, 900_000)
+	const inTheOpen = await game.play(chart.id, 200)
+	await changeSettings(author, { appearOffline: true })
+	const inHiding = await game.play(chart.id, 100)
+	await changeSettings(author, { appearOffline: false })
+	expect((await sendReport(reporter, 'play', inHiding)).status).toBe(404)
+
+	await author.call(deleteMe)
+	expect((await sendReport(reporter, 'play', inHiding)).status).toBe(404)
+	await report(reporter, 'play', inTheOpen)
+	expect(await queuedOn(moderator, inTheOpen)).toMatchObject([{ author: null }])
 })
