@@ -7,3 +7,9 @@ import { type SQL, sql } from 'drizzle-orm'
 export function packLock(packId: SQL): SQL {
 	return sql`hashtextextended('pack ' || ${packId}, 0)`
 }
+
+/**
+ * The advisory lock that deletions share and the queueing of a recount takes alone. Otherwise the
+ * queue could name a player whose plays were just then being handed to another id.
+ */
+export const OWNERS_LOCK = sql.raw(`hashtext('owners of plays')`)

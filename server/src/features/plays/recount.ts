@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm'
 import { type Db, list, type Tx } from '#platform/database/db'
 import { mendWrongRows } from '#platform/database/reconcile'
-import { packLock } from './pack-lock'
+import { OWNERS_LOCK, packLock } from './pack-lock'
 import { derivedArcadeBests, derivedAwards, derivedXp, mendBests } from './rebuild'
 
 /** Works out locked players' bests, XP and awards again, from their plays that still count. */
@@ -18,6 +18,7 @@ export async function recountPlays(tx: Tx, playerIds: readonly string[]): Promis
  * idle update waits for a batch that holds a queued player, and so queues them again after it.
  */
 export async function queuePackRecount(tx: Tx, packId: string): Promise<void> {
+	await tx.rows(sql`select pg_advisory_xact_lock(${OWNERS_LOCK})`)
 	await tx.rows(sql`select pg_advisory_xact_lock(${packLock(sql`${packId}::uuid`)})`)
 	await tx.rows(sql`
 		insert into pending_recounts (player_id)
