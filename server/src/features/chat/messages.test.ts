@@ -106,11 +106,13 @@ test('reading lowers the unread count, shows to the sender and never moves back'
 	expect((await bo.socket.next('error')).code).toBe('not_found')
 })
 
-test.runIf(ON_POSTGRES)('a message reaches a socket on another process', async () => {
-	const other = await TestServer.start({ storage: server.storage })
-	onTestFinished(() => other.stop())
-	const [ann, bo] = [await talker(server), await other.player()]
-	const socket = await comeOnline(bo)
-	const message = await say(ann.socket, await startChat(ann, bo), 'across')
-	expect((await socket.next('message.new')).message).toEqual(message)
-})
+if (ON_POSTGRES) {
+	test('a message reaches a socket on another process', async () => {
+		const other = await TestServer.start({ storage: server.storage })
+		onTestFinished(() => other.stop())
+		const [ann, bo] = [await talker(server), await other.player()]
+		const socket = await comeOnline(bo)
+		const message = await say(ann.socket, await startChat(ann, bo), 'across')
+		expect((await socket.next('message.new')).message).toEqual(message)
+	})
+}

@@ -194,9 +194,8 @@ async function dropPlay(game, body, delay) {
 	sent.destroy()
 }
 
-test.runIf(ON_POSTGRES)(
-	'concurrent writers and dropped requests leave the same rankings',
-	async () => {
+if (ON_POSTGRES) {
+	test('concurrent writers and dropped requests leave the same rankings', async () => {
 		const league = await openLeague(16)
 		const steady = league.members.slice(0, 8)
 		// The clock stands still, so the order of ties does not depend on who won a race.
@@ -228,6 +227,5 @@ test.runIf(ON_POSTGRES)(
 		expect(league.naive.hiddenPacks.size).toBeGreaterThan(0)
 		league.naive.rate()
 		for (const dice of [0, 2, 3]) await expectRankings(league, dice)
-	},
-	180_000,
-)
+	}, 180_000)
+}
