@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { titledChart } from './chart'
 import { grade, id, instant, pageOf, pageQuery, score } from './fields'
-import { playerCard } from './player'
+import { cardOrDeletedPlayer } from './player'
 import { route } from './route'
 
 /** Both hold your own plays too. */
@@ -11,8 +11,7 @@ export const feedScope = z.enum(FEED_SCOPES)
 
 export const feedPlay = z.object({
 	id,
-	/** A deleted player's id is null. */
-	player: playerCard.extend({ id: id.nullable() }),
+	player: cardOrDeletedPlayer,
 	chartId: id,
 	chart: titledChart,
 	score,

@@ -81,6 +81,7 @@ export const pageQuery = z.object({
 	cursor: z.string().max(1000).optional(),
 	limit: z.coerce.number<number>().int().min(1).max(100).default(50),
 })
+export type PageQuery = z.output<typeof pageQuery>
 
 export function pageOf<Row extends z.ZodType>(
 	row: Row,

@@ -4,7 +4,7 @@ import { playerCard } from './player'
 import { route } from './route'
 import { playerStatus } from './status'
 
-export const FRIENDSHIP_STATES = ['friend', 'incoming', 'outgoing', 'none'] as const
+const FRIENDSHIP_STATES = ['friend', 'incoming', 'outgoing', 'none'] as const
 export type FriendshipState = (typeof FRIENDSHIP_STATES)[number]
 
 export const friend = playerStatus.extend({

@@ -7,7 +7,7 @@ import { playerCard } from './player'
 import { route } from './route'
 
 export const MAX_ARCHIVE_BYTES = 200_000_000
-export const MAX_REASON_LENGTH = 500
+const MAX_REASON_LENGTH = 500
 export const MAX_CHARTS_IN_PACK = 20_000
 
 export const SKIP_REASONS = ['damaged', 'too_large', 'no_tempo', 'too_long', 'no_charts'] as const

@@ -26,13 +26,13 @@ export type Scope = (typeof SCOPES)[number]
 export const board = z.object({ type: z.enum(BOARD_TYPES), padOnly: z.boolean() })
 export type Board = z.input<typeof board>
 
-export const boardQuery = z.object({
+const boardQuery = z.object({
 	type: z.enum(BOARD_TYPES).default('all'),
 	padOnly: flag.default(false),
 })
 
 /** `country` and `region` default to the viewer's own. */
-export const listQuery = boardQuery.extend({
+const listQuery = boardQuery.extend({
 	scope: z.enum(SCOPES).default('world'),
 	country: country.optional(),
 	region: region.optional(),

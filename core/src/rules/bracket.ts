@@ -9,7 +9,7 @@ export interface BracketMatch {
 	walkover: boolean
 }
 
-export function roundsFor(entrants: number): number {
+function roundsFor(entrants: number): number {
 	return entrants < 2 ? 0 : Math.ceil(Math.log2(entrants))
 }
 

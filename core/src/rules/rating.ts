@@ -4,7 +4,7 @@ export const COUNTED_BESTS = 30
 export const BESTS_TO_RANK = 5
 
 /** A rating is held as a whole number of steps, each 0.0001, so that no sum is ever rounded. */
-export const STEPS_PER_RATING = 10_000
+const STEPS_PER_RATING = 10_000
 export const MAX_RATING_STEPS = MAX_DIFFICULTY * STEPS_PER_RATING
 export const POINTS_PER_STEP = MAX_SCORE / STEPS_PER_RATING
 

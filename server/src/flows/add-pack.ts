@@ -1,6 +1,9 @@
+import type { createOfficialPack, Pack } from '@rhythm/core/contract/library'
+import type { ParsedInput } from '@rhythm/core/contract/route'
 import { lockCaller } from '#features/accounts/lock'
 import { readArchive } from '#features/library/archive/read-archive'
 import { createPack } from '#features/library/create-pack'
+import type { PackRow } from '#features/library/pack-access'
 import { loadSharedPack, type SharedPack } from '#features/library/shared-packs'
 import { requireRoomForPack } from '#features/library/upload-quota'
 import type { StoredFile } from '#platform/media/media'
@@ -11,6 +14,20 @@ export interface PackUpload {
 	description: string
 	coverKey?: string
 	archive: StoredFile
+}
+
+function officialFrom(publishedAt: Date): Pick<PackRow, 'official' | 'status' | 'publishedAt'> {
+	return { official: true, status: 'published', publishedAt }
+}
+
+export function addCataloguePack(
+	{ transact, clock }: Platform,
+	{ songs, ...details }: ParsedInput<typeof createOfficialPack>['body'],
+): Promise<Pack> {
+	const createdAt = clock.now()
+	return transact((tx) =>
+		createPack(tx, { ...details, ...officialFrom(createdAt), createdAt }, songs),
+	)
 }
 
 /** A player's pack waits for review. One with no author is official, and is published at once. */
@@ -28,7 +45,7 @@ export async function addPack(
 		const createdAt = platform.clock.now()
 		const origin = authorId
 			? ({ authorId, official: false, status: 'pending' } as const)
-			: ({ official: true, status: 'published', publishedAt: createdAt } as const)
+			: officialFrom(createdAt)
 		const file = { archiveKey: archive.key, archiveBytes: archive.bytes, skipped }
 		const { id } = await createPack(tx, { ...details, ...origin, ...file, createdAt }, songs)
 		return loadSharedPack(tx, id)

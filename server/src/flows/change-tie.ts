@@ -1,8 +1,8 @@
-import { type AccountStatus, lockPlayers } from '#features/accounts/lock'
+import { type AccountStatus, lockCaller } from '#features/accounts/lock'
 import type { Pair } from '#features/friends/friendships'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
-import { invalidInput, unauthorized } from '#platform/refusal'
+import { invalidInput } from '#platform/refusal'
 
 /** Locks both players, so that crossing requests, blocks and deletions take turns. */
 export function changeTie<Result>(
@@ -13,8 +13,7 @@ export function changeTie<Result>(
 ): Promise<Result> {
 	if (otherId === playerId) throw invalidInput('playerId', 'This is you. Choose another player.')
 	return transact(async (tx) => {
-		const statuses = await lockPlayers(tx, [playerId, otherId])
-		if (statuses.get(playerId) !== 'active') throw unauthorized()
+		const statuses = await lockCaller(tx, playerId, otherId)
 		return change(tx, { playerId, otherId }, statuses.get(otherId) ?? 'deleted')
 	})
 }

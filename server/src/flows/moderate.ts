@@ -1,10 +1,8 @@
-import type { createReport, Resolution, TargetType } from '@rhythm/core/contract/reports'
-import type { ParsedInput } from '@rhythm/core/contract/route'
-import { type AccountStatus, lockPlayers } from '#features/accounts/lock'
+import type { Resolution, TargetType } from '@rhythm/core/contract/reports'
+import { lockCaller } from '#features/accounts/lock'
 import { hideMessage } from '#features/chat/messages'
 import { recordAction } from '#features/moderation/actions'
 import {
-	addReport,
 	alreadyResolved,
 	closeReportsOn,
 	loadOpenReport,
@@ -13,8 +11,7 @@ import {
 } from '#features/moderation/reports'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
-import { invalidInput, notFound, Refusal, unauthorized } from '#platform/refusal'
-import { requireVisibleTarget } from '#visibility/report-targets'
+import { notFound, Refusal } from '#platform/refusal'
 import { hidePlayer } from './hide-player'
 import { hidePack, hidePlay } from './hide-scores'
 import { liftSuspension, suspendPlayer } from './suspend-player'
@@ -24,34 +21,6 @@ const HIDE: Record<TargetType, (tx: Tx, targetId: string) => Promise<void>> = {
 	message: hideMessage,
 	pack: hidePack,
 	play: hidePlay,
-}
-
-/** Gives the other player's status. Of two moderators who suspend each other, one is refused. */
-async function lockCallerWith(
-	tx: Tx,
-	callerId: string,
-	otherId: string | null,
-): Promise<AccountStatus | undefined> {
-	const statuses = await lockPlayers(tx, [callerId, otherId ?? callerId])
-	if (statuses.get(callerId) !== 'active') throw unauthorized()
-	return otherId === null ? undefined : statuses.get(otherId)
-}
-
-export function fileReport(
-	{ transact, clock }: Platform,
-	reporterId: string,
-	report: ParsedInput<typeof createReport>['body'],
-): Promise<string> {
-	if (report.targetId === reporterId)
-		throw invalidInput('targetId', 'You cannot report yourself.')
-	return transact(async (tx) => {
-		await lockCallerWith(tx, reporterId, await requireVisibleTarget(tx, reporterId, report))
-		await lockTarget(tx, report)
-		// It may have been hidden, or its author deleted, while this waited.
-		const authorId = await requireVisibleTarget(tx, reporterId, report)
-		const note = report.note || null
-		return addReport(tx, { ...report, note, reporterId, authorId, createdAt: clock.now() })
-	})
 }
 
 /** Keeps the order of locks that a play takes: its pack, then the rankings. */
@@ -76,7 +45,8 @@ export function resolveReports(
 ): Promise<number> {
 	return transact(async (tx) => {
 		const unlocked = await loadOpenReport(tx, reportId)
-		await lockCallerWith(tx, moderatorId, unlocked.authorId)
+		// Of two moderators who suspend each other, one is refused here.
+		await lockCaller(tx, moderatorId, unlocked.authorId)
 		await lockTarget(tx, unlocked)
 		const report = await loadOpenReport(tx, reportId)
 		const { targetType, targetId, authorId: playerId } = report
@@ -103,7 +73,7 @@ export function readmitPlayer(
 	playerId: string,
 ): Promise<void> {
 	return transact(async (tx) => {
-		const status = await lockCallerWith(tx, moderatorId, playerId)
+		const status = (await lockCaller(tx, moderatorId, playerId)).get(playerId)
 		if (status === 'active') throw alreadyResolved()
 		if (status !== 'suspended') throw notFound('player')
 		const takenAt = clock.now()

@@ -1,7 +1,7 @@
-import { lockPlayers } from '#features/accounts/lock'
+import { lockCaller } from '#features/accounts/lock'
 import { createGroup, openDirectChat } from '#features/chat/membership'
 import type { Platform } from '#platform/platform'
-import { invalidInput, unauthorized } from '#platform/refusal'
+import { invalidInput } from '#platform/refusal'
 
 /** Locks every member, so that a block, a deletion or the same chat opened from its other end waits. */
 export function startConversation(
@@ -13,8 +13,7 @@ export function startConversation(
 	const [partnerId] = otherIds
 	if (!partnerId) throw invalidInput('memberIds', 'This is you. Choose another player.')
 	return transact(async (tx) => {
-		const statuses = await lockPlayers(tx, [playerId, ...otherIds])
-		if (statuses.get(playerId) !== 'active') throw unauthorized()
+		await lockCaller(tx, playerId, ...otherIds)
 		return otherIds.length === 1
 			? openDirectChat(tx, playerId, partnerId, clock.now())
 			: createGroup(tx, playerId, otherIds, clock.now())

@@ -5,7 +5,12 @@ export function encodeCursor(position: unknown): string {
 	return Buffer.from(JSON.stringify(position)).toString('base64url')
 }
 
-export function decodeCursor<Position>(shape: z.ZodType<Position>, cursor: string): Position {
+/** Undefined for the first page, which has no cursor. */
+export function decodeCursor<Position>(
+	shape: z.ZodType<Position>,
+	cursor: string | undefined,
+): Position | undefined {
+	if (!cursor) return undefined
 	try {
 		return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()))
 	} catch {

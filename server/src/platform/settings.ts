@@ -5,7 +5,7 @@ import { z } from 'zod'
 import { OperatorError } from './refusal'
 import { randomSecret } from './tokens'
 
-export const DEFAULT_DATA_DIR = envPaths('rhythm-companion', { suffix: '' }).data
+const DEFAULT_DATA_DIR = envPaths('rhythm-companion', { suffix: '' }).data
 
 function wholeNumber(min: number, max: number): z.ZodType<number> {
 	const expected = `must be a whole number from ${min} to ${max}`

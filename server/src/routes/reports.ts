@@ -1,7 +1,8 @@
 import * as api from '@rhythm/core/contract/reports'
 import { loadActions, loadSuspensions } from '#features/moderation/actions'
 import { loadQueue } from '#features/moderation/queue'
-import { fileReport, readmitPlayer, resolveReports } from '#flows/moderate'
+import { fileReport } from '#flows/file-report'
+import { readmitPlayer, resolveReports } from '#flows/moderate'
 import type { Edge } from './edge/edge'
 
 export function reportRoutes(edge: Edge): void {

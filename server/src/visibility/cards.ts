@@ -2,7 +2,7 @@ import type { Visibility } from '@rhythm/core/contract/fields'
 import type { ListedOrDeletedPlayer, ListedPlayer, PlayerCard } from '@rhythm/core/contract/player'
 import { DELETED_PLAYER_NAME } from '@rhythm/core/rules/display-name'
 import { levelOf } from '@rhythm/core/rules/scoring'
-import { sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
 import { mediaUrl } from '#platform/media-url'
@@ -21,11 +21,22 @@ export interface ListedRow extends CardRow {
 	profileVisibility: Visibility
 }
 
+/** Selects a `CardRow` from a query that joins `profiles`. */
+export const CARD_COLUMNS = sql.raw(
+	'profiles.player_id as "playerId", display_name as "displayName", avatar_key as "avatarKey"',
+)
+
+/** An expression that gives a player's `CardRow`, or null once they are deleted. */
+export function cardRowOf(player: SQL): SQL {
+	return sql`(select to_json(card) from (
+		select ${CARD_COLUMNS} from profiles where profiles.player_id = ${player}
+	) as card)`
+}
+
 /** Selects a `ListedRow` from a query that joins `profiles`. */
-export const LISTED_COLUMNS = sql.raw(`
-	profiles.player_id as "playerId", display_name as "displayName", avatar_key as "avatarKey",
+export const LISTED_COLUMNS = sql`${CARD_COLUMNS},
 	profiles.country, profiles.region, profile_visibility as "profileVisibility",
-	coalesce((select xp from progress where progress.player_id = profiles.player_id), 0) as xp`)
+	coalesce((select xp from progress where progress.player_id = profiles.player_id), 0) as xp`
 
 export const DELETED_PLAYER: ListedOrDeletedPlayer = {
 	id: null,
@@ -45,13 +56,14 @@ export function toListed(row: ListedRow): ListedPlayer {
 	return Object.assign(toCard(row), { country, region, level: levelOf(row.xp) })
 }
 
-/** Deleted players are absent from the map. */
-export async function loadListed(
+/** Gives a look-up for the players that a page names. It finds no deleted player. */
+export async function loadCards(
 	db: Db,
-	ids: readonly string[],
-): Promise<Map<string, ListedPlayer>> {
-	const rows = await db.rows<ListedRow>(
-		sql`select ${LISTED_COLUMNS} from profiles where player_id = any(${idList(ids)})`,
-	)
-	return new Map(rows.map((row) => [row.playerId, toListed(row)]))
+	ids: readonly (string | null)[],
+): Promise<(id: string | null) => PlayerCard | null> {
+	const rows = await db.rows<CardRow>(sql`
+		select ${CARD_COLUMNS} from profiles
+		where player_id = any(${idList(ids.filter((id) => id !== null))})`)
+	const cards = new Map<string | null, PlayerCard>(rows.map((row) => [row.playerId, toCard(row)]))
+	return (id) => cards.get(id) ?? null
 }

@@ -2,16 +2,16 @@ import type { message } from '@rhythm/core/contract/chat'
 import { type SQL, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Db } from '#platform/database/db'
-import { type CardRow, toCard } from './cards'
+import { CARD_COLUMNS, type CardRow, toCard } from './cards'
 import { maySeeStatus, type Privacy, type Relation } from './rules'
 
 export type ServedMessage = z.output<typeof message>
 export type MessageRow = Omit<ServedMessage, 'senderId' | 'sender'> & CardRow
 
 /** Selects a `MessageRow` from `messages` joined to its sender's `profiles`. */
-export const MESSAGE_COLUMNS = sql.raw(`
+export const MESSAGE_COLUMNS = sql`
 	messages.id, messages.conversation_id as "conversationId", seq, text, sent_at as "sentAt",
-	sender_id as "playerId", display_name as "displayName", avatar_key as "avatarKey"`)
+	${CARD_COLUMNS}`
 
 export function toMessage(row: MessageRow): ServedMessage {
 	const { id, conversationId, seq, text, sentAt } = row

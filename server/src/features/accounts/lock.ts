@@ -23,6 +23,13 @@ export async function lockCallers(tx: Tx, playerIds: readonly string[]): Promise
 	if (playerIds.some((id) => statuses.get(id) !== 'active')) throw unauthorized()
 }
 
-export function lockCaller(tx: Tx, playerId: string): Promise<void> {
-	return lockCallers(tx, [playerId])
+/** Locks the caller with the other players that their step concerns, and gives each one's status. */
+export async function lockCaller(
+	tx: Tx,
+	playerId: string,
+	...otherIds: (string | null)[]
+): Promise<Map<string, AccountStatus>> {
+	const statuses = await lockPlayers(tx, [playerId, ...otherIds.filter((id) => id !== null)])
+	if (statuses.get(playerId) !== 'active') throw unauthorized()
+	return statuses
 }

@@ -62,7 +62,7 @@ export async function loadFeed(
 	viewerId: string,
 	{ scope, cursor, limit }: ParsedInput<typeof listActivity>['query'],
 ): Promise<ServedAnswer<typeof listActivity>> {
-	const last = cursor ? decodeCursor(position, cursor) : undefined
+	const last = decodeCursor(position, cursor)
 	const page = (scope === 'friends' ? friendsPlays : everyonesPlays)({
 		viewerId,
 		candidate: sql`${PLAY_STANDS} ${last && sql`and (played_at, plays.id) < (${last[0]}, ${last[1]})`}`,

@@ -2,7 +2,7 @@ import type { feedPlay } from '@rhythm/core/contract/activity'
 import { gradeOf } from '@rhythm/core/rules/scoring'
 import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
-import { type CardRow, DELETED_PLAYER, toCard } from '#visibility/cards'
+import { type CardRow, cardRowOf, DELETED_PLAYER, toCard } from '#visibility/cards'
 import {
 	TITLED_CHART_COLUMNS,
 	TITLED_CHARTS,
@@ -21,10 +21,7 @@ export interface PlayRow extends Pick<ServedPlay, 'id' | 'score' | 'playedAt'> {
 /** Selects a `PlayRow` from `plays`. */
 export const PLAY_COLUMNS = sql`
 	plays.id, plays.score, plays.played_at as "playedAt",
-	(select to_json(card) from (
-		select player_id as "playerId", display_name as "displayName", avatar_key as "avatarKey"
-		from profiles where profiles.player_id = plays.player_id
-	) as card) as card,
+	${cardRowOf(sql`plays.player_id`)} as card,
 	(select to_json(chart) from (
 		select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS} where charts.id = plays.chart_id
 	) as chart) as chart`

@@ -8,6 +8,7 @@ import { z } from 'zod'
 import { before } from '#platform/clock'
 import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only } from '#platform/database/db'
+import { wordPatterns } from '#platform/database/like'
 import { notFound } from '#platform/refusal'
 import { arcades } from '#schema/arcades'
 import { loadUpcomingEvents } from './calendar'
@@ -28,17 +29,11 @@ export async function addArcade(
 	return only(await db.insert(arcades).values(row).returning({ id: arcades.id }))
 }
 
-/** Each typed word must be in the name, in any order. */
-function wordPatterns(typed: string): string[] {
-	const words = foldForSearch(typed).split(/\s+/)
-	return words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
-}
-
 export async function findArcades(
 	db: Db,
 	{ search, country, region, cursor, limit }: ParsedInput<typeof listArcades>['query'],
 ): Promise<Page> {
-	const last = cursor ? decodeCursor(position, cursor) : undefined
+	const last = decodeCursor(position, cursor)
 	// Planned anew for each call: a kept plan would sort every match of a common word.
 	const found = await db
 		.select({
@@ -52,7 +47,7 @@ export async function findArcades(
 		.from(arcades)
 		.where(
 			and(
-				...(search ? wordPatterns(search) : []).map((word) =>
+				...(search ? wordPatterns(foldForSearch(search)) : []).map((word) =>
 					like(arcades.searchKey, word),
 				),
 				country ? eq(arcades.country, country) : undefined,

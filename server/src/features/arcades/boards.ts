@@ -8,7 +8,7 @@ import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { HIGHEST_ID } from '#platform/database/id-range'
 import { notFound } from '#platform/refusal'
-import { type CardRow, DELETED_PLAYER, toCard } from '#visibility/cards'
+import { CARD_COLUMNS, type CardRow, DELETED_PLAYER, toCard } from '#visibility/cards'
 import { loadTitledCharts } from '#visibility/charts'
 import { maySeeProfile, type Privacy, type Relation } from '#visibility/rules'
 import { relationOf } from '#visibility/sights'
@@ -26,8 +26,7 @@ type ScoreRow = { chartId: string; difficulty: number; score: number } & (
 /** Reads rows of `arcade_bests`, each with its player and how the viewer stands to them. */
 function loadScores(db: Db, viewerId: string, bests: SQL): Promise<ScoreRow[]> {
 	return db.rows(sql`
-		select chart_id as "chartId", difficulty, score, profiles.player_id as "playerId",
-			display_name as "displayName", avatar_key as "avatarKey",
+		select chart_id as "chartId", difficulty, score, ${CARD_COLUMNS},
 			profile_visibility as "profileVisibility",
 			${relationOf(sql`${viewerId}`, sql`best.player_id`)} as relation
 		from (${bests}) as best left join profiles using (player_id) order by ${BOARD_ORDER}`)
@@ -47,7 +46,7 @@ export async function loadBoards(
 	viewerId: string,
 	{ params, query: { cursor, limit } }: ParsedInput<typeof listArcadeBoards>,
 ): Promise<ServedAnswer<typeof listArcadeBoards>> {
-	const last = cursor ? decodeCursor(position, cursor) : [MAX_DIFFICULTY, HIGHEST_ID]
+	const last = decodeCursor(position, cursor) ?? [MAX_DIFFICULTY, HIGHEST_ID]
 	const topAfter = (board: SQL): SQL => sql`(
 		select * from arcade_bests
 		where arcade_id = ${params.id} and listed and (difficulty, chart_id) < (${board})

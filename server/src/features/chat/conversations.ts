@@ -4,7 +4,7 @@ import {
 	MAX_UNREAD,
 	NAMED_MEMBERS,
 } from '@rhythm/core/contract/chat'
-import { id, instant, type pageQuery } from '@rhythm/core/contract/fields'
+import { id, instant, type PageQuery } from '@rhythm/core/contract/fields'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
@@ -56,10 +56,10 @@ function otherMembers(viewer: SQL, conversation: SQL): SQL {
 export async function loadConversations(
 	db: Db,
 	viewerId: string,
-	{ cursor, limit }: z.output<typeof pageQuery>,
+	{ cursor, limit }: PageQuery,
 ): Promise<ServedAnswer<typeof listConversations>> {
 	const viewer = sql`${viewerId}`
-	const [time, chatId] = cursor ? decodeCursor(position, cursor) : []
+	const [time, chatId] = decodeCursor(position, cursor) ?? []
 	const found = await db.rows<ChatRow & (MessageRow | { id: null })>(sql`
 		with mine as materialized (
 			select * from (

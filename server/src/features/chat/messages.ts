@@ -1,4 +1,4 @@
-import type { pageQuery } from '@rhythm/core/contract/fields'
+import type { PageQuery } from '@rhythm/core/contract/fields'
 import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Clock } from '#platform/clock'
@@ -61,9 +61,9 @@ export async function storeMessage(
 export async function loadMessages(
 	db: Db,
 	seat: Seat,
-	{ cursor, limit }: z.output<typeof pageQuery>,
+	{ cursor, limit }: PageQuery,
 ): Promise<{ rows: ServedMessage[]; next: string | null }> {
-	const before = cursor ? decodeCursor(z.int32(), cursor) : PAST_EVERY_SEQ
+	const before = decodeCursor(z.int32(), cursor) ?? PAST_EVERY_SEQ
 	await requireChat(db, seat)
 	const rows = await db.rows<MessageRow>(sql`
 		select ${MESSAGE_COLUMNS} from (

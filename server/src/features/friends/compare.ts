@@ -3,7 +3,7 @@ import type { Answer } from '@rhythm/core/contract/route'
 import { gradeOf } from '@rhythm/core/rules/scoring'
 import { sql } from 'drizzle-orm'
 import { z } from 'zod'
-import { difficulty, id } from '@rhythm/core/contract/fields'
+import { difficulty, id, type PageQuery } from '@rhythm/core/contract/fields'
 import { decodeCursor, toPage } from '#platform/cursor'
 import { only } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
@@ -33,9 +33,9 @@ function toCompared({ mine, theirs, ...chart }: SharedRow): ComparedChart {
 export async function compare(
 	{ db, clock }: Platform,
 	{ playerId, otherId }: Pair,
-	{ cursor, limit }: { cursor?: string; limit: number },
+	{ cursor, limit }: PageQuery,
 ): Promise<Answer<typeof comparePlayer>> {
-	const after = cursor ? decodeCursor(position, cursor) : undefined
+	const after = decodeCursor(position, cursor)
 	await requireVisibleProfile(db, playerId, otherId)
 	const subjects = await loadSubjects(db, [playerId, otherId], clock.now())
 	const [me, them] = [subjects.get(playerId), subjects.get(otherId)]

@@ -2,6 +2,7 @@ import type { ListedPlayer } from '@rhythm/core/contract/player'
 import { foldForSearch } from '@rhythm/core/rules/text'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
+import { likeLiteral } from '#platform/database/like'
 import { LISTED_COLUMNS, type ListedRow, toListed } from '#visibility/cards'
 
 const MAX_FOUND = 30
@@ -25,7 +26,7 @@ export async function findPlayers(
 	const startsWith = sql`search_key >= ${key} and search_key < ${key + LAST_CODE_POINT}`
 	const found = await find(sql`${startsWith} order by search_key`, MAX_FOUND)
 	if (found.length < MAX_FOUND && HAS_TRIGRAM.test(key)) {
-		const pattern = `%${key.replace(/[\\%_]/g, '\\$&')}%`
+		const pattern = `%${likeLiteral(key)}%`
 		// Unsorted, so that the search can stop at the limit however many names match.
 		const holding = await find(
 			sql`search_key like ${pattern} and not (${startsWith})`,

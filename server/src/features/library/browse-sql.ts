@@ -2,7 +2,7 @@ import type { Source } from '@rhythm/core/contract/library'
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import { type SQL, sql } from 'drizzle-orm'
 import { mediaUrl } from '#platform/media-url'
-import { type CardRow, toCard } from '#visibility/cards'
+import { type CardRow, cardRowOf, toCard } from '#visibility/cards'
 
 export interface CreditsRow {
 	coverKey: string | null
@@ -10,10 +10,9 @@ export interface CreditsRow {
 }
 
 /** Selects a `CreditsRow` from `packs`. */
-export const CREDITS_COLUMNS = sql.raw(`
+export const CREDITS_COLUMNS = sql`
 	case when packs.status <> 'hidden' then packs.cover_key end as "coverKey",
-	(select json_build_object('playerId', player_id, 'displayName', display_name, 'avatarKey', avatar_key)
-		from profiles where player_id = packs.author_id) as author`)
+	${cardRowOf(sql`packs.author_id`)} as author`
 
 export function toCredits(row: CreditsRow): { coverUrl: string | null; author: PlayerCard | null } {
 	return { coverUrl: mediaUrl(row.coverKey), author: row.author && toCard(row.author) }

@@ -22,7 +22,7 @@ export async function findCharts(
 	query: ParsedInput<typeof listCharts>['query'],
 ): Promise<ServedAnswer<typeof listCharts>> {
 	const { cursor, limit, source, difficulty: level, length, bpm } = query
-	const start = cursor ? decodeCursor(position, cursor) : undefined
+	const start = decodeCursor(position, cursor)
 	const wanted = and(
 		publishedBy(source),
 		level && sql`charts.difficulty between ${level[0]}::int and ${level[1]}::int`,

@@ -6,6 +6,7 @@ import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, list } from '#platform/database/db'
+import { wordPatterns } from '#platform/database/like'
 import { CREDITS_COLUMNS, type CreditsRow, publishedBy, toCredits } from './browse-sql'
 
 /** What the trigram index serves, whatever the database's locale. */
@@ -19,9 +20,7 @@ type PackRow = Omit<ListedPack, 'coverUrl' | 'author'> & CreditsRow & { publishe
 function holdsWords(typed: string): SQL | null {
 	const key = foldForSearch(typed)
 	if (key === '') return null
-	const words = [...new Set(key.split(/\s+/))]
-	const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
-	const everyWord = sql`search_key like all(${list(patterns)})`
+	const everyWord = sql`search_key like all(${list(wordPatterns(key))})`
 	const [longest] = key.match(INDEXED_RUNS)?.sort((a, b) => b.length - a.length) ?? []
 	return longest ? sql`search_key like ${`%${longest}%`} and ${everyWord}` : everyWord
 }
@@ -30,7 +29,7 @@ export async function findPacks(
 	db: Db,
 	{ cursor, limit, search, source }: ParsedInput<typeof listPacks>['query'],
 ): Promise<ServedAnswer<typeof listPacks>> {
-	const start = cursor && decodeCursor(position, cursor)
+	const start = decodeCursor(position, cursor)
 	const match = holdsWords(search)
 	const foundSong = match
 		? sql`(select json_build_object('id', id, 'title', title, 'artist', artist) from songs

@@ -6,7 +6,7 @@ import { packs } from '#schema/library'
 
 export type PackRow = typeof packs.$inferSelect
 
-interface Viewer {
+export interface Viewer {
 	playerId: string
 	role: Role
 }

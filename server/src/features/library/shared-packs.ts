@@ -1,4 +1,4 @@
-import { id, instant, type pageQuery } from '@rhythm/core/contract/fields'
+import { id, instant, type PageQuery } from '@rhythm/core/contract/fields'
 import type { getPackReview, listMyPacks } from '@rhythm/core/contract/pack-sharing'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm'
@@ -12,7 +12,6 @@ import { toCard } from '#visibility/cards'
 
 export type SharedPack = ServedAnswer<typeof getPackReview>
 type Page = ServedAnswer<typeof listMyPacks>
-type PageQuery = z.output<typeof pageQuery>
 
 const SUBMITTED_AT = sql`coalesce(${packs.editedAt}, ${packs.createdAt})`
 const position = z.tuple([instant, id])
@@ -50,7 +49,7 @@ async function loadPage(
 	{ cursor, limit }: PageQuery,
 	order: typeof asc,
 ): Promise<Page> {
-	const start = cursor ? decodeCursor(position, cursor) : undefined
+	const start = decodeCursor(position, cursor)
 	const beyond = order === asc ? sql`>` : sql`<`
 	const rest = start && sql`(${SUBMITTED_AT}, ${packs.id}) ${beyond} (${start[0]}, ${start[1]})`
 	const rows = await loadSummaries(db, and(where, rest), limit + 1, order)

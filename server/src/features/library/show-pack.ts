@@ -1,4 +1,3 @@
-import type { Role } from '@rhythm/core/contract/fields'
 import type { Pack, PackDetail, Song, SongDetail } from '@rhythm/core/contract/library'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
@@ -6,9 +5,7 @@ import { mediaUrl } from '#platform/media-url'
 import { notFound } from '#platform/refusal'
 import { NAMED_BY_SCORES } from '#visibility/charts'
 import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './browse-sql'
-
-/** Null for a game. */
-type Viewer = { playerId: string; role: Role } | null
+import type { Viewer } from './pack-access'
 
 const SONG = sql.raw(`json_build_object(
 	'id', songs.id, 'title', songs.title, 'artist', artist,
@@ -19,12 +16,13 @@ const SONG = sql.raw(`json_build_object(
 		) order by position) from charts where song_id = songs.id
 	))`)
 
-function visibleTo(viewer: Viewer): SQL {
+/** A game has no `viewer`. */
+function visibleTo(viewer?: Viewer): SQL {
 	if (viewer?.role === 'moderator') return sql`true`
 	return sql`(packs.status = 'published' or packs.author_id = ${viewer?.playerId ?? null})`
 }
 
-export async function showPack(db: Db, packId: string, viewer: Viewer): Promise<PackDetail> {
+export async function showPack(db: Db, packId: string, viewer?: Viewer): Promise<PackDetail> {
 	const [row] = await db.rows<Pack & CreditsRow>(sql`
 		select id, title, description, status, official, ${CREDITS_COLUMNS},
 			(select json_agg(${SONG} order by position) from songs where pack_id = packs.id) as songs
@@ -35,7 +33,7 @@ export async function showPack(db: Db, packId: string, viewer: Viewer): Promise<
 }
 
 /** A song that scores may name stays visible, though its pack's title and cover do not. */
-export async function showSong(db: Db, songId: string, viewer: Viewer): Promise<SongDetail> {
+export async function showSong(db: Db, songId: string, viewer?: Viewer): Promise<SongDetail> {
 	const [row] = await db.rows<
 		CreditsRow & { song: Song; id: string; title: string; visible: boolean | null }
 	>(sql`

@@ -1,12 +1,13 @@
+import type { PageQuery } from '@rhythm/core/contract/fields'
 import type { listModeratorActions, listSuspensions } from '@rhythm/core/contract/reports'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm'
-import { toPage } from '#platform/cursor'
+import { z } from 'zod'
+import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only, type Tx } from '#platform/database/db'
 import { profiles, users } from '#schema/accounts'
 import { moderatorActions } from '#schema/moderation'
-import { toCard } from '#visibility/cards'
-import { loadCards, type PageQuery, seqOf } from './paging'
+import { loadCards, toCard } from '#visibility/cards'
 
 const IS_LATEST_SUSPENSION = sql`moderator_actions.seq = (
 	select max(seq) from moderator_actions other
@@ -20,7 +21,7 @@ export async function recordAction(
 }
 
 function beforeCursor(query: PageQuery): SQL | undefined {
-	const seq = seqOf(query)
+	const seq = decodeCursor(z.int32(), query.cursor)
 	return seq === undefined ? undefined : lt(moderatorActions.seq, seq)
 }
 

@@ -1,10 +1,12 @@
+import type { PageQuery } from '@rhythm/core/contract/fields'
 import type { listReports } from '@rhythm/core/contract/reports'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm'
-import { toPage } from '#platform/cursor'
+import { z } from 'zod'
+import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { reports } from '#schema/moderation'
-import { loadCards, type PageQuery, seqOf } from './paging'
+import { loadCards } from '#visibility/cards'
 import { loadReportedContent } from './reported-content'
 
 const OPEN_COUNT = sql<number>`(
@@ -18,7 +20,12 @@ export async function loadQueue(
 	const found = await db
 		.select({ ...getTableColumns(reports), openCount: OPEN_COUNT })
 		.from(reports)
-		.where(and(eq(reports.status, 'open'), gt(reports.seq, seqOf(query) ?? 0)))
+		.where(
+			and(
+				eq(reports.status, 'open'),
+				gt(reports.seq, decodeCursor(z.int32(), query.cursor) ?? 0),
+			),
+		)
 		.orderBy(reports.seq)
 		.limit(query.limit + 1)
 	const { rows, next } = toPage(found, query.limit, ({ seq }) => seq)

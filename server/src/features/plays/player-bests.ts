@@ -19,7 +19,7 @@ export async function loadPlayerBests(
 	playerId: string,
 	{ cursor, limit }: ParsedInput<typeof listPlayerBests>['query'],
 ): Promise<ServedAnswer<typeof listPlayerBests>> {
-	const last = cursor ? decodeCursor(position, cursor) : undefined
+	const last = decodeCursor(position, cursor)
 	const found = await db.rows<TitledBestRow>(sql`
 		select ${TITLED_BEST_COLUMNS} from ${TITLED_BESTS}
 		where player_id = ${playerId} and not pad_only

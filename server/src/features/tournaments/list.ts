@@ -32,7 +32,7 @@ export async function loadTournaments(
 	viewerId: string | null,
 	{ cursor, limit }: ParsedInput<typeof listTournaments>['query'],
 ): Promise<Page> {
-	const last = cursor && decodeCursor(position, cursor)
+	const last = decodeCursor(position, cursor)
 	const found = await db.rows<Page['rows'][number] & { prominence: number }>(sql`
 		select id, name, status, starts_at as "startsAt", entrant_count as "entrantCount", prominence,
 			exists (

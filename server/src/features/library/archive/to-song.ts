@@ -1,11 +1,10 @@
-import type { NewSong } from '@rhythm/core/contract/library'
+import { MAX_BPM, MAX_LENGTH_SEC, type NewSong } from '@rhythm/core/contract/library'
 import { MAX_DIFFICULTY, MIN_DIFFICULTY } from '@rhythm/core/rules/scoring'
 import { isLights, type Simfile, type SimfileChart } from '../simfile/simfile'
 import { Unreadable } from '../simfile/unreadable'
 
 const PAD_STEPS = /^(dance|pump|techno|ez2|smx|ds3ddx|para|maniax)-/i
 const MAX_TEXT = 200
-const MAX_SECONDS = 86_400
 const MAX_FIGURE = 1_000_000
 
 type ReadChart = NewSong['charts'][number] & { label: string; clampedFrom: number | null }
@@ -39,13 +38,13 @@ export function toSong(simfile: Simfile, otherNames: string[]): ReadSong {
 		(chart) => chart.noteCount > 0 && !isLights(chart.stepsType),
 	)
 	if (playable.length === 0 || simfile.lengthSec === null) throw new Unreadable('no_charts')
-	if (!(simfile.lengthSec <= MAX_SECONDS)) throw new Unreadable('too_long')
+	if (!(simfile.lengthSec <= MAX_LENGTH_SEC)) throw new Unreadable('too_long')
 	return {
 		title: [simfile.title, ...otherNames].map(tidyText).find(Boolean) ?? 'Untitled',
 		artist: tidyText(simfile.artist),
 		lengthSec: Math.max(0, Math.round(simfile.lengthSec)),
-		bpmMin: Math.min(simfile.bpmMin, MAX_FIGURE),
-		bpmMax: Math.min(simfile.bpmMax, MAX_FIGURE),
+		bpmMin: Math.min(simfile.bpmMin, MAX_BPM),
+		bpmMax: Math.min(simfile.bpmMax, MAX_BPM),
 		charts: playable.map(toChart),
 	}
 }

@@ -1,0 +1,24 @@
+import type { createReport } from '@rhythm/core/contract/reports'
+import type { ParsedInput } from '@rhythm/core/contract/route'
+import { lockCaller } from '#features/accounts/lock'
+import { addReport, lockTarget } from '#features/moderation/reports'
+import type { Platform } from '#platform/platform'
+import { invalidInput } from '#platform/refusal'
+import { requireVisibleTarget } from '#visibility/report-targets'
+
+export function fileReport(
+	{ transact, clock }: Platform,
+	reporterId: string,
+	report: ParsedInput<typeof createReport>['body'],
+): Promise<string> {
+	if (report.targetId === reporterId)
+		throw invalidInput('targetId', 'You cannot report yourself.')
+	return transact(async (tx) => {
+		await lockCaller(tx, reporterId, await requireVisibleTarget(tx, reporterId, report))
+		await lockTarget(tx, report)
+		// It may have been hidden, or its author deleted, while this waited.
+		const authorId = await requireVisibleTarget(tx, reporterId, report)
+		const note = report.note || null
+		return addReport(tx, { ...report, note, reporterId, authorId, createdAt: clock.now() })
+	})
+}
