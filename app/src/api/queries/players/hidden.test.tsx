@@ -41,7 +41,7 @@ test.each(PARTS)('learning from $path that a profile is hidden drops every part'
 	const leave = onScreen.subscribe(() => {})
 
 	await waitFor(() => expect(cachedParts(shy)).toEqual([]))
-	await waitFor(() => expect(onScreen.getCurrentResult().isFetching).toBe(false))
+	await waitFor(() => expect(onScreen.getCurrentResult().isPending).toBe(false))
 	expect(cachedParts(other)).toEqual(PARTS)
 	leave()
 })

@@ -17,12 +17,14 @@ function isLimitedProfile({ queryKey: [path], state }: Query): boolean {
 
 /** Empties every answer that needed the player's consent. One that is on screen is asked again. */
 export function dropPrivateParts(playerId: string): void {
-	void queryClient.resetQueries({
+	// Found first: a reset asks again for what still matches, and an emptied answer would not.
+	const parts = queryClient.getQueryCache().findAll({
 		predicate: (query) =>
 			subjectOf(query) === playerId &&
 			query.state.data !== undefined &&
 			!isLimitedProfile(query),
 	})
+	void queryClient.resetQueries({ predicate: (query) => parts.includes(query) })
 }
 
 /** Whichever request is the first to find a profile hidden, all that was cached of it goes. */
