@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native'
 import { useIsFriend } from '@/api/queries/friends'
 import { Avatar, Flag, Icon, RowText, Touchable, YStack } from '@/components/common'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
-import { i18n } from '@/locales'
 import { useMyId } from '@/stores/session'
 import { usePalette } from '@/stores/theme'
 import { medalOf, RankFigure } from './rank-figure'
@@ -64,13 +63,15 @@ export function RankedRow({
 	detail,
 	underRank,
 	underFigure,
+	anonymousName,
 	sought = false,
 	...press
 }: RankedRowProps): ReactElement {
+	const { t } = useTranslation()
 	const palette = usePalette()
 	const mine = useMyId() === player.id
 	const friend = useIsFriend(player.id)
-	const name = player.id ? player.displayName : i18n.t('rankings.deletedPlayer')
+	const name = player.id ? player.displayName : (anonymousName ?? t('rankings.deletedPlayer'))
 	const beside = layout.figureBeside
 	const besideName = !beside && underFigure
 	const nameRoom = layout.nameRoom - (besideName ? SIZE.touch : 0)
