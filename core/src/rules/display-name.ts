@@ -7,17 +7,13 @@ export const MAX_NAME_LENGTH = 20
 export type NameProblem = 'name_length' | 'name_characters' | 'name_reserved'
 
 // These are invisible alone, but change how the emoji or letter before them is drawn.
-const SHAPING_JOINERS = new RegExp(
-	[
-		/\u{1F3F4}[\u{E0061}-\u{E007A}]{5}\u{E007F}/u,
-		/\p{Emoji}\uFE0F?\u200D(?=\p{Extended_Pictographic})/u,
-		/\p{Emoji}\uFE0F/u,
-		/[\u0600-\u0DFF][\u200C\u200D](?=[\u0600-\u0DFF])/u,
-	]
-		.map((pattern) => pattern.source)
-		.join('|'),
-	'gu',
-)
+// React Native's Babel preset rewrites each literal, so their sources cannot be joined into one.
+const SHAPING_JOINERS = [
+	/\u{1F3F4}[\u{E0061}-\u{E007A}]{5}\u{E007F}/gu,
+	/\p{Emoji}\uFE0F?\u200D(?=\p{Extended_Pictographic})/gu,
+	/\p{Emoji}\uFE0F/gu,
+	/[\u0600-\u0DFF][\u200C\u200D](?=[\u0600-\u0DFF])/gu,
+]
 const UNPRINTABLE = /[\p{Cc}\p{Cf}\p{Cs}\p{Co}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/u
 const STACKED_MARKS = /^\p{M}|\p{M}{6}/u
 
@@ -29,9 +25,8 @@ export function tidyName(typed: string): string {
 }
 
 export function nameProblem(name: string): NameProblem | undefined {
-	if (UNPRINTABLE.test(name.replace(SHAPING_JOINERS, 'x')) || STACKED_MARKS.test(name)) {
-		return 'name_characters'
-	}
+	const unshaped = SHAPING_JOINERS.reduce((text, joiner) => text.replace(joiner, 'x'), name)
+	if (UNPRINTABLE.test(unshaped) || STACKED_MARKS.test(name)) return 'name_characters'
 	const length = characterCount(name)
 	if (length < MIN_NAME_LENGTH || length > MAX_NAME_LENGTH) return 'name_length'
 	if (foldText(name) === foldText(DELETED_PLAYER_NAME)) return 'name_reserved'
