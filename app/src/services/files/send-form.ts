@@ -1,28 +1,35 @@
+import { Platform } from 'react-native'
 import BlobUtil from 'react-native-blob-util'
+import { formInFile, formInParts, type FormBody } from './form-body'
 import type { FormAnswer, FormRequest } from './types'
 
-const FILE_SCHEME = 'file://'
-
-/** The pickers give URIs, where the uploader wants a plain path, or Android's `content://`. */
-function pathOf(uri: string): string {
-	return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri
+async function send(request: FormRequest, body: FormBody): Promise<FormAnswer> {
+	const { method, url, headers, onProgress, signal } = request
+	if (signal?.aborted) throw new Error('The upload was cancelled.')
+	const task = BlobUtil.fetch(
+		method,
+		url,
+		{ ...headers, ...body.headers },
+		body.data,
+	).uploadProgress((sent, reported) => {
+		const total = body.bytes ?? reported
+		onProgress?.(total > 0 ? Math.min(sent / total, 1) : 0)
+	})
+	signal?.addEventListener('abort', () => void task.cancel())
+	const response = await task
+	return { status: response.info().status, text: String(await response.text()) }
 }
 
 /** Sends a multipart form. Native code reads the files, so their bytes never enter JavaScript. */
 export async function sendForm(request: FormRequest): Promise<FormAnswer> {
-	const { method, url, headers, parts, onProgress, signal } = request
-	const task = BlobUtil.fetch(
-		method,
-		url,
-		{ ...headers, 'Content-Type': 'multipart/form-data' },
-		parts.map(([name, value]) =>
-			typeof value === 'string'
-				? { name, data: value }
-				: // Not the file's own name: the uploader writes it into a header unescaped.
-					{ name, filename: name, data: BlobUtil.wrap(pathOf(value.uri)) },
-		),
-	).uploadProgress((sent, total) => onProgress?.(total > 0 ? sent / total : 0))
-	signal?.addEventListener('abort', () => void task.cancel())
-	const response = await task
-	return { status: response.info().status, text: String(await response.text()) }
+	if (Platform.OS === 'android') return send(request, formInParts(request.parts))
+
+	// On iOS the uploader would hold three copies of a form in memory: 600 MB for the largest pack.
+	const path = `${BlobUtil.fs.dirs.CacheDir}/form-${Math.random().toString(36).slice(2)}`
+	try {
+		return await send(request, await formInFile(request.parts, path))
+	} finally {
+		// iOS empties this folder by itself, so a file left here must not fail the upload.
+		await BlobUtil.fs.unlink(path).catch(() => undefined)
+	}
 }
