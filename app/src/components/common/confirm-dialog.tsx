@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal } from 'react-native'
+import { Modal, ScrollView } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
+import { SPACE } from '@/configs/styling/tokens'
 import { onSessionEnd } from '@/stores/session'
 import { Button } from './button'
 import { Card, YStack } from './stacks'
@@ -32,6 +34,7 @@ export function askToConfirm(question: Question): void {
 
 export function ConfirmDialogHost(): ReactElement | null {
 	const { t } = useTranslation()
+	const insets = useSafeAreaInsets()
 	const { question } = useQuestion()
 	if (!question) return null
 
@@ -48,38 +51,46 @@ export function ConfirmDialogHost(): ReactElement | null {
 			aria-label={question.title}
 			onRequestClose={answerWith(question.onCancel)}
 		>
-			<YStack
-				flex={1}
-				alignItems='center'
-				justifyContent='center'
-				padding='$xl'
-				backgroundColor='$scrim'
+			{/* In large type a question can be taller than the screen. */}
+			<ScrollView
+				bounces={false}
+				keyboardShouldPersistTaps='handled'
+				contentContainerStyle={{ flexGrow: 1 }}
 			>
-				<Card testID='confirm-dialog' width='100%' maxWidth='$dialog' padding='$xl'>
-					<Text variant='title' role='heading' aria-level={2}>
-						{question.title}
-					</Text>
-					{question.message !== undefined && (
-						<Text color='$muted'>{question.message}</Text>
-					)}
-					<YStack gap='$xs' marginTop='$sm'>
-						<Button
-							testID='confirm-dialog-confirm'
-							variant='filled'
-							tone={question.destructive ? 'danger' : 'primary'}
-							label={question.confirmLabel}
-							onPress={answerWith(question.onConfirm)}
-						/>
-						<Button
-							testID='confirm-dialog-cancel'
-							variant='plain'
-							tone='color'
-							label={question.cancelLabel ?? t('common.cancel')}
-							onPress={answerWith(question.onCancel)}
-						/>
-					</YStack>
-				</Card>
-			</YStack>
+				<YStack
+					flexGrow={1}
+					alignItems='center'
+					justifyContent='center'
+					paddingHorizontal='$xl'
+					paddingVertical={SPACE.xl + Math.max(insets.top, insets.bottom)}
+					backgroundColor='$scrim'
+				>
+					<Card testID='confirm-dialog' width='100%' maxWidth='$dialog' padding='$xl'>
+						<Text variant='title' role='heading' aria-level={2}>
+							{question.title}
+						</Text>
+						{question.message !== undefined && (
+							<Text color='$muted'>{question.message}</Text>
+						)}
+						<YStack gap='$xs' marginTop='$sm'>
+							<Button
+								testID='confirm-dialog-confirm'
+								variant='filled'
+								tone={question.destructive ? 'danger' : 'primary'}
+								label={question.confirmLabel}
+								onPress={answerWith(question.onConfirm)}
+							/>
+							<Button
+								testID='confirm-dialog-cancel'
+								variant='plain'
+								tone='color'
+								label={question.cancelLabel ?? t('common.cancel')}
+								onPress={answerWith(question.onCancel)}
+							/>
+						</YStack>
+					</Card>
+				</YStack>
+			</ScrollView>
 		</Modal>
 	)
 }

@@ -36,7 +36,7 @@ export function NextPage({ query }: { query: ListQuery }): ReactElement | null {
 	const { t } = useTranslation()
 	if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null
 	return (
-		<YStack height='$row' alignItems='center' justifyContent='center'>
+		<YStack minHeight='$row' alignItems='center' justifyContent='center'>
 			{query.isFetchingNextPage ? (
 				<Spinner />
 			) : (

@@ -7,7 +7,7 @@ import {
 	type BottomSheetBackgroundProps,
 	type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet'
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -75,14 +75,16 @@ export function Sheet({
 		else modal.current?.dismiss()
 	}, [open])
 
+	// The newest listener hears Back first, so a lower sheet must not listen anew when it redraws.
+	const onBack = useEffectEvent(onClose)
 	useEffect(() => {
 		if (!open || Platform.OS !== 'android') return undefined
 		const back = BackHandler.addEventListener('hardwareBackPress', () => {
-			onClose()
+			onBack()
 			return true
 		})
 		return () => back.remove()
-	}, [open, onClose])
+	}, [open])
 
 	function dismissed(): void {
 		if (!presented.current) return
