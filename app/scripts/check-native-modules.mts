@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import path from 'node:path'
+import { globSync } from 'tinyglobby'
 import { PLATFORMS, runReactNative } from './run.mts'
 
 interface Autolinking {
@@ -11,18 +12,37 @@ const CODEGEN_FOLDER = 'dist/codegen'
 const manifest = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object }
 const linked = (JSON.parse(runReactNative('cli.js', 'config')) as Autolinking).dependencies
 
+function folderOf(name: string): string {
+	const roots = ['node_modules', '../node_modules']
+	return roots.map((root) => path.join(root, name)).find(existsSync) ?? name
+}
+
 function hasNativeCode(name: string): boolean {
-	const folder = ['node_modules', '../node_modules']
-		.map((root) => path.join(root, name))
-		.find(existsSync)
-	return readdirSync(folder ?? name).some(
+	return readdirSync(folderOf(name)).some(
 		(file) => file.endsWith('.podspec') || file === 'android',
 	)
+}
+
+function permissionsIn(folder: string): string[] {
+	return globSync('android/**/src/main/AndroidManifest*.xml', {
+		cwd: folder,
+		absolute: true,
+	}).flatMap((file) => readFileSync(file, 'utf8').match(/android\.permission\.\w+/g) ?? [])
 }
 
 const nativeModules = Object.keys(manifest.dependencies).filter(
 	(name) => name !== 'react-native' && hasNativeCode(name),
 )
+
+// Gradle merges each library's permissions into the app's, unless the app's manifest removes them.
+const decided = permissionsIn('.')
+for (const name of nativeModules) {
+	const undecided = permissionsIn(folderOf(name)).filter((each) => !decided.includes(each))
+	if (undecided.length > 0)
+		throw new Error(
+			`${name} adds ${undecided.join(', ')}. Declare or remove it in the manifest.`,
+		)
+}
 
 for (const platform of PLATFORMS) {
 	const missing = nativeModules.filter((name) => !linked[name]?.platforms[platform])

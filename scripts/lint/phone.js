@@ -1,8 +1,10 @@
 import { TESTS } from './tests.js'
 
-const message = 'Hermes lacks this: it would pass the tests and crash on a phone.'
+const message = 'Hermes or React Native lacks this: it would pass the tests and crash on a phone.'
 const INTL_GAPS = ['DisplayNames', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat']
-const GLOBAL_GAPS = ['TextDecoder', 'crypto']
+const GLOBAL_GAPS = ['TextDecoder', 'crypto', 'structuredClone']
+// React Native's AbortSignal is an old polyfill.
+const SIGNAL_GAPS = ['timeout', 'any', 'abort']
 const COLOUR = String.raw`/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|^(rgb|hsl)a?\(/i`
 const NAMED_COLOUR = '/^(white|black|gr[ae]y|red|green|blue|yellow|orange|purple|pink)$/'
 
@@ -15,7 +17,8 @@ export const phoneRules = [
 			'no-restricted-globals': ['error', ...GLOBAL_GAPS.map((name) => ({ name, message }))],
 			'no-restricted-properties': [
 				'error',
-				{ property: 'toSorted', message },
+				...['toSorted', 'throwIfAborted'].map((property) => ({ property, message })),
+				...SIGNAL_GAPS.map((property) => ({ object: 'AbortSignal', property, message })),
 				...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message })),
 				...INTL_GAPS.map((property) => ({ object: 'Intl', property, message })),
 				...GLOBAL_GAPS.map((property) => ({ object: 'globalThis', property, message })),

@@ -31,6 +31,8 @@ const FILES = [
 	['core/src/sorted.ts', '[].toSorted()', PROPERTIES],
 	['app/src/grouped.ts', 'Object.groupBy([], String)', PROPERTIES],
 	['app/src/segments.ts', 'new Intl.Segmenter()', PROPERTIES],
+	['app/src/deadline.ts', 'AbortSignal.timeout(1)', PROPERTIES],
+	['core/src/copy.ts', 'structuredClone({})', 'no-restricted-globals'],
 	['app/src/uuid.ts', 'crypto.randomUUID()', 'no-restricted-globals'],
 	['app/src/uuid.web.ts', 'crypto.randomUUID()', null],
 	['core/src/files.ts', "import 'node:fs'", 'no-restricted-imports'],
