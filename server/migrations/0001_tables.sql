@@ -30,6 +30,7 @@ CREATE TABLE "sessions" (
 	"player_id" uuid NOT NULL,
 	"opened_by_code" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone,
 	CONSTRAINT "sessions_token_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
@@ -441,6 +442,7 @@ CREATE INDEX "profiles_listed" ON "profiles" USING btree ("player_id","display_n
 CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> statement-breakpoint
 CREATE INDEX "profiles_search_within" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "sessions_used" ON "sessions" USING btree (coalesce(used_at, created_at));--> statement-breakpoint
 CREATE INDEX "arcade_events_upcoming" ON "arcade_events" USING btree ("arcade_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "arcades_by_name" ON "arcades" USING btree ("search_key","id");--> statement-breakpoint
 CREATE INDEX "arcades_in_country" ON "arcades" USING btree ("country","search_key","id");--> statement-breakpoint

@@ -14,6 +14,7 @@ export function requestRoute(
 	{ url, token }: { url: string; token?: string },
 	route: Route,
 	{ params, query = {}, body }: RequestParts,
+	signal: AbortSignal | null = AbortSignal.timeout(5 * MINUTE),
 ): Promise<Response> {
 	const address = new URL(url.replace(/\/+$/, '') + pathOf(route, params))
 	for (const [name, value] of Object.entries(query)) {
@@ -27,7 +28,7 @@ export function requestRoute(
 			...(isJson && { 'content-type': 'application/json' }),
 		},
 		body: isJson ? JSON.stringify(body) : body,
-		signal: AbortSignal.timeout(5 * MINUTE),
+		signal,
 	})
 }
 
@@ -62,18 +63,30 @@ export class ApiClient {
 		return this.request(route, { body })
 	}
 
+	/** For a file, which may take any time to arrive. */
+	async download(route: Route): Promise<AsyncIterable<Uint8Array>> {
+		const response = await this.reach(requestRoute(this, route, {}, null))
+		if (response.ok && response.body) return response.body
+		throw this.refusal(response, await response.json().catch(() => undefined))
+	}
+
 	private async request<R extends Route>(route: R, parts: RequestParts): Promise<Answer<R>> {
-		const response = await requestRoute(this, route, parts).catch((error: Error) => {
-			const { message } = (error.cause ?? error) as Error
-			throw new OperatorError(`No server answers at ${this.url} (${message}). Is it running?`)
-		})
+		const response = await this.reach(requestRoute(this, route, parts))
 		if (response.status === 204) return undefined as Answer<R>
 		const answer: unknown = await response.json().catch(() => undefined)
 		if (response.ok && answer !== undefined) return answer as Answer<R>
-		const stranger = `${this.url} answered ${response.status}, but not as a Rhythm Companion server does.`
-		throw new ApiRefusal(
-			response.status,
-			errorAnswer.safeParse(answer).data?.message ?? stranger,
-		)
+		throw this.refusal(response, answer)
+	}
+
+	private reach(request: Promise<Response>): Promise<Response> {
+		return request.catch((error: Error) => {
+			const { message } = (error.cause ?? error) as Error
+			throw new OperatorError(`No server answers at ${this.url} (${message}). Is it running?`)
+		})
+	}
+
+	private refusal({ status }: Response, answer: unknown): ApiRefusal {
+		const stranger = `${this.url} answered ${status}, but not as a Rhythm Companion server does.`
+		return new ApiRefusal(status, errorAnswer.safeParse(answer).data?.message ?? stranger)
 	}
 }

@@ -1,6 +1,7 @@
 import { Command } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import manifest from '../../../package.json' with { type: 'json' }
+import { backupCommand, restoreCommand } from './backup/commands'
 import { demoCommand } from './demo/demo'
 import { arcadeCommand } from './operator/arcades'
 import { grantModeratorCommand } from './operator/moderators'
@@ -16,7 +17,9 @@ const program = new Command('rhythm-companion')
 	.addCommand(serveCommand)
 	.addCommand(demoCommand)
 	.addCommand(seedCommand)
+	.addCommand(restoreCommand)
 	.addCommand(arcadeCommand)
+	.addCommand(backupCommand)
 	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
 	.addCommand(importPackCommand)

@@ -5,6 +5,7 @@ import { SECOND } from '#platform/clock'
 import { createLog } from '#platform/log'
 import { loadSettings, type Settings } from '#platform/settings'
 import { startServer } from '../server'
+import { serveApp } from './pages'
 import { stopOnSignal } from './stop-on-signal'
 
 /** Starts one worker first, so that a bad setting is reported once. Later deaths are replaced. */
@@ -40,5 +41,9 @@ export const serveCommand = new Command('serve')
 			createLog('info').info({ dataDir: settings.DATA_DIR, engine }, 'starting')
 			if (settings.WORKERS > 1) return superviseWorkers(settings)
 		}
-		stopOnSignal((await startServer(settings)).stop)
+		// The app's browser build is beside the bundle.
+		const server = await startServer(settings, {
+			extend: (app) => serveApp(app, import.meta.dirname),
+		})
+		stopOnSignal(server.stop)
 	})

@@ -3,6 +3,7 @@ import { eq, lte, sql } from 'drizzle-orm'
 import { attempts } from '#schema/attempts'
 import { after } from './clock'
 import { type Db, only } from './database/db'
+import { sweepRows } from './database/sweep'
 import type { Platform } from './platform'
 import { Refusal } from './refusal'
 import { digest } from './tokens'
@@ -53,5 +54,5 @@ export async function forgiveAttempts(db: Db, limit: AttemptLimit, subject: stri
 }
 
 export async function sweepAttempts(db: Db, now: Date): Promise<void> {
-	await db.delete(attempts).where(lte(attempts.lapsesAt, now))
+	await sweepRows(db, attempts, lte(attempts.lapsesAt, now))
 }

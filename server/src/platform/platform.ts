@@ -32,19 +32,21 @@ export interface PlatformOverrides {
 	clock?: Clock
 	sendMail?: SendMail
 	logTo?: DestinationStream
+	/** False leaves the tables as they are, or unmade. */
+	migrated?: boolean
 }
 
 /** Opens the database and brings it up to date. */
 export async function openPlatform(
 	settings: Settings,
-	{ clock = systemClock, sendMail, logTo }: PlatformOverrides = {},
+	{ clock = systemClock, sendMail, logTo, migrated = true }: PlatformOverrides = {},
 ): Promise<Platform> {
 	const log = createLog(settings.LOG_LEVEL, logTo)
 	const bus = new EventBus(log)
 	const jobs = new Jobs(log)
 	const engine = settings.DATABASE_URL
-		? await openPostgres(settings.DATABASE_URL, bus, log)
-		: await openEmbedded(settings.DATA_DIR, jobs)
+		? await openPostgres(settings.DATABASE_URL, bus, log, migrated)
+		: await openEmbedded(settings.DATA_DIR, jobs, migrated)
 
 	return {
 		settings,

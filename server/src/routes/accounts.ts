@@ -3,7 +3,7 @@ import { accountChanged } from '#features/accounts/events'
 import { loadMe } from '#features/accounts/me'
 import { sendOneTimeCode, sweepOneTimeCodes } from '#features/accounts/one-time-codes'
 import { loadProfile } from '#features/accounts/profiles'
-import { endSession } from '#features/accounts/sessions'
+import { endSession, sweepSessions } from '#features/accounts/sessions'
 import { findUserByEmail, updateUser } from '#features/accounts/users'
 import { changePassword } from '#flows/change-password'
 import { deleteAccount } from '#flows/delete-account'
@@ -67,8 +67,9 @@ export function accountRoutes(edge: Edge): void {
 		for (const { playerId } of changes) sockets.send(playerId, { type: 'me.changed' })
 	})
 
-	jobs.every(10 * MINUTE, 'sweep one-time codes and attempts', async () => {
+	jobs.every(10 * MINUTE, 'sweep one-time codes, attempts and sessions', async () => {
 		await sweepOneTimeCodes(db, clock.now())
 		await sweepAttempts(db, clock.now())
+		await sweepSessions(db, clock.now())
 	})
 }

@@ -1,7 +1,7 @@
 import * as api from '@rhythm/core/contract/game-sign-in'
 import { signInUri } from '@rhythm/core/rules/sign-in-code'
 import { createCode, sweepCodes } from '#features/game-sign-in/codes'
-import { createDevice, markDeviceHeard } from '#features/game-sign-in/devices'
+import { createDevice, markDeviceHeard, sweepHomeDevices } from '#features/game-sign-in/devices'
 import { gamesChanged } from '#features/game-sign-in/events'
 import {
 	endIdleGameSessions,
@@ -9,7 +9,7 @@ import {
 	loadGameSessions,
 } from '#features/game-sign-in/game-sessions'
 import { claimCode, decideCode, lookUpCode, recordHeartbeat } from '#flows/game-sign-in'
-import { MINUTE, SECOND } from '#platform/clock'
+import { HOUR, MINUTE, SECOND } from '#platform/clock'
 import { notFound, Refusal } from '#platform/refusal'
 import type { Edge } from './edge/edge'
 
@@ -36,6 +36,7 @@ export function gameSignInRoutes(edge: Edge): void {
 		api.createSignInCode,
 		async ({ caller }) => {
 			const created = await createCode(db, caller.deviceId, clock.now())
+			if (!caller.arcadeId) await markDeviceHeard(db, caller.deviceId, clock.now())
 			return { ...created, uri: signInUri(created.code) }
 		},
 		{ perMinute: 60 },
@@ -87,4 +88,5 @@ export function gameSignInRoutes(edge: Edge): void {
 		transact((tx) => endIdleGameSessions(tx, clock.now())),
 	)
 	jobs.every(10 * MINUTE, 'sweep game codes', () => sweepCodes(db, clock.now()))
+	jobs.every(HOUR, 'sweep unused home devices', () => sweepHomeDevices(db, clock.now()))
 }

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts'
 import { activityRoutes } from './activity'
 import { arcadeRoutes } from './arcades'
 import { avatarRoutes } from './avatar'
+import { backupRoutes } from './backup'
 import { chatRoutes } from './chat'
 import type { Edge } from './edge/edge'
 import { friendRoutes } from './friends'
@@ -24,6 +25,7 @@ export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
 	activityRoutes,
 	arcadeRoutes,
 	avatarRoutes,
+	backupRoutes,
 	chatRoutes,
 	friendRoutes,
 	gameSignInRoutes,

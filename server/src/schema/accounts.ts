@@ -70,8 +70,13 @@ export const sessions = pgTable(
 		/** A session just opened by a one-time code may set a password without another. */
 		openedByCode: boolean().notNull().default(false),
 		createdAt: moment().notNull(),
+		/** Renewed at most once a day, and null during the first. */
+		usedAt: moment(),
 	},
-	(table) => [index('sessions_player').on(table.playerId)],
+	(table) => [
+		index('sessions_player').on(table.playerId),
+		index('sessions_used').on(sql`coalesce(used_at, created_at)`),
+	],
 )
 
 export const oneTimeCodes = pgTable('one_time_codes', {

@@ -3,6 +3,7 @@ import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
 import { type AttemptLimit, spendAttempt } from '#platform/attempts'
 import { after, HOUR, MINUTE } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
+import { sweepRows } from '#platform/database/sweep'
 import type { Platform } from '#platform/platform'
 import { Refusal } from '#platform/refusal'
 import { digest } from '#platform/tokens'
@@ -92,5 +93,5 @@ export async function spendCode(tx: Tx, guess: CodeGuess): Promise<boolean> {
 }
 
 export async function sweepOneTimeCodes(db: Db, now: Date): Promise<void> {
-	await db.delete(oneTimeCodes).where(lte(oneTimeCodes.expiresAt, now))
+	await sweepRows(db, oneTimeCodes, lte(oneTimeCodes.expiresAt, now))
 }

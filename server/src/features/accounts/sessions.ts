@@ -1,10 +1,15 @@
 import type { Role } from '@rhythm/core/contract/fields'
 import { and, eq, ne, sql } from 'drizzle-orm'
+import { before, DAY } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
+import { batchOf, sweepRows } from '#platform/database/sweep'
 import { idList, textList } from '#platform/database/id-list'
 import { mintToken } from '#platform/tokens'
 import { sessions } from '#schema/accounts'
 import { sessionsEnded } from './events'
+
+const KEPT_UNUSED_FOR = 365 * DAY
+const LAST_USED = sql`coalesce(used_at, sessions.created_at)`
 
 export interface Session {
 	sessionId: string
@@ -23,14 +28,27 @@ export async function openSession(
 	return token
 }
 
+/** Finding a session counts as using it. */
 export async function findSessions(
 	db: Db,
 	tokenHashes: readonly string[],
+	now: Date,
 ): Promise<(Session & { tokenHash: string })[]> {
-	return db.rows(sql`
-		select token_hash as "tokenHash", sessions.id as "sessionId", player_id as "playerId", role
+	const found = await db.rows<Session & { tokenHash: string; due: boolean }>(sql`
+		select token_hash as "tokenHash", sessions.id as "sessionId", player_id as "playerId", role,
+			${LAST_USED} < ${before(now, DAY).toISOString()}::text::timestamptz as due
 		from sessions join users on users.id = player_id
 		where token_hash = any(${textList(tokenHashes)}) and status = 'active'`)
+	const due = found.filter((session) => session.due).map(({ sessionId }) => sessionId)
+	if (due.length > 0) {
+		const renewed = batchOf(sessions, sql`id = any(${idList(due)})`)
+		await db.rows(sql`update sessions set used_at = ${now} where ${renewed}`)
+	}
+	return found
+}
+
+export async function sweepSessions(db: Db, now: Date): Promise<void> {
+	await sweepRows(db, sessions, sql`${LAST_USED} < ${before(now, KEPT_UNUSED_FOR)}`)
 }
 
 export async function liveSessionIds(db: Db, ids: readonly string[]): Promise<Set<string>> {

@@ -5,6 +5,7 @@ import { and, eq, gt, lte } from 'drizzle-orm'
 import type { AttemptLimit } from '#platform/attempts'
 import { after, before, HOUR, MINUTE } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
+import { sweepRows } from '#platform/database/sweep'
 import { Refusal } from '#platform/refusal'
 import { arcades } from '#schema/arcades'
 import { devices, signInCodes } from '#schema/games'
@@ -95,5 +96,5 @@ export async function dropCodesApprovedBy(tx: Tx, playerId: string): Promise<voi
 }
 
 export async function sweepCodes(db: Db, now: Date): Promise<void> {
-	await db.delete(signInCodes).where(lte(signInCodes.expiresAt, before(now, OUTCOME_KEPT_FOR)))
+	await sweepRows(db, signInCodes, lte(signInCodes.expiresAt, before(now, OUTCOME_KEPT_FOR)))
 }

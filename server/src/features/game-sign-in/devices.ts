@@ -1,13 +1,17 @@
 import type { GameType, LocationType } from '@rhythm/core/contract/fields'
 import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, type SQL, sql } from 'drizzle-orm'
+import { before, DAY } from '#platform/clock'
 import { type Db, only } from '#platform/database/db'
+import { batchOf, sweepRows } from '#platform/database/sweep'
 import { textList } from '#platform/database/id-list'
 import { brokenConstraint } from '#platform/database/errors'
 import { notFound } from '#platform/refusal'
 import { mintToken } from '#platform/tokens'
 import { arcades } from '#schema/arcades'
 import { devices } from '#schema/games'
+
+const KEPT_UNUSED_FOR = 365 * DAY
 
 export interface Device {
 	deviceId: string
@@ -63,6 +67,20 @@ export async function findDevices(
 
 export async function markDeviceHeard(db: Db, deviceId: string, now: Date): Promise<void> {
 	await db.update(devices).set({ lastHeardAt: now }).where(eq(devices.id, deviceId))
+}
+
+function homeDeviceUnheardSince(time: Date): SQL {
+	return sql`location_type = 'home' and coalesce(last_heard_at, created_at) < ${time}`
+}
+
+/** A home device is in use when it shows a code, and for as long as someone is signed in to it. */
+export async function sweepHomeDevices(db: Db, now: Date): Promise<void> {
+	const signedIn = sql`exists (select from game_sessions where device_id = devices.id)`
+	const hasCode = sql`exists (select from sign_in_codes where device_id = devices.id)`
+	const due = sql`${homeDeviceUnheardSince(before(now, 30 * DAY))} and ${signedIn}`
+	await db.rows(sql`update devices set last_heard_at = ${now} where ${batchOf(devices, due)}`)
+	const unused = homeDeviceUnheardSince(before(now, KEPT_UNUSED_FOR))
+	await sweepRows(db, devices, sql`${unused} and not ${signedIn} and not ${hasCode}`)
 }
 
 /** The row stays, since plays name it. */

@@ -4,6 +4,7 @@ import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, desc, eq, gt, lte, type SQL, sql } from 'drizzle-orm'
 import { after, DAY, MINUTE } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
+import { batchOf } from '#platform/database/sweep'
 import { textList } from '#platform/database/id-list'
 import { unauthorized } from '#platform/refusal'
 import { mintToken } from '#platform/tokens'
@@ -105,5 +106,5 @@ export async function endGameSessionsOf(tx: Tx, playerId: string): Promise<void>
 }
 
 export async function endIdleGameSessions(tx: Tx, now: Date): Promise<void> {
-	await endWhere(tx, lte(gameSessions.idleAt, now))
+	await endWhere(tx, batchOf(gameSessions, lte(gameSessions.idleAt, now)))
 }

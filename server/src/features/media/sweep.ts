@@ -1,41 +1,39 @@
-import { existsSync } from 'node:fs'
-import { readdir, stat } from 'node:fs/promises'
+import { rm, stat } from 'node:fs/promises'
 import { join } from 'node:path'
+import { setImmediate } from 'node:timers/promises'
 import { sql } from 'drizzle-orm'
 import { before, DAY } from '#platform/clock'
 import { type Db, list } from '#platform/database/db'
-import { MEDIA_EXTENSIONS } from '#platform/media/media'
+import { SWEPT_AT_ONCE } from '#platform/database/sweep'
+import { NAMED_KEYS } from '#platform/media/named-keys'
 import type { Platform } from '#platform/platform'
 
-const KEYS_PER_QUERY = 1000
-
 async function unnamedKeys(db: Db, keys: string[]): Promise<string[]> {
-	const rows = await db.rows<{ key: string }>(sql`
-		select key from unnest(${list(keys)}::text[]) as key
-		where not exists (select from profiles where avatar_key = key)
-			and not exists (select from packs where cover_key = key)
-			and not exists (select from packs where archive_key = key)`)
-	return rows.map(({ key }) => key)
+	const rows = await db.rows<{ key: string }>(
+		sql`${NAMED_KEYS} and key = any(${list(keys)}::text[])`,
+	)
+	const named = new Set(rows.map(({ key }) => key))
+	return keys.filter((key) => !named.has(key))
 }
 
-/** Removes what a kill left behind. A young file may belong to an upload that is under way. */
+/** Removes what a kill left behind. What is young may belong to an upload or a backup under way. */
 export async function sweepMedia(
 	{ db, clock, media }: Platform,
 	stopped: AbortSignal,
 ): Promise<void> {
 	const settled = before(clock.now(), DAY)
-	for (const kind of Object.keys(MEDIA_EXTENSIONS)) {
-		const folder = join(media.folder, kind)
-		const keys = existsSync(folder)
-			? (await readdir(folder)).map((name) => `${kind}/${name}`)
-			: []
-		while (keys.length > 0 && !stopped.aborted) {
-			for (const key of await unnamedKeys(db, keys.splice(0, KEYS_PER_QUERY))) {
-				// Another process may have swept it meanwhile.
-				const file = await stat(join(media.folder, key)).catch(() => undefined)
-				if (file && file.mtime < settled) await media.remove([key])
-			}
-			await new Promise(setImmediate)
-		}
+	const isSettled = async (key: string): Promise<boolean> => {
+		// Another process may have swept it meanwhile.
+		const found = await stat(join(media.folder, key)).catch(() => undefined)
+		return found !== undefined && found.mtime < settled
 	}
+	const keys = await media.storedKeys()
+	while (keys.length > 0 && !stopped.aborted) {
+		for (const key of await unnamedKeys(db, keys.splice(0, SWEPT_AT_ONCE)))
+			if (await isSettled(key)) await media.remove([key])
+		await setImmediate()
+	}
+	for (const key of await media.scratchKeys())
+		if (await isSettled(key))
+			await rm(join(media.folder, key), { recursive: true, force: true })
 }

@@ -2,6 +2,7 @@ import type { Pass } from '@rhythm/core/contract/rankings'
 import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm'
 import { before, DAY } from '#platform/clock'
 import { type Db, list, type Tx } from '#platform/database/db'
+import { sweepRows } from '#platform/database/sweep'
 import { passes } from '#schema/rankings'
 import { type CardRow, toCard } from '#visibility/cards'
 import { maySeeStatus, type Privacy } from '#visibility/rules'
@@ -95,5 +96,5 @@ export async function dropPassesOf(tx: Tx, playerId: string): Promise<void> {
 }
 
 export async function sweepPasses(db: Db, now: Date): Promise<void> {
-	await db.delete(passes).where(lt(passes.passedAt, before(now, KEPT_FOR)))
+	await sweepRows(db, passes, lt(passes.passedAt, before(now, KEPT_FOR)))
 }

@@ -24,21 +24,26 @@ function handleOf(client: pg.Pool | pg.PoolClient): Db {
 	})
 }
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+async function prepare(pool: pg.Pool, migrated: boolean): Promise<void> {
 	const client = await pool.connect().catch((error: unknown) => {
 		const { message, code } = rootCause(error)
 		throw new OperatorError(`DATABASE_URL cannot be reached: ${message || code}`)
 	})
 	try {
 		await client.query(`select pg_advisory_lock(hashtext('migrations'))`)
-		await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER })
+		if (migrated) await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER })
 	} finally {
 		// Closing the connection frees the lock.
 		client.release(true)
 	}
 }
 
-export async function openPostgres(url: string, bus: EventBus, log: Log): Promise<Engine> {
+export async function openPostgres(
+	url: string,
+	bus: EventBus,
+	log: Log,
+	migrated: boolean,
+): Promise<Engine> {
 	const connection: pg.ClientConfig = {
 		connectionString: url,
 		connectionTimeoutMillis: 10 * SECOND,
@@ -50,7 +55,7 @@ export async function openPostgres(url: string, bus: EventBus, log: Log): Promis
 	pool.on('error', (err) => log.warn({ err }, 'idle database connection lost'))
 	// A borrowed connection reports its loss through its query; unheard, the event would crash us.
 	pool.on('connect', (client) => client.on('error', () => undefined))
-	await migrateAlone(pool)
+	await prepare(pool, migrated)
 
 	const relay = new PostgresRelay(connection, bus, log)
 	await relay.connect()

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
-import { mkdir, open, rm } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { mkdir, mkdtemp, open, readdir, rm } from 'node:fs/promises'
 import { dirname, join, resolve } from 'node:path'
 import { isOutage } from '../database/errors'
 import type { Log } from '../log'
@@ -8,6 +9,8 @@ import { type PictureKind, toPicture } from './pictures'
 
 export const MEDIA_EXTENSIONS = { avatars: 'jpg', covers: 'jpg', archives: 'zip' } as const
 export type MediaKind = keyof typeof MEDIA_EXTENSIONS
+
+const SCRATCH = 'scratch'
 
 type Content = Iterable<Buffer> | AsyncIterable<Buffer>
 
@@ -66,6 +69,27 @@ export class Media {
 		}
 	}
 
+	async storedKeys(): Promise<string[]> {
+		return (
+			await Promise.all(Object.keys(MEDIA_EXTENSIONS).map((kind) => this.keysIn(kind)))
+		).flat()
+	}
+
+	/** A new private folder on the same disk as the files. One that is left for a day is swept. */
+	async scratch(): Promise<string> {
+		await mkdir(join(this.folder, SCRATCH), { recursive: true, mode: 0o700 })
+		return mkdtemp(join(this.folder, SCRATCH, 'work-'))
+	}
+
+	scratchKeys(): Promise<string[]> {
+		return this.keysIn(SCRATCH)
+	}
+
+	private async keysIn(name: string): Promise<string[]> {
+		const folder = join(this.folder, name)
+		return existsSync(folder) ? (await readdir(folder)).map((entry) => `${name}/${entry}`) : []
+	}
+
 	private async write(path: string, content: Content): Promise<number> {
 		const onDisk = <Value>(step: Promise<Value>): Promise<Value> =>
 			step.catch((err: unknown) => {
@@ -88,14 +112,14 @@ export class Media {
 		} finally {
 			await onDisk(file.close())
 		}
-		await onDisk(flushFolder(dirname(path)))
+		await onDisk(flush(dirname(path)))
 		return bytes
 	}
 }
 
 /** A new file's name survives a power cut only once its folder is flushed. Windows needs none. */
-async function flushFolder(path: string): Promise<void> {
+export async function flush(path: string): Promise<void> {
 	if (process.platform === 'win32') return
-	const folder = await open(path)
-	await folder.sync().finally(() => folder.close())
+	const handle = await open(path)
+	await handle.sync().finally(() => handle.close())
 }

@@ -38,7 +38,7 @@ export function createIdentify({ db, clock, settings }: Platform): Identify {
 		return (token) => (token.startsWith(TOKEN_PREFIXES[kind]) ? load(digest(token)) : undefined)
 	}
 
-	const session = stored('session', (hashes) => findSessions(db, hashes))
+	const session = stored('session', (hashes) => findSessions(db, hashes, clock.now()))
 	const checks: Record<
 		TokenKind,
 		(token: string) => Promise<Caller | undefined> | Caller | undefined

@@ -10,6 +10,12 @@ import { sendError } from './errors'
 const MAX_JSON_BYTES = 64_000
 const CALLS_PER_MINUTE = 1200
 
+/** No answer of the API is a page, so a browser may not run, frame or reinterpret one. */
+const SECURITY_HEADERS = {
+	'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+	'x-content-type-options': 'nosniff',
+}
+
 function tokenOf(request: FastifyRequest): string | undefined {
 	// A browser cannot set a header on a socket.
 	if (request.ws) return new URLSearchParams(request.url.split('?')[1]).get('token') ?? undefined
@@ -40,6 +46,10 @@ export function createHttp({ log, settings }: Platform): FastifyInstance {
 		bodyLimit: MAX_JSON_BYTES,
 		trustProxy: settings.TRUST_PROXY,
 		frameworkErrors: sendError,
+	})
+	app.addHook('onRequest', (_, reply, done) => {
+		reply.headers(SECURITY_HEADERS)
+		done()
 	})
 	parseJsonBodies(app)
 	app.setErrorHandler(sendError)

@@ -14,6 +14,6 @@ export async function sendMedia(
 	if (file.statusCode === 404) throw notFound('file')
 	return reply
 		.code(file.statusCode)
-		.headers({ ...file.headers, ...headers, 'x-content-type-options': 'nosniff' })
+		.headers({ ...file.headers, ...headers })
 		.send(file.stream)
 }

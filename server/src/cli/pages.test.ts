@@ -1,0 +1,36 @@
+import { mkdir, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { expect, test } from 'vitest'
+import { newFolder } from '#test/backups'
+import { useServer } from '#test/use-server'
+import { serveApp } from './pages'
+
+const builds = await newFolder()
+for (const page of ['app', 'game']) {
+	await mkdir(join(builds, page))
+	await writeFile(join(builds, page, 'index.html'), page)
+}
+const server = await useServer({ extend: (app) => serveApp(app, builds) })
+
+test.each(['/health', '/me', '/nowhere'])('%s may not be run, framed or sniffed', async (path) => {
+	const { headers } = await fetch(server.url + path)
+	expect(headers.get('content-security-policy')).toBe(
+		"default-src 'none'; frame-ancestors 'none'",
+	)
+	expect(headers.get('x-content-type-options')).toBe('nosniff')
+})
+
+test('the root leads to the app, which may load only from its own server, also without TLS', async () => {
+	const response = await fetch(server.url)
+	expect(await response.text()).toBe('app')
+	const policy = response.headers.get('content-security-policy').split(';')
+	expect(policy).toContain("default-src 'self'")
+	expect(policy).toContain("script-src 'self' 'wasm-unsafe-eval'")
+	expect(policy).toContain("frame-ancestors 'none'")
+	expect(policy).not.toContain('upgrade-insecure-requests')
+	expect(response.headers.get('strict-transport-security')).toBeNull()
+})
+
+test('a real server has no game stand-in', async () => {
+	expect((await fetch(`${server.url}/game/`)).status).toBe(404)
+})
