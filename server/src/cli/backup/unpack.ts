@@ -1,6 +1,7 @@
 import { createReadStream, existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { Writable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { createGunzip } from 'node:zlib'
 import { extract } from 'tar'
@@ -20,15 +21,19 @@ async function readManifest(folder: string): Promise<Manifest> {
 
 /** Reads the whole archive, and so its checksum, before anything in it is trusted. */
 export async function unpack(file: string, folder: string): Promise<Manifest> {
-	const files = extract({
-		cwd: folder,
-		strict: true,
-		preserveOwner: false,
-		filter: (_, entry) => 'type' in entry && entry.type === 'File',
-		onReadEntry: (entry) => void (entry.mode = 0o600),
-	})
 	try {
-		await pipeline(createReadStream(file), createGunzip(), files)
+		const discard = new Writable({ write: (_chunk, _encoding, done): void => done() })
+		await pipeline(createReadStream(file), createGunzip(), discard)
+		extract({
+			file,
+			cwd: folder,
+			// Otherwise it would go on writing after an error, while the folder is being removed.
+			sync: true,
+			strict: true,
+			preserveOwner: false,
+			filter: (_, entry) => 'type' in entry && entry.type === 'File',
+			onReadEntry: (entry) => void (entry.mode = 0o600),
+		})
 		return await readManifest(folder)
 	} catch (error) {
 		const { message, syscall } = error as NodeJS.ErrnoException
