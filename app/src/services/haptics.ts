@@ -1,6 +1,6 @@
 import { Presets } from 'react-native-pulsar'
 
-export type Haptic = 'selection' | 'impactMedium' | 'notificationSuccess' | 'notificationError'
+type Haptic = 'selection' | 'impactMedium' | 'notificationSuccess' | 'notificationError'
 
 export function playHaptic(haptic: Haptic): void {
 	Presets.System[haptic]()

@@ -52,7 +52,7 @@ export function useFrame<Type extends Frame['type']>(
 }
 
 /** Random within its upper half, so that a restarted server is not met by every phone at once. */
-export function retryDelay(failures: number): number {
+function retryDelay(failures: number): number {
 	const longest = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS)
 	return longest * (1 - Math.random() / 2)
 }

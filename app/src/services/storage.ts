@@ -1,6 +1,6 @@
 import { createMMKV } from 'react-native-mmkv'
 
-export interface TextStorage {
+interface TextStorage {
 	getItem: (key: string) => string | null
 	setItem: (key: string, value: string) => void
 	removeItem: (key: string) => void

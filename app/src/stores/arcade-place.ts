@@ -1,6 +1,6 @@
 import { createAccountStore } from './account-store'
 
-export interface ArcadePlace {
+interface ArcadePlace {
 	country: string | undefined
 	region: string | undefined
 }

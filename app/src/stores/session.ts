@@ -3,7 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware'
 import { DEFAULT_SERVER } from '@/configs/default-server'
 import { accountStorage, deviceStorage } from '@/services/storage'
 
-export interface Session {
+interface Session {
 	token: string
 	playerId: string
 }

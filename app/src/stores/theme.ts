@@ -5,7 +5,7 @@ import { PALETTES, type Palette, type ThemeName } from '@/configs/styling/palett
 import { deviceStorage } from '@/services/storage'
 
 export const THEME_CHOICES = ['system', 'light', 'dark', 'black'] as const
-export type ThemeChoice = (typeof THEME_CHOICES)[number]
+type ThemeChoice = (typeof THEME_CHOICES)[number]
 
 interface ThemeState {
 	choice: ThemeChoice

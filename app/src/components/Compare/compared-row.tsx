@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Divider, GradeBadge, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
+import { chartName } from '@/utils/chart-name'
 import { SIDE_TONES } from './head-to-head'
 
 interface ResultProps {
@@ -38,10 +39,7 @@ export function ComparedRow({
 	const verdict = t(`players.compare.${lead === 0 ? 'tied' : outcome}`, {
 		gap: format.number(Math.abs(lead)),
 	})
-	const kind = t('common.chart', {
-		gameType: t(`common.gameType.${chart.gameType}`),
-		difficulty: chart.difficulty,
-	})
+	const kind = chartName(t, chart)
 	return (
 		<Touchable
 			testID={`compared-${chart.id}`}

@@ -7,6 +7,7 @@ import { usePlayActions } from '@/components/Players/use-play-actions'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
 import { useMyId } from '@/stores/session'
+import { chartName } from '@/utils/chart-name'
 
 const MINUTE_MS = 60_000
 
@@ -18,10 +19,7 @@ export function PlayRow({ play }: { play: FeedPlay }): ReactElement {
 	const showPlayActions = usePlayActions()
 	const now = useNow()
 	const mine = useMyId() === player.id
-	const kind = t('common.chart', {
-		gameType: t(`common.gameType.${chart.gameType}`),
-		difficulty: chart.difficulty,
-	})
+	const kind = chartName(t, chart)
 	const when =
 		now - Date.parse(playedAt) < MINUTE_MS ? t('feed.justNow') : format.relative(playedAt, now)
 	return (

@@ -12,6 +12,7 @@ import {
 	XStack,
 	YStack,
 } from '@/components/common'
+import { chartName } from '@/utils/chart-name'
 
 export function ChartHeading({ chart }: { chart: TitledChart }): ReactElement {
 	const { t } = useTranslation()
@@ -36,10 +37,7 @@ export function ChartHeading({ chart }: { chart: TitledChart }): ReactElement {
 					<Chip
 						tone='primary'
 						icon={GAME_TYPE_ICONS[gameType]}
-						label={t('common.chart', {
-							gameType: t(`common.gameType.${gameType}`),
-							difficulty,
-						})}
+						label={chartName(t, { gameType, difficulty })}
 					/>
 				</YStack>
 				<Icon name='chevron-right' tone='muted' />

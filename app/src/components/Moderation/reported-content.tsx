@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Cover, GradeBadge, Row, Text, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
+import { chartName } from '@/utils/chart-name'
 
 type Play = Extract<OpenReport['content'], { type: 'play' }>
 
@@ -20,10 +21,7 @@ function ReportedPlay({ play: { chart, ...play } }: { play: Play }): ReactElemen
 			<Row wrap testID='reported-play' title={score} subtitle={subtitle} trailing={grade} />
 		)
 	}
-	const kind = t('common.chart', {
-		gameType: t(`common.gameType.${chart.gameType}`),
-		difficulty: chart.difficulty,
-	})
+	const kind = chartName(t, chart)
 	return (
 		<Row
 			wrap

@@ -11,7 +11,7 @@ export interface Point {
 	y: number
 }
 
-export interface Plot {
+interface Plot {
 	points: Point[]
 	best: number
 	worst: number
@@ -22,7 +22,7 @@ export function firstDayBefore(lastDay: string): string {
 	return new Date(Date.parse(lastDay) - (HISTORY_DAYS - 1) * DAY_MS).toISOString()
 }
 
-export function shareOfDay(day: string, lastDay: string): number {
+function shareOfDay(day: string, lastDay: string): number {
 	return 1 - (Date.parse(lastDay) - Date.parse(day)) / DAY_MS / (HISTORY_DAYS - 1)
 }
 

@@ -3,6 +3,7 @@ import type { TitledChart } from '@rhythm/core/contract/chart'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Cover, Row, Text, YStack } from '@/components/common'
+import { chartName } from '@/utils/chart-name'
 
 interface ChartRowProps {
 	testID: string
@@ -27,10 +28,7 @@ export function ChartRow({
 }: ChartRowProps): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const kind = t('common.chart', {
-		gameType: t(`common.gameType.${chart.gameType}`),
-		difficulty: chart.difficulty,
-	})
+	const kind = chartName(t, chart)
 	return (
 		<Row
 			wrap

@@ -2,6 +2,7 @@ import type { Chart } from '@rhythm/core/contract/chart'
 import type { Song } from '@rhythm/core/contract/library'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/locales/format'
+import { chartName } from '@/utils/chart-name'
 
 interface SongFacts {
 	/** "2:05 · 90–180 BPM" */
@@ -25,8 +26,7 @@ export function useSongFacts(): SongFacts {
 	return {
 		timing: ({ lengthSec, bpmMin, bpmMax }) =>
 			joinFacts(format.duration(lengthSec), t('songs.bpm', { bpm: spanOf(bpmMin, bpmMax) })),
-		chartName: ({ gameType, difficulty }) =>
-			t('common.chart', { gameType: t(`common.gameType.${gameType}`), difficulty }),
+		chartName: (chart) => chartName(t, chart),
 		source: ({ official }) => t(official ? 'songs.source.official' : 'songs.source.player'),
 	}
 }

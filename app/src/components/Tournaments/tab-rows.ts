@@ -6,7 +6,7 @@ export type TournamentTab = (typeof TOURNAMENT_TABS)[number]
 /** A round's number, or the viewer's matches in every round. */
 export type BracketView = number | 'path'
 
-export type TabRow = { key: string } & ({ entry: Entry; rank: number | null } | { match: Match })
+type TabRow = { key: string } & ({ entry: Entry; rank: number | null } | { match: Match })
 
 export function isDrawn({ status }: Tournament): boolean {
 	return status === 'bracket' || status === 'finished'

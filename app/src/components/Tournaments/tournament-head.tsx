@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Cover, Rail, RailCard, Text, XStack, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
+import { chartName } from '@/utils/chart-name'
 import { EntryButton } from './entry-button'
 import { StatusChip } from './status-chip'
 
@@ -35,10 +36,7 @@ export function TournamentHead({ tournament }: { tournament: Tournament }): Reac
 							testID={`tournament-chart-${id}`}
 							picture={<Cover id={songId} url={coverUrl} size='lg' />}
 							title={title}
-							subtitle={t('common.chart', {
-								gameType: t(`common.gameType.${gameType}`),
-								difficulty,
-							})}
+							subtitle={chartName(t, { gameType, difficulty })}
 							onPress={() => navigation.navigate('Leaderboard', { chartId: id })}
 						/>
 					))}

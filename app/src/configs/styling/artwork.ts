@@ -14,7 +14,7 @@ const GROUNDS = [
 	'#FF9A94',
 ] as const
 
-export interface Artwork {
+interface Artwork {
 	ground: string
 	/** A second colour, never the same as the ground. */
 	accent: string

@@ -20,7 +20,7 @@ import type { RouteInput } from '@rhythm/core/contract/route'
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query'
 import { SHORT_LIVED, usePagedQuery, useRouteQuery } from '@/api/route-hooks'
 
-export type ChartQuery = RouteInput<typeof listCharts>['query']
+type ChartQuery = RouteInput<typeof listCharts>['query']
 
 /** For what another person decides at any moment. */
 const EVERY_VISIT = { staleTime: 0 }
