@@ -34,6 +34,19 @@ export function ProfileActions({
 		blocked: 'unblock',
 	}
 	const invites = relation === 'none' || relation === 'incoming'
+	const second =
+		relation === 'incoming' ? (
+			<ChangeButton change='decline' player={player} />
+		) : (
+			comparable && (
+				<Button
+					compact
+					testID='open-compare'
+					label={t('players.compare.title')}
+					onPress={() => navigation.navigate('Compare', { playerId: player.id })}
+				/>
+			)
+		)
 	return (
 		<YStack gap='$sm' paddingLeft='$lg' paddingRight='$sm'>
 			{relation === 'incoming' && (
@@ -41,23 +54,22 @@ export function ProfileActions({
 					{t('players.wantsToBeFriends')}
 				</Text>
 			)}
-			<XStack gap='$sm'>
-				<ChangeButton
-					grow
-					change={steps[relation]}
-					player={player}
-					variant={invites ? 'filled' : 'outlined'}
-				/>
-				{relation === 'incoming' && <ChangeButton grow change='decline' player={player} />}
-				{relation !== 'incoming' && comparable && (
-					<Button
-						compact
-						grow
-						testID='open-compare'
-						label={t('players.compare.title')}
-						onPress={() => navigation.navigate('Compare', { playerId: player.id })}
-					/>
-				)}
+			<XStack gap='$sm' alignItems='flex-start'>
+				{/* On a narrow phone the second button moves down, so that no label breaks. */}
+				<XStack flex={1} flexWrap='wrap' gap='$sm'>
+					<YStack flexGrow={1} maxWidth='100%'>
+						<ChangeButton
+							change={steps[relation]}
+							player={player}
+							variant={invites ? 'filled' : 'outlined'}
+						/>
+					</YStack>
+					{second && (
+						<YStack flexGrow={1} maxWidth='100%'>
+							{second}
+						</YStack>
+					)}
+				</XStack>
 				{relation !== 'blocked' && <MessageButton player={player} />}
 				<IconButton
 					testID='profile-more'
