@@ -27,7 +27,7 @@ async function askForCode(app: Page, email: string) {
 	await expect(app.getByTestId('toast')).toContainText(`Code sent to ${email}`)
 }
 
-test('a new account starts at level 1 with no scores, and shows in Settings', async ({
+test('acceptance 1, account creation: a new account starts at level 1 with no scores, and shows in Settings', async ({
 	openApp,
 }) => {
 	const app = await openApp()

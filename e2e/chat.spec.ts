@@ -5,7 +5,8 @@ import { hideMessage } from '../server/src/features/chat/messages'
 import { say, startChat, talker, textsOf } from '../server/test/chat'
 import { befriend, changeSettings } from '../server/test/friends'
 import type { TestServer } from '../server/test/server'
-import { holdAndChoose, onFriendsTab, rowOf, shown } from './support/friends'
+import { holdAndChoose, onTab, shown } from './support/app'
+import { rowOf } from './support/friends'
 import { expect, test } from './support/test'
 
 async function twoFriends(server: TestServer) {
@@ -44,7 +45,10 @@ test('two phones chat, with an alert, unread counts and read state', async ({
 }) => {
 	const [ann, bo] = [await talker(server, 'Ann'), await talker(server, 'Bob')]
 	await befriend(ann, bo)
-	const [annApp, boApp] = [await onFriendsTab(openApp(ann)), await onFriendsTab(openApp(bo))]
+	const [annApp, boApp] = [
+		await onTab('friends', openApp(ann)),
+		await onTab('friends', openApp(bo)),
+	]
 	await shown(boApp, 'open-conversations').click()
 	await expect(shown(boApp, 'conversations')).toContainText('No conversations')
 
@@ -71,19 +75,19 @@ test('with its switch off, a message counts as unread and does not alert', async
 }) => {
 	const { ann, bo, id } = await twoFriends(server)
 	await changeSettings(ann, { alerts: { messages: false } })
-	const app = await onFriendsTab(openApp(ann))
+	const app = await onTab('friends', openApp(ann))
 	await expect(shown(app, 'open-conversations')).toContainText('1')
 	await say(bo.socket, id, 'Psst')
 	await expect(shown(app, 'open-conversations')).toContainText('2')
 	expect(await app.getByTestId('toast').count()).toBe(0)
 })
 
-test('blocking a friend removes them from the list, and a message is refused', async ({
+test('acceptance 9, blocking: blocking a friend removes them from the list, and a message is refused', async ({
 	openApp,
 	server,
 }) => {
 	const { ann, bo, id } = await twoFriends(server)
-	const [annApp, boApp] = [await onFriendsTab(openApp(ann)), await openApp(bo)]
+	const [annApp, boApp] = [await onTab('friends', openApp(ann)), await openApp(bo)]
 	const line = await tapLine(boApp)
 	const chat = await openChat(boApp, id)
 	await expect(chat).toContainText('Hello')
@@ -166,7 +170,7 @@ test('a group is made from friends, and left', async ({ openApp, server }) => {
 	const { ann, bo } = await twoFriends(server)
 	const cy = await talker(server, 'Cyd')
 	await befriend(ann, cy)
-	const app = await onFriendsTab(openApp(ann))
+	const app = await onTab('friends', openApp(ann))
 	await shown(app, 'open-conversations').click()
 	await shown(app, 'new-conversation').click()
 	for (const { id } of [bo, cy]) await shown(app, `choose-${id}`).click()

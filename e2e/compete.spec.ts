@@ -3,10 +3,9 @@ import { updateMe } from '@rhythm/core/contract/accounts'
 import { createArcade, createArcadeEvent } from '@rhythm/core/contract/arcades'
 import { enterTournament } from '@rhythm/core/contract/tournaments'
 import { TestTournament } from '../server/test/tournaments'
+import { shown } from './support/app'
 import { playSong, switchOn } from './support/game'
 import { expect, test } from './support/test'
-
-const shown = (app: Page, testId: string) => app.getByTestId(testId).filter({ visible: true })
 
 async function openArcades(app: Page) {
 	await app.getByTestId('tab-compete').click()

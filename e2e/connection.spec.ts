@@ -1,7 +1,6 @@
 import { logOut } from '@rhythm/core/contract/accounts'
+import { isApi } from './support/app'
 import { expect, test } from './support/test'
-
-const isApi = (url: URL) => !url.pathname.startsWith('/app/')
 
 test('with the server unreachable, a restart shows saved data and disables writes', async ({
 	openApp,

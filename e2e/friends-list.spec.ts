@@ -9,7 +9,8 @@ import { approveSignInCode } from '@rhythm/core/contract/game-sign-in'
 import { ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import { befriend } from '../server/test/friends'
 import { TestSocket } from '../server/test/socket'
-import { expectOrder, holdAndChoose, onFriendsTab, rowOf, shown } from './support/friends'
+import { holdAndChoose, onTab, shown } from './support/app'
+import { expectOrder, rowOf } from './support/friends'
 import { playSong, switchOn } from './support/game'
 import { expect, test } from './support/test'
 
@@ -34,7 +35,7 @@ test('the tab lists online, offline and requests, with a filter and three sorts'
 	}
 	await TestSocket.open(phone)
 	const game = await server.game(gamer)
-	const app = await onFriendsTab(openApp(me))
+	const app = await onTab('friends', openApp(me))
 
 	await expectOrder(app, 'online', gamer, phone, 'offline', late, early, 'incoming')
 	await expect(app.getByTestId('section-online')).toHaveText('Online2')
@@ -72,7 +73,11 @@ test('a row, the profile and Home follow a friend through a game and out of it',
 	const [me, friend] = [await server.player(), await server.player()]
 	await befriend(me, friend)
 	await server.charts(12)
-	const [home, app, game] = [await openApp(me), await onFriendsTab(openApp(me)), await openGame()]
+	const [home, app, game] = [
+		await openApp(me),
+		await onTab('friends', openApp(me)),
+		await openGame(),
+	]
 	await expect(rowOf(app, friend)).toContainText('Offline')
 
 	await friend.call(approveSignInCode, { params: { code: await switchOn(game, 'Keyboard') } })
@@ -149,7 +154,7 @@ test('removals, blocks and hiding reach the list with no further request', async
 		await server.player(),
 		await server.player(),
 	]
-	const app = await onFriendsTab(openApp(me))
+	const app = await onTab('friends', openApp(me))
 	await expect(app.getByText('No friends yet')).toBeVisible()
 	for (const friend of [remover, blocker, hider]) {
 		await TestSocket.open(friend)
@@ -169,7 +174,10 @@ test('removals, blocks and hiding reach the list with no further request', async
 
 test('two players find, ask, cancel, accept and remove each other', async ({ openApp, server }) => {
 	const [me, other] = [await server.player(), await server.player({ displayName: 'Дарья' })]
-	const [app, theirs] = [await onFriendsTab(openApp(me)), await onFriendsTab(openApp(other))]
+	const [app, theirs] = [
+		await onTab('friends', openApp(me)),
+		await onTab('friends', openApp(other)),
+	]
 	await app.getByTestId('find-players').click()
 	await app.getByTestId('player-search').fill('ДАР')
 	await app.getByTestId(`request-${other.id}`).click()
@@ -202,7 +210,7 @@ test('Compare shows both ratings and who leads on each shared chart', async ({
 	for (const [index, score] of [950_000, 910_000, 900_000, 800_000].entries())
 		await mine.play(charts[index]!.id, score)
 
-	const app = await onFriendsTab(openApp(me))
+	const app = await onTab('friends', openApp(me))
 	await holdAndChoose(rowOf(app, rival), 'compare')
 	await expect(app.getByTestId('compare-me')).toContainText('Unranked')
 	await expect(app.getByTestId('compare-them')).toContainText('9.0000')

@@ -4,10 +4,9 @@ import { PING_INTERVAL_MS } from '@rhythm/core/rules/presence'
 import { befriend } from '../server/test/friends'
 import type { TestServer } from '../server/test/server'
 import { TestSocket } from '../server/test/socket'
-import { rowOf, shown } from './support/friends'
+import { isApi, shown } from './support/app'
+import { rowOf } from './support/friends'
 import { expect, test } from './support/test'
-
-const isApi = (url: URL) => !url.pathname.startsWith('/app/')
 
 async function withOnlineFriend(server: TestServer) {
 	const [me, friend] = [await server.player(), await server.player()]

@@ -2,24 +2,18 @@ import { getMe } from '@rhythm/core/contract/accounts'
 import { requestFriend, updateFriend } from '@rhythm/core/contract/friends'
 import { befriend } from '../server/test/friends'
 import { TestSocket } from '../server/test/socket'
-import {
-	expectOrder,
-	holdAndChoose,
-	onFriendsTab,
-	openSetting,
-	rowOf,
-	shown,
-} from './support/friends'
+import { holdAndChoose, onTab, openSetting, shown } from './support/app'
+import { expectOrder, rowOf } from './support/friends'
 import { expect, test } from './support/test'
 
-test('a profile set to nobody shows another player only the name and avatar', async ({
+test('acceptance 8, profile visibility: a profile set to nobody shows another player only the name and avatar', async ({
 	openApp,
 	server,
 }) => {
 	const [owner, viewer] = [await server.player({ displayName: 'Shy Sam' }), await server.player()]
 	const [chart] = await server.charts(10)
 	await (await server.game(owner)).play(chart!.id, 987_654)
-	const [own, app] = [await openApp(owner), await onFriendsTab(openApp(viewer))]
+	const [own, app] = [await openApp(owner), await onTab('friends', openApp(viewer))]
 	await app.getByTestId('open-find-players').click()
 	await app.getByTestId('player-search').fill('shy')
 	await app.getByTestId(`found-${owner.id}`).click()
@@ -45,7 +39,10 @@ test('Appear offline takes one tap, and holds across a restart and a second phon
 }) => {
 	const [me, friend] = [await server.player(), await server.player()]
 	await befriend(me, friend)
-	const [app, theirs] = [await onFriendsTab(openApp(me)), await onFriendsTab(openApp(friend))]
+	const [app, theirs] = [
+		await onTab('friends', openApp(me)),
+		await onTab('friends', openApp(friend)),
+	]
 	await expect(app.getByTestId('appear-offline')).toContainText('Friends see you online')
 	await expect(rowOf(theirs, me)).toContainText('On the phone')
 
@@ -55,7 +52,7 @@ test('Appear offline takes one tap, and holds across a restart and a second phon
 
 	await app.reload()
 	await app.getByTestId('tab-friends').click()
-	const second = await onFriendsTab(openApp(me))
+	const second = await onTab('friends', openApp(me))
 	for (const phone of [app, second]) {
 		await expect(rowOf(phone, friend)).toContainText('On the phone')
 		await expect(phone.getByTestId('appear-offline')).toBeChecked()
@@ -73,7 +70,10 @@ test('a block from the profile ends the friendship, and Settings lifts it', asyn
 }) => {
 	const [me, friend] = [await server.player(), await server.player()]
 	await befriend(me, friend)
-	const [app, theirs] = [await onFriendsTab(openApp(me)), await onFriendsTab(openApp(friend))]
+	const [app, theirs] = [
+		await onTab('friends', openApp(me)),
+		await onTab('friends', openApp(friend)),
+	]
 	await rowOf(theirs, me).click()
 	await expect(theirs.getByTestId('profile-status')).toContainText('On the phone')
 
@@ -102,7 +102,7 @@ test('a favourite sorts first and alerts on arrival', async ({ openApp, server }
 	]
 	await befriend(me, first)
 	await befriend(me, star)
-	const app = await onFriendsTab(openApp(me))
+	const app = await onTab('friends', openApp(me))
 	await expectOrder(app, first, star)
 	await holdAndChoose(rowOf(app, star), 'favourite')
 	await expectOrder(app, star, first)

@@ -4,16 +4,13 @@ import { listReports } from '@rhythm/core/contract/reports'
 import { openFeed } from '../server/test/feed'
 import { befriend, changeSettings } from '../server/test/friends'
 import { coverPng } from '../server/test/pack-files'
+import { chooseFile, shown } from './support/app'
 import { expect, test } from './support/test'
 
 const plays = (app: Page) => app.getByTestId(/^play-[\da-f]{8}/)
-const shown = (app: Page, testId: string) => app.getByTestId(testId).filter({ visible: true })
 
-async function choosePicture(app: Page, buffer: Buffer) {
-	const chooser = app.waitForEvent('filechooser')
-	await app.getByTestId('change-avatar').click()
-	await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer })
-}
+const choosePicture = (app: Page, buffer: Buffer) =>
+	chooseFile(app, 'change-avatar', buffer, 'me.png')
 
 test('plays arrive as they happen, by friends or by everyone', async ({ openApp, server }) => {
 	const [chart] = await server.charts(10)

@@ -3,17 +3,17 @@ import { say, startChat, talker } from '../server/test/chat'
 import { playerWithScore } from '../server/test/rankings'
 import { queuedOn, report, resolve } from '../server/test/reports'
 import { PASSWORD } from '../server/test/world'
-import { holdAndChoose, onFriendsTab, openSetting, shown } from './support/friends'
+import { holdAndChoose, onTab, openSetting, shown } from './support/app'
 import { expect, test } from './support/test'
 
-test('a reported message is refused a second time, reaches the queue, and can be hidden', async ({
+test('acceptance 11, reports: a reported message is refused a second time, reaches the queue, and can be hidden', async ({
 	openApp,
 	server,
 }) => {
 	const [me, spammer] = [await server.player(), await talker(server)]
 	const chatId = await startChat(spammer, me)
 	const { id } = await say(spammer.socket, chatId, 'Cheap gold at my site')
-	const app = await onFriendsTab(openApp(me))
+	const app = await onTab('friends', openApp(me))
 	await shown(app, 'open-conversations').click()
 	await shown(app, `conversation-${chatId}`).click()
 

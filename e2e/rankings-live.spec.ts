@@ -6,7 +6,10 @@ import { expect, test } from './support/test'
 
 const DAY = 24 * 60 * 60 * 1000
 
-test('the fifth best score ranks a player, with no refresh', async ({ openApp, server }) => {
+test('acceptance 6, ranking eligibility: the fifth best score ranks a player, with no refresh', async ({
+	openApp,
+	server,
+}) => {
 	const field = await Contenders.on(server)
 	const me = await field.newcomer('Mel')
 	await field.play(me, 900_000, field.charts.slice(0, 4))

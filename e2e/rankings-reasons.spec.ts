@@ -51,7 +51,10 @@ test('a leaderboard opened from a pad-only list stays pad-only', async ({ openAp
 	await expect(board.getByTestId('own-best')).toContainText('Your best: #2')
 })
 
-test('a lower play leaves the best score on the leaderboard', async ({ openApp, server }) => {
+test('acceptance 5, best score: a lower play leaves the best score on the leaderboard', async ({
+	openApp,
+	server,
+}) => {
 	const field = await Contenders.on(server)
 	const charts = field.charts.slice(0, 1)
 	const [me, leaver] = [await field.newcomer('Mel'), await field.newcomer('Leaver')]

@@ -35,7 +35,7 @@ async function typeCode(app: Page, text: string) {
 	await app.getByTestId('code-submit').click()
 }
 
-test('acceptance 2: scanning the game’s QR code and approving signs the player in', async ({
+test('acceptance 2, scan sign-in: scanning the game’s QR code and approving signs the player in', async ({
 	server,
 	openApp,
 	openGame,
@@ -58,7 +58,10 @@ test('acceptance 2: scanning the game’s QR code and approving signs the player
 	})
 })
 
-test('acceptance 3: a code made 6 minutes ago is no longer valid', async ({ server, openApp }) => {
+test('acceptance 3, expired code: a code made 6 minutes ago is no longer valid', async ({
+	server,
+	openApp,
+}) => {
 	const { code } = await (await server.device()).call(createSignInCode)
 	await server.passTime(SIX_MINUTES)
 	const app = await openApp(await server.player())
@@ -66,7 +69,7 @@ test('acceptance 3: a code made 6 minutes ago is no longer valid', async ({ serv
 	await expect(app.getByText('This code is no longer valid')).toBeVisible()
 })
 
-test('acceptance 4: with the camera denied, Scan shows the typed field', async ({
+test('acceptance 4, camera denied: with the camera denied, Scan shows the typed field', async ({
 	server,
 	openApp,
 }) => {

@@ -1,12 +1,12 @@
 import { getMe } from '@rhythm/core/contract/accounts'
 import { submitPlay } from '@rhythm/core/contract/plays'
 import { queuedOn } from '../server/test/reports'
-import { holdAndChoose, openSetting, shown } from './support/friends'
+import { holdAndChoose, openSetting, shown } from './support/app'
 import { expect, test } from './support/test'
 
 test.use({ serverEnv: { CONTACT: 'operator@example.com' } })
 
-test('deleting the account needs the typed word, signs out, and leaves "Deleted player"', async ({
+test('acceptance 12, account deletion: deleting the account needs the typed word, signs out, and leaves "Deleted player"', async ({
 	openApp,
 	server,
 }) => {

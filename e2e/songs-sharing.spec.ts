@@ -6,14 +6,15 @@ import {
 	sharePack,
 } from '@rhythm/core/contract/pack-sharing'
 import { packForm, packZip, smFile, zipOf } from '../server/test/pack-files'
-import { chooseFile, fillShareForm, onSongsTab, openPendingPacks, shown } from './support/songs'
+import { chooseFile, onTab, shown } from './support/app'
+import { fillShareForm, openPendingPacks } from './support/songs'
 import { expect, test } from './support/test'
 
-test('pack review: a shared pack is pending, then published as player-made', async ({
+test('acceptance 10, pack review: a shared pack is pending, then published as player-made', async ({
 	openApp,
 	server,
 }) => {
-	const author = await onSongsTab(openApp(await server.player()))
+	const author = await onTab('songs', openApp(await server.player()))
 	await fillShareForm(
 		author,
 		await zipOf({
@@ -35,7 +36,7 @@ test('pack review: a shared pack is pending, then published as player-made', asy
 	await moderator.getByTestId('publish-pack').click()
 	await expect(shown(moderator, 'empty-state')).toContainText('No packs to review')
 
-	const app = await onSongsTab(openApp(await server.player()))
+	const app = await onTab('songs', openApp(await server.player()))
 	await expect(app.getByTestId('pack-row')).toHaveText([/Garage Tapes.*Player-made/])
 	await app.getByTestId('songs-tab-charts').click()
 	await app.getByTestId('filter-source').click()
@@ -45,7 +46,7 @@ test('pack review: a shared pack is pending, then published as player-made', asy
 
 test('a failed upload keeps the form, and Retry sends it', async ({ openApp, server }) => {
 	const player = await server.player()
-	const app = await onSongsTab(openApp(player))
+	const app = await onTab('songs', openApp(player))
 	await fillShareForm(app)
 	await app.route('**/packs', (route) => route.abort(), { times: 1 })
 	await app.getByTestId('pack-submit').click()
@@ -60,7 +61,7 @@ test('a failed upload keeps the form, and Retry sends it', async ({ openApp, ser
 })
 
 test('Cancel stops an upload and keeps the form', async ({ openApp, server }) => {
-	const app = await onSongsTab(openApp(await server.player()))
+	const app = await onTab('songs', openApp(await server.player()))
 	await fillShareForm(app)
 	await app.route('**/packs', () => undefined, { times: 1 })
 	await app.getByTestId('pack-submit').click()
@@ -75,7 +76,7 @@ test('an archive over 200 MB is refused before any upload', async ({ openApp, se
 	const path = info.outputPath('huge.zip')
 	await writeFile(path, '')
 	await truncate(path, MAX_ARCHIVE_BYTES + 1)
-	const app = await onSongsTab(openApp(await server.player()))
+	const app = await onTab('songs', openApp(await server.player()))
 	const uploads: string[] = []
 	app.on('request', (request) => request.method() === 'POST' && uploads.push(request.url()))
 	await fillShareForm(app, path)
@@ -106,7 +107,7 @@ test('an author reads why a pack was rejected, edits it and withdraws it', async
 	await expect(shown(moderator, 'empty-state')).toContainText('No packs to review')
 	await expect(moderator.getByTestId('reject-sheet')).toHaveCount(0)
 
-	const app = await onSongsTab(openApp(player))
+	const app = await onTab('songs', openApp(player))
 	await app.getByTestId('open-my-packs').click()
 	await expect(app.getByTestId('shared-pack-row')).toContainText('RejectedName it properly.')
 	await app.getByTestId('shared-pack-row').click()

@@ -1,13 +1,14 @@
 import { addPack, songOf } from '../server/test/library'
-import { filterRange, onSongsTab, shown } from './support/songs'
+import { onTab, shown } from './support/app'
+import { filterRange } from './support/songs'
 import { expect, test } from './support/test'
 
-test('chart filters: difficulty 10–20 lists only the difficulty-15 chart', async ({
+test('acceptance 7, chart filters: difficulty 10–20 lists only the difficulty-15 chart', async ({
 	openApp,
 	server,
 }) => {
 	await server.charts(8, 15)
-	const app = await onSongsTab(openApp(await server.player()))
+	const app = await onTab('songs', openApp(await server.player()))
 	await app.getByTestId('songs-tab-charts').click()
 	await expect(app.getByTestId('meter')).toHaveText(['8', '15'])
 
@@ -27,7 +28,7 @@ test('length, speed and source narrow the charts, and a wrong range says why', a
 		songOf('Slow', { bpmMin: 80, bpmMax: 90 }, 2),
 		songOf('Kept', {}, 3),
 	])
-	const app = await onSongsTab(openApp(await server.player()))
+	const app = await onTab('songs', openApp(await server.player()))
 	await app.getByTestId('songs-tab-charts').click()
 
 	await filterRange(app, 'length', '９０', '')
@@ -51,7 +52,7 @@ test('a search leads to a pack, a song, a leaderboard and back to the song', asy
 }) => {
 	await addPack(server, { title: 'Other' })
 	await addPack(server, { title: 'Harbour Lights' }, [songOf('Tide', { artist: 'Señal' }, 12, 4)])
-	const app = await onSongsTab(openApp(await server.player()))
+	const app = await onTab('songs', openApp(await server.player()))
 	await expect(app.getByTestId('pack-row')).toHaveCount(2)
 
 	await app.getByTestId('pack-search').fill('SENAL')
@@ -67,7 +68,7 @@ test('a search leads to a pack, a song, a leaderboard and back to the song', asy
 
 test('a pack can be reported', async ({ openApp, server }) => {
 	const { id } = await addPack(server)
-	const app = await onSongsTab(openApp(await server.player()))
+	const app = await onTab('songs', openApp(await server.player()))
 	await app.getByTestId('pack-row').click()
 	await app.getByTestId('report-pack').click()
 	const sending = app.waitForRequest('**/reports')

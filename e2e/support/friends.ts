@@ -1,17 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 import type { Player } from '../../server/test/world'
-
-/** Screens lower in a stack, and other tabs, stay in the page. */
-export const shown = (app: Page, testID: string): Locator =>
-	app.getByTestId(testID).filter({ visible: true })
+import { shown } from './app'
 
 export const rowOf = (app: Page, { id }: Player): Locator => shown(app, `friend-${id}`)
-
-export async function onFriendsTab(opening: Promise<Page>): Promise<Page> {
-	const app = await opening
-	await app.getByTestId('tab-friends').click()
-	return app
-}
 
 /** The list places its rows by position, so the page's own order says nothing. */
 export async function expectOrder(app: Page, ...rows: (Player | string)[]): Promise<void> {
@@ -28,16 +19,4 @@ export async function expectOrder(app: Page, ...rows: (Player | string)[]): Prom
 			.map(({ id }) => id)
 	}
 	await expect.poll(topToBottom).toEqual(wanted)
-}
-
-export async function holdAndChoose(row: Locator, action: string): Promise<void> {
-	await row.click({ delay: 700 })
-	await row.page().getByTestId(`action-${action}`).click()
-	await expect(row.page().getByTestId('action-sheet')).toBeHidden()
-}
-
-export async function openSetting(app: Page, setting: string): Promise<void> {
-	await app.getByTestId('tab-home').click()
-	await app.getByTestId('open-settings').click()
-	await app.getByTestId(`open-${setting}`).click()
 }

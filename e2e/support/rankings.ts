@@ -3,12 +3,12 @@ import { seedWorld, type SeedOptions } from '../../server/src/cli/seed/seed-worl
 import { Client } from '../../server/test/client'
 import type { TestServer } from '../../server/test/server'
 import type { Player } from '../../server/test/world'
+import { onTab } from './app'
 import { rowsOnScreen, type ShownRow } from './ranking-rows'
 import { expect } from './test'
 
 export async function openRankings(opening: Promise<Page>): Promise<Page> {
-	const app = await opening
-	await app.getByTestId('tab-rankings').click()
+	const app = await onTab('rankings', opening)
 	await expect(app.getByTestId('own-row')).toBeVisible()
 	return app
 }

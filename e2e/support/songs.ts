@@ -1,30 +1,6 @@
-import type { Locator, Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import { coverPng, packZip } from '../../server/test/pack-files'
-
-/** Screens lower in a stack stay in the page, hidden. */
-export function shown(app: Page, testId: string): Locator {
-	return app.getByTestId(testId).filter({ visible: true })
-}
-
-export async function onSongsTab(opening: Promise<Page>): Promise<Page> {
-	const app = await opening
-	await app.getByTestId('tab-songs').click()
-	return app
-}
-
-/** `file` is a path, or the bytes of a file called `name`. */
-export async function chooseFile(
-	app: Page,
-	testId: string,
-	file: string | Buffer,
-	name = 'pack.zip',
-): Promise<void> {
-	const [chooser] = await Promise.all([
-		app.waitForEvent('filechooser'),
-		app.getByTestId(testId).click(),
-	])
-	await chooser.setFiles(typeof file === 'string' ? file : { name, mimeType: '', buffer: file })
-}
+import { chooseFile, openSetting, shown } from './app'
 
 export async function fillShareForm(app: Page, archive?: string | Buffer): Promise<void> {
 	await shown(app, 'open-share-pack').click()
@@ -35,8 +11,7 @@ export async function fillShareForm(app: Page, archive?: string | Buffer): Promi
 }
 
 export async function openPendingPacks(app: Page): Promise<void> {
-	await app.getByTestId('open-settings').click()
-	await app.getByTestId('open-moderation').click()
+	await openSetting(app, 'moderation')
 	await app.getByTestId('open-pending-packs').click()
 }
 
