@@ -6,6 +6,7 @@ import {
 	sharePack,
 } from '@rhythm/core/contract/pack-sharing'
 import { packForm, packZip, smFile, zipOf } from '../server/test/pack-files'
+import { pendingPack } from '../server/test/packs'
 import { chooseFile, onTab, shown } from './support/app'
 import { fillShareForm, openPendingPacks } from './support/songs'
 import { expect, test } from './support/test'
@@ -48,7 +49,7 @@ test('a failed upload keeps the form, and Retry sends it', async ({ openApp, ser
 	const player = await server.player()
 	const app = await onTab('songs', openApp(player))
 	await fillShareForm(app)
-	await app.route('**/packs', (route) => route.abort(), { times: 1 })
+	await app.route(`${server.url}/packs`, (route) => route.abort(), { times: 1 })
 	await app.getByTestId('pack-submit').click()
 	await expect(app.getByTestId('upload-failed')).toBeVisible()
 	await expect(app.getByTestId('pack-title')).toHaveValue('Garage Tapes')
@@ -60,11 +61,33 @@ test('a failed upload keeps the form, and Retry sends it', async ({ openApp, ser
 	expect(rows).toMatchObject([{ description: 'Stepped at home.', coverUrl: expect.any(String) }])
 })
 
+test('an upload whose answer is lost is shared once', async ({ openApp, server }) => {
+	const player = await server.player()
+	await pendingPack(player, { title: 'Garage Tapes' })
+	const app = await onTab('songs', openApp(player))
+	await fillShareForm(app)
+	// Playwright does not see the files in a form, so the same pack is delivered in its place.
+	const loseAnswer = (route) =>
+		pendingPack(player, { title: 'Garage Tapes', description: 'Arrived' }).then(() =>
+			route.abort(),
+		)
+	await app.route(`${server.url}/packs`, loseAnswer, { times: 1 })
+	await app.getByTestId('pack-submit').click()
+	await expect(app.getByTestId('upload-failed')).toBeVisible()
+
+	await app.getByTestId('pack-submit').click()
+	await expect(app.getByTestId('pack-review')).toContainText('Arrived')
+	expect((await player.call(listMyPacks)).rows).toHaveLength(2)
+})
+
 test('Cancel stops an upload and keeps the form', async ({ openApp, server }) => {
 	const app = await onTab('songs', openApp(await server.player()))
 	await fillShareForm(app)
-	await app.route('**/packs', () => undefined, { times: 1 })
-	await app.getByTestId('pack-submit').click()
+	await app.route(`${server.url}/packs`, () => undefined, { times: 1 })
+	await Promise.all([
+		app.waitForRequest(`${server.url}/packs`),
+		app.getByTestId('pack-submit').click(),
+	])
 	await expect(app.getByTestId('upload-progress')).toBeVisible()
 	await Promise.all([app.waitForEvent('requestfailed'), app.getByTestId('upload-cancel').click()])
 	await expect(app.getByTestId('pack-submit')).toHaveText('Send for review')

@@ -30,6 +30,7 @@ export async function upload<R extends FormRoute>(
 	{ params, form }: UploadInput<R>,
 	options: UploadOptions = {},
 ): Promise<Answer<R>> {
+	if (options.signal?.aborted) throw new Cancelled()
 	const { server, session } = useSessionStore.getState()
 	const parts = Object.entries(form).filter(([, value]) => (value ?? null) !== null)
 	const { status, text } = await sendForm({

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { MAX_ARCHIVE_BYTES, type SharedPack } from '@rhythm/core/contract/pack-sharing'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { sendPack, type PackDraft } from '@/api/mutations/packs'
+import { createPackSender, type PackDraft } from '@/api/mutations/packs'
 import { FormField, FormScreen, Icon, Text, useLeaveGuard } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { pickPicture, pickZip } from '@/services/files/pick'
@@ -18,11 +18,12 @@ export function PackForm({ pack }: { pack?: SharedPack }): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const upload = useUpload()
+	const [sendPack] = useState(() => createPackSender(pack?.id))
 	const [sentId, setSentId] = useState<string>()
 	const isNew = pack === undefined
 
 	async function send(draft: PackDraft): Promise<void> {
-		const { id } = await upload.start((options) => sendPack(pack?.id, draft, options))
+		const { id } = await upload.start((options) => sendPack(draft, options))
 		showToast('success', t('songs.share.sent'))
 		setSentId(id)
 	}

@@ -6,21 +6,15 @@ import {
 	listPendingPacks,
 	publishPack,
 	rejectPack,
-	sharePack,
 	withdrawPack,
 	type SharedPack,
 } from '@rhythm/core/contract/pack-sharing'
 import { call } from '@/api/client'
 import { refresh, setAnswer, useRouteMutation, type RouteMutation } from '@/api/route-hooks'
-import { upload, type UploadOptions } from '@/api/upload'
-import type { PickedFile } from '@/services/files/types'
+import { upload } from '@/api/upload'
+import { createSharer, type PackSender } from './share-once'
 
-export interface PackDraft {
-	title: string
-	description: string
-	cover: PickedFile | null
-	archive: PickedFile | null
-}
+export type { PackDraft } from './share-once'
 
 const PACK_READS = [
 	listPacks,
@@ -41,17 +35,15 @@ function settle(change: Promise<SharedPack>): Promise<SharedPack> {
 	return change.then(remember).finally(() => void refresh(...PACK_READS))
 }
 
-/** Shares a new pack or, given an id, edits that one. */
-export function sendPack(
-	id: string | undefined,
-	{ archive, ...details }: PackDraft,
-	options: UploadOptions,
-): Promise<SharedPack> {
-	return settle(
-		id === undefined
-			? upload(sharePack, { form: { ...details, archive } }, options)
-			: upload(editPack, { params: { id }, form: details }, options),
-	)
+/** What one form sends with: it shares a new pack or, given an id, edits that one. */
+export function createPackSender(id: string | undefined): PackSender {
+	const share = createSharer()
+	return ({ archive, ...details }, options) =>
+		settle(
+			id === undefined
+				? share({ ...details, archive }, options)
+				: upload(editPack, { params: { id }, form: details }, options),
+		)
 }
 
 export function sendRejection({ id, version }: SharedPack, reason: string): Promise<SharedPack> {
