@@ -27,7 +27,7 @@ export function ConfirmScreen({ route }: StaticScreenProps<SignInCode>): ReactEl
 	return (
 		<FormScreen testID='confirm'>
 			<YStack flexGrow={1} justifyContent='center' gap='$lg'>
-				<Text variant='heading' role='heading' textAlign='center'>
+				<Text variant='heading' role='heading' aria-level={2} textAlign='center'>
 					{t('scan.question')}
 				</Text>
 				<DeviceCard code={code} device={device} />
