@@ -1,4 +1,4 @@
-import { openSetting } from './support/friends'
+import { openSetting } from './support/app'
 import { expect, test } from './support/test'
 
 test('a Japanese phone opens in Japanese, and finds places in either language', async ({

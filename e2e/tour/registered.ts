@@ -4,7 +4,8 @@ import { fileURLToPath } from 'node:url'
 
 const SOURCE = fileURLToPath(new URL('../../app/src', import.meta.url))
 const SCREEN = /^\t+([A-Z]\w+): (?:\{\s*screen:|createNativeStackScreen\()/gm
-const OVERLAY = /<(?:Sheet|PickerSheet)\b[^]*?testID='([\w-]+)'/g
+const CHOICE = /<ChoiceCard\s+name='(\w+)'/g
+const SHEET = /<(?:Sheet|PickerSheet)\b[^]*?testID='([\w-]+)'/g
 
 function namesIn(folder: string, pattern: RegExp): string[] {
 	return readdirSync(join(SOURCE, folder), { recursive: true, encoding: 'utf8' })
@@ -18,5 +19,6 @@ function namesIn(folder: string, pattern: RegExp): string[] {
  * They are read from the source, since Node cannot load React Native's modules.
  */
 export function screensAndSheets(): string[] {
-	return [...new Set([...namesIn('screens', SCREEN), ...namesIn('.', OVERLAY)])].sort()
+	const choices = namesIn('.', CHOICE).map((name) => `${name}-sheet`)
+	return [...new Set([...namesIn('screens', SCREEN), ...namesIn('.', SHEET), ...choices])].sort()
 }

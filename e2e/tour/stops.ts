@@ -95,6 +95,7 @@ async function tourSettings(guide: Guide): Promise<void> {
 	await guide.peek('Notifications', 'open-notifications', 'notifications')
 	await guide.peek('DeleteAccount', 'open-delete-account', 'delete-account')
 	await guide.sheet('theme-sheet', 'open-theme')
+	await guide.sheet('language-sheet', 'open-language')
 }
 
 async function tourModeration(guide: Guide): Promise<void> {
