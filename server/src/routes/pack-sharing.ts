@@ -1,6 +1,6 @@
 import * as api from '@rhythm/core/contract/pack-sharing'
 import type { FastifyRequest } from 'fastify'
-import { applyEdit, withdraw } from '#features/library/edit-pack'
+import { withdraw } from '#features/library/edit-pack'
 import {
 	archiveKeyFor,
 	loadPackRow,
@@ -16,6 +16,7 @@ import {
 } from '#features/library/shared-packs'
 import { admitUpload } from '#features/library/upload-quota'
 import { addPack } from '#flows/add-pack'
+import { editSharedPack } from '#flows/edit-shared-pack'
 import { publish } from '#flows/publish-pack'
 import { parseInput } from '#platform/parse-input'
 import { invalidInput } from '#platform/refusal'
@@ -28,7 +29,7 @@ const editedText = api.editPack.form.omit({ cover: true })
 
 export function packSharingRoutes(edge: Edge): void {
 	const { platform } = edge
-	const { db, clock, media, transact } = platform
+	const { db, media, transact } = platform
 
 	function receivePack(request: FastifyRequest, authorId?: string): Promise<SharedPack> {
 		return media.draft(async (draft) => {
@@ -67,9 +68,7 @@ export function packSharingRoutes(edge: Edge): void {
 			return media.draft(async (draft) => {
 				const { fields, files } = await receiveForm(request, draft, { cover: 'covers' })
 				const edit = { ...parseInput(editedText, fields, 'body'), coverKey: files.cover }
-				return transact((tx) =>
-					applyEdit(tx, params.id, caller.playerId, edit, clock.now()),
-				)
+				return editSharedPack(platform, caller.playerId, params.id, edit)
 			})
 		},
 		{ perMinute: 20 },

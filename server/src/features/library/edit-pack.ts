@@ -2,26 +2,23 @@ import { eq } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
 import { releaseFiles } from '#platform/media/release'
 import { packs } from '#schema/library'
-import { lockPack, requireEditable } from './pack-access'
+import { lockPack, type PackRow, requireEditable } from './pack-access'
 import { withSearchKey } from './search-key'
 import { loadSharedPack, type SharedPack } from './shared-packs'
 
-interface PackEdit {
+export interface PackEdit {
 	title?: string
 	description?: string
 	coverKey?: string
 }
 
-/** Whatever its status was, the pack goes to the back of the review queue. */
+/** Whatever its status was, the locked pack goes to the back of the review queue. */
 export async function applyEdit(
 	tx: Tx,
-	packId: string,
-	authorId: string,
+	pack: PackRow,
 	edit: PackEdit,
 	now: Date,
 ): Promise<SharedPack> {
-	const pack = await lockPack(tx, packId)
-	requireEditable(pack, authorId)
 	await tx
 		.update(packs)
 		.set({
@@ -31,9 +28,9 @@ export async function applyEdit(
 			rejectionReason: null,
 			editedAt: now,
 		})
-		.where(eq(packs.id, packId))
+		.where(eq(packs.id, pack.id))
 	if (edit.coverKey) releaseFiles(tx, pack.coverKey)
-	return loadSharedPack(tx, packId)
+	return loadSharedPack(tx, pack.id)
 }
 
 export async function withdraw(tx: Tx, packId: string, authorId: string): Promise<SharedPack> {

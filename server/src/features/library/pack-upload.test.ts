@@ -4,7 +4,12 @@ import { type IncomingMessage, request } from 'node:http'
 import { Readable } from 'node:stream'
 import { json } from 'node:stream/consumers'
 import { MAX_PICTURE_BYTES } from '@rhythm/core/contract/media'
-import { MAX_ARCHIVE_BYTES, sharePack, withdrawPack } from '@rhythm/core/contract/pack-sharing'
+import {
+	editPack,
+	MAX_ARCHIVE_BYTES,
+	sharePack,
+	withdrawPack,
+} from '@rhythm/core/contract/pack-sharing'
 import { expect, onTestFinished, test } from 'vitest'
 import { DAY } from '#platform/clock'
 import { formOf, packForm, packZip, smFile, zipOf } from '#test/pack-files'
@@ -152,4 +157,9 @@ test('quotas bound the packs waiting and the tries in a day', { timeout: 60_000 
 	expect((await share()).body.code).toBe('too_many_attempts')
 	limited.clock.advance(DAY)
 	expect((await share()).status).toBe(201)
+
+	const edit = ({ body: params }) =>
+		player.send(editPack, { params, body: formOf({ title: 'Again' }) })
+	expect((await edit(accepted[0])).body.code, 'a withdrawn pack needs room').toBe('pack_quota')
+	expect((await edit(accepted[1])).status, 'a pending pack has its place').toBe(200)
 })
