@@ -1,5 +1,6 @@
 import * as api from '@rhythm/core/contract/accounts'
 import { accountChanged } from '#features/accounts/events'
+import { lockPlayers } from '#features/accounts/lock'
 import { loadMe } from '#features/accounts/me'
 import { sendOneTimeCode, sweepOneTimeCodes } from '#features/accounts/one-time-codes'
 import { loadProfile } from '#features/accounts/profiles'
@@ -56,7 +57,8 @@ export function accountRoutes(edge: Edge): void {
 	edge.handle(api.grantModerator, ({ body: { email } }) =>
 		transact(async (tx) => {
 			const user = await findUserByEmail(tx, email)
-			if (!user) throw notFound('account')
+			if (!user || (await lockPlayers(tx, [user.id])).get(user.id) === 'deleted')
+				throw notFound('account')
 			await updateUser(tx, user.id, { role: 'moderator' })
 			const { displayName } = await loadProfile(tx, user.id)
 			return { id: user.id, email, displayName, emailConfirmed: user.emailConfirmed }

@@ -6,6 +6,8 @@ import { type SQL, sql } from 'drizzle-orm'
 export const COARSE = 4096
 export const FINE = 32
 
+export const RANK_COUNTERS = { table: 'rank_counts', key: ['board', 'width', 'place', 'bucket'] }
+
 const TYPES = `array['${BOARD_TYPES.join("', '")}']`
 
 /**

@@ -3,7 +3,7 @@ import { type SQL, sql } from 'drizzle-orm'
 import { addToCounters, type CounterPart } from '#platform/database/counters'
 import type { Tx } from '#platform/database/db'
 import { type Derived, mendWrongRows } from '#platform/database/reconcile'
-import { countsOf, ratingsOfBests } from './rating-sql'
+import { countsOf, RANK_COUNTERS, ratingsOfBests } from './rating-sql'
 
 /**
  * `players` is a condition on the player id in the named column. The joined tables go without it:
@@ -27,8 +27,6 @@ export function derivedRatings(players: (column: string) => SQL): Derived {
 	}
 }
 
-const COUNTERS = { table: 'rank_counts', key: ['board', 'width', 'place', 'bucket'] }
-
 /** Moves the counters with the ratings, so that ranks stay exact during a rebuild. */
 export async function mendRatings(tx: Tx, ratings: Derived): Promise<number> {
 	const moves = sql`(
@@ -38,7 +36,7 @@ export async function mendRatings(tx: Tx, ratings: Derived): Promise<number> {
 		select board, country, region, shortfall, -1 from ratings
 		where listed and (player_id, board) in (select player_id, board from wrong)
 	)`
-	return mendWrongRows(tx, ratings, addToCounters(COUNTERS, countsOf(moves)))
+	return mendWrongRows(tx, ratings, addToCounters(RANK_COUNTERS, countsOf(moves)))
 }
 
 export function rankCounters(board: number): CounterPart {
@@ -46,5 +44,5 @@ export function rankCounters(board: number): CounterPart {
 		select board, country, region, shortfall, count(*) as players from ratings
 		where listed and board = ${board} group by 1, 2, 3, 4
 	)`
-	return { ...COUNTERS, part: sql`board = ${board}`, wanted: countsOf(entries) }
+	return { ...RANK_COUNTERS, part: sql`board = ${board}`, wanted: countsOf(entries) }
 }

@@ -2,6 +2,7 @@ import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
 import { foldForSearch } from '@rhythm/core/rules/text'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
+import { likeLiteral } from '#platform/database/like'
 import { boardNumber } from './boards'
 import { LISTS, ORDER } from './list-sql'
 import { type Entry, entryOfFound, toRankingRow } from './rows'
@@ -28,7 +29,7 @@ export async function searchList(
 	const { country, region } = await loadStanding(db, viewerId, query, now)
 	const key = foldForSearch(query.name)
 	if (!key) return []
-	const literal = key.replace(/[\\%_]/g, '\\$&')
+	const literal = likeLiteral(key)
 	const { members, countAhead } = LISTS[query.scope]
 
 	// The query builder has each call planned afresh, and the best plan depends on the text.

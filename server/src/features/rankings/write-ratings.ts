@@ -1,8 +1,9 @@
 import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
 import { sql } from 'drizzle-orm'
+import { addToCounters } from '#platform/database/counters'
 import type { Tx } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
-import { countsOf, ratingsOfBests } from './rating-sql'
+import { countsOf, RANK_COUNTERS, ratingsOfBests } from './rating-sql'
 
 export interface Rise {
 	playerId: string
@@ -50,11 +51,7 @@ export function writeRatings(tx: Tx, playerIds: readonly string[]): Promise<Rise
 				excluded.rating, excluded.best_count, excluded.listed, excluded.country,
 				excluded.region, excluded.reached_at
 			)
-		), counted as (
-			insert into rank_counts (board, width, place, bucket, players) ${countsOf(ENTRY_CHANGES)}
-			on conflict (board, width, place, bucket) do update
-			set players = rank_counts.players + excluded.players
-		)
+		), counted as (${addToCounters(RANK_COUNTERS, countsOf(ENTRY_CHANGES))})
 		select player_id as "playerId", board, fresh.rating, former.rating as "oldRating", former.reached_at as "oldReachedAt"
 		from fresh join former using (player_id, board) where fresh.rating > former.rating`)
 }
