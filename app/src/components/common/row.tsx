@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 	},
 	fill: { flex: 1 },
 	line: { ...ACROSS, gap: SPACE.xs },
-	title: { flexShrink: 1 },
+	title: { flexShrink: 1, minWidth: 0 },
 	actions: { ...ACROSS, gap: SPACE.xs, paddingRight: SPACE.md },
 })
 
