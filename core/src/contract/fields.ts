@@ -21,8 +21,14 @@ export const id = z.guid().toLowerCase()
 export const idParams = z.object({ id })
 export const playerIdParams = z.object({ playerId: id })
 
+const TIME_RANGE = 'Expected a time in the years 1970 to 9999'
+const storableDate = z
+	.date()
+	.min(new Date(0), TIME_RANGE)
+	.max(new Date('9999-12-31T23:59:59.999Z'), TIME_RANGE)
+
 /** An ISO string on the wire and a Date on the server. */
-export const instant = z.codec(z.iso.datetime({ offset: true }), z.date(), {
+export const instant = z.codec(z.iso.datetime({ offset: true }), storableDate, {
 	decode: (iso) => new Date(iso),
 	encode: (date) => date.toISOString(),
 })

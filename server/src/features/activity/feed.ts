@@ -9,10 +9,7 @@ import { audienceOf, PLAY_STANDS, playReaches, reachesSql } from '#visibility/ac
 import { NEWEST_FIRST, PLAY_COLUMNS, type PlayRow, toFeedPlay } from './rows'
 
 /** The time travels in the cursor. Looked up by id, it could be asked of a hidden play. */
-const position = z.tuple([
-	instant.refine((at) => at.getTime() >= 0 && at.getUTCFullYear() < 1e4),
-	id,
-])
+const position = z.tuple([instant, id])
 
 const USUAL_PAGE = 50
 const LARGEST_PAGE = 100

@@ -23,7 +23,7 @@ import {
 import { loadSights } from '#visibility/sights'
 import { requireChat, type Seat } from './membership'
 
-const position = z.tuple([instant.refine((time) => time.getTime() >= 0), id])
+const position = z.tuple([instant, id])
 
 interface ChatRow {
 	chatId: string

@@ -12,7 +12,7 @@ import { CREDITS_COLUMNS, type CreditsRow, publishedBy, toCredits } from './brow
 /** What the trigram index serves, whatever the database's locale. */
 const INDEXED_RUNS = /[a-z0-9]{3,}/g
 
-const position = z.tuple([instant.pipe(z.date().min(0).max(new Date('9999-01-01'))), id])
+const position = z.tuple([instant, id])
 
 type PackRow = Omit<ListedPack, 'coverUrl' | 'author'> & CreditsRow & { publishedAt: Date }
 

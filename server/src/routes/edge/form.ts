@@ -85,8 +85,10 @@ export async function receiveForm<const Kinds extends FileKinds>(
 		const kind = Object.hasOwn(kinds, name) ? kinds[name] : undefined
 		if (part.type === 'field') {
 			if (kind && part.value !== '') throw invalidInput(name, 'Send this part as a file.')
+			// A part that is labelled as JSON arrives parsed.
+			const text = typeof part.value === 'string' ? part.value : JSON.stringify(part.value)
 			// A form sends each line break as CRLF.
-			fields.set(name, String(part.value).replaceAll('\r\n', '\n'))
+			fields.set(name, text.replaceAll('\r\n', '\n'))
 			return
 		}
 		if (!kind) throw invalidInput(name, 'This route takes no such file.')
