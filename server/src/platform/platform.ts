@@ -2,6 +2,7 @@ import type { DestinationStream } from 'pino'
 import { type Clock, systemClock } from './clock'
 import type { Db, Tx } from './database/db'
 import { openEmbedded } from './database/embedded'
+import { isDeadlock } from './database/errors'
 import { openPostgres } from './database/postgres'
 import { type BusEvent, EventBus } from './event-bus'
 import { Jobs } from './jobs'
@@ -11,6 +12,8 @@ import { Media } from './media/media'
 import type { Settings } from './settings'
 import { Sockets } from './sockets'
 
+const DEADLOCK_RETRIES = 3
+
 /** Everything that the product's code needs from outside itself. */
 export interface Platform {
 	settings: Settings
@@ -18,6 +21,7 @@ export interface Platform {
 	log: Log
 	/** For reads and single statements. Inside `transact`, use only the handle that it gives. */
 	db: Db
+	/** The loser of a deadlock runs again, so `work` must change nothing but through `tx`. */
 	transact: <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>
 	bus: EventBus
 	jobs: Jobs
@@ -48,6 +52,25 @@ export async function openPlatform(
 		? await openPostgres(settings.DATABASE_URL, bus, log, migrated)
 		: await openEmbedded(settings.DATA_DIR, jobs, migrated)
 
+	async function transact<Result>(
+		work: (tx: Tx) => Promise<Result>,
+		retries: number,
+	): Promise<Result> {
+		const events: BusEvent[] = []
+		const announce = (event: BusEvent): void => void events.push(event)
+		try {
+			const result = await engine.transaction((db) =>
+				work(Object.assign(Object.create(db) as Db, { announce })),
+			)
+			bus.publish(...events)
+			return result
+		} catch (err) {
+			if (retries === 0 || !isDeadlock(err)) throw err
+			log.warn({ err }, 'transaction retried')
+			return transact(work, retries - 1)
+		}
+	}
+
 	return {
 		settings,
 		clock,
@@ -58,15 +81,7 @@ export async function openPlatform(
 		sockets: new Sockets(),
 		media: new Media(settings.DATA_DIR, log),
 		sendMail: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : sendMail,
-		async transact(work) {
-			const events: BusEvent[] = []
-			const announce = (event: BusEvent): void => void events.push(event)
-			const result = await engine.transaction((db) =>
-				work(Object.assign(Object.create(db) as Db, { announce })),
-			)
-			bus.publish(...events)
-			return result
-		},
+		transact: (work) => transact(work, DEADLOCK_RETRIES),
 		async close() {
 			await jobs.stop()
 			await bus.settled()

@@ -11,8 +11,14 @@ export function brokenConstraint(error: unknown): string | undefined {
 	return rootCause(error).constraint
 }
 
+/** The database rolled this work back so that another transaction could go on. */
+export function isDeadlock(error: unknown): boolean {
+	return rootCause(error).code === '40P01'
+}
+
 // Classes 08, 53 and 57: connection faults, exhausted resources and shutdowns.
-const OUTAGE_CODE = /^(08|53|57)\w{3}$|^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/
+const OUTAGE_CODE =
+	/^(08|53|57)\w{3}$|^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE =
 	/^Connection terminated|not queryable|timeout exceeded when trying to connect/

@@ -1,6 +1,6 @@
 import type { ErrorAnswer } from '@rhythm/core/contract/fields'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
-import { isOutage } from '#platform/database/errors'
+import { isDeadlock, isOutage } from '#platform/database/errors'
 import type { Log } from '#platform/log'
 import { Refusal } from '#platform/refusal'
 
@@ -22,6 +22,10 @@ export function toRefusal(
 			'unavailable',
 			'The server cannot reach its database. Try again shortly.',
 		)
+	}
+	if (isDeadlock(error)) {
+		log.warn({ err: error, route }, 'deadlock')
+		return new Refusal(503, 'unavailable', 'The server is busy. Try again shortly.')
 	}
 	log.error({ err: error, route }, 'request failed')
 	return new Refusal(500, 'server_error', 'Something went wrong on the server.')
