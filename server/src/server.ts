@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify'
 import { openPlatform, type Platform, type PlatformOverrides } from '#platform/platform'
 import { OperatorError } from '#platform/refusal'
 import type { Settings } from '#platform/settings'
+import { drain } from '#routes/edge/drain'
 import { Edge } from '#routes/edge/edge'
 import { createHttp, guardRoutes } from '#routes/edge/http'
 import { collectOpenApi } from '#routes/edge/openapi'
@@ -40,7 +41,7 @@ export async function startServer(
 	await app.ready()
 
 	const stop = async (): Promise<void> => {
-		await app.close()
+		await drain(app)
 		await platform.close()
 	}
 	const { HOST: host, PORT: port } = settings

@@ -1,15 +1,24 @@
-import cluster from 'node:cluster'
+import cluster, { type Worker } from 'node:cluster'
 import { once } from 'node:events'
 import { Command } from 'commander'
 import { SECOND } from '#platform/clock'
-import { createLog } from '#platform/log'
+import { createLog, type Log } from '#platform/log'
 import { loadSettings, type Settings } from '#platform/settings'
 import { startServer } from '../server'
 import { serveApp } from './pages'
 import { stopOnSignal } from './stop-on-signal'
 
+function stopWorker(worker: Worker): Promise<unknown> {
+	worker.process.kill('SIGTERM')
+	return new Promise((resolve) => worker.once('exit', resolve))
+}
+
 /** Starts one worker first, so that a bad setting is reported once. Later deaths are replaced. */
-async function superviseWorkers({ WORKERS }: Settings): Promise<void> {
+async function superviseWorkers({ WORKERS }: Settings, log: Log): Promise<void> {
+	// Handing a connection to a worker that has just died fails; unheard, that would end them all.
+	cluster.on('fork', (worker) =>
+		worker.on('error', (err) => log.warn({ err }, 'worker unreachable')),
+	)
 	const first = cluster.fork()
 	const failAtStart = (): never => process.exit(1)
 	first.once('exit', failAtStart)
@@ -27,8 +36,7 @@ async function superviseWorkers({ WORKERS }: Settings): Promise<void> {
 		const workers = Object.values(cluster.workers ?? {}).filter(
 			(worker) => worker !== undefined,
 		)
-		for (const worker of workers) worker.process.kill('SIGTERM')
-		return Promise.all(workers.map((worker) => once(worker, 'exit')))
+		return Promise.all(workers.filter((worker) => !worker.isDead()).map(stopWorker))
 	})
 }
 
@@ -38,8 +46,9 @@ export const serveCommand = new Command('serve')
 		const settings = loadSettings(process.env)
 		if (cluster.isPrimary) {
 			const engine = settings.DATABASE_URL ? 'postgres' : 'embedded'
-			createLog('info').info({ dataDir: settings.DATA_DIR, engine }, 'starting')
-			if (settings.WORKERS > 1) return superviseWorkers(settings)
+			const log = createLog('info')
+			log.info({ dataDir: settings.DATA_DIR, engine }, 'starting')
+			if (settings.WORKERS > 1) return superviseWorkers(settings, log)
 		}
 		// The app's browser build is beside the bundle.
 		const server = await startServer(settings, {

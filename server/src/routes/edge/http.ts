@@ -46,6 +46,8 @@ export function createHttp({ log, settings }: Platform): FastifyInstance {
 		bodyLimit: MAX_JSON_BYTES,
 		trustProxy: settings.TRUST_PROXY,
 		frameworkErrors: sendError,
+		// A request that arrives while we drain can still be served.
+		return503OnClosing: false,
 	})
 	app.addHook('onRequest', (_, reply, done) => {
 		reply.headers(SECURITY_HEADERS)
