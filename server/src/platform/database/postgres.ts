@@ -24,17 +24,22 @@ function handleOf(client: pg.Pool | pg.PoolClient): Db {
 	})
 }
 
+function unusable(problem: string, error: unknown): OperatorError {
+	const { message, code } = rootCause(error)
+	return new OperatorError(`DATABASE_URL ${problem}: ${message || code}`)
+}
+
 async function prepare(pool: pg.Pool, migrated: boolean): Promise<void> {
-	const client = await pool.connect().catch((error: unknown) => {
-		const { message, code } = rootCause(error)
-		throw new OperatorError(`DATABASE_URL cannot be reached: ${message || code}`)
-	})
+	let client: pg.PoolClient | undefined
 	try {
+		client = await pool.connect()
 		await client.query(`select pg_advisory_lock(hashtext('migrations'))`)
 		if (migrated) await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER })
+	} catch (error) {
+		throw unusable(client ? 'cannot be brought up to date' : 'cannot be reached', error)
 	} finally {
 		// Closing the connection frees the lock.
-		client.release(true)
+		client?.release(true)
 	}
 }
 
@@ -58,7 +63,9 @@ export async function openPostgres(
 	await prepare(pool, migrated)
 
 	const relay = new PostgresRelay(connection, bus, log)
-	await relay.connect()
+	await relay.connect().catch((error: unknown) => {
+		throw unusable('cannot carry events', error)
+	})
 	const handles = new WeakMap<pg.PoolClient, Db>()
 
 	return {
