@@ -35,24 +35,25 @@ async function embeddedTemplate(): Promise<string> {
 	return join(template, 'database')
 }
 
-async function administer(statement: string): Promise<void> {
-	const client = new pg.Client(TEST_DATABASE_URL)
+async function administer(postgres: string, statement: string): Promise<void> {
+	const client = new pg.Client(postgres)
 	await client.connect()
 	await client.query(statement).finally(() => client.end())
 }
 
-/** An empty database and data folder, on the engine under test. */
-export async function createStorage(): Promise<Storage> {
+/** An empty database and data folder, by default on the engine under test. */
+export async function createStorage(postgres = TEST_DATABASE_URL): Promise<Storage> {
 	const DATA_DIR = await scratchFolder()
 	const removeFolder = (): Promise<void> => rm(DATA_DIR, { recursive: true, force: true })
-	if (!TEST_DATABASE_URL) {
+	if (!postgres) {
 		await cp(await embeddedTemplate(), join(DATA_DIR, 'database'), { recursive: true })
 		return { env: { DATA_DIR }, remove: removeFolder }
 	}
 	const name = `test_${randomUUID().replaceAll('-', '')}`
-	await administer(`create database ${name}`)
+	await administer(postgres, `create database ${name}`)
 	return {
-		env: { DATA_DIR, DATABASE_URL: new URL(name, TEST_DATABASE_URL).href },
-		remove: () => administer(`drop database ${name} with (force)`).finally(removeFolder),
+		env: { DATA_DIR, DATABASE_URL: new URL(name, postgres).href },
+		remove: () =>
+			administer(postgres, `drop database ${name} with (force)`).finally(removeFolder),
 	}
 }
