@@ -1,14 +1,19 @@
-import { execFileSync } from 'node:child_process'
+import { execFile, execFileSync } from 'node:child_process'
 import { randomBytes } from 'node:crypto'
 import { chownSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
+import { promisify } from 'node:util'
 import getPort from 'get-port'
 import { globSync } from 'tinyglobby'
 import which from 'which'
 
 export interface ThrowawayPostgres {
 	url: string
+	/** Stops the server and keeps its data. `immediate` is as good as a crash. */
+	halt(mode: 'fast' | 'immediate'): Promise<void>
+	/** Starts it again, on the same port. */
+	resume(): Promise<void>
 	/** Stops the server and deletes its data. Also happens when this process exits. */
 	stop(): void
 }
@@ -38,15 +43,27 @@ export async function startPostgres(
 		max_connections: 200,
 		...settings,
 	}).map(([name, value]) => `-c ${name}=${value}`)
-	run('pg_ctl', 'start', '--log=log', '-o', options.join(' '))
+	let running = false
+	async function control(action: 'start' | 'stop', ...args: string[]): Promise<void> {
+		const command = ['-D', 'data', action, ...args]
+		await promisify(execFile)(join(programs, 'pg_ctl'), command, { cwd: folder, ...owner })
+		running = action === 'start'
+	}
+	const resume = (): Promise<void> => control('start', '--log=log', '-o', options.join(' '))
+	await resume()
 
 	function stop(): void {
 		process.off('exit', stop).off('SIGINT', quit).off('SIGTERM', quit)
-		run('pg_ctl', 'stop', '--mode=immediate')
+		if (running) run('pg_ctl', 'stop', '--mode=immediate')
 		rmSync(folder, { recursive: true })
 	}
 	process.on('exit', stop).on('SIGINT', quit).on('SIGTERM', quit)
-	return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, stop }
+	return {
+		url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+		halt: (mode) => control('stop', `--mode=${mode}`),
+		resume,
+		stop,
+	}
 }
 
 // Node's own reply to a signal would skip the exit handlers.

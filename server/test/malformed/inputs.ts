@@ -38,7 +38,9 @@ export function goodInput(shape: Shape, samples: Samples, name = ''): fc.Arbitra
 	}
 	if (shape.type === 'object') {
 		const fields = fieldsOf(shape).map(([key, field]) => [key, goodInput(field, samples, key)])
-		return fc.record(Object.fromEntries(fields), { requiredKeys: shape.required ?? [] })
+		return fc.record<Record<string, unknown>, string>(Object.fromEntries(fields), {
+			requiredKeys: shape.required ?? [],
+		})
 	}
 	const known = samples[name] ?? samples[typeOf(shape)]
 	if (known) return oneOf(known)

@@ -14,7 +14,16 @@ const DATES = [
 	...['1969-12-31T23:59:59Z', '2023-02-30T00:00:00Z', '9999-12-31T23:59:59.999-23:59'],
 	...['+275760-09-13T00:00:00Z', 'infinity'],
 ]
-const OTHER_TYPES = [null, undefined, true, [], [null], [[]], {}, { toString: 1, length: 1e9 }]
+const OTHER_TYPES: unknown[] = [
+	null,
+	undefined,
+	true,
+	[],
+	[null],
+	[[]],
+	{},
+	{ toString: 1, length: 1e9 },
+]
 
 /** Values at and past the edges of a type, with some of another type among them. */
 export function badValue(type?: string): fc.Arbitrary<unknown> {
