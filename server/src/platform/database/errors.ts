@@ -21,7 +21,7 @@ const OUTAGE_CODE =
 	/^(08|53|57)\w{3}$|^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE =
-	/^Connection terminated|not queryable|timeout exceeded when trying to connect/
+	/^Connection terminated|not queryable|timeout exceeded when trying to connect|pool after calling end/
 
 export function isOutage(error: unknown): boolean {
 	const { code, message } = rootCause(error)

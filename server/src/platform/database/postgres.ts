@@ -89,6 +89,8 @@ export async function openPostgres(
 		},
 		async close() {
 			await relay.close()
+			// Other processes' events came in until now, and their listeners need the pool.
+			await bus.settled()
 			await pool.end()
 		},
 	}
