@@ -38,7 +38,6 @@ export function ScopeSheet({ scope, place, onPick, onClose }: ScopeSheetProps): 
 				role='radio'
 				aria-checked={value === scope}
 				highlighted={value === scope}
-				tone={tone}
 				leading={<Icon name={SCOPE_ICONS[value]} tone={tone} />}
 				title={t(`rankings.scope.${value}`)}
 				subtitle={subtitle}
