@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { StaticParamList } from '@react-navigation/native'
-import { FONT_SIZE, fontFace } from '@/configs/styling/fonts'
+import { FONT_SIZE, fontFace, LINE_HEIGHT } from '@/configs/styling/fonts'
 import { PALETTES } from '@/configs/styling/palettes'
 import { competeTab } from '../Compete'
 import { friendsTab } from '../Friends'
@@ -15,7 +15,12 @@ export const Tabs = createBottomTabNavigator({
 		headerShown: false,
 		tabBarInactiveTintColor: PALETTES[theme.dark ? 'dark' : 'light'].muted,
 		tabBarLabelPosition: 'below-icon',
-		tabBarLabelStyle: { ...fontFace(600), fontSize: FONT_SIZE.xxs, flexShrink: 0 },
+		tabBarLabelStyle: {
+			...fontFace(600),
+			fontSize: FONT_SIZE.xxs,
+			lineHeight: LINE_HEIGHT.xxs,
+			flexShrink: 0,
+		},
 	}),
 	screens: {
 		HomeTab: homeTab,
