@@ -5,7 +5,7 @@ import { useFormat } from '@/locales/format'
 import { useRankingFilters, type Place, type RankingFilters } from '@/stores/ranking-filters'
 
 /** Names only the places that the scope uses, so that one list is cached once. */
-export function listOf(filters: RankingFilters, home: Place | undefined): ListQuery {
+function listOf(filters: RankingFilters, home: Place | undefined): ListQuery {
 	const { type, padOnly, scope } = filters
 	const place = filters.place ?? home
 	if (!place || scope === 'world' || scope === 'friends') return { type, padOnly, scope }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { PlayerBest } from '@rhythm/core/contract/plays'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { chartName } from '@/utils/chart-name'
 import { Cover } from './cover'
 import { Row } from './row'
 import { ScoreFigure } from './score-figure'
@@ -23,10 +24,7 @@ export function BestRow({
 }: BestRowProps): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const kind = t('common.chart', {
-		gameType: t(`common.gameType.${chart.gameType}`),
-		difficulty: chart.difficulty,
-	})
+	const kind = chartName(t, chart)
 	return (
 		<Row
 			testID={`best-${chart.id}`}

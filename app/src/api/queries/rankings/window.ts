@@ -14,7 +14,7 @@ import { trailAfter, type Trail } from './trail'
 
 export const PAGE_ROWS = 50
 /** Scrolling on drops the page at the far end, so memory stays the same down to last place. */
-export const MAX_PAGES = 4
+const MAX_PAGES = 4
 /** Other players' plays send no frame. */
 const POLL_MS = 30_000
 
