@@ -1,11 +1,11 @@
 export const alerts = {
 	title: '通知',
 	summary: '受け取る通知を選ぶ',
-	onlyWhileOpen: '通知はアプリを開いている間だけ届きます。',
+	onlyWhileOpen: 'アプリを開いている間だけ届きます。',
 	kinds: {
 		favourites: 'お気に入り',
 		friendRequests: 'フレンド申請',
-		friendPassed: 'フレンドに抜かれたとき',
+		friendPassed: '順位の逆転',
 		messages: 'メッセージ',
 	},
 	hints: {

@@ -30,7 +30,7 @@ export const friends = {
 		offline: 'オフライン',
 		phone: 'アプリを使用中',
 		inGame: 'ゲーム中',
-		playing: 'プレイ中：{{title}}',
+		playing: 'プレイ中 {{title}}',
 		played: 'プレイ済み：{{title}}',
 		withDevice: '{{doing}} · {{device}}',
 		lastSeen: '最終ログイン {{time}}',

@@ -1,6 +1,6 @@
 export const privacy = {
 	title: 'プライバシー',
-	summary: 'プロフィールと状態の公開範囲',
+	summary: '公開範囲の設定',
 	profile: 'プロフィールの公開範囲',
 	profileHint:
 		'範囲外の人には名前と画像だけが見えます。レートとスコアは常にランキングに載ります。',
@@ -12,11 +12,11 @@ export const privacy = {
 		nobody: 'プロフィールが非公開のため、状態は誰にも見えません。',
 	},
 	audience: { everyone: '全員', friends: 'フレンド', nobody: '非公開' },
-	appearOffline: 'オフライン表示',
+	appearOffline: '状態を隠す',
 	seen: {
-		online: 'フレンドにオンラインと表示',
-		inGame: 'フレンドにプレイ状況を表示',
-		offline: 'フレンドにオフラインと表示',
+		online: 'オンラインと表示中',
+		inGame: 'プレイ状況を表示中',
+		offline: 'オフラインと表示中',
 		hidden: '公開設定によりオフラインと表示',
 		unknown: '未接続',
 	},

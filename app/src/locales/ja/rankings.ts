@@ -1,5 +1,5 @@
 export const rankings = {
-	title: 'ランキング',
+	title: 'ランク',
 	empty: 'まだ誰もランクインしていません',
 	emptyHint: '機種や地域を変えるか、一番乗りを目指しましょう。',
 	emptyFriendsHint: '自分かフレンドがランクインすると表示されます。',
@@ -32,7 +32,7 @@ export const rankings = {
 		rating: 'レート{{rating}}。タップで自分の順位へ。',
 		top: '上位{{percent}}',
 		first: 'あなたがトップです',
-		behind: 'あと{{gap}}で{{name}}',
+		behind: 'あと{{gap}}で{{name}}に並ぶ',
 		level: '{{name}}と同レート（先着順）',
 		goHint: '自分の順位に移動します',
 	},
@@ -63,7 +63,7 @@ export const rankings = {
 		score: '{{score}}点：{{title}}',
 		best: 'ベスト {{score}}',
 		unplayed: '未プレイ',
-		new: '未プレイ',
+		new: 'NEW',
 	},
 	history: {
 		title: '順位の推移',
@@ -80,7 +80,7 @@ export const rankings = {
 		title: 'スコアランキング',
 		top: 'トップ100',
 		empty: 'スコアはまだありません',
-		emptyHint: '最初にスコアを出した人が1位です。',
+		emptyHint: '今なら1位を取れます。',
 		yours: '自己ベスト：{{rank}}位',
 		unplayed: 'この譜面は未プレイです',
 		unplayedHint: 'プレイしてランクインしましょう。',
