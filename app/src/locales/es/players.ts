@@ -23,7 +23,7 @@ export const players = {
 		tooLarge: 'Elige una imagen de {{megabytes}} MB o menos.',
 	},
 	act: {
-		request: 'Añadir amigo',
+		request: 'Añadir',
 		accept: 'Aceptar',
 		decline: 'Rechazar',
 		cancel: 'Anular solicitud',

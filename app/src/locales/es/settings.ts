@@ -19,7 +19,7 @@ export const settings = {
 		black: 'Negro puro',
 	},
 	nameHidden: 'Un moderador ocultó tu nombre y tu foto. Elige otro nombre.',
-	games: 'Sesiones en juegos',
+	games: 'Tus juegos',
 	noGames: 'No tienes sesión en ningún juego',
 	noGamesHint: 'Escanea el código de la pantalla de acceso de un juego y aparecerá aquí.',
 	rules: {
