@@ -37,7 +37,10 @@ test('a picture is resized and stripped, shows everywhere at once, and replaces 
 	const served = await sharp(await (await fetch(server.url + avatarUrl)).arrayBuffer()).metadata()
 	expect([served.width, served.height, served.exif]).toEqual([256, 256, undefined])
 	expect(await inRanking()).toBe(avatarUrl)
-	await socket.next('friendship.update', ({ change }) => change.friend?.player.avatarUrl === avatarUrl)
+	await socket.next(
+		'friendship.update',
+		({ change }) => change.friend?.player.avatarUrl === avatarUrl,
+	)
 	expect(await storedUrls()).toEqual([avatarUrl])
 
 	expect((await player.call(removeAvatar)).avatarUrl).toBeNull()
