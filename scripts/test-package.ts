@@ -85,9 +85,9 @@ async function demo(): Promise<void> {
 	await stop()
 }
 
-for (const step of [install, serve, demo]) {
-	await step()
-	console.log(`The package passes: ${step.name}`)
-}
+install()
+await serve()
+await demo()
+console.log('The package installs, and its serve, demo and operator commands work.')
 // A failure leaves the folder to be looked at.
 rmSync(folder, { recursive: true })
