@@ -37,14 +37,17 @@ function sendMessage({ socket }: TestSocket, conversationId: string): Promise<Ou
 	const clientId = randomUUID()
 	return new Promise((resolve) => {
 		const broke = (): void => resolve({})
+		const sent = { type: 'message.send', clientId, conversationId, text: clientId }
+		const send = (): void => socket.send(JSON.stringify(sent), (error) => error && broke())
 		socket.once('close', broke).on('message', function hear(data: Buffer) {
 			const frame = JSON.parse(data.toString()) as FrameToApp
+			// An outage just after the commit loses the answer. A repeat is stored once.
+			if (frame.type === 'resync') send()
 			if (!('clientId' in frame) || frame.clientId !== clientId) return
 			socket.off('close', broke).off('message', hear)
 			resolve(frame.type === 'error' ? { code: frame.code } : { id: frame.message.id })
 		})
-		const frame = { type: 'message.send', clientId, conversationId, text: clientId }
-		socket.send(JSON.stringify(frame), (error) => error && broke())
+		send()
 	})
 }
 
