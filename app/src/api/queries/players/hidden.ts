@@ -1,5 +1,7 @@
+import { listActivity } from '@rhythm/core/contract/activity'
 import { getPlayer, type Profile } from '@rhythm/core/contract/players'
-import type { Query } from '@tanstack/react-query'
+import type { Answer } from '@rhythm/core/contract/route'
+import type { InfiniteData, Query } from '@tanstack/react-query'
 import { hasStatus } from '@/api/errors'
 import { queryClient } from '@/api/query-client'
 
@@ -15,14 +17,23 @@ function isLimitedProfile({ queryKey: [path], state }: Query): boolean {
 	return path === getPlayer.path && profile !== undefined && profile.level === undefined
 }
 
+function isFeedWith(playerId: string, { queryKey: [path], state }: Query): boolean {
+	if (path !== listActivity.path) return false
+	const feed = state.data as InfiniteData<Answer<typeof listActivity>> | undefined
+	return (
+		feed?.pages.some(({ rows }) => rows.some(({ player }) => player.id === playerId)) ?? false
+	)
+}
+
 /** Empties every answer that needed the player's consent. One that is on screen is asked again. */
 export function dropPrivateParts(playerId: string): void {
 	// Found first: a reset asks again for what still matches, and an emptied answer would not.
 	const parts = queryClient.getQueryCache().findAll({
 		predicate: (query) =>
-			subjectOf(query) === playerId &&
-			query.state.data !== undefined &&
-			!isLimitedProfile(query),
+			isFeedWith(playerId, query) ||
+			(subjectOf(query) === playerId &&
+				query.state.data !== undefined &&
+				!isLimitedProfile(query)),
 	})
 	void queryClient.resetQueries({ predicate: (query) => parts.includes(query) })
 }
