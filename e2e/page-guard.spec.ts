@@ -5,7 +5,8 @@ test('the guard notes an uncaught error, and stops a request to another host', a
 	server,
 	browser,
 }) => {
-	const context = await browser.newContext()
+	// The page's own policy would stop the request before the guard saw it.
+	const context = await browser.newContext({ bypassCSP: true })
 	const faults = []
 	await guardPages(context, faults)
 	const page = await context.newPage()

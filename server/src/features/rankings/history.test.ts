@@ -1,4 +1,4 @@
-import { deleteMe, updateMe } from '@rhythm/core/contract/accounts'
+import { deleteMe, getMe, updateMe } from '@rhythm/core/contract/accounts'
 import { getRankHistory } from '@rhythm/core/contract/rank-history'
 import { getRankings } from '@rhythm/core/contract/rankings'
 import { afterEach, beforeEach, expect, test } from 'vitest'
@@ -117,7 +117,11 @@ test('keeps 90 days and an older peak in one row for each board', async () => {
 	const player = await rated(5)
 	await server.passTime(0)
 	await rated(6)
-	for (const pause of [DAY, MINUTE, 400 * DAY, DAY]) await server.passTime(pause)
+	for (const pause of [DAY, MINUTE, 200 * DAY, 200 * DAY, DAY]) {
+		await server.passTime(pause)
+		// A session ends after a year unused.
+		await player.call(getMe)
+	}
 
 	const { days, peak } = await historyOf(player)
 	expect(days).toEqual(Array.from({ length: 90 }, (_, index) => on(313 + index, 2, 5)))
