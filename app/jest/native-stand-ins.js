@@ -22,7 +22,13 @@ jest.mock('react-native-turbo-image', () => require('react-native').Image)
 // Legend List keeps its rows untouchable until the phone has laid each one out.
 jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }))
 
-globalThis.WebSocket = require('ws')
+globalThis.WebSocket = class extends require('ws') {
+	constructor(url) {
+		super(url)
+		// As on a phone, an error that nobody listens for is not thrown.
+		this.on('error', () => undefined)
+	}
+}
 // Node would build the objects outside Jest's sandbox, where they never equal a test's own.
 Response.prototype.json = async function json() {
 	return JSON.parse(await this.text())
