@@ -31,6 +31,10 @@ test('acceptance 10, pack review: a shared pack is pending, then published as pl
 
 	const moderator = await openApp(await server.moderator())
 	await openPendingPacks(moderator)
+	await expect(moderator.getByTestId('shared-pack-row').locator('img')).toHaveAttribute(
+		'src',
+		/^data:image\/jpeg/,
+	)
 	await moderator.getByTestId('shared-pack-row').click()
 	await expect(moderator.getByTestId('reviewed-chart')).toContainText('2 notes a second')
 	await moderator.getByTestId('meter-lower').click()
@@ -67,10 +71,11 @@ test('an upload whose answer is lost is shared once', async ({ openApp, server }
 	const app = await onTab('songs', openApp(player))
 	await fillShareForm(app)
 	// Playwright does not see the files in a form, so the same pack is delivered in its place.
-	const loseAnswer = (route) =>
-		pendingPack(player, { title: 'Garage Tapes', description: 'Arrived' }).then(() =>
-			route.abort(),
-		)
+	const loseAnswer = async (route) => {
+		const id = /name="id"\s+(\S+)/.exec(route.request().postData())?.[1]
+		await pendingPack(player, { id, title: 'Garage Tapes', description: 'Arrived' })
+		await route.abort()
+	}
 	await app.route(`${server.url}/packs`, loseAnswer, { times: 1 })
 	await app.getByTestId('pack-submit').click()
 	await expect(app.getByTestId('upload-failed')).toBeVisible()

@@ -443,6 +443,7 @@ CREATE INDEX "profiles_search" ON "profiles" USING btree ("search_key");--> stat
 CREATE INDEX "profiles_search_within" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "sessions_used" ON "sessions" USING btree (coalesce(used_at, created_at));--> statement-breakpoint
+CREATE INDEX "users_moderators" ON "users" USING btree ("id") WHERE role = 'moderator';--> statement-breakpoint
 CREATE INDEX "arcade_events_upcoming" ON "arcade_events" USING btree ("arcade_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "arcades_by_name" ON "arcades" USING btree ("search_key","id");--> statement-breakpoint
 CREATE INDEX "arcades_in_country" ON "arcades" USING btree ("country","search_key","id");--> statement-breakpoint

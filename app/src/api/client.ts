@@ -12,7 +12,7 @@ const SLOW_MS = 4000
 const TIMEOUT_MS = 20_000
 
 /** `baseURL` asks another server than the chosen one, and sends it no token. */
-type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'baseURL'>
+type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'baseURL' | 'responseType'>
 
 /** A route with no params, query or body needs no input. */
 export type InputArgument<R extends Route> = keyof RouteInput<R> extends never

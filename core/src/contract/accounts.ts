@@ -170,3 +170,9 @@ export const grantModerator = route({
 		}),
 	},
 })
+
+export const revokeModerator = route({
+	...grantModerator,
+	path: '/operator/moderators/revoke',
+	summary: 'Take the moderator role from an account',
+})

@@ -78,10 +78,11 @@ export type SharedPack = z.input<typeof sharedPack>
 export const sharePack = route({
 	method: 'POST',
 	path: '/packs',
-	summary: 'Share a pack. It waits for review',
+	summary:
+		'Share a pack. It waits for review. A repeat with the same `id` gets 200 and adds none',
 	access: ['session'],
-	form: packUpload,
-	answers: { 201: sharedPack },
+	form: packUpload.extend({ id: id.optional() }),
+	answers: { 201: sharedPack, 200: sharedPack },
 })
 
 export const importOfficialPack = route({
@@ -183,4 +184,13 @@ export const downloadPack = route({
 	access: ['device', 'session'],
 	params: idParams,
 	answers: { 200: z.file().mime('application/zip') },
+})
+
+export const getPackCover = route({
+	method: 'GET',
+	path: '/packs/:id/cover',
+	summary: "A pack's cover. Only its author and the moderators can fetch it unpublished",
+	access: ['session'],
+	params: idParams,
+	answers: { 200: z.file().mime('image/jpeg') },
 })

@@ -4,7 +4,7 @@ import manifest from '../../../package.json' with { type: 'json' }
 import { backupCommand, restoreCommand } from './backup/commands'
 import { demoCommand } from './demo/demo'
 import { arcadeCommand } from './operator/arcades'
-import { grantModeratorCommand } from './operator/moderators'
+import { grantModeratorCommand, revokeModeratorCommand } from './operator/moderators'
 import { importPackCommand } from './operator/packs'
 import { checkRankingsCommand } from './operator/rankings'
 import { tournamentCommand } from './operator/tournaments'
@@ -23,6 +23,7 @@ const program = new Command('rhythm-companion')
 	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
 	.addCommand(importPackCommand)
+	.addCommand(revokeModeratorCommand)
 	.addCommand(tournamentCommand)
 
 try {

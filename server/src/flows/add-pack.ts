@@ -3,13 +3,15 @@ import type { ParsedInput } from '@rhythm/core/contract/route'
 import { lockCaller } from '#features/accounts/lock'
 import { readArchive } from '#features/library/archive/read-archive'
 import { createPack } from '#features/library/create-pack'
-import type { PackRow } from '#features/library/pack-access'
+import { isSharedAlready, type PackRow } from '#features/library/pack-access'
 import { loadSharedPack, type SharedPack } from '#features/library/shared-packs'
 import { requireRoomForPack } from '#features/library/upload-quota'
 import type { StoredFile } from '#platform/media/media'
+import { releaseFiles } from '#platform/media/release'
 import type { Platform } from '#platform/platform'
 
 export interface PackUpload {
+	id?: string
 	title: string
 	description: string
 	coverKey?: string
@@ -35,11 +37,15 @@ export async function addPack(
 	platform: Platform,
 	{ archive, ...details }: PackUpload,
 	authorId?: string,
-): Promise<SharedPack> {
+): Promise<{ pack: SharedPack; isRepeat: boolean }> {
 	const { songs, skipped } = await readArchive(archive.path)
 	return platform.transact(async (tx) => {
 		if (authorId) {
 			await lockCaller(tx, authorId)
+			if (details.id && (await isSharedAlready(tx, details.id, authorId))) {
+				releaseFiles(tx, details.coverKey, archive.key)
+				return { pack: await loadSharedPack(tx, details.id), isRepeat: true }
+			}
 			await requireRoomForPack(platform, tx, authorId, archive.bytes)
 		}
 		const createdAt = platform.clock.now()
@@ -48,6 +54,6 @@ export async function addPack(
 			: officialFrom(createdAt)
 		const file = { archiveKey: archive.key, archiveBytes: archive.bytes, skipped }
 		const { id } = await createPack(tx, { ...details, ...origin, ...file, createdAt }, songs)
-		return loadSharedPack(tx, id)
+		return { pack: await loadSharedPack(tx, id), isRepeat: false }
 	})
 }

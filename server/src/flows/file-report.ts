@@ -11,7 +11,7 @@ export function fileReport(
 	reporterId: string,
 	report: ParsedInput<typeof createReport>['body'],
 ): Promise<string> {
-	if (report.targetId === reporterId)
+	if (report.targetType === 'user' && report.targetId === reporterId)
 		throw invalidInput('targetId', 'You cannot report yourself.')
 	return transact(async (tx) => {
 		await lockCaller(tx, reporterId, await requireVisibleTarget(tx, reporterId, report))

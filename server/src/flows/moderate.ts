@@ -12,6 +12,7 @@ import {
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { notFound, Refusal } from '#platform/refusal'
+import { requireMayDecide } from '#visibility/moderators'
 import { hidePlayer } from './hide-player'
 import { hidePack, hidePlay } from './hide-scores'
 import { liftSuspension, suspendPlayer } from './suspend-player'
@@ -50,6 +51,7 @@ export function resolveReports(
 		await lockTarget(tx, unlocked)
 		const report = await loadOpenReport(tx, reportId)
 		const { targetType, targetId, authorId: playerId } = report
+		await requireMayDecide(tx, moderatorId, playerId)
 
 		const takenAt = clock.now()
 		const actionId = await recordAction(tx, {

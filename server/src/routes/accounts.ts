@@ -1,19 +1,16 @@
 import * as api from '@rhythm/core/contract/accounts'
 import { accountChanged } from '#features/accounts/events'
-import { lockPlayers } from '#features/accounts/lock'
 import { loadMe } from '#features/accounts/me'
 import { sendOneTimeCode, sweepOneTimeCodes } from '#features/accounts/one-time-codes'
-import { loadProfile } from '#features/accounts/profiles'
 import { endSession, sweepSessions } from '#features/accounts/sessions'
-import { findUserByEmail, updateUser } from '#features/accounts/users'
 import { changePassword } from '#flows/change-password'
 import { deleteAccount } from '#flows/delete-account'
 import { editProfile } from '#flows/edit-profile'
+import { setRole } from '#flows/set-role'
 import { signInWithCode, signInWithPassword } from '#flows/sign-in'
 import { signUp } from '#flows/sign-up'
 import { sweepAttempts } from '#platform/attempts'
 import { MINUTE } from '#platform/clock'
-import { notFound } from '#platform/refusal'
 import type { Edge } from './edge/edge'
 
 /** A whole arcade may share one address. */
@@ -54,16 +51,8 @@ export function accountRoutes(edge: Edge): void {
 		changePassword(platform, caller, body, request.ip),
 	)
 
-	edge.handle(api.grantModerator, ({ body: { email } }) =>
-		transact(async (tx) => {
-			const user = await findUserByEmail(tx, email)
-			if (!user || (await lockPlayers(tx, [user.id])).get(user.id) === 'deleted')
-				throw notFound('account')
-			await updateUser(tx, user.id, { role: 'moderator' })
-			const { displayName } = await loadProfile(tx, user.id)
-			return { id: user.id, email, displayName, emailConfirmed: user.emailConfirmed }
-		}),
-	)
+	edge.handle(api.grantModerator, ({ body }) => setRole(platform, body.email, 'moderator'))
+	edge.handle(api.revokeModerator, ({ body }) => setRole(platform, body.email, 'player'))
 
 	bus.on(accountChanged, (changes) => {
 		for (const { playerId } of changes) sockets.send(playerId, { type: 'me.changed' })

@@ -15,7 +15,7 @@ export function reportRoutes(edge: Edge): void {
 		{ perMinute: 10 },
 	)
 
-	edge.handle(api.listReports, ({ query }) => loadQueue(db, query))
+	edge.handle(api.listReports, ({ caller, query }) => loadQueue(db, caller.playerId, query))
 
 	edge.handle(api.resolveReport, async ({ caller, params, body }) => ({
 		resolved: await resolveReports(platform, caller.playerId, params.id, body.action),

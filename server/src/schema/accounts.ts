@@ -5,17 +5,25 @@ import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-cor
 import { moment, sortKey } from './columns'
 
 /** A row outlives its account, emptied, so that plays and brackets still have an owner. */
-export const users = pgTable('users', {
-	id: uuid().primaryKey().defaultRandom(),
-	email: text().unique('users_email_unique'),
-	emailConfirmed: boolean().notNull().default(false),
-	passwordHash: text(),
-	role: text({ enum: ROLES }).notNull().default('player'),
-	status: text({ enum: ['active', 'suspended', 'deleted'] })
-		.notNull()
-		.default('active'),
-	createdAt: moment().notNull(),
-})
+export const users = pgTable(
+	'users',
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		email: text().unique('users_email_unique'),
+		emailConfirmed: boolean().notNull().default(false),
+		passwordHash: text(),
+		role: text({ enum: ROLES }).notNull().default('player'),
+		status: text({ enum: ['active', 'suspended', 'deleted'] })
+			.notNull()
+			.default('active'),
+		createdAt: moment().notNull(),
+	},
+	(table) => [
+		index('users_moderators')
+			.on(table.id)
+			.where(sql`role = 'moderator'`),
+	],
+)
 
 export const profiles = pgTable(
 	'profiles',

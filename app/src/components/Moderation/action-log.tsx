@@ -10,6 +10,8 @@ const ICONS: Record<ModeratorAction['action'], IconName> = {
 	dismiss: 'check',
 	suspend: 'account-cancel-outline',
 	lift: 'account-check-outline',
+	publish: 'publish',
+	reject: 'publish-off',
 }
 
 export function ActionLog(): ReactElement {

@@ -1,5 +1,9 @@
+import { getPackCover } from '@rhythm/core/contract/pack-sharing'
+import { pathOf } from '@rhythm/core/contract/route'
 import type { ReactElement } from 'react'
+import { Image, StyleSheet } from 'react-native'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
+import { usePackCover } from '@/api/queries/pack-cover'
 import { ARTWORK_INK, artworkOf } from '@/configs/styling/artwork'
 import { PICTURE_SIZE, type PictureSize } from '@/configs/styling/tokens'
 import { useServer } from '@/stores/session'
@@ -16,8 +20,22 @@ interface CoverProps {
 	size?: PictureSize
 }
 
-export function Cover({ id, url, size = 'sm' }: CoverProps): ReactElement {
+type PictureProps = Record<'id' | 'url', string>
+
+/** It needs the session's token, and must not stay on the phone for the next player. */
+function UnpublishedPicture({ id, url }: PictureProps): ReactElement | null {
+	const uri = usePackCover(id, url)
+	return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null
+}
+
+function Picture({ id, url }: PictureProps): ReactElement {
 	const server = useServer()
+	if (url.startsWith(pathOf(getPackCover, { id })))
+		return <UnpublishedPicture id={id} url={url} />
+	return <CachedImage uri={server + url} />
+}
+
+export function Cover({ id, url, size = 'sm' }: CoverProps): ReactElement {
 	const side = PICTURE_SIZE[size]
 	const { ground, accent, quarterTurns } = artworkOf(id)
 	return (
@@ -42,7 +60,7 @@ export function Cover({ id, url, size = 'sm' }: CoverProps): ReactElement {
 					/>
 				</G>
 			</Svg>
-			{url && <CachedImage uri={server + url} />}
+			{url && <Picture id={id} url={url} />}
 		</YStack>
 	)
 }

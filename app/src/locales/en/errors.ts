@@ -49,6 +49,7 @@ export const errors = {
 	not_available: 'This player cannot be added as a friend.',
 	not_found: 'This could not be found. It may have been removed.',
 	own_account: 'You cannot suspend yourself.',
+	own_case: 'This concerns you, so another moderator must decide.',
 	too_many_blocks: 'Your list of blocked players is full. Unblock someone first.',
 	too_many_friends: 'Your friend list is full. Remove someone first.',
 	too_many_requests_sent: 'Too many of your requests are unanswered. Cancel some first.',

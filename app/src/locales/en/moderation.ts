@@ -28,6 +28,8 @@ export const moderation = {
 		dismiss: 'Report dismissed',
 		suspend: 'Player suspended',
 		lift: 'Suspension lifted',
+		publish: 'Pack published',
+		reject: 'Pack rejected',
 	},
 	takenBy: 'By {{name}}, {{when}}',
 	noReports: 'No open reports',

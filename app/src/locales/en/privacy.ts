@@ -21,7 +21,8 @@ export const privacy = {
 		unknown: 'Not connected',
 	},
 	shareArcade: 'Show friends my arcade',
-	shareArcadeHint: 'For an hour after you play at an arcade, friends see its name.',
+	shareArcadeHint:
+		'For an hour after you play at an arcade, friends see its name. Arcade boards name you either way, to anyone who can see your profile.',
 	arcadeOffer: 'Show friends your arcade?',
 	arcadeOfferHint:
 		'For an hour after you play at an arcade, friends would see its name. You can change this in Privacy.',

@@ -48,6 +48,7 @@ export const errors = {
 	not_available: 'No se puede añadir a este jugador como amigo.',
 	not_found: 'No se encontró. Puede que se haya eliminado.',
 	own_account: 'No puedes suspender tu propia cuenta.',
+	own_case: 'Esto te afecta, así que debe decidirlo otro moderador.',
 	too_many_blocks: 'Tu lista de bloqueados está llena. Desbloquea a alguien.',
 	too_many_friends: 'Tu lista de amigos está llena. Quita a alguien.',
 	too_many_requests_sent: 'Tienes demasiadas solicitudes sin respuesta. Cancela alguna.',

@@ -28,6 +28,8 @@ export const moderation = {
 		dismiss: 'Reporte descartado',
 		suspend: 'Jugador suspendido',
 		lift: 'Suspensión levantada',
+		publish: 'Pack publicado',
+		reject: 'Pack rechazado',
 	},
 	takenBy: 'Por {{name}}, {{when}}',
 	noReports: 'No hay reportes abiertos',

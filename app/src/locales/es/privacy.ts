@@ -21,7 +21,8 @@ export const privacy = {
 		unknown: 'Sin conexión',
 	},
 	shareArcade: 'Mostrar mi arcade a amigos',
-	shareArcadeHint: 'Tras jugar en un arcade, tus amigos ven su nombre durante una hora.',
+	shareArcadeHint:
+		'Tras jugar en un arcade, tus amigos ven su nombre durante una hora. En las tablas de cada arcade te ve igualmente quien pueda ver tu perfil.',
 	arcadeOffer: '¿Mostrar tu arcade a tus amigos?',
 	arcadeOfferHint:
 		'Tras jugar en un arcade, tus amigos verían su nombre durante una hora. Puedes cambiarlo en Privacidad.',

@@ -48,6 +48,7 @@ export const errors = {
 	not_available: 'このプレイヤーはフレンドに追加できません。',
 	not_found: '見つかりません。削除された可能性があります。',
 	own_account: '自分を利用停止にはできません。',
+	own_case: '自分に関する件は、ほかのモデレーターが判断します。',
 	too_many_blocks: 'ブロックできる人数の上限です。先に誰かを解除してください。',
 	too_many_friends: 'フレンド数が上限です。先に誰かを解除してください。',
 	too_many_requests_sent: '承認待ちの申請が多すぎます。いくつか取り消してください。',

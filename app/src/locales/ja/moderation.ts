@@ -28,6 +28,8 @@ export const moderation = {
 		dismiss: '通報を却下しました',
 		suspend: '利用停止にしました',
 		lift: '利用停止を解除しました',
+		publish: 'パックを公開しました',
+		reject: 'パックを却下しました',
 	},
 	takenBy: '対応：{{name}}（{{when}}）',
 	noReports: '未対応の通報はありません',

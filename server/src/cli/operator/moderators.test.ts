@@ -9,9 +9,9 @@ const server = await useServer()
 const { DATA_DIR } = server.platform.settings
 const player = await server.player({ displayName: 'Mika' })
 
-const grant = (args, env) =>
-	startCli(['grant-moderator', ...args], { DATA_DIR, PORT: new URL(server.url).port, ...env })
-		.ended
+const run = (args, env) =>
+	startCli(args, { DATA_DIR, PORT: new URL(server.url).port, ...env }).ended
+const grant = (args, env) => run(['grant-moderator', ...args], env)
 
 test('grants the role with the kept token, and says whose account it is', async () => {
 	const { code, stdout } = await grant([player.email.toUpperCase()])
@@ -19,6 +19,11 @@ test('grants the role with the kept token, and says whose account it is', async 
 	expect(stdout).toContain(`Mika <${player.email}> is now a moderator.`)
 	expect(stdout).toContain('unconfirmed')
 	expect((await player.call(getMe)).role).toBe('moderator')
+})
+
+test('takes the role away again', async () => {
+	expect((await run(['revoke-moderator', player.email])).stdout).toContain('is not a moderator')
+	expect((await player.call(getMe)).role).toBe('player')
 })
 
 test.each([

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { NewSong, Pack, Song } from '@rhythm/core/contract/library'
-import { only, type Tx } from '#platform/database/db'
+import type { Tx } from '#platform/database/db'
+import { Refusal } from '#platform/refusal'
 import { charts, packs, songs } from '#schema/library'
 import { withSearchKey } from './search-key'
 
@@ -24,9 +25,14 @@ export async function createPack(
 	details: Omit<typeof packs.$inferInsert, 'searchKey'>,
 	newSongs: NewSong[],
 ): Promise<Pack> {
-	const { id, title, description, status, official } = only(
-		await tx.insert(packs).values(withSearchKey(details)).returning(),
-	)
+	const [pack] = await tx
+		.insert(packs)
+		.values(withSearchKey(details))
+		.onConflictDoNothing()
+		.returning()
+	if (!pack)
+		throw new Refusal(409, 'pack_id_taken', 'Another pack has this id. Make a new one.', 'id')
+	const { id, title, description, status, official } = pack
 	const packSongs = newSongs.map((song) => ({
 		...song,
 		id: randomUUID(),

@@ -36,7 +36,7 @@ export async function findPacks(
 				where pack_id = packs.id and (${match}) is true order by position limit 1)`
 		: sql`null`
 	const found = await db.rows<PackRow>(sql`
-		select id, title, status, official, published_at as "publishedAt", ${CREDITS_COLUMNS},
+		select title, official, published_at as "publishedAt", ${CREDITS_COLUMNS},
 			(select count(*)::int from songs where pack_id = packs.id) as "songCount",
 			${foundSong} as "foundSong"
 		from (

@@ -1,5 +1,5 @@
 import type { Role } from '@rhythm/core/contract/fields'
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import type { Db, Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
 import { packs } from '#schema/library'
@@ -45,10 +45,16 @@ export function requireEditable(pack: PackRow, playerId: string): void {
 		throw new Refusal(409, 'pack_hidden', 'A moderator hid this pack, so it cannot be changed.')
 }
 
-/** A game has no `viewer`. Nobody gets a hidden pack's archive. */
-export function archiveKeyFor(pack: PackRow, viewer?: Viewer): string {
+/** A game has no `viewer`. Nobody gets a hidden pack's files. */
+export function fileKeyFor(pack: PackRow, file: 'archive' | 'cover', viewer?: Viewer): string {
 	const reviews = viewer && pack.status !== 'hidden' && mayReview(pack, viewer)
 	if (pack.status !== 'published' && !reviews) throw notFound('pack')
-	if (!pack.archiveKey) throw notFound('archive')
-	return pack.archiveKey
+	const key = pack[`${file}Key`]
+	if (!key) throw notFound(file)
+	return key
+}
+
+/** Whether an earlier try of this upload got through. */
+export async function isSharedAlready(db: Db, packId: string, authorId: string): Promise<boolean> {
+	return (await db.$count(packs, and(eq(packs.id, packId), eq(packs.authorId, authorId)))) > 0
 }

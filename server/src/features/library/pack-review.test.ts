@@ -22,8 +22,13 @@ const download = async (client, params) => {
 	const response = await requestRoute(client, api.downloadPack, { params })
 	return { status: response.status, bytes: Buffer.from(await response.arrayBuffer()) }
 }
-const coverStatus = async ({ coverUrl }) =>
-	(await fetch(server.url + coverUrl, { method: 'HEAD' })).status
+const coverStatus = async ({ coverUrl }, { token } = server.guest) =>
+	(
+		await fetch(server.url + coverUrl, {
+			method: 'HEAD',
+			headers: { authorization: `Bearer ${token}` },
+		})
+	).status
 
 describe('a pending pack', async () => {
 	const archive = await packZip({ meters: [3, 99] })
@@ -71,7 +76,7 @@ test('an edit goes back to review, where only the version seen can be published'
 		title: 'Second',
 		description: params.description,
 	})
-	expect([await coverStatus(params), await coverStatus(seen)]).toEqual([404, 200])
+	expect([await coverStatus(params), await coverStatus(seen, author)]).toEqual([404, 200])
 	expect((await download(device, params)).status).toBe(404)
 
 	const { body: latest } = await edit(params, { description: 'Swapped in' })
@@ -85,6 +90,21 @@ test('an edit goes back to review, where only the version seen can be published'
 		body: { version: latest.version },
 	})
 	expect(published.status).toBe('published')
+})
+
+test('only its author and the moderators get the cover of an unpublished pack', async () => {
+	const params = await publishedPack(author, moderator)
+	expect(await coverStatus(params)).toBe(200)
+	const { body: edited } = await edit(params, { title: 'Same cover' })
+	const withdrawn = await author.call(api.withdrawPack, { params: await pendingPack(author) })
+	expect(await coverStatus(params)).toBe(404)
+	for (const pack of [edited, withdrawn]) {
+		const askers = [author, moderator, stranger, device, server.guest]
+		const statuses = await Promise.all(askers.map((asker) => coverStatus(pack, asker)))
+		expect(statuses).toEqual([200, 200, 404, 401, 401])
+	}
+	await server.platform.transact((tx) => hidePack(tx, params.id))
+	expect(await coverStatus(edited, moderator)).toBe(404)
 })
 
 test('a rejection needs a reason, which the author sees until they edit', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { rename, rm, writeFile } from 'node:fs/promises'
 import { type IncomingMessage, request } from 'node:http'
@@ -6,6 +7,7 @@ import { json } from 'node:stream/consumers'
 import { MAX_PICTURE_BYTES } from '@rhythm/core/contract/media'
 import {
 	editPack,
+	listMyPacks,
 	MAX_ARCHIVE_BYTES,
 	sharePack,
 	withdrawPack,
@@ -42,6 +44,19 @@ async function answerTo(upload) {
 	const [response] = (await once(upload, 'response')) as [IncomingMessage]
 	return { status: response.statusCode, ...((await json(response)) as object) }
 }
+
+test('two tries of one upload share one pack, even at the same time', async () => {
+	const player = await server.player()
+	const before = storedFiles(server).length
+	const body = await packForm({ id: randomUUID() })
+	const tries = await Promise.all([1, 2].map(() => player.send(sharePack, { body })))
+	expect(tries.map(({ status }) => status).sort()).toEqual([200, 201])
+	expect(tries[0].body).toEqual(tries[1].body)
+	expect((await player.call(listMyPacks)).rows).toMatchObject([{ id: body.get('id') }])
+	expect((await author.send(sharePack, { body })).body.code).toBe('pack_id_taken')
+	await server.platform.bus.settled()
+	expect(storedFiles(server)).toHaveLength(before + 2)
+})
 
 test('answers with the songs, and names what it skipped', async () => {
 	const archive = await zipOf({ 'P/A/a.sm': smFile({ title: 'A' }), 'P/B/b.sm': 'nonsense' })

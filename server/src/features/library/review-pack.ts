@@ -3,7 +3,6 @@ import { list, only, type Tx } from '#platform/database/db'
 import { invalidInput, Refusal } from '#platform/refusal'
 import { packs } from '#schema/library'
 import { lockPack, type PackRow } from './pack-access'
-import { loadSharedPack, type SharedPack } from './shared-packs'
 
 export interface Meter {
 	chartId: string
@@ -51,15 +50,6 @@ export async function markPublished(tx: Tx, pack: PackRow, now: Date): Promise<v
 		.where(eq(packs.id, pack.id))
 }
 
-export async function reject(
-	tx: Tx,
-	packId: string,
-	{ version, reason }: { version?: number; reason: string },
-): Promise<SharedPack> {
-	await lockForReview(tx, packId, version)
-	await tx
-		.update(packs)
-		.set({ status: 'rejected', rejectionReason: reason })
-		.where(eq(packs.id, packId))
-	return loadSharedPack(tx, packId)
+export async function markRejected(tx: Tx, packId: string, rejectionReason: string): Promise<void> {
+	await tx.update(packs).set({ status: 'rejected', rejectionReason }).where(eq(packs.id, packId))
 }

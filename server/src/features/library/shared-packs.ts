@@ -5,10 +5,11 @@ import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only } from '#platform/database/db'
-import { mediaUrl } from '#platform/media-url'
 import { profiles } from '#schema/accounts'
 import { charts, packs, songs } from '#schema/library'
 import { toCard } from '#visibility/cards'
+import { mayDecideOn } from '#visibility/moderators'
+import { coverUrlOf } from '#visibility/pictures'
 
 export type SharedPack = ServedAnswer<typeof getPackReview>
 type Page = ServedAnswer<typeof listMyPacks>
@@ -38,7 +39,7 @@ async function loadSummaries(
 		.limit(limit)
 	return rows.map(({ coverKey, author, ...pack }) => ({
 		...pack,
-		coverUrl: pack.status === 'hidden' ? null : mediaUrl(coverKey),
+		coverUrl: coverUrlOf({ ...pack, coverKey }),
 		author: author && toCard(author),
 	}))
 }
@@ -60,8 +61,9 @@ export function packsOf(db: Db, authorId: string, query: PageQuery): Promise<Pag
 	return loadPage(db, eq(packs.authorId, authorId), query, desc)
 }
 
-export function pendingPacks(db: Db, query: PageQuery): Promise<Page> {
-	return loadPage(db, sql`${packs.status} = 'pending'`, query, asc)
+export function pendingPacks(db: Db, moderatorId: string, query: PageQuery): Promise<Page> {
+	const theirs = mayDecideOn(moderatorId, sql`packs.author_id`)
+	return loadPage(db, sql`${packs.status} = 'pending' and ${theirs}`, query, asc)
 }
 
 /** A pack with all that its author and the moderators see. The caller has checked who asks. */

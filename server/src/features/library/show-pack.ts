@@ -1,9 +1,9 @@
 import type { Pack, PackDetail, Song, SongDetail } from '@rhythm/core/contract/library'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
-import { mediaUrl } from '#platform/media-url'
 import { notFound } from '#platform/refusal'
 import { NAMED_BY_SCORES } from '#visibility/charts'
+import { coverUrlOf } from '#visibility/pictures'
 import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './browse-sql'
 import type { Viewer } from './pack-access'
 
@@ -24,7 +24,7 @@ function visibleTo(viewer?: Viewer): SQL {
 
 export async function showPack(db: Db, packId: string, viewer?: Viewer): Promise<PackDetail> {
 	const [row] = await db.rows<Pack & CreditsRow>(sql`
-		select id, title, description, status, official, ${CREDITS_COLUMNS},
+		select title, description, official, ${CREDITS_COLUMNS},
 			(select json_agg(${SONG} order by position) from songs where pack_id = packs.id) as songs
 		from packs where id = ${packId} and ${visibleTo(viewer)}`)
 	if (!row) throw notFound('pack')
@@ -35,12 +35,12 @@ export async function showPack(db: Db, packId: string, viewer?: Viewer): Promise
 /** A song that scores may name stays visible, though its pack's title and cover do not. */
 export async function showSong(db: Db, songId: string, viewer?: Viewer): Promise<SongDetail> {
 	const [row] = await db.rows<
-		CreditsRow & { song: Song; id: string; title: string; visible: boolean | null }
+		CreditsRow & { song: Song; title: string; visible: boolean | null }
 	>(sql`
-		select ${SONG} as song, packs.id, packs.title, ${CREDITS_COLUMNS}, ${visibleTo(viewer)} as visible
+		select ${SONG} as song, packs.title, ${CREDITS_COLUMNS}, ${visibleTo(viewer)} as visible
 		from songs join packs on packs.id = songs.pack_id
 		where songs.id = ${songId} and (${visibleTo(viewer)} or ${NAMED_BY_SCORES})`)
 	if (!row) throw notFound('song')
-	const { song, id, title, coverKey, visible } = row
-	return { ...song, pack: visible ? { id, title, coverUrl: mediaUrl(coverKey) } : null }
+	const { song, id, title, visible } = row
+	return { ...song, pack: visible ? { id, title, coverUrl: coverUrlOf(row) } : null }
 }

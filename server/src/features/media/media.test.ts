@@ -5,7 +5,7 @@ import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { DAY, HOUR } from '#platform/clock'
 import { coverPng, packForm } from '#test/pack-files'
-import { pendingPack, storedFiles } from '#test/packs'
+import { pendingPack, publishedPack, storedFiles } from '#test/packs'
 import { useServer } from '#test/use-server'
 
 const server = await useServer()
@@ -21,7 +21,9 @@ test('a cover is served upright and resized, without its metadata', async () => 
 		.withExifMerge({ IFD0: { Artist: 'A real name' } })
 		.jpeg()
 		.toBuffer()
-	const response = await fetch(server.url + (await pendingPack(author, { cover })).coverUrl)
+	const response = await fetch(
+		server.url + (await publishedPack(author, await server.moderator(), { cover })).coverUrl,
+	)
 	expect(response.headers.get('content-type')).toBe('image/jpeg')
 	const served = sharp(await response.arrayBuffer())
 	const { width, height, exif } = await served.metadata()

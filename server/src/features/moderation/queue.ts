@@ -7,6 +7,7 @@ import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { reports } from '#schema/moderation'
 import { loadCards } from '#visibility/cards'
+import { mayDecideOn } from '#visibility/moderators'
 import { loadReportedContent } from './reported-content'
 
 const OPEN_COUNT = sql<number>`(
@@ -15,6 +16,7 @@ const OPEN_COUNT = sql<number>`(
 
 export async function loadQueue(
 	db: Db,
+	moderatorId: string,
 	query: PageQuery,
 ): Promise<ServedAnswer<typeof listReports>> {
 	const found = await db
@@ -23,6 +25,7 @@ export async function loadQueue(
 		.where(
 			and(
 				eq(reports.status, 'open'),
+				mayDecideOn(moderatorId, sql`reports.author_id`),
 				gt(reports.seq, decodeCursor(z.int32(), query.cursor) ?? 0),
 			),
 		)

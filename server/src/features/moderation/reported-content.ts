@@ -3,11 +3,11 @@ import { gradeOf } from '@rhythm/core/rules/scoring'
 import { inArray } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Db } from '#platform/database/db'
-import { mediaUrl } from '#platform/media-url'
 import { messages } from '#schema/chat'
 import { packs } from '#schema/library'
 import { plays } from '#schema/plays'
 import { loadTitledCharts } from '#visibility/charts'
+import { coverUrlOf } from '#visibility/pictures'
 
 type Content = z.output<typeof reportedContent>
 type LoadContent = (db: Db, ids: string[]) => Promise<[id: string, content: Content][]>
@@ -21,9 +21,9 @@ const LOADERS: Record<TargetType, LoadContent> = {
 	},
 	async pack(db, ids) {
 		const rows = await db.select().from(packs).where(inArray(packs.id, ids))
-		return rows.map(({ id, title, description, coverKey }) => [
-			id,
-			{ type: 'pack', title, description, coverUrl: mediaUrl(coverKey) },
+		return rows.map(({ title, description, ...pack }) => [
+			pack.id,
+			{ type: 'pack', title, description, coverUrl: coverUrlOf(pack) },
 		])
 	},
 	async play(db, ids) {
