@@ -1,16 +1,31 @@
+import { format } from 'node:util'
 import { cleanup, configure } from '@testing-library/react-native'
-import { endSession } from '@/stores/session'
+import { DEFAULT_SERVER } from '@/configs/default-server'
+import { useConnectionStore } from '@/stores/connection'
+import { setServer } from '@/stores/session'
 import { camera, WORKING_CAMERA } from './stand-ins/camera'
+import { choices } from './stand-ins/pickers'
 
 configure({ asyncUtilTimeout: 20_000 })
 
-// A real server answers when it likes, so updates cannot all come inside `act`.
+const complaints: string[] = []
+
 beforeEach(() => {
+	// A real server answers when it likes, so updates cannot all come inside `act`.
 	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+	for (const level of ['error', 'warn'] as const)
+		jest.spyOn(console, level).mockImplementation((...parts) => {
+			complaints.push(format(...parts))
+		})
 })
 
 afterEach(() => {
 	cleanup()
-	endSession()
+	setServer(DEFAULT_SERVER)
+	useConnectionStore.setState({ reachable: true })
 	Object.assign(camera, WORKING_CAMERA)
+	choices.length = 0
+	jest.restoreAllMocks()
+	// A test that expects a warning takes it with a spy of its own.
+	expect(complaints.splice(0)).toEqual([])
 })

@@ -19,6 +19,10 @@ jest.mock('react-native-pulsar', () => ({
 	Presets: { System: new Proxy({}, { get: () => () => {} }) },
 }))
 jest.mock('react-native-turbo-image', () => require('react-native').Image)
+// A sheet asks for its list's native view, and the test renderer makes none.
+jest.mock('../../node_modules/@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+	findNodeHandle: () => 1,
+}))
 // Legend List keeps its rows untouchable until the phone has laid each one out.
 jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }))
 

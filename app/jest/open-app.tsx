@@ -1,4 +1,5 @@
-import { render, screen, userEvent } from '@testing-library/react-native'
+import { render, waitFor } from '@testing-library/react-native'
+import { sendFrame } from '@/services/socket'
 import { startSession } from '@/stores/session'
 import { type Player, World } from '../../server/test/world'
 import { App } from '../App'
@@ -14,10 +15,7 @@ export function openApp(player?: Player) {
 	render(<App />)
 }
 
-export async function tap(testID: string) {
-	await userEvent.press(await screen.findByTestId(testID))
-}
-
-export async function fill(testID: string, text: string) {
-	await userEvent.paste(await screen.findByTestId(testID), text)
+/** A change made elsewhere before this reaches the app by a fetch, not as a frame. */
+export function socketOpened() {
+	return waitFor(() => expect(sendFrame({ type: 'presence.ping' })).toBe(true))
 }

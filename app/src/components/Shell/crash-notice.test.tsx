@@ -5,7 +5,8 @@ import { queryClient } from '@/api/query-client'
 import { keyOf } from '@/api/route-hooks'
 import { reportCrash } from '@/services/crash-reports'
 import { accountStorage } from '@/services/storage'
-import { openApp, tap, world } from '../../../jest/open-app'
+import { expectText, tap } from '../../../jest/gestures'
+import { openApp, world } from '../../../jest/open-app'
 
 jest.mock('@/services/crash-reports')
 
@@ -20,6 +21,6 @@ test('a cached answer that breaks a screen is reported, and gone after the resta
 	await screen.findByTestId('crash-notice')
 	expect(reportCrash).toHaveBeenCalledWith(expect.objectContaining({ name: 'TypeError' }))
 	await tap('restart')
-	expect(await screen.findByTestId('home-name')).toHaveTextContent(me.displayName)
+	await expectText('home-name', me.displayName)
 	expect(accountStorage.keys().map(accountStorage.getItem).join()).not.toContain('"friends":0')
 })

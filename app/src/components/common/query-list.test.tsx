@@ -1,7 +1,8 @@
 import { QueryClient, QueryClientProvider, useInfiniteQuery } from '@tanstack/react-query'
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { ThemeProvider } from '@/components/Shell/theme-provider'
 import '@/locales'
+import { tap } from '../../../jest/gestures'
 import { QueryList } from './query-list'
 import { Text } from './text'
 
@@ -73,7 +74,7 @@ test('a page that fails keeps the rows, and Retry asks for that page', async () 
 	await showFirstPage()
 	reachEnd()
 	;(await request(2)).fail(new Error('lost'))
-	await userEvent.press(await screen.findByTestId('retry-page'))
+	await tap('retry-page')
 	expect(letters()).toEqual(['a', 'b'])
 	const again = await request(3)
 	again.answer(['c'])
@@ -85,7 +86,7 @@ test('a page that fails keeps the rows, and Retry asks for that page', async () 
 test('goes from loading to an error, and after Retry to empty', async () => {
 	expect(screen.getByTestId('skeleton')).toBeTruthy()
 	;(await request(1)).fail(new Error('lost'))
-	await userEvent.press(await screen.findByTestId('retry'))
+	await tap('retry')
 	;(await request(2)).answer([])
 	expect(await screen.findByText('No letters')).toBeTruthy()
 })

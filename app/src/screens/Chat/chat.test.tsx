@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { expectText, fill, tap } from '../../../jest/gestures'
+import { openApp, world } from '../../../jest/open-app'
 import { say, startChat, talker, textsOf } from '../../../../server/test/chat'
 
 async function openChat() {
@@ -7,7 +8,6 @@ async function openChat() {
 	const id = await startChat(me, friend)
 	await say(friend.socket, id, 'Hello')
 	openApp(me)
-	await screen.findByTestId('home-level')
 	await tap('tab-friends')
 	await tap('open-conversations')
 	await tap(`conversation-${id}`)
@@ -29,7 +29,7 @@ test('a chat is marked as read, and takes a reply of at most 1,000 characters', 
 	await waitFor(async () => expect(await textsOf(friend, id)).toEqual(['Hello', 'Hi!']))
 
 	const answer = await say(friend.socket, id, 'Rematch?')
-	expect(await screen.findByTestId(`message-${answer.id}`)).toHaveTextContent(/Rematch\?/)
+	await expectText(`message-${answer.id}`, /Rematch\?/)
 	expect(screen.queryByTestId('sending')).toBeNull()
 	friend.socket.socket.close()
 })

@@ -7,12 +7,13 @@ import {
 	requestFriend,
 } from '@rhythm/core/contract/friends'
 import { sendHeartbeat } from '@rhythm/core/contract/game-sign-in'
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native'
+import { screen, waitFor, within } from '@testing-library/react-native'
 import * as client from '@/api/client'
 import { describeAlerts } from '@/api/live/alerts'
 import { queryClient } from '@/api/query-client'
 import { pushGateway } from '@/services/push'
-import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { expectText, fill, hold, tap } from '../../../jest/gestures'
+import { openApp, socketOpened, world } from '../../../jest/open-app'
 import type { Player } from '../../../../server/test/world'
 
 const mockDrawnRows: string[] = []
@@ -35,7 +36,6 @@ async function friendOf(player: Player) {
 
 async function openFriends(player: Player) {
 	openApp(player)
-	await screen.findByTestId('home-level')
 	await tap('tab-friends')
 }
 
@@ -87,7 +87,7 @@ test('a long press blocks a friend, after asking', async () => {
 	const me = await world.player()
 	const friend = await friendOf(me)
 	await openFriends(me)
-	await userEvent.longPress(await screen.findByTestId(`friend-${friend.id}`))
+	await hold(`friend-${friend.id}`)
 	await tap('action-block')
 	await screen.findByText(`Block ${friend.displayName}?`)
 	expect((await me.call(listBlocks)).rows).toEqual([])
@@ -102,7 +102,8 @@ test('an open profile shrinks to the name and picture when its owner hides it', 
 	const friend = await friendOf(me)
 	await openFriends(me)
 	await tap(`friend-${friend.id}`)
-	expect(await screen.findByTestId('profile-level')).toHaveTextContent('Level 1')
+	await expectText('profile-level', 'Level 1')
+	await socketOpened()
 
 	await friend.call(updateMe, { body: { profileVisibility: 'nobody' } })
 	await screen.findByText('This profile is private')

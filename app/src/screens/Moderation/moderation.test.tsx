@@ -1,7 +1,8 @@
 import { getMe } from '@rhythm/core/contract/accounts'
 import { requestFriend } from '@rhythm/core/contract/friends'
-import { screen, userEvent } from '@testing-library/react-native'
-import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { screen } from '@testing-library/react-native'
+import { fill, hold, tap } from '../../../jest/gestures'
+import { openApp, world } from '../../../jest/open-app'
 import { queuedOn, report } from '../../../../server/test/reports'
 
 test('a long press on a player leads to a report with its reason and note', async () => {
@@ -9,9 +10,8 @@ test('a long press on a player leads to a report with its reason and note', asyn
 	await pest.call(requestFriend, { body: { playerId: player.id } })
 	await player.call(requestFriend, { body: { playerId: pest.id } })
 	openApp(player)
-	await screen.findByTestId('home-level')
 	await tap('tab-friends')
-	await userEvent.longPress(await screen.findByTestId(`friend-${pest.id}`))
+	await hold(`friend-${pest.id}`)
 	await tap('action-report-user')
 	await tap('report-reason-spam')
 	await fill('report-note', 'Adverts')

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { setRankingFilters } from '@/stores/ranking-filters'
 import { Contenders } from '../../../../server/test/contenders'
-import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { expectText, fill, tap } from '../../../jest/gestures'
+import { openApp, world } from '../../../jest/open-app'
 
 async function openRankings(player) {
 	openApp(player)
-	await screen.findByTestId('home-level')
 	await tap('tab-rankings')
 }
 
@@ -26,10 +26,6 @@ function expectNames(names: string[]) {
 		const rows = screen.getAllByTestId('ranking-row')
 		expect(rows.map((row) => within(row).getByTestId('name').props.children)).toEqual(names)
 	})
-}
-
-function expectText(testID: string, text: RegExp) {
-	return waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text))
 }
 
 test('the docked row counts the charts left, then gives a rank', async () => {

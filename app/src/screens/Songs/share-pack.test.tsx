@@ -4,7 +4,8 @@ import { join } from 'node:path'
 import { listMyPacks, MAX_ARCHIVE_BYTES } from '@rhythm/core/contract/pack-sharing'
 import { screen } from '@testing-library/react-native'
 import { coverPng, packZip } from '../../../../server/test/pack-files'
-import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { expectText, fill, tap } from '../../../jest/gestures'
+import { openApp, world } from '../../../jest/open-app'
 import { choices } from '../../../jest/stand-ins/pickers'
 
 const folder = mkdtempSync(join(tmpdir(), 'share-pack-'))
@@ -43,7 +44,7 @@ test('backing out of a picker changes nothing, and a file over 200 MB is refused
 	await tap('pack-cover')
 	await tap('pack-archive')
 	await tap('pack-submit')
-	expect(await screen.findByTestId('pack-archive-error')).toHaveTextContent(/Choose the .zip/)
+	await expectText('pack-archive-error', /Choose the .zip/)
 	expect(screen.queryByTestId('toast-error')).toBeNull()
 
 	const huge = fileOf('huge.zip', '')

@@ -1,11 +1,11 @@
 import { acceptFriend, requestFriend } from '@rhythm/core/contract/friends'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
+import { tap } from '../../../jest/gestures'
 import { openApp, world } from '../../../jest/open-app'
 
 test('a tab answers a tap straight after the launch', async () => {
 	openApp(await world.player())
-	// `tap` holds for 130 ms, which a stall while Jest compiles can stretch into a long press.
-	fireEvent.press(await screen.findByTestId('tab-rankings'))
+	await tap('tab-rankings')
 	expect(await screen.findByTestId('rankings')).toBeTruthy()
 })
 

@@ -2,7 +2,8 @@ import { getMe } from '@rhythm/core/contract/accounts'
 import { screen, waitFor } from '@testing-library/react-native'
 import { useSessionStore } from '@/stores/session'
 import { PASSWORD } from '../../../../server/test/world'
-import { fill, openApp, tap, world } from '../../../jest/open-app'
+import { expectText, fill, tap } from '../../../jest/gestures'
+import { openApp, world } from '../../../jest/open-app'
 
 test('creates an account and opens Home at level 1', async () => {
 	openApp()
@@ -14,7 +15,7 @@ test('creates an account and opens Home at level 1', async () => {
 	await fill('country-picker-search', 'hong')
 	await tap('country-picker-HK')
 	await tap('create-account-submit')
-	expect(await screen.findByTestId('home-level')).toHaveTextContent('Level 1')
+	await expectText('home-level', 'Level 1')
 })
 
 test('signs in by password, with no offer of a code on a server that sends no mail', async () => {
@@ -24,12 +25,12 @@ test('signs in by password, with no offer of a code on a server that sends no ma
 	await fill('email', player.email)
 	await fill('password', 'not the password')
 	await tap('sign-in-submit')
-	expect(await screen.findByTestId('toast-error')).toHaveTextContent(/password is wrong/)
+	await expectText('toast-error', /password is wrong/)
 	expect(screen.queryByTestId('switch-proof')).toBeNull()
 
 	await fill('password', PASSWORD)
 	await tap('sign-in-submit')
-	expect(await screen.findByTestId('home-name')).toHaveTextContent(player.displayName)
+	await expectText('home-name', player.displayName)
 })
 
 test('changing the server signs out first', async () => {

@@ -5,11 +5,11 @@ import { listPlayerBests } from '@rhythm/core/contract/plays'
 import { getRankHistory } from '@rhythm/core/contract/rank-history'
 import { getPlayerRanks, getRatingBreakdown } from '@rhythm/core/contract/rankings'
 import { QueryObserver } from '@tanstack/react-query'
-import { screen, waitFor } from '@testing-library/react-native'
+import { waitFor } from '@testing-library/react-native'
 import { call } from '@/api/client'
 import { queryClient } from '@/api/query-client'
 import { keyOf } from '@/api/route-hooks'
-import { openApp, world } from '../../../../jest/open-app'
+import { openApp, socketOpened, world } from '../../../../jest/open-app'
 
 const PARTS = [getPlayer, getPlayerRanks, getRatingBreakdown, getRankHistory, listPlayerBests]
 
@@ -27,7 +27,7 @@ const cachedParts = ({ id }) =>
 async function afterVisits() {
 	const [me, shy, other] = await Promise.all([world.player(), world.player(), world.player()])
 	openApp(me)
-	await screen.findByTestId('home-level')
+	await socketOpened()
 	for (const { id } of [shy, other])
 		await Promise.all(PARTS.map((route) => queryClient.fetchQuery(partOf(route, id))))
 	expect(cachedParts(shy)).toEqual(PARTS)
