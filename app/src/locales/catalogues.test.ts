@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { en } from './en'
+import { catalogue as en } from './en'
 import { LANGUAGE_TAGS, LANGUAGES } from './languages'
 
 const read = (...path) => readFileSync(join(__dirname, '../..', ...path), 'utf8')
@@ -30,7 +30,7 @@ const shapeOf = (entries) =>
 	Object.fromEntries(entries.map(([key, text]) => [key, placeholdersOf(text)]))
 
 describe.each(LANGUAGE_TAGS)('%s', (tag) => {
-	const entries = entriesOf(LANGUAGES[tag].catalogue)
+	const entries = entriesOf(LANGUAGES[tag].load().catalogue)
 
 	test('has exactly the keys, plural forms and placeholders that it needs', () => {
 		expect(shapeOf(entries)).toEqual(shapeOf(neededIn(tag)))

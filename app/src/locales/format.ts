@@ -39,7 +39,7 @@ export interface Format {
 }
 
 function createFormat(language: LanguageTag): Format {
-	const { dates: locale, dateTime, countries, place, units } = LANGUAGES[language]
+	const { dates: locale, dateTime, countries, place, units } = LANGUAGES[language].load()
 	// Mexico writes 1,234.5 where Spain writes 1234,5, so the phone's own variety comes first.
 	const tag =
 		getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language

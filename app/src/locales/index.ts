@@ -1,14 +1,14 @@
-import { createInstance } from 'i18next'
+import { createInstance, type BackendModule } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { AppState } from 'react-native'
 import { findBestLanguageTag } from 'react-native-localize'
 import { useLanguageChoice } from '@/stores/language'
-import type { en } from './en'
+import type { catalogue } from './en'
 import { LANGUAGE_TAGS, LANGUAGES, type LanguageTag } from './languages'
 
 declare module 'i18next' {
 	interface CustomTypeOptions {
-		resources: { translation: typeof en }
+		resources: { translation: typeof catalogue }
 	}
 }
 
@@ -18,18 +18,24 @@ function wantedLanguage(): LanguageTag {
 	return findBestLanguageTag(LANGUAGE_TAGS)?.languageTag ?? 'en'
 }
 
+const catalogues: BackendModule = {
+	type: 'backend',
+	init: () => undefined,
+	read: (tag, _namespace, done) => done(null, LANGUAGES[tag as LanguageTag].load().catalogue),
+}
+
 export const i18n = createInstance()
 
-void i18n.use(initReactI18next).init({
-	resources: Object.fromEntries(
-		LANGUAGE_TAGS.map((tag) => [tag, { translation: LANGUAGES[tag].catalogue }]),
-	),
-	lng: wantedLanguage(),
-	fallbackLng: 'en',
-	initAsync: false,
-	// React draws text as text.
-	interpolation: { escapeValue: false },
-})
+void i18n
+	.use(catalogues)
+	.use(initReactI18next)
+	.init({
+		lng: wantedLanguage(),
+		fallbackLng: 'en',
+		initAsync: false,
+		// React draws text as text.
+		interpolation: { escapeValue: false },
+	})
 
 function applyLanguage(): void {
 	const wanted = wantedLanguage()

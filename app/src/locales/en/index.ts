@@ -1,41 +1,38 @@
-import { FIELD_PROBLEMS } from '@rhythm/core/contract/field-problems'
-import { alerts } from './alerts'
-import { auth } from './auth'
-import { awards } from './awards'
-import { chat } from './chat'
-import { common } from './common'
-import { compete } from './compete'
-import { errors } from './errors'
-import { feed } from './feed'
-import { friends } from './friends'
-import { home } from './home'
-import { moderation } from './moderation'
-import { players } from './players'
-import { privacy } from './privacy'
-import { rankings } from './rankings'
-import { reports } from './reports'
-import { scan } from './scan'
-import { settings } from './settings'
-import { songs } from './songs'
+import { FIELD_PROBLEMS, type FieldProblem } from '@rhythm/core/contract/field-problems'
+import { enUS as dates } from 'date-fns/locale/en-US'
+import official from 'i18n-iso-countries/langs/en.json'
+import { regionFirst, THOUSANDS, type Language } from '../language'
+import text from './text.json'
 
-export const en = {
-	alerts,
-	auth,
-	awards,
-	chat,
-	common,
-	compete,
-	errors,
-	feed,
-	fieldProblems: FIELD_PROBLEMS as Record<keyof typeof FIELD_PROBLEMS, string>,
-	friends,
-	home,
-	moderation,
-	players,
-	privacy,
-	rankings,
-	reports,
-	scan,
-	settings,
-	songs,
+/** Where the list's first name for a country is not the one that people say. */
+const EVERYDAY = {
+	CI: "Côte d'Ivoire",
+	CN: 'China',
+	CZ: 'Czechia',
+	FM: 'Micronesia',
+	GM: 'Gambia',
+	IR: 'Iran',
+	LA: 'Laos',
+	MD: 'Moldova',
+	MK: 'North Macedonia',
+	PS: 'Palestine',
+	RU: 'Russia',
+	SY: 'Syria',
+	TW: 'Taiwan',
+	TZ: 'Tanzania',
+	US: 'United States',
+}
+
+const fieldProblems: Record<FieldProblem, string> = FIELD_PROBLEMS
+
+/** Its keys type `t()`. */
+export const catalogue = { ...text, fieldProblems }
+
+export const en: Language = {
+	catalogue,
+	dates,
+	dateTime: 'PP, HH:mm',
+	countries: { everyday: EVERYDAY, all: official.countries },
+	place: regionFirst,
+	units: THOUSANDS,
 }

@@ -1,52 +1,22 @@
-import type { Catalogue } from '../catalogue'
-import { alerts } from './alerts'
-import { auth } from './auth'
-import { awards } from './awards'
-import { chat } from './chat'
-import { common } from './common'
-import { compete } from './compete'
-import { errors } from './errors'
-import { feed } from './feed'
-import { fieldProblems } from './field-problems'
-import { friends } from './friends'
-import { home } from './home'
-import { moderation } from './moderation'
-import { players } from './players'
-import { privacy } from './privacy'
-import { rankings } from './rankings'
-import { reports } from './reports'
-import { scan } from './scan'
-import { settings } from './settings'
-import { songs } from './songs'
+import { es as dates } from 'date-fns/locale/es'
+import official from 'i18n-iso-countries/langs/es.json'
+import { regionFirst, THOUSANDS, type Language } from '../language'
+import catalogue from './text.json'
 
-/** Spanish has a plural form for whole millions. Written in digits, it reads like any other. */
-function withMillions(catalogue: Catalogue): Catalogue {
-	const filled: Catalogue = {}
-	for (const [key, entry] of Object.entries(catalogue)) {
-		filled[key] = typeof entry === 'string' ? entry : withMillions(entry)
-		if (key.endsWith('_other')) filled[key.replace(/other$/, 'many')] = entry
-	}
-	return filled
+const EVERYDAY = {
+	BN: 'Brunéi',
+	CD: 'RD del Congo',
+	KP: 'Corea del Norte',
+	KR: 'Corea del Sur',
+	LA: 'Laos',
+	SY: 'Siria',
 }
 
-export const es = withMillions({
-	alerts,
-	auth,
-	awards,
-	chat,
-	common,
-	compete,
-	errors,
-	feed,
-	fieldProblems,
-	friends,
-	home,
-	moderation,
-	players,
-	privacy,
-	rankings,
-	reports,
-	scan,
-	settings,
-	songs,
-})
+export const es: Language = {
+	catalogue,
+	dates,
+	dateTime: 'PP, HH:mm',
+	countries: { everyday: EVERYDAY, all: official.countries },
+	place: regionFirst,
+	units: THOUSANDS,
+}

@@ -1,41 +1,27 @@
-import { alerts } from './alerts'
-import { auth } from './auth'
-import { awards } from './awards'
-import { chat } from './chat'
-import { common } from './common'
-import { compete } from './compete'
-import { errors } from './errors'
-import { feed } from './feed'
-import { fieldProblems } from './field-problems'
-import { friends } from './friends'
-import { home } from './home'
-import { moderation } from './moderation'
-import { players } from './players'
-import { privacy } from './privacy'
-import { rankings } from './rankings'
-import { reports } from './reports'
-import { scan } from './scan'
-import { settings } from './settings'
-import { songs } from './songs'
+import { ja as dates } from 'date-fns/locale/ja'
+import official from 'i18n-iso-countries/langs/ja.json'
+import type { Language } from '../language'
+import catalogue from './text.json'
 
-export const ja = {
-	alerts,
-	auth,
-	awards,
-	chat,
-	common,
-	compete,
-	errors,
-	feed,
-	fieldProblems,
-	friends,
-	home,
-	moderation,
-	players,
-	privacy,
-	rankings,
-	reports,
-	scan,
-	settings,
-	songs,
+const EVERYDAY = {
+	BN: 'ブルネイ',
+	BO: 'ボリビア',
+	CN: '中国',
+	IR: 'イラン',
+	KP: '北朝鮮',
+	KR: '韓国',
+	LA: 'ラオス',
+	RU: 'ロシア',
+	SY: 'シリア',
+	US: 'アメリカ',
+	VE: 'ベネズエラ',
+}
+
+export const ja: Language = {
+	catalogue,
+	dates,
+	dateTime: 'PP HH:mm',
+	countries: { everyday: EVERYDAY, all: official.countries },
+	place: (region, country) => `${country} ${region}`,
+	units: [[1e4, '万']],
 }
