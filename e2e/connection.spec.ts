@@ -1,4 +1,4 @@
-import { logOut } from '@rhythm/core/contract/accounts'
+import { getMe, logOut } from '@rhythm/core/contract/accounts'
 import { isApi } from './support/app'
 import { expect, test } from './support/test'
 
@@ -70,4 +70,27 @@ test('a game sign-in and its play reach Home without a refresh', async ({ openAp
 	await expect(app.getByTestId('home-level')).toHaveText('Level 4')
 	await expect(app.getByTestId('home-xp')).toHaveText('950 XP')
 	await expect(app.getByTestId(`play-${playId}`)).toContainText('950,000')
+})
+
+test('a sign-out while offline ends the session once the server is back', async ({
+	openApp,
+	server,
+}) => {
+	const player = await server.player()
+	const app = await openApp(player)
+	const saved = () => app.evaluate<string>('JSON.stringify(localStorage)')
+	await app.getByTestId('open-settings').click()
+	await app.route(isApi, (route) => route.abort())
+	await app.getByTestId('sign-out').click()
+	await app.getByTestId('confirm-dialog-confirm').click()
+	await expect(app.getByTestId('welcome')).toBeVisible()
+	await app.reload()
+	await expect(app.getByTestId('welcome')).toBeVisible()
+	expect(await saved()).not.toMatch(new RegExp(`${player.id}|${player.displayName}`))
+	expect((await player.send(getMe)).status).toBe(200)
+
+	await app.unroute(isApi)
+	await expect.poll(saved).not.toContain(player.token)
+	expect((await player.send(getMe)).status).toBe(401)
+	await expect(app.getByTestId('toast')).toHaveCount(0)
 })

@@ -76,6 +76,17 @@ async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>
 	}
 }
 
+/** Calls a route as a session other than the phone's, which its refusal must not end. */
+export async function statusAs(token: string, { method, path }: Route): Promise<number> {
+	const { status } = await send({
+		baseURL: useSessionStore.getState().server,
+		method,
+		url: path,
+		headers: { Authorization: `Bearer ${token}`, 'Content-Type': false },
+	})
+	return status
+}
+
 /** Calls one route of the contract. It rejects with an `ApiError`. */
 export async function call<R extends Route>(
 	route: R,

@@ -2,8 +2,9 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
 import { useIsForeground } from '@/services/foreground'
 import { watchReachability } from '@/services/reachability'
-import { useConnectionStore } from '@/stores/connection'
+import { useConnectionStore, useIsReachable } from '@/stores/connection'
 import { useMyId, useServer } from '@/stores/session'
+import { endAbandonedSessions } from './mutations/account/sign-out'
 import { queryClient } from './query-client'
 import { keepCacheSaved, restoreCache } from './saved-cache'
 
@@ -20,9 +21,13 @@ export function ServerDataProvider({ children }: PropsWithChildren): ReactElemen
 	const server = useServer()
 	const playerId = useMyId()
 	const foreground = useIsForeground()
+	const reachable = useIsReachable()
 
 	useEffect(() => watchReachability(server, setReachable), [server])
 	useEffect(() => focusManager.setFocused(foreground), [foreground])
+	useEffect(() => {
+		if (foreground && reachable) endAbandonedSessions()
+	}, [foreground, reachable])
 	// Leaving the foreground saves at once, since a phone may never run the next timer.
 	useEffect(() => keepCacheSaved(playerId), [playerId, foreground])
 

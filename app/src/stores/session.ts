@@ -12,10 +12,12 @@ interface SessionState {
 	/** An origin with no trailing slash, or empty until one is chosen. */
 	server: string
 	session: Session | null
+	/** Tokens that were signed out here, and that the server has yet to end. */
+	abandoned: string[]
 }
 
 export const useSessionStore = create<SessionState>()(
-	persist((): SessionState => ({ server: DEFAULT_SERVER, session: null }), {
+	persist((): SessionState => ({ server: DEFAULT_SERVER, session: null, abandoned: [] }), {
 		name: 'session',
 		storage: createJSONStorage(() => deviceStorage),
 	}),
@@ -51,7 +53,7 @@ export function endSession(): void {
 /** A token is never sent to a server that did not issue it. */
 export function setServer(server: string): void {
 	endSession()
-	useSessionStore.setState({ server })
+	useSessionStore.setState({ server, abandoned: [] })
 }
 
 export function onSessionEnd(forget: () => void): void {

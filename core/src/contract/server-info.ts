@@ -9,18 +9,18 @@ export const getHealth = route({
 	answers: { 200: z.object({ status: z.literal('ok') }) },
 })
 
+export const serverInfo = z.object({
+	product: z.literal('rhythm-companion'),
+	/** False when the server cannot send mail. */
+	oneTimeCodes: z.boolean(),
+	/** How to reach the operator. */
+	contact: z.string().nullable(),
+})
+
 export const getServerInfo = route({
 	method: 'GET',
 	path: '/server',
 	summary: 'What this server offers',
 	access: 'none',
-	answers: {
-		200: z.object({
-			product: z.literal('rhythm-companion'),
-			/** False when the server cannot send mail. */
-			oneTimeCodes: z.boolean(),
-			/** How to reach the operator. */
-			contact: z.string().nullable(),
-		}),
-	},
+	answers: { 200: serverInfo },
 })

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { signOut } from '@/api/mutations/account'
+import { signOut } from '@/api/mutations/account/sign-out'
 import { askToConfirm, SettingsCard } from '@/components/common'
 
 export function SignOutCard(): ReactElement {

@@ -2,7 +2,6 @@ import {
 	deleteMe,
 	getMe,
 	logIn,
-	logOut,
 	oneTimeSignIn,
 	register,
 	setPassword,
@@ -47,12 +46,6 @@ export async function sendOneTimeCode(email: string): Promise<void> {
 export async function signInWithCode(body: { email: string; code: string }): Promise<void> {
 	const answer = await call(oneTimeSignIn, { body })
 	if ('token' in answer) enter(answer)
-}
-
-/** Works offline too: the phone forgets the session whether or not the server hears of it. */
-export function signOut(): void {
-	call(logOut).catch(() => undefined)
-	endSession()
 }
 
 export async function saveAccount(body: BodyOf<typeof updateMe>): Promise<void> {

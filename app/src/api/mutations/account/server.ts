@@ -1,19 +1,18 @@
-import { getServerInfo } from '@rhythm/core/contract/server-info'
+import { getServerInfo, serverInfo } from '@rhythm/core/contract/server-info'
 import { call } from '@/api/client'
 import { ApiError } from '@/api/errors'
 import { setAnswer } from '@/api/route-hooks'
 import { setServer, useSessionStore } from '@/stores/session'
-import { signOut } from '.'
+import { signOut } from './sign-out'
 
 /** Moves to another server once it has answered as one of ours, signing out of this one first. */
 export async function changeServer(address: string): Promise<void> {
 	const info = await call(getServerInfo, {}, { baseURL: address }).catch(() => undefined)
-	if (!getServerInfo.answers[200].safeParse(info).success) {
+	if (!serverInfo.safeParse(info).success) {
 		throw new ApiError(404, { code: 'no_such_server', message: address, field: 'address' })
 	}
-	const { server, session } = useSessionStore.getState()
-	if (address === server) return
-	if (session) signOut()
+	if (address === useSessionStore.getState().server) return
+	signOut()
 	setServer(address)
 	setAnswer(getServerInfo, {}, () => info)
 }
