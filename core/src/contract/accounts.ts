@@ -15,7 +15,7 @@ import { playerCard } from './player'
 import { route } from './route'
 
 export const password = z.string().min(8, 'password_length').max(200, 'password_length')
-const passwordAttempt = z.string().min(1, 'required').max(200, 'password_length')
+export const passwordAttempt = z.string().min(1, 'required').max(200, 'password_length')
 
 export const oneTimeCode = z
 	.string()

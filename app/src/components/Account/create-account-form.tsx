@@ -7,8 +7,9 @@ import { createAccount } from '@/api/mutations/account'
 import { Button, FormField, Icon, Text, useLeaveGuard, XStack, YStack } from '@/components/common'
 import { PlaceFields } from '@/components/Places/place-fields'
 import { useServerForm } from '@/hooks/use-server-form'
-import { EMAIL_FIELD, NAME_FIELD, NEW_PASSWORD_FIELD } from './field-kinds'
-import { CodeFields, ProofSwitch, type Proof } from './proof'
+import { CredentialFields } from './credential-fields'
+import { NAME_FIELD, NEW_PASSWORD_FIELD } from './field-kinds'
+import { ProofSwitch, type Proof } from './proof'
 import { RulesLink } from './rules-link'
 
 const profile = z.object({ email, displayName, country, region })
@@ -52,27 +53,11 @@ export function CreateAccountForm({ proven }: CreateAccountFormProps): ReactElem
 				returnKeyType='next'
 				onSubmitEditing={() => form.setFocus('email')}
 			/>
-			<FormField
-				{...EMAIL_FIELD}
-				control={form.control}
-				name='email'
-				testID='email'
-				label={t('auth.email')}
-				returnKeyType='next'
-				onSubmitEditing={() => form.setFocus(proof)}
+			<CredentialFields
+				form={form}
+				proof={proof}
+				password={{ ...NEW_PASSWORD_FIELD, hint: t('auth.passwordHint') }}
 			/>
-			{proof === 'code' ? (
-				<CodeFields form={form} />
-			) : (
-				<FormField
-					{...NEW_PASSWORD_FIELD}
-					control={form.control}
-					name='password'
-					testID='password'
-					label={t('auth.password')}
-					hint={t('auth.passwordHint')}
-				/>
-			)}
 			<PlaceFields control={form.control} hint={t('auth.placeHint')} />
 			<XStack gap='$sm' alignItems='flex-start'>
 				<Icon name='eye-outline' size='sm' tone='muted' />

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native'
-import { logIn, oneTimeCode } from '@rhythm/core/contract/accounts'
+import { oneTimeCode, passwordAttempt } from '@rhythm/core/contract/accounts'
+import { email } from '@rhythm/core/contract/fields'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { hasStatus } from '@/api/errors'
 import { signInWithCode, signInWithPassword } from '@/api/mutations/account'
-import { Button, FormField } from '@/components/common'
+import { Button } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
-import { EMAIL_FIELD, PASSWORD_FIELD } from './field-kinds'
-import { CodeFields, ProofSwitch, type Proof } from './proof'
+import { CredentialFields } from './credential-fields'
+import { ProofSwitch, type Proof } from './proof'
 import { RulesLink } from './rules-link'
 
 const SCHEMAS = {
-	password: logIn.body.extend({ code: z.string() }),
-	code: logIn.body.extend({ password: z.string(), code: oneTimeCode }),
+	password: z.object({ email, password: passwordAttempt, code: z.string() }),
+	code: z.object({ email, password: z.string(), code: oneTimeCode }),
 }
 
 export function SignInForm(): ReactElement {
@@ -31,36 +32,19 @@ export function SignInForm(): ReactElement {
 	const form = useServerForm({
 		schema: SCHEMAS[proof],
 		defaultValues: { email: '', password: '', code: '' },
-		send: ({ email, password, code }) =>
+		send: ({ password, code, ...address }) =>
 			proof === 'code'
-				? signInOrRegister({ email, code })
-				: signInWithPassword({ email, password }),
+				? signInOrRegister({ ...address, code })
+				: signInWithPassword({ ...address, password }),
 	})
 
 	return (
 		<>
-			<FormField
-				{...EMAIL_FIELD}
-				control={form.control}
-				name='email'
-				testID='email'
-				label={t('auth.email')}
-				returnKeyType='next'
-				onSubmitEditing={() => form.setFocus(proof)}
+			<CredentialFields
+				form={form}
+				proof={proof}
+				password={{ returnKeyType: 'go', onSubmitEditing: form.submit }}
 			/>
-			{proof === 'code' ? (
-				<CodeFields form={form} />
-			) : (
-				<FormField
-					{...PASSWORD_FIELD}
-					control={form.control}
-					name='password'
-					testID='password'
-					label={t('auth.password')}
-					returnKeyType='go'
-					onSubmitEditing={form.submit}
-				/>
-			)}
 			<Button
 				testID='sign-in-submit'
 				variant='filled'
