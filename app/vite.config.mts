@@ -3,12 +3,22 @@ import { defineConfig, normalizePath } from 'vite'
 import { rnw } from 'vite-plugin-rnw'
 
 const WORKLETS = 'react-native-worklets/plugin'
-const SOURCE = normalizePath(fileURLToPath(new URL('src', import.meta.url)))
+const pathOf = (relative: string): string =>
+	normalizePath(fileURLToPath(new URL(relative, import.meta.url)))
+const SOURCE = pathOf('src')
+const CORE = pathOf('../core/src')
+/** A browser parses each file on a thread of its own, and all of them are needed at the start. */
+const CHUNKS = {
+	react: /node_modules.(react-dom|react-native-web)[\\/]/,
+	motion: /node_modules.(react-native-(reanimated|gesture-handler)|@gorhom)[\\/]/,
+	libraries: /node_modules.(?!barcode-detector|zxing-wasm)/,
+}
 
 /** Babel is the slow step, so only what needs it passes through. */
 function babelPluginsFor(id: string): string[] {
 	if (id.startsWith(SOURCE))
 		return ['babel-plugin-react-compiler', 'babel-plugin-preval', WORKLETS]
+	if (id.startsWith(CORE)) return [pathOf('babel/bare-routes.js')]
 	// Without its worklets, a sheet's backdrop lets taps through.
 	return id.includes('/@gorhom/') ? [WORKLETS] : []
 }
@@ -17,13 +27,26 @@ export default defineConfig({
 	root: 'web',
 	base: '/app/',
 	define: { 'process.env.TAMAGUI_TARGET': '"web"' },
-	resolve: { alias: { '@': SOURCE } },
+	resolve: {
+		alias: {
+			'@': SOURCE,
+			// The icon library's own file requires all of React Native, so none of it could be dropped.
+			'./asset-registry.js': 'react-native-web/dist/modules/AssetRegistry',
+		},
+	},
 	build: {
 		outDir: '../../dist/app',
 		emptyOutDir: true,
 		reportCompressedSize: false,
 		chunkSizeWarningLimit: 4000,
-		rolldownOptions: { checks: { pluginTimings: false } },
+		rolldownOptions: {
+			checks: { pluginTimings: false },
+			output: {
+				codeSplitting: {
+					groups: Object.entries(CHUNKS).map(([name, test]) => ({ name, test })),
+				},
+			},
+		},
 	},
 	plugins: [
 		rnw({

@@ -8,7 +8,13 @@
 		<link rel="stylesheet" href="./page.css" />
 	</head>
 	<body>
-		<div id="root"></div>
+		<div id="root">
+			<!-- It also has the browser read every font while the script is on its way. -->
+			<p class="launch">
+				<i aria-hidden="true">&#xf0387;</i><b>Rhythm Companion</b
+				><span>&nbsp;<strong>&nbsp;</strong></span>
+			</p>
+		</div>
 		<script type="module" src="./main.tsx"></script>
 	</body>
 </html>

@@ -44,6 +44,25 @@ body {
 	margin: auto;
 }
 
+/* Shown until the app draws. */
+.launch {
+	display: grid;
+	gap: 12px;
+	margin: auto;
+	color: #a29fb8;
+	font: 22px Figtree;
+	text-align: center;
+
+	i {
+		color: #887bff;
+		font: 48px MaterialDesignIcons;
+	}
+
+	strong {
+		font-weight: 600;
+	}
+}
+
 * {
 	scrollbar-width: none;
 }

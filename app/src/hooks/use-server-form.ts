@@ -40,9 +40,9 @@ export function useServerForm<Typed extends FieldValues, Valid extends FieldValu
 	const { isDirty } = useFormState({ control: form.control })
 	const mutation = useMutation({ mutationFn: send, meta: { quiet: true } })
 
-	function showFailure(error: Error): void {
+	function showFailure(error: Error, retry: () => void): void {
 		const field = error instanceof ApiError ? error.field : undefined
-		if (field === undefined || !(field in form.getValues())) return showError(error, submit)
+		if (field === undefined || !(field in form.getValues())) return showError(error, retry)
 		form.setError(
 			field as Path<Typed>,
 			{ message: describeError(error) },
@@ -50,10 +50,13 @@ export function useServerForm<Typed extends FieldValues, Valid extends FieldValu
 		)
 	}
 
-	function submit(): void {
+	const submit = (): void => {
 		if (mutation.isPending) return
 		void form.handleSubmit((values) =>
-			mutation.mutate(values, { onSuccess: () => onSent?.(values), onError: showFailure }),
+			mutation.mutate(values, {
+				onSuccess: () => onSent?.(values),
+				onError: (error) => showFailure(error, submit),
+			}),
 		)()
 	}
 

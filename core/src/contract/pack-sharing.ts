@@ -167,13 +167,15 @@ export const publishPack = route({
 	answers: { 200: sharedPack },
 })
 
+export const rejection = z.object({ reason: requiredText(MAX_REASON_LENGTH) })
+
 export const rejectPack = route({
 	method: 'POST',
 	path: '/packs/:id/reject',
 	summary: 'Reject a pending pack, with a reason that its author sees',
 	access: ['moderator'],
 	params: idParams,
-	body: z.object({ version: seenVersion, reason: requiredText(MAX_REASON_LENGTH) }),
+	body: z.object({ version: seenVersion, ...rejection.shape }),
 	answers: { 200: sharedPack },
 })
 

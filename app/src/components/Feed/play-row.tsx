@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { FeedPlay } from '@rhythm/core/contract/activity'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Avatar, Row, ScoreFigure, Text } from '@/components/common'
+import { Avatar, Row, RowText, ScoreFigure } from '@/components/common'
 import { usePlayActions } from '@/components/Players/use-play-actions'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
@@ -30,12 +30,12 @@ export function PlayRow({ play }: { play: FeedPlay }): ReactElement {
 			title={player.id ? player.displayName : t('rankings.deletedPlayer')}
 			subtitle={
 				<>
-					<Text variant='quiet' color='$color' numberOfLines={1}>
+					<RowText variant='quiet' tone='color' numberOfLines={1}>
 						{chart.title}
-					</Text>
-					<Text variant='caption' numberOfLines={1}>
+					</RowText>
+					<RowText variant='caption' numberOfLines={1}>
 						{`${kind} · ${when}`}
-					</Text>
+					</RowText>
 				</>
 			}
 			trailing={<ScoreFigure score={score} grade={grade} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { rejectPack, type SharedPack } from '@rhythm/core/contract/pack-sharing'
+import { rejection, type SharedPack } from '@rhythm/core/contract/pack-sharing'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { sendRejection, usePublishPack } from '@/api/mutations/packs'
@@ -7,8 +7,6 @@ import { Button, FormField, Sheet, XStack, YStack } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { showToast } from '@/services/toast'
 import type { Meters } from './reviewed-song'
-
-const rejection = rejectPack.body.pick({ reason: true })
 
 export function VerdictBar({ pack, meters }: { pack: SharedPack; meters: Meters }): ReactElement {
 	const { t } = useTranslation()

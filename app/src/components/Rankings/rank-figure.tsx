@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
-import { RowText, Text, XStack } from '@/components/common'
+import { StyleSheet, View } from 'react-native'
+import { RowText } from '@/components/common'
 import { ARTWORK_INK } from '@/configs/styling/artwork'
 import { FONT_SIZE } from '@/configs/styling/fonts'
 import { PALETTES } from '@/configs/styling/palettes'
-import { PICTURE_SIZE } from '@/configs/styling/tokens'
+import { PICTURE_SIZE, RADIUS } from '@/configs/styling/tokens'
 import { useFormat } from '@/locales/format'
 
 const MEDALS = ['gold', 'silver', 'bronze'] as const
@@ -12,6 +13,17 @@ const DIGIT_WIDTH = 0.64
 const SEPARATOR_WIDTH = 0.3
 /** Room for the longest movement, such as "↑999K". */
 const NARROWEST = 40
+
+const styles = StyleSheet.create({
+	disc: {
+		minWidth: PICTURE_SIZE.xs,
+		minHeight: PICTURE_SIZE.xs,
+		alignItems: 'center',
+		justifyContent: 'center',
+		borderRadius: RADIUS.full,
+	},
+	ink: { color: ARTWORK_INK },
+})
 
 /** The width of a column that holds every rank up to this one. */
 export function rankColumnWidth(lastRank: number, fontScale: number): number {
@@ -34,19 +46,13 @@ export function RankFigure({ rank }: { rank: number }): ReactElement {
 			</RowText>
 		)
 	}
+	// The light theme's metals are darkened to be read as text. A disc keeps its shine.
+	const backgroundColor = PALETTES.dark[medal]
 	return (
-		<XStack
-			testID='medal'
-			minWidth={PICTURE_SIZE.xs}
-			minHeight={PICTURE_SIZE.xs}
-			justifyContent='center'
-			borderRadius='$full'
-			// The light theme's metals are darkened to be read as text. A disc keeps its shine.
-			backgroundColor={PALETTES.dark[medal]}
-		>
-			<Text testID='rank' variant='strong' color={ARTWORK_INK}>
+		<View testID='medal' style={[styles.disc, { backgroundColor }]}>
+			<RowText testID='rank' variant='strong' style={styles.ink}>
 				{rank}
-			</Text>
-		</XStack>
+			</RowText>
+		</View>
 	)
 }

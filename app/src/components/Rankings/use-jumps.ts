@@ -2,9 +2,10 @@ import type { LegendListRef } from '@legendapp/list/react-native'
 import { useIsFocused } from '@react-navigation/native'
 import type { ListQuery } from '@rhythm/core/contract/rankings'
 import { hashKey, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useDeferredValue, useState, type RefObject } from 'react'
+import { useState, type RefObject } from 'react'
 import type { RankingWindow } from '@/api/queries/rankings/join-pages'
 import { useRankingWindow } from '@/api/queries/rankings/window'
+import { useDrawn } from '@/hooks/use-drawn'
 import { useMyId } from '@/stores/session'
 import { indexOfTarget, startFor, type Target } from './jump'
 
@@ -43,7 +44,7 @@ export function useJumps(list: ListQuery, view: RefObject<LegendListRef | null>)
 	const { jump, origin, sought, before } = position
 	const start = startFor(origin, myId)
 	// A new list is drawn from the cache first, and only then asked for.
-	const drawn = useDeferredValue(listKey) === listKey
+	const drawn = useDrawn(listKey)
 	const query = useRankingWindow(list, { start, jump, onScreen: useIsFocused() && drawn })
 	const summary = query.data ?? before
 

@@ -26,7 +26,7 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 	const [typed, setTyped] = useState(linkedCode ?? '')
 	const [cameraProblem, setCameraProblem] = useState<CameraProblem | null>(null)
 
-	function find(code: string): void {
+	const find = (code: string): void => {
 		hideToast()
 		lookUp.mutate(code, {
 			onSuccess: (pending) => onFound(pending),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { logIn, oneTimeCode, password, type Me } from '@rhythm/core/contract/accounts'
+import { oneTimeCode, password, passwordAttempt, type Me } from '@rhythm/core/contract/accounts'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -14,7 +14,7 @@ import { showToast } from '@/services/toast'
 const fields = z.object({ email: z.string(), password, oldPassword: z.string(), code: z.string() })
 const SCHEMAS = {
 	recentCode: fields,
-	password: fields.extend({ oldPassword: logIn.body.shape.password }),
+	password: fields.extend({ oldPassword: passwordAttempt }),
 	code: fields.extend({ code: oneTimeCode }),
 }
 

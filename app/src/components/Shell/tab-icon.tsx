@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { Badge, Icon, YStack, type IconName } from '@/components/common'
 import { SPACE } from '@/configs/styling/tokens'
 
@@ -15,11 +16,13 @@ interface TabIconProps {
 
 export function TabIcon({ name, focused, badge = 0 }: TabIconProps): ReactElement {
 	return (
-		<YStack>
+		<View>
 			<Icon name={focused ? name : `${name}-outline`} tone={focused ? 'primary' : 'muted'} />
-			<YStack position='absolute' top={-SPACE.xs} left={SPACE.lg}>
-				<Badge testID='tab-badge' count={badge} />
-			</YStack>
-		</YStack>
+			{badge > 0 && (
+				<YStack position='absolute' top={-SPACE.xs} left={SPACE.lg}>
+					<Badge testID='tab-badge' count={badge} />
+				</YStack>
+			)}
+		</View>
 	)
 }

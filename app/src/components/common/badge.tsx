@@ -1,10 +1,13 @@
 import type { Grade } from '@rhythm/core/rules/scoring'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import type { ColorName } from '@/configs/styling/palettes'
+import { RADIUS, SIZE, SPACE } from '@/configs/styling/tokens'
+import { usePalette } from '@/stores/theme'
 import { Icon, type IconName } from './icon'
+import { RowText } from './row-text'
 import { XStack } from './stacks'
-import { Text } from './text'
 
 const LARGEST_COUNT = 99
 
@@ -17,6 +20,24 @@ const GRADE_TONES: Record<Grade, ColorName> = {
 	D: 'warning',
 	F: 'danger',
 }
+
+const styles = StyleSheet.create({
+	chip: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACE.xs,
+		paddingHorizontal: SPACE.sm,
+		paddingVertical: SPACE.xxs,
+		borderRadius: RADIUS.full,
+		borderWidth: SIZE.hairline,
+	},
+	grade: {
+		alignItems: 'center',
+		minWidth: SIZE.figure,
+		paddingVertical: SPACE.xxs,
+		borderRadius: RADIUS.sm,
+	},
+})
 
 /** A count that asks for attention. It draws nothing for zero. */
 export function Badge({ count, testID }: { count: number; testID?: string }): ReactElement | null {
@@ -31,9 +52,9 @@ export function Badge({ count, testID }: { count: number; testID?: string }): Re
 			borderRadius='$full'
 			backgroundColor='$danger'
 		>
-			<Text variant='tag' color='$onPrimary'>
+			<RowText variant='tag' tone='onPrimary'>
 				{count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
-			</Text>
+			</RowText>
 		</XStack>
 	)
 }
@@ -47,39 +68,29 @@ interface ChipProps {
 
 /** A status in a word or two. It is not pressed. */
 export function Chip({ label, icon, tone = 'muted', testID }: ChipProps): ReactElement {
+	const borderColor = usePalette()[tone]
 	return (
-		<XStack
-			testID={testID}
-			gap='$xs'
-			paddingHorizontal='$sm'
-			paddingVertical='$xxs'
-			borderRadius='$full'
-			borderWidth={1}
-			borderColor={`$${tone}`}
-		>
+		<View testID={testID} style={[styles.chip, { borderColor }]}>
 			{icon && <Icon name={icon} size='xs' tone={tone} />}
-			<Text variant='tag' color={`$${tone}`} numberOfLines={1}>
+			<RowText variant='tag' tone={tone} numberOfLines={1}>
 				{label}
-			</Text>
-		</XStack>
+			</RowText>
+		</View>
 	)
 }
 
 export function GradeBadge({ grade }: { grade: Grade }): ReactElement {
 	const { t } = useTranslation()
+	const backgroundColor = usePalette()[GRADE_TONES[grade]]
 	return (
-		<XStack
+		<View
 			role='img'
 			aria-label={t('common.grade', { grade })}
-			justifyContent='center'
-			minWidth='$figure'
-			paddingVertical='$xxs'
-			borderRadius='$sm'
-			backgroundColor={`$${GRADE_TONES[grade]}`}
+			style={[styles.grade, { backgroundColor }]}
 		>
-			<Text variant='tag' color='$onPrimary'>
+			<RowText variant='tag' tone='onPrimary'>
 				{grade}
-			</Text>
-		</XStack>
+			</RowText>
+		</View>
 	)
 }

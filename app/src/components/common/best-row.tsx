@@ -18,7 +18,7 @@ interface BestRowProps {
 /** A score on a chart. Unless told otherwise, it opens that chart's leaderboard. */
 export function BestRow({
 	best: { chart, score, grade },
-	byline = chart.artist,
+	byline,
 	onPress,
 	onLongPress,
 }: BestRowProps): ReactElement {
@@ -30,7 +30,7 @@ export function BestRow({
 			testID={`best-${chart.id}`}
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
 			title={chart.title}
-			subtitle={[kind, byline].filter(Boolean).join(' · ')}
+			subtitle={[kind, byline ?? chart.artist].filter(Boolean).join(' · ')}
 			trailing={<ScoreFigure score={score} grade={grade} />}
 			onPress={onPress ?? (() => navigation.navigate('Leaderboard', { chartId: chart.id }))}
 			onLongPress={onLongPress}

@@ -1,9 +1,17 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
+import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { Icon } from './icon'
+import { RowText } from './row-text'
 import { XStack, YStack } from './stacks'
 import { Text } from './text'
 import { Touchable, type TouchableProps } from './touchable'
+
+const styles = StyleSheet.create({
+	card: { width: SIZE.tile, alignItems: 'center' },
+	title: { marginTop: SPACE.xs, maxWidth: '100%' },
+	subtitle: { maxWidth: '100%' },
+})
 
 interface HeadingProps {
 	title: string
@@ -56,18 +64,16 @@ interface RailCardProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function RailCard({ picture, title, subtitle, ...press }: RailCardProps): ReactElement {
 	return (
-		<Touchable feedback='shrink' {...press}>
-			<YStack width='$tile' alignItems='center'>
-				{picture}
-				<Text variant='label' numberOfLines={1} marginTop='$xs' maxWidth='100%'>
-					{title}
-				</Text>
-				{subtitle !== undefined && (
-					<Text variant='caption' numberOfLines={1} maxWidth='100%'>
-						{subtitle}
-					</Text>
-				)}
-			</YStack>
+		<Touchable feedback='shrink' style={styles.card} {...press}>
+			{picture}
+			<RowText variant='label' numberOfLines={1} style={styles.title}>
+				{title}
+			</RowText>
+			{subtitle !== undefined && (
+				<RowText variant='caption' numberOfLines={1} style={styles.subtitle}>
+					{subtitle}
+				</RowText>
+			)}
 		</Touchable>
 	)
 }

@@ -9,16 +9,20 @@ import { call } from '@/api/client'
 import { showError } from '@/api/errors'
 import { useRouteMutation, type RouteMutation } from '@/api/route-hooks'
 
+function startDirectChat(playerId: string, onStarted: (conversationId: string) => void): void {
+	call(startConversation, { body: { memberIds: [playerId] } }).then(
+		({ id }) => onStarted(id),
+		(error: unknown) => showError(error, () => startDirectChat(playerId, onStarted)),
+	)
+}
+
 /** For Message, wherever a player is shown. It holds no state, so every row of a list can have it. */
 export function useMessagePlayer(): (playerId: string) => void {
 	const navigation = useNavigation()
-	function open(playerId: string): void {
-		call(startConversation, { body: { memberIds: [playerId] } }).then(
-			({ id }) => navigation.navigate('Chat', { conversationId: id }),
-			(error: unknown) => showError(error, () => open(playerId)),
+	return (playerId) =>
+		startDirectChat(playerId, (conversationId) =>
+			navigation.navigate('Chat', { conversationId }),
 		)
-	}
-	return open
 }
 
 export function useStartConversation(
