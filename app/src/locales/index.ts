@@ -31,6 +31,7 @@ void i18n
 	.use(initReactI18next)
 	.init({
 		lng: wantedLanguage(),
+		supportedLngs: LANGUAGE_TAGS,
 		fallbackLng: 'en',
 		initAsync: false,
 		// React draws text as text.

@@ -44,6 +44,6 @@ test('changing the server signs out first', async () => {
 	await tap('server-submit')
 
 	expect(await screen.findByTestId('welcome')).toBeOnTheScreen()
-	expect(useSessionStore.getState()).toEqual({ server: elsewhere, session: null })
+	expect(useSessionStore.getState()).toEqual({ server: elsewhere, session: null, abandoned: [] })
 	await waitFor(() => expect(player.call(getMe)).rejects.toThrow('401'))
 })
