@@ -164,7 +164,8 @@ CREATE TABLE "charts" (
 	"clamped_from" integer,
 	"song_length" integer NOT NULL,
 	"song_bpm_min" integer NOT NULL,
-	"song_bpm_max" integer NOT NULL
+	"song_bpm_max" integer NOT NULL,
+	"pack_official" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "packs" (
@@ -444,6 +445,7 @@ CREATE INDEX "profiles_search_within" ON "profiles" USING gin ("search_key" gin_
 CREATE INDEX "sessions_player" ON "sessions" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "sessions_used" ON "sessions" USING btree (coalesce(used_at, created_at));--> statement-breakpoint
 CREATE INDEX "users_moderators" ON "users" USING btree ("id") WHERE role = 'moderator';--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("id") WHERE status = 'suspended';--> statement-breakpoint
 CREATE INDEX "arcade_events_upcoming" ON "arcade_events" USING btree ("arcade_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "arcades_by_name" ON "arcades" USING btree ("search_key","id");--> statement-breakpoint
 CREATE INDEX "arcades_in_country" ON "arcades" USING btree ("country","search_key","id");--> statement-breakpoint
@@ -451,6 +453,7 @@ CREATE INDEX "arcades_in_region" ON "arcades" USING btree ("region","search_key"
 CREATE INDEX "arcades_search_within" ON "arcades" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "conversation_members_pair" ON "conversation_members" USING btree ("player_id","partner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_shown" ON "messages" USING btree ("conversation_id","seq","sender_id","sent_at","hidden");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","client_id","conversation_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_favourite_of" ON "friendships" USING btree ("other_id") WHERE favourite;--> statement-breakpoint
@@ -460,26 +463,30 @@ CREATE INDEX "game_sessions_idle" ON "game_sessions" USING btree ("idle_at");-->
 CREATE INDEX "game_sessions_live" ON "game_sessions" USING btree ("last_heard_at") WHERE live;--> statement-breakpoint
 CREATE INDEX "charts_song" ON "charts" USING btree ("song_id","position");--> statement-breakpoint
 CREATE INDEX "charts_difficulty" ON "charts" USING btree ("difficulty","id","song_length","song_bpm_min","song_bpm_max");--> statement-breakpoint
-CREATE INDEX "charts_length" ON "charts" USING btree ("song_length");--> statement-breakpoint
+CREATE INDEX "charts_source" ON "charts" USING btree ("pack_official","difficulty","id","song_length","song_bpm_min","song_bpm_max");--> statement-breakpoint
+CREATE INDEX "charts_length" ON "charts" USING btree ("song_length","song_bpm_min","song_bpm_max");--> statement-breakpoint
 CREATE INDEX "charts_bpm_min" ON "charts" USING btree ("song_bpm_min");--> statement-breakpoint
 CREATE INDEX "charts_bpm_max" ON "charts" USING btree ("song_bpm_max");--> statement-breakpoint
 CREATE INDEX "packs_published" ON "packs" USING btree ("published_at","id") WHERE status = 'published';--> statement-breakpoint
+CREATE INDEX "packs_source" ON "packs" USING btree ("official","published_at","id") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "packs_pending" ON "packs" USING btree (coalesce(edited_at, created_at),"id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "packs_hidden" ON "packs" USING btree ("id") WHERE status = 'hidden';--> statement-breakpoint
 CREATE INDEX "packs_author" ON "packs" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "packs_cover" ON "packs" USING btree ("cover_key");--> statement-breakpoint
 CREATE INDEX "packs_archive" ON "packs" USING btree ("archive_key");--> statement-breakpoint
-CREATE INDEX "packs_search" ON "packs" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "packs_search" ON "packs" USING gin ((string_to_array(search_key, null) || string_to_array(regexp_replace(search_key, '(.)', '\1 \1', 'g'), ' ')));--> statement-breakpoint
 CREATE INDEX "songs_pack" ON "songs" USING btree ("pack_id","position");--> statement-breakpoint
-CREATE INDEX "songs_search" ON "songs" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "songs_search" ON "songs" USING gin ((string_to_array(search_key, null) || string_to_array(regexp_replace(search_key, '(.)', '\1 \1', 'g'), ' ')));--> statement-breakpoint
 CREATE INDEX "moderator_actions_moderator" ON "moderator_actions" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "moderator_actions_player" ON "moderator_actions" USING btree ("player_id","seq");--> statement-breakpoint
+CREATE INDEX "moderator_actions_suspensions" ON "moderator_actions" USING btree ("seq") WHERE action = 'suspend';--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_once" ON "reports" USING btree ("target_type","target_id","reporter_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree ("seq") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "arcade_bests_boards" ON "arcade_bests" USING btree ("arcade_id","difficulty" DESC NULLS FIRST,"chart_id" DESC NULLS FIRST,"score" DESC NULLS FIRST,"played_at","play_id") WHERE listed;--> statement-breakpoint
-CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id");--> statement-breakpoint
-CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at","id");--> statement-breakpoint
+CREATE INDEX "bests_leaderboard" ON "bests" USING btree ("chart_id","pad_only","listed","score" DESC NULLS FIRST,"played_at","play_id","player_id");--> statement-breakpoint
+CREATE INDEX "plays_player" ON "plays" USING btree ("player_id","played_at","id","chart_id","score","audience","hidden");--> statement-breakpoint
 CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statement-breakpoint
 CREATE INDEX "progress_listed" ON "progress" USING btree ("player_id","xp");--> statement-breakpoint
 CREATE INDEX "presence_present" ON "presence" USING btree ("last_seen_at") WHERE phase <> 'left';--> statement-breakpoint

@@ -10,7 +10,7 @@ export const MAX_ARCHIVE_BYTES = 200_000_000
 const MAX_REASON_LENGTH = 500
 export const MAX_CHARTS_IN_PACK = 20_000
 
-export const SKIP_REASONS = ['damaged', 'too_large', 'no_tempo', 'too_long', 'no_charts'] as const
+const SKIP_REASONS = ['damaged', 'too_large', 'no_tempo', 'too_long', 'no_charts'] as const
 export type SkipReason = (typeof SKIP_REASONS)[number]
 
 /** What an author types, to share a pack or to edit it. */
@@ -59,7 +59,7 @@ const reviewedChart = chart.extend({
 })
 export type ReviewedChart = z.input<typeof reviewedChart>
 
-export const sharedPack = sharedPackSummary.extend({
+const sharedPack = sharedPackSummary.extend({
 	songs: z.array(
 		z.object({
 			id,

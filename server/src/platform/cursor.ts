@@ -1,5 +1,9 @@
+import { type SQL, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import { invalidInput } from './refusal'
+
+const USUAL_PAGE = 50
+const LARGEST_PAGE = 100
 
 export function encodeCursor(position: unknown): string {
 	return Buffer.from(JSON.stringify(position)).toString('base64url')
@@ -18,7 +22,15 @@ export function decodeCursor<Position>(
 	}
 }
 
-/** Makes a page from a query that asked for `limit + 1` rows. */
+/**
+ * A `limit` clause that gives `toPage` enough rows. With a parameter in it, PostgreSQL would plan each
+ * call anew. Two sizes keep the prepared statements few.
+ */
+export function pageLimit(limit: number): SQL {
+	return sql.raw(`limit ${(limit > USUAL_PAGE ? LARGEST_PAGE : USUAL_PAGE) + 1}`)
+}
+
+/** Makes a page from a query that asked for more than `limit` rows. */
 export function toPage<Row>(
 	found: Row[],
 	limit: number,

@@ -3,7 +3,7 @@ import * as api from '@rhythm/core/contract/plays'
 import { gradeOf } from '@rhythm/core/rules/scoring'
 import { loadAwards } from '#features/plays/awards'
 import { playRecorded } from '#features/plays/events'
-import { loadLeaderboard } from '#features/plays/leaderboard'
+import { createLeaderboardReader } from '#features/plays/leaderboard'
 import { loadPlayerBests } from '#features/plays/player-bests'
 import { runRecounts } from '#flows/hide-scores'
 import { createPlayRecorder } from '#flows/record-play'
@@ -15,6 +15,7 @@ export function playRoutes(edge: Edge): void {
 	const { platform } = edge
 	const { db, bus, sockets, jobs } = platform
 	const recordPlay = createPlayRecorder(platform)
+	const readLeaderboard = createLeaderboardReader(platform)
 
 	edge.handle(api.submitPlay, async ({ caller, body, reply }) => {
 		const { isRepeat } = await recordPlay({ ...caller, ...body })
@@ -23,7 +24,7 @@ export function playRoutes(edge: Edge): void {
 	})
 
 	edge.handle(api.getLeaderboard, ({ caller, params, query }) =>
-		loadLeaderboard(db, caller.playerId, params.id, query.padOnly),
+		readLeaderboard({ viewerId: caller.playerId, chartId: params.id, ...query }),
 	)
 
 	edge.handle(api.listPlayerBests, async ({ caller, params, query }) => {

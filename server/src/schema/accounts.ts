@@ -22,6 +22,9 @@ export const users = pgTable(
 		index('users_moderators')
 			.on(table.id)
 			.where(sql`role = 'moderator'`),
+		index('users_suspended')
+			.on(table.id)
+			.where(sql`status = 'suspended'`),
 	],
 )
 

@@ -1,4 +1,13 @@
-import { boolean, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+	boolean,
+	index,
+	integer,
+	pgTable,
+	primaryKey,
+	text,
+	uniqueIndex,
+	uuid,
+} from 'drizzle-orm/pg-core'
 import { users } from './accounts'
 import { moment } from './columns'
 
@@ -46,6 +55,14 @@ export const messages = pgTable(
 	},
 	(table) => [
 		uniqueIndex('messages_order').on(table.conversationId, table.seq),
+		// Holds all that dates a chat and counts its unread messages, so that neither visits the table.
+		index('messages_shown').on(
+			table.conversationId,
+			table.seq,
+			table.senderId,
+			table.sentAt,
+			table.hidden,
+		),
 		uniqueIndex('messages_once').on(table.senderId, table.clientId, table.conversationId),
 	],
 )

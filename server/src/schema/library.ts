@@ -6,6 +6,14 @@ import { boolean, index, integer, jsonb, pgTable, smallint, text, uuid } from 'd
 import { users } from './accounts'
 import { moment, sortKey } from './columns'
 
+/**
+ * Each character of a search key, and each pair of neighbours. Unlike trigrams, these serve a search
+ * for one kanji or two letters, in any locale. The replacement turns `abc` into `a ab bc c`.
+ */
+export const SEARCH_GRAMS = sql.raw(
+	String.raw`(string_to_array(search_key, null) || string_to_array(regexp_replace(search_key, '(.)', '\1 \1', 'g'), ' '))`,
+)
+
 export const packs = pgTable(
 	'packs',
 	{
@@ -33,13 +41,19 @@ export const packs = pgTable(
 		index('packs_published')
 			.on(table.publishedAt, table.id)
 			.where(sql`status = 'published'`),
+		index('packs_source')
+			.on(table.official, table.publishedAt, table.id)
+			.where(sql`status = 'published'`),
 		index('packs_pending')
 			.on(sql`coalesce(edited_at, created_at)`, table.id)
 			.where(sql`status = 'pending'`),
+		index('packs_hidden')
+			.on(table.id)
+			.where(sql`status = 'hidden'`),
 		index('packs_author').on(table.authorId),
 		index('packs_cover').on(table.coverKey),
 		index('packs_archive').on(table.archiveKey),
-		index('packs_search').using('gin', table.searchKey.op('gin_trgm_ops')),
+		index('packs_search').using('gin', SEARCH_GRAMS),
 	],
 )
 
@@ -61,7 +75,7 @@ export const songs = pgTable(
 	},
 	(table) => [
 		index('songs_pack').on(table.packId, table.position),
-		index('songs_search').using('gin', table.searchKey.op('gin_trgm_ops')),
+		index('songs_search').using('gin', SEARCH_GRAMS),
 	],
 )
 
@@ -80,10 +94,11 @@ export const charts = pgTable(
 		label: text().notNull().default(''),
 		/** The chart file's meter, where it was out of range. */
 		clampedFrom: integer(),
-		/** Copies of the song's values, which never change, so that the finder filters in one index. */
+		/** Copies of the song's and the pack's values, which never change, so that the finder filters in one index. */
 		songLength: integer().notNull(),
 		songBpmMin: integer().notNull(),
 		songBpmMax: integer().notNull(),
+		packOfficial: boolean().notNull().default(true),
 	},
 	(table) => [
 		index('charts_song').on(table.songId, table.position),
@@ -94,7 +109,15 @@ export const charts = pgTable(
 			table.songBpmMin,
 			table.songBpmMax,
 		),
-		index('charts_length').on(table.songLength),
+		index('charts_source').on(
+			table.packOfficial,
+			table.difficulty,
+			table.id,
+			table.songLength,
+			table.songBpmMin,
+			table.songBpmMax,
+		),
+		index('charts_length').on(table.songLength, table.songBpmMin, table.songBpmMax),
 		index('charts_bpm_min').on(table.songBpmMin),
 		index('charts_bpm_max').on(table.songBpmMax),
 	],

@@ -21,6 +21,9 @@ export const moderatorActions = pgTable(
 	(table) => [
 		index('moderator_actions_moderator').on(table.moderatorId),
 		index('moderator_actions_player').on(table.playerId, table.seq),
+		index('moderator_actions_suspensions')
+			.on(table.seq)
+			.where(sql`action = 'suspend'`),
 	],
 )
 

@@ -40,7 +40,16 @@ export const plays = pgTable(
 		audience: smallint().notNull().default(AUDIENCE.self),
 	},
 	(table) => [
-		index('plays_player').on(table.playerId, table.playedAt, table.id),
+		// The last four let the friends' feed try each friend without visiting the table.
+		index('plays_player').on(
+			table.playerId,
+			table.playedAt,
+			table.id,
+			table.chartId,
+			table.score,
+			table.audience,
+			table.hidden,
+		),
 		index('plays_newest').on(table.playedAt, table.id),
 	],
 )
@@ -70,6 +79,7 @@ export const bests = pgTable(
 			table.score.desc().nullsFirst(),
 			table.playedAt,
 			table.playId,
+			table.playerId,
 		),
 	],
 )

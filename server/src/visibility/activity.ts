@@ -2,6 +2,7 @@ import { type SQL, sql } from 'drizzle-orm'
 import { AUDIENCE } from '#schema/plays'
 import type { Relation } from './rules'
 import { relationOf } from './sights'
+import { isSuspended } from './suspension'
 
 /*
  * A play shows in the feed only to viewers who could see its player's status when it was made, and
@@ -27,12 +28,10 @@ const NEEDED: Record<Relation, number> = {
 
 /** Who may see a player's status now. A deleted player's was settled by `audienceOnceDeleted`. */
 export function audienceOf(player: SQL): SQL {
-	return sql`(
-		select case users.status
-			when 'active' then (select ${STATUS_AUDIENCE} from profiles where profiles.player_id = users.id)
-			else ${sql.raw(`case users.status when 'deleted' then ${everyone} else ${self} end`)}
-		end
-		from users where users.id = ${player})`
+	return sql`case when ${isSuspended(player)} then ${sql.raw(`${self}`)} else coalesce(
+		(select ${STATUS_AUDIENCE} from profiles where profiles.player_id = ${player}),
+		${sql.raw(`${everyone}`)}
+	) end`
 }
 
 /** The audience of a `plays` row at present. */

@@ -21,11 +21,10 @@ export const NAMED_BY_SCORES = sql.raw(
 	"(packs.published_at is not null and packs.status <> 'hidden')",
 )
 
-export function toTitledChart<Row extends TitledChartRow>({
-	coverKey,
-	...chart
-}: Row): Omit<Row, 'coverKey'> & Pick<TitledChart, 'coverUrl'> {
-	return { ...chart, coverUrl: mediaUrl(coverKey) }
+export function toTitledChart(row: TitledChartRow): TitledChart {
+	const { id, gameType, difficulty, noteCount, songId, packId, title, artist } = row
+	const coverUrl = mediaUrl(row.coverKey)
+	return { id, gameType, difficulty, noteCount, songId, packId, title, artist, coverUrl }
 }
 
 /** Charts that scores may not name are absent from the map. */

@@ -4,6 +4,7 @@ import type { z } from 'zod'
 import type { Db } from '#platform/database/db'
 import { CARD_COLUMNS, type CardRow, toCard } from './cards'
 import { maySeeStatus, type Privacy, type Relation } from './rules'
+import { isSuspended } from './suspension'
 
 export type ServedMessage = z.output<typeof message>
 export type MessageRow = Omit<ServedMessage, 'senderId' | 'sender'> & CardRow
@@ -26,8 +27,7 @@ function unblocked(viewer: SQL, player: SQL): SQL {
 
 /** Across a block, or while suspended, a member looks like one who has left. */
 export function memberShownTo(viewer: SQL, player: SQL): SQL {
-	return sql`${unblocked(viewer, player)}
-		and (select status from users where users.id = ${player}) = 'active'`
+	return sql`${unblocked(viewer, player)} and not ${isSuspended(player)}`
 }
 
 /** A condition on a row of `messages`, for a viewer who has its conversation open to them. */

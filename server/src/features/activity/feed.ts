@@ -3,16 +3,15 @@ import { id, instant } from '@rhythm/core/contract/fields'
 import type { ParsedInput, ServedAnswer } from '@rhythm/core/contract/route'
 import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
-import { decodeCursor, toPage } from '#platform/cursor'
+import { decodeCursor, pageLimit, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { audienceOf, PLAY_STANDS, playReaches, reachesSql } from '#visibility/activity'
-import { NEWEST_FIRST, PLAY_COLUMNS, type PlayRow, toFeedPlay } from './rows'
+import { JOIN_PLAY_DETAILS, NEWEST_FIRST, PLAY_COLUMNS, type PlayRow, toFeedPlay } from './rows'
 
 /** The time travels in the cursor. Looked up by id, it could be asked of a hidden play. */
 const position = z.tuple([instant, id])
 
-const USUAL_PAGE = 50
-const LARGEST_PAGE = 100
+const READ_COLUMNS = sql.raw('id, player_id, chart_id, score, played_at')
 
 interface Stretch {
 	viewerId: string
@@ -23,7 +22,8 @@ interface Stretch {
 
 function everyonesPlays({ viewerId, candidate, limit }: Stretch): SQL {
 	return sql`
-		select * from plays where ${candidate} and ${playReaches(viewerId)} ${NEWEST_FIRST} ${limit}`
+		select ${READ_COLUMNS} from plays
+		where ${candidate} and ${playReaches(viewerId)} ${NEWEST_FIRST} ${limit}`
 }
 
 /**
@@ -31,6 +31,8 @@ function everyonesPlays({ viewerId, candidate, limit }: Stretch): SQL {
  * picks those, and only they are read further. Friends are never blocked.
  */
 function friendsPlays({ viewerId, candidate, limit }: Stretch): SQL {
+	// Told how many friends this viewer has, PostgreSQL would plan each call anew.
+	const viewer = sql`(select ${viewerId}::uuid)`
 	const shown = (audience: SQL): SQL =>
 		sql`(circle.player_id = ${viewerId} or ${reachesSql(audience, 'friend')})`
 	const theirPlays = sql`
@@ -39,17 +41,17 @@ function friendsPlays({ viewerId, candidate, limit }: Stretch): SQL {
 		${NEWEST_FIRST}`
 	// `offset 0` has privacy looked up after the sort, for no more friends than the page takes.
 	return sql`
-		select found.* from (
+		select plays.* from (
 			select player_id from (
 				select player_id, played_at, id from (
 					select other_id as player_id from friendships
-					where player_id = ${viewerId} and status = 'accepted'
+					where player_id = ${viewer} and status = 'accepted'
 					union all select ${viewerId}::uuid
-				) as circle, lateral (select played_at, id ${theirPlays} limit 1) as latest
+				) as circle, lateral (select played_at, id ${theirPlays} limit 1) as plays
 				${NEWEST_FIRST} offset 0
 			) as circle
-			where ${shown(audienceOf(sql`circle.player_id`))} ${NEWEST_FIRST} ${limit}
-		) as circle, lateral (select * ${theirPlays} ${limit}) as found
+			where ${shown(audienceOf(sql`circle.player_id`))} order by played_at desc, id desc ${limit}
+		) as circle, lateral (select ${READ_COLUMNS} ${theirPlays} ${limit}) as plays
 		${NEWEST_FIRST} ${limit}`
 }
 
@@ -63,12 +65,11 @@ export async function loadFeed(
 	const page = (scope === 'friends' ? friendsPlays : everyonesPlays)({
 		viewerId,
 		candidate: sql`${PLAY_STANDS} ${last && sql`and (played_at, plays.id) < (${last[0]}, ${last[1]})`}`,
-		// In the text, or each call would be planned anew. Two sizes keep the statements few.
-		limit: sql.raw(`limit ${(limit > USUAL_PAGE ? LARGEST_PAGE : USUAL_PAGE) + 1}`),
+		limit: pageLimit(limit),
 	})
 	const found = await db.rows<PlayRow>(
-		sql`select ${PLAY_COLUMNS} from (${page}) as plays ${NEWEST_FIRST}`,
+		sql`select ${PLAY_COLUMNS} from (${page}) as plays ${JOIN_PLAY_DETAILS} ${NEWEST_FIRST}`,
 	)
-	const { rows, next } = toPage(found, limit, (play) => [play.playedAt, play.id])
+	const { rows, next } = toPage(found, limit, (play) => [play.playedAt, play.playId])
 	return { rows: rows.map(toFeedPlay), next }
 }

@@ -7,10 +7,9 @@ import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
 import { PLAY_AUDIENCE, PLAY_STANDS, reaches } from '#visibility/activity'
 import type { Relation } from '#visibility/rules'
-import { NEWEST_FIRST, PLAY_COLUMNS, type PlayRow, toFeedPlay } from './rows'
+import { JOIN_PLAY_DETAILS, NEWEST_FIRST, PLAY_COLUMNS, type PlayRow, toFeedPlay } from './rows'
 
 interface FreshRow extends PlayRow {
-	playerId: string
 	audience: number
 	/** Of the watchers alone, as a player may have 1,000. */
 	friendIds: string[]
@@ -30,7 +29,7 @@ interface FreshPlay {
 async function loadFresh(db: Db, playIds: string[], watcherIds: string[]): Promise<FreshPlay[]> {
 	const rows = await db.rows<FreshRow>(sql`
 		with watchers as materialized (select unnest(${idList(watcherIds)}) as id)
-		select ${PLAY_COLUMNS}, plays.player_id as "playerId", ${PLAY_AUDIENCE} as audience,
+		select ${PLAY_COLUMNS}, ${PLAY_AUDIENCE} as audience,
 			array(
 				select other_id::text from friendships f
 				where f.player_id = plays.player_id and status = 'accepted'
@@ -40,7 +39,8 @@ async function loadFresh(db: Db, playIds: string[], watcherIds: string[]): Promi
 				select blocked_id::text from blocks where blocker_id = plays.player_id
 				union all select blocker_id::text from blocks where blocked_id = plays.player_id
 			) as "blockedIds"
-		from plays where plays.id = any(${idList(playIds)}) and ${PLAY_STANDS} ${NEWEST_FIRST}`)
+		from plays ${JOIN_PLAY_DETAILS}
+		where plays.id = any(${idList(playIds)}) and ${PLAY_STANDS} ${NEWEST_FIRST}`)
 	return rows.map((row, age) => ({
 		age,
 		json: JSON.stringify(toFeedPlay(row)),

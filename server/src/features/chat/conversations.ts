@@ -8,7 +8,7 @@ import { id, instant, type PageQuery } from '@rhythm/core/contract/fields'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
-import { decodeCursor, toPage } from '#platform/cursor'
+import { decodeCursor, pageLimit, toPage } from '#platform/cursor'
 import { type Db, only } from '#platform/database/db'
 import { type CardRow, toCard } from '#visibility/cards'
 import {
@@ -63,23 +63,23 @@ export async function loadConversations(
 	const found = await db.rows<ChatRow & (MessageRow | { id: null })>(sql`
 		with mine as materialized (
 			select * from (
-				select mine.*, latest.id as latest_id, coalesce(latest.sent_at, (
+				select mine.*, latest.seq as latest_seq, coalesce(latest.sent_at, (
 					select created_at from conversations
 					where conversations.id = mine.conversation_id and partner_id is null
 				)) as active_at
 				from ${chatsOpenTo(viewer)} mine left join lateral (
-					select id, sent_at from messages
+					select seq, sent_at from messages
 					where messages.conversation_id = mine.conversation_id and ${messageShownTo(viewer)}
 					order by seq desc limit 1
 				) latest on true
 				offset 0
 			) dated
 			where ${cursor ? sql`(active_at, conversation_id) < (${time}, ${chatId})` : sql`active_at is not null`}
-			order by active_at desc, conversation_id desc limit ${limit + 1})
+			order by active_at desc, conversation_id desc ${pageLimit(limit)})
 		select mine.conversation_id as "chatId", partner_id is null as "isGroup",
 			active_at as "activeAt", named, "otherCount", ${MESSAGE_COLUMNS},
 			(select count(*)::int from (${unreadMessages(viewer)}) unread) as unread
-		from mine left join messages on messages.id = latest_id
+		from mine left join messages on (messages.conversation_id, seq) = (mine.conversation_id, latest_seq)
 			left join profiles on profiles.player_id = sender_id,
 			lateral (
 				select count(*)::int as "otherCount", coalesce(to_json((array_agg(json_build_object(

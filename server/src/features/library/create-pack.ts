@@ -42,7 +42,12 @@ export async function createPack(
 		.insert(songs)
 		.values(packSongs.map((song, position) => withSearchKey({ ...song, packId: id, position })))
 	const chartRows = packSongs.flatMap((song) =>
-		song.charts.map((chart, position) => ({ ...chart, ...songColumnsOf(song), position })),
+		song.charts.map((chart, position) => ({
+			...chart,
+			...songColumnsOf(song),
+			packOfficial: official,
+			position,
+		})),
 	)
 	while (chartRows.length > 0)
 		await tx.insert(charts).values(chartRows.splice(0, ROWS_PER_INSERT))

@@ -5,17 +5,16 @@ import { and, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
-import {
-	TITLED_CHART_COLUMNS,
-	TITLED_CHARTS,
-	type TitledChartRow,
-	toTitledChart,
-} from '#visibility/charts'
-import { publishedBy } from './browse-sql'
+import { TITLED_CHART_COLUMNS, type TitledChartRow, toTitledChart } from '#visibility/charts'
 
 const position = z.tuple([difficulty, id])
 
 type ChartRow = TitledChartRow & Omit<FoundChart, 'coverUrl'>
+
+function toFoundChart(row: ChartRow): FoundChart {
+	const { lengthSec, bpmMin, bpmMax } = row
+	return Object.assign(toTitledChart(row), { lengthSec, bpmMin, bpmMax })
+}
 
 export async function findCharts(
 	db: Db,
@@ -24,15 +23,19 @@ export async function findCharts(
 	const { cursor, limit, source, difficulty: level, length, bpm } = query
 	const start = decodeCursor(position, cursor)
 	const wanted = and(
-		publishedBy(source),
+		source && sql`pack_official = ${source === 'official'}`,
 		level && sql`charts.difficulty between ${level[0]}::int and ${level[1]}::int`,
 		length && sql`song_length between ${length[0]} and ${length[1]}`,
 		bpm && sql`song_bpm_max >= ${bpm[0]} and song_bpm_min <= ${bpm[1]}`,
 		start && sql`(charts.difficulty, charts.id) > (${start[0]}, ${start[1]})`,
 	)
-	const rows = await db.rows<ChartRow>(sql`
+	// Not prepared: the best index depends on the ranges. `offset 0` leaves only that choice to plan.
+	const { rows } = (await db.execute(sql`
 		select ${TITLED_CHART_COLUMNS}, length_sec as "lengthSec", bpm_min as "bpmMin", bpm_max as "bpmMax"
-		from ${TITLED_CHARTS} where ${wanted}
-		order by charts.difficulty, charts.id limit ${limit + 1}`)
-	return toPage(rows.map(toTitledChart), limit, (chart) => [chart.difficulty, chart.id])
+		from charts,
+			lateral (select * from songs where id = song_id offset 0) as songs,
+			lateral (select * from packs where id = pack_id and status = 'published' offset 0) as packs
+		where ${wanted ?? sql`true`}
+		order by charts.difficulty, charts.id limit ${limit + 1}`)) as { rows: ChartRow[] }
+	return toPage(rows.map(toFoundChart), limit, (chart) => [chart.difficulty, chart.id])
 }

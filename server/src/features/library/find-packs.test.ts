@@ -3,6 +3,7 @@ import { expect, test } from 'vitest'
 import { encodeCursor } from '#platform/cursor'
 import { addPack, songOf } from '#test/library'
 import { useServer } from '#test/use-server'
+import { MAX_GATHERED } from './pack-search'
 
 const server = await useServer()
 const player = await server.player()
@@ -35,6 +36,10 @@ test.each([
 	['灯', ['Café Nights']],
 	['straße 灯台', ['Café Nights']],
 	['ёлка', ['100 Proof']],
+	['台灯', []],
+	['zz', []],
+	['ww ght', []],
+	['ht ca', ['Café Nights']],
 	['%', ['100% Pure']],
 	['100%', ['100% Pure']],
 	['snake_', ['100% Pure']],
@@ -77,4 +82,14 @@ test.each([
 ])('refuses a bad %s', async (field, value) => {
 	const { status, body } = await player.send(listPacks, { query: { [field]: value } })
 	expect([status, body.field]).toEqual([400, field])
+})
+
+test('a word in very many songs finds the same packs as a rare one would', async () => {
+	const remixes = Array.from({ length: MAX_GATHERED + 1 }, (_, n) => songOf(`Remix ${n}`))
+	await addPack(server, { title: 'Unlisted', status: 'withdrawn' }, remixes)
+	await addPack(server, { title: 'Remixed' })
+	await addPack(server, { title: 'Singles' }, [songOf('Plain'), ...remixes.slice(7, 9)])
+	expect(await titles({ search: 'remix' })).toEqual(['Remixed', 'Singles'])
+	const { rows } = await player.call(listPacks, { query: { search: 'remix' } })
+	expect(rows.find(({ title }) => title === 'Singles').foundSong.title).toBe('Remix 7')
 })

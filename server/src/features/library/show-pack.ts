@@ -4,7 +4,7 @@ import type { Db } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import { NAMED_BY_SCORES } from '#visibility/charts'
 import { coverUrlOf } from '#visibility/pictures'
-import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './browse-sql'
+import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './credits'
 import type { Viewer } from './pack-access'
 
 const SONG = sql.raw(`json_build_object(

@@ -9,7 +9,7 @@ import { profiles, users } from '#schema/accounts'
 import { moderatorActions } from '#schema/moderation'
 import { loadCards, toCard } from '#visibility/cards'
 
-const IS_LATEST_SUSPENSION = sql`moderator_actions.seq = (
+const IS_LATEST_SUSPENSION = sql`moderator_actions.action = 'suspend' and moderator_actions.seq = (
 	select max(seq) from moderator_actions other
 	where other.player_id = moderator_actions.player_id and other.action = 'suspend')`
 

@@ -1,10 +1,11 @@
-import { deleteMe } from '@rhythm/core/contract/accounts'
+import { deleteMe, updateMe } from '@rhythm/core/contract/accounts'
 import { getLeaderboard } from '@rhythm/core/contract/plays'
 import { rebuildRankings } from '@rhythm/core/contract/rebuild'
 import { expect, test } from 'vitest'
 import { sweepRankings } from '#cli/operator/rankings'
 import { hidePlay } from '#flows/hide-scores'
 import { liftSuspension, suspendPlayer } from '#flows/suspend-player'
+import { SECOND } from '#platform/clock'
 import { playerWithScore } from '#test/rankings'
 import { useServer } from '#test/use-server'
 
@@ -41,4 +42,25 @@ test('below the top 100, your rank stays exact through every change to the score
 	expect(await rank()).toBe(121)
 	await (await playerWithScore(server, [chart], 700_000)).call(deleteMe)
 	expect(await rank()).toBe(122)
+})
+
+test('a top 100 that was just read shows each change at once, and a new level within a second', async () => {
+	const [chart, other] = await server.charts(10, 30)
+	const viewer = await server.player()
+	const top = async () => (await viewer.call(getLeaderboard, { params: chart })).rows
+	expect([await top(), await top()]).toEqual([[], []])
+	const rival = await playerWithScore(server, [chart], 5)
+	expect(await top()).toMatchObject([{ score: 5, player: { country: 'US', level: 1 } }])
+	await rival.game.play(chart.id, 6)
+	expect(await top()).toMatchObject([{ score: 6 }])
+
+	await rival.game.play(other.id, 1_000_000)
+	server.clock.advance(SECOND)
+	expect(await top()).toMatchObject([{ player: { level: 6 } }])
+	await rival.call(updateMe, { body: { country: 'JP', region: 'JP-13' } })
+	expect(await top()).toMatchObject([{ player: { country: 'JP' } }])
+	await rival.call(updateMe, { body: { profileVisibility: 'friends' } })
+	expect((await top())[0].player).not.toHaveProperty('country')
+	await rival.call(deleteMe)
+	expect(await top()).toMatchObject([{ player: { id: null } }])
 })

@@ -1,6 +1,5 @@
-import type { Source } from '@rhythm/core/contract/library'
 import type { PlayerCard } from '@rhythm/core/contract/player'
-import { type SQL, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import { type CardRow, cardRowOf, toCard } from '#visibility/cards'
 import { type CoveredPack, coverUrlOf } from '#visibility/pictures'
 
@@ -15,11 +14,4 @@ export const CREDITS_COLUMNS = sql`
 
 export function toCredits(row: CreditsRow): { coverUrl: string | null; author: PlayerCard | null } {
 	return { coverUrl: coverUrlOf(row), author: row.author && toCard(row.author) }
-}
-
-/** The packs that lists show. */
-export function publishedBy(source: Source | undefined): SQL {
-	const published = sql`packs.status = 'published'`
-	if (!source) return published
-	return sql`${published} and ${source === 'official' ? sql`packs.official` : sql`not packs.official`}`
 }
