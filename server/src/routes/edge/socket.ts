@@ -19,14 +19,7 @@ const MAX_FRAME_BYTES = 64_000
 const PROBE_INTERVAL = 30 * SECOND
 const TRY_AGAIN_LATER = 1013
 
-export const SOCKET_OPTIONS: WebsocketPluginOptions = {
-	options: { maxPayload: MAX_FRAME_BYTES },
-	// A broken link or a malformed frame is no fault of ours, and `ws` has already begun to close.
-	errorHandler: (err, socket, request) => {
-		request.log.debug({ err }, 'socket failed')
-		socket.terminate()
-	},
-}
+export const SOCKET_OPTIONS: WebsocketPluginOptions = { options: { maxPayload: MAX_FRAME_BYTES } }
 
 const openSocket = route({
 	method: 'GET',
@@ -80,6 +73,12 @@ export function serveSocket(edge: Edge): void {
 		return [...connections]
 	})
 
+	/** A broken link or a malformed frame is no fault of ours, and `ws` has already begun to close. */
+	function drop(this: WebSocket, err: Error): void {
+		log.debug({ err }, 'socket failed')
+		this.terminate()
+	}
+
 	function accept(socket: WebSocket, { playerId, sessionId }: Session): void {
 		const connection = new Connection(socket, playerId, sessionId)
 		sockets.add(connection)
@@ -108,10 +107,20 @@ export function serveSocket(edge: Edge): void {
 		})
 	}
 
+	// The reply and the plugin's error listener would each keep the whole request in memory for as
+	// long as the socket is open.
 	edge.app.get(
 		SOCKET_PATH,
-		{ websocket: true, config: { contract: openSocket } },
-		(socket, request) => accept(socket, request.caller as Session),
+		{
+			websocket: true,
+			config: { contract: openSocket },
+			preHandler(request, reply, done) {
+				if (request.ws) reply.raw.detachSocket(request.socket)
+				done()
+			},
+		},
+		(socket, request) =>
+			accept(socket.removeAllListeners('error').on('error', drop), request.caller as Session),
 	)
 
 	// Not a job: an answer takes real time, however far the clock is moved.
