@@ -355,10 +355,18 @@ CREATE TABLE "ratings" (
 	"rating" integer NOT NULL,
 	"shortfall" integer GENERATED ALWAYS AS (300000 - rating) STORED NOT NULL,
 	"best_count" integer NOT NULL,
+	"level" integer NOT NULL,
+	"noted_day" integer,
+	"world_week_ago" integer,
+	"country_week_ago" integer,
+	"region_week_ago" integer,
 	"board" smallint NOT NULL,
 	"listed" boolean DEFAULT true NOT NULL,
 	"country" text collate "C" NOT NULL,
 	"region" text collate "C" NOT NULL,
+	"display_name" text NOT NULL,
+	"avatar_key" text,
+	"profile_visibility" text NOT NULL,
 	CONSTRAINT "ratings_player_id_board_pk" PRIMARY KEY("player_id","board")
 );
 --> statement-breakpoint

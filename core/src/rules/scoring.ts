@@ -16,7 +16,7 @@ export const GRADE_FLOORS: Record<Grade, number> = {
 }
 
 export const POINTS_PER_XP = 10_000
-const XP_PER_LEVEL_SQUARED = 100
+export const XP_PER_LEVEL_SQUARED = 100
 
 export function gradeOf(score: number): Grade {
 	return GRADES.find((grade) => score >= GRADE_FLOORS[grade]) ?? 'F'

@@ -1,10 +1,8 @@
 import { lockCaller } from '#features/accounts/lock'
 import { loadMe, type ServedMe } from '#features/accounts/me'
-import { loadProfile, updateProfile } from '#features/accounts/profiles'
-import { expireCachedPages } from '#features/rankings/shared-state'
-import { releaseFiles } from '#platform/media/release'
+import { loadProfile } from '#features/accounts/profiles'
 import type { Platform } from '#platform/platform'
-import { announceProfileChange } from './announce-profile-change'
+import { changeProfile } from './change-profile'
 
 export function changeAvatar(
 	{ transact, clock }: Platform,
@@ -13,13 +11,7 @@ export function changeAvatar(
 ): Promise<ServedMe> {
 	return transact(async (tx) => {
 		await lockCaller(tx, playerId)
-		const former = await loadProfile(tx, playerId)
-		if (former.avatarKey !== avatarKey) {
-			await updateProfile(tx, playerId, { avatarKey })
-			releaseFiles(tx, former.avatarKey)
-			await announceProfileChange(tx, former)
-			await expireCachedPages(tx)
-		}
+		await changeProfile(tx, await loadProfile(tx, playerId), { avatarKey })
 		return loadMe(tx, playerId, clock.now())
 	})
 }

@@ -1,16 +1,12 @@
 import { ALERT_KINDS, type updateMe } from '@rhythm/core/contract/accounts'
-import { FIELD_PROBLEMS } from '@rhythm/core/contract/field-problems'
 import type { ParsedInput } from '@rhythm/core/contract/route'
-import { isRegionOf } from '@rhythm/core/rules/places'
 import { withNameChosen } from '#features/accounts/hidden-names'
 import { lockCaller } from '#features/accounts/lock'
 import { loadMe, type ServedMe } from '#features/accounts/me'
-import { loadProfile, updateProfile } from '#features/accounts/profiles'
-import { expireCachedPages } from '#features/rankings/shared-state'
+import { withPlaceChosen } from '#features/accounts/moves'
+import { loadProfile } from '#features/accounts/profiles'
 import type { Platform } from '#platform/platform'
-import { invalidInput } from '#platform/refusal'
-import { announceProfileChange } from './announce-profile-change'
-import { movePlayer } from './move-player'
+import { changeProfile } from './change-profile'
 
 export function editProfile(
 	{ transact, clock }: Platform,
@@ -25,24 +21,12 @@ export function editProfile(
 		const mutedAlerts = ALERT_KINDS.filter(
 			(kind) => !(alerts?.[kind] ?? !profile.mutedAlerts.includes(kind)),
 		)
-		await updateProfile(tx, playerId, {
+		await changeProfile(tx, profile, {
 			...changes,
 			...withNameChosen(profile, changes.displayName),
+			...withPlaceChosen(profile, { country, region }, now),
 			mutedAlerts,
 		})
-		await announceProfileChange(tx, profile)
-		if (changes.displayName ?? changes.profileVisibility) await expireCachedPages(tx)
-
-		const newCountry = country ?? profile.country
-		const place = {
-			country: newCountry,
-			region: region ?? (newCountry === profile.country ? profile.region : ''),
-		}
-		if (place.country !== profile.country || place.region !== profile.region) {
-			if (!isRegionOf(place.country, place.region))
-				throw invalidInput('region', FIELD_PROBLEMS.region_unknown)
-			await movePlayer(tx, profile, place, now)
-		}
 		return loadMe(tx, playerId, now)
 	})
 }

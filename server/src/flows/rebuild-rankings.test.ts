@@ -98,6 +98,8 @@ test.each([
 	['ratings', `update ratings set rating = rating + 5000 where ${oneRow('ratings')}`],
 	['ratings', `update ratings set best_count = 99 where ${oneRow('ratings')}`],
 	['ratings', `update ratings set region = 'US-NY' where ${oneRow('ratings')}`],
+	['ratings', `update ratings set display_name = 'Stale' where ${oneRow('ratings')}`],
+	['ratings', `update ratings set level = 0 where ${oneRow('ratings')}`],
 	['ratings', `update ratings set listed = not listed where ${oneRow('ratings')}`],
 	['ratings', `delete from ratings where ${oneRow('ratings')}`],
 	['ratings', `update ratings set player_id = gen_random_uuid() where ${oneRow('ratings')}`],

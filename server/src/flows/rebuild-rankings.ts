@@ -20,11 +20,12 @@ import {
 	LOWEST_ID,
 	nextRange,
 } from '#platform/database/id-range'
-import { countWrongRows, mendWrongRows } from '#platform/database/reconcile'
+import { addWantedRows, countWrongRows, mendWrongRows } from '#platform/database/reconcile'
 import type { Platform } from '#platform/platform'
 
 /** Few enough that their plays wait only a moment, and the embedded database is soon free. */
 const PLAYERS_PER_STEP = 500
+const PLAYERS_PER_BUILD = 100_000
 const CHARTS_PER_STEP = 100
 const FIRST_STEP = { afterPlayer: LOWEST_ID }
 
@@ -48,7 +49,7 @@ async function checkPlayers(db: Db, range: IdRange): Promise<Faults> {
 }
 
 /** Works out the bests, XP, awards and ratings of these players from their plays. */
-export async function rebuildPlayers(tx: Tx, range: IdRange): Promise<Faults> {
+async function rebuildPlayers(tx: Tx, range: IdRange): Promise<Faults> {
 	const players = (column: string): SQL => isWithin(column, range)
 	await tx.rows(sql`select from users where ${players('id')} order by id for no key update`)
 	return {
@@ -59,6 +60,25 @@ export async function rebuildPlayers(tx: Tx, range: IdRange): Promise<Faults> {
 			(await mendWrongRows(tx, derivedArcadeBests(players))) + (await mendBests(tx, players)),
 		ratings: await mendRatings(tx, derivedRatings(players)),
 	}
+}
+
+/** The same from nothing, for a database that holds only plays and that nobody else is using. */
+export async function buildAll(tx: Tx, onProgress: (players: number) => void): Promise<void> {
+	// If it was ever vacuumed, the planner would take it to stay empty, and scan it for each row.
+	await tx.execute('truncate ratings')
+	const inOrder = [derivedXp, derivedAwards, derivedArcadeBests, derivedBests, derivedRatings]
+	for (let after = LOWEST_ID, done = 0; after !== HIGHEST_ID;) {
+		const range = await nextRange(tx, 'users', after, PLAYERS_PER_BUILD)
+		for (const derived of inOrder)
+			await addWantedRows(
+				tx,
+				derived((column) => isWithin(column, range)),
+			)
+		onProgress((done += PLAYERS_PER_BUILD))
+		after = range.upTo
+	}
+	for (const board of BOARDS.keys()) await mendCounters(tx, rankCounters(board))
+	await mendCounters(tx, scoreCounters({ after: LOWEST_ID, upTo: HIGHEST_ID }))
 }
 
 async function takeStep<Handle extends Db>(

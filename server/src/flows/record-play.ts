@@ -1,3 +1,4 @@
+import { levelOf } from '@rhythm/core/rules/scoring'
 import { lockCallers } from '#features/accounts/lock'
 import { markGamesHeard } from '#features/game-sign-in/game-activity'
 import type { GameSession } from '#features/game-sign-in/game-sessions'
@@ -6,6 +7,7 @@ import { markAtArcades, markSeen } from '#features/presence/seen'
 import { findPassed, savePasses } from '#features/rankings/passes'
 import { type Rise, writeRatings } from '#features/rankings/write-ratings'
 import { countQualifierPlays } from '#features/tournaments/qualifiers'
+import { batched } from '#platform/batch'
 import type { Clock } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
 import { grouped } from '#platform/grouped'
@@ -39,7 +41,9 @@ async function recordTogether(
 	)
 	await markSeen(tx, playerIdsOf(stored), playedAt)
 	await markAtArcades(tx, stored, playedAt)
-	const improvers = playerIdsOf(stored.filter(({ isBest }) => isBest))
+	const improvers = playerIdsOf(
+		stored.filter(({ isBest, xp, gainedXp }) => isBest || levelOf(xp) > levelOf(xp - gainedXp)),
+	)
 	const rises = improvers.length > 0 ? await writeRatings(tx, improvers) : []
 
 	return submissions.map(({ id, playerId }) => ({
@@ -55,12 +59,16 @@ export function createPlayRecorder({ db, clock, transact }: Platform): RecordPla
 		({ playerId, id }) => [`player ${playerId}`, id],
 	)
 
+	// After the commit, so that other players' plays do not wait on the counters meanwhile.
+	const tellPassed = batched(async (risesOfEach: readonly Rise[][]) => {
+		const passed = await findPassed(db, risesOfEach.flat())
+		if (passed.length > 0) await transact((tx) => savePasses(tx, passed, clock.now()))
+		return [...risesOfEach]
+	})
+
 	return async (submission) => {
-		const { playerId } = submission
 		const { isRepeat, rises } = await record(submission)
-		// After the commit, so that other players' plays do not wait on the counters meanwhile.
-		const passed = rises.length > 0 ? await findPassed(db, playerId, rises) : []
-		if (passed.length > 0) await transact((tx) => savePasses(tx, playerId, passed, clock.now()))
+		if (rises.length > 0) await tellPassed(rises)
 		return { isRepeat }
 	}
 }

@@ -1,9 +1,22 @@
+import { VISIBILITIES } from '@rhythm/core/contract/fields'
 import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core'
+import {
+	boolean,
+	index,
+	integer,
+	pgTable,
+	primaryKey,
+	smallint,
+	text,
+	uuid,
+} from 'drizzle-orm/pg-core'
 import { moment, sortKey } from './columns'
 
-/** One row for each board on which a player has enough best scores to rank. */
+/**
+ * One row for each board on which a player has enough best scores to rank. It repeats all that a list
+ * shows of the player, since looking that up for each row would be most of a page's cost.
+ */
 export const ratings = pgTable(
 	'ratings',
 	{
@@ -17,12 +30,21 @@ export const ratings = pgTable(
 			.notNull()
 			.generatedAlwaysAs(sql.raw(`${MAX_RATING_STEPS} - rating`)),
 		bestCount: integer().notNull(),
+		level: integer().notNull(),
+		/** The one day on which the three ranks below stand in for `rank_history`. */
+		notedDay: integer(),
+		worldWeekAgo: integer(),
+		countryWeekAgo: integer(),
+		regionWeekAgo: integer(),
 		/** An index into `BOARDS`. */
 		board: smallint().notNull(),
 		/** False while the player is suspended. The row stays, to keep their place in a tie. */
 		listed: boolean().notNull().default(true),
 		country: sortKey().notNull(),
 		region: sortKey().notNull(),
+		displayName: text().notNull(),
+		avatarKey: text(),
+		profileVisibility: text({ enum: VISIBILITIES }).notNull(),
 	},
 	({ playerId, board, country, region, shortfall, reachedAt }) => [
 		primaryKey({ columns: [playerId, board] }),

@@ -1,7 +1,7 @@
 import type { Visibility } from '@rhythm/core/contract/fields'
 import type { ListedOrDeletedPlayer, ListedPlayer, PlayerCard } from '@rhythm/core/contract/player'
 import { DELETED_PLAYER_NAME } from '@rhythm/core/rules/display-name'
-import { levelOf } from '@rhythm/core/rules/scoring'
+import { XP_PER_LEVEL_SQUARED } from '@rhythm/core/rules/scoring'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
@@ -17,7 +17,7 @@ export interface CardRow {
 export interface ListedRow extends CardRow {
 	country: string
 	region: string
-	xp: number
+	level: number
 	profileVisibility: Visibility
 }
 
@@ -33,10 +33,15 @@ export function cardRowOf(player: SQL): SQL {
 	) as card)`
 }
 
+/** `levelOf`, for a query that joins `profiles`. */
+export const LEVEL = sql.raw(`coalesce((
+	select floor(sqrt(xp::float8 / ${XP_PER_LEVEL_SQUARED}))::int from progress
+	where progress.player_id = profiles.player_id
+), 0) + 1`)
+
 /** Selects a `ListedRow` from a query that joins `profiles`. */
 export const LISTED_COLUMNS = sql`${CARD_COLUMNS},
-	profiles.country, profiles.region, profile_visibility as "profileVisibility",
-	coalesce((select xp from progress where progress.player_id = profiles.player_id), 0) as xp`
+	profiles.country, profiles.region, profile_visibility as "profileVisibility", ${LEVEL} as level`
 
 export const DELETED_PLAYER: ListedOrDeletedPlayer = {
 	id: null,
@@ -51,9 +56,8 @@ export function toCard(row: CardRow): PlayerCard {
 /** A public list shows every viewer what a stranger may see. */
 export function toListed(row: ListedRow): ListedPlayer {
 	if (!maySeeProfile(row, 'stranger')) return toCard(row)
-	// A spread with further keys takes a slow path in Node 20.
-	const { country, region } = row
-	return Object.assign(toCard(row), { country, region, level: levelOf(row.xp) })
+	const { playerId: id, displayName, avatarKey, country, region, level } = row
+	return { id, displayName, avatarUrl: mediaUrl(avatarKey), country, region, level }
 }
 
 /** Gives a look-up for the players that a page names. It finds no deleted player. */

@@ -1,5 +1,4 @@
 import type { Profile } from '@rhythm/core/contract/players'
-import { levelOf } from '@rhythm/core/rules/scoring'
 import type { Db } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import { maySeeProfile, statusFor } from './rules'
@@ -16,13 +15,7 @@ export async function loadProfileFor(
 	const subject = (await loadSubjects(db, [playerId], now)).get(playerId)
 	if (!subject) throw notFound('player')
 	const sight = await requireSight(db, viewerId, playerId)
-	const { country, region, xp, relation } = sight
+	const { country, region, level, relation } = sight
 	if (!maySeeProfile(sight, relation)) return subject.player
-	return {
-		...subject.player,
-		country,
-		region,
-		level: levelOf(xp),
-		...statusFor(subject, relation),
-	}
+	return { ...subject.player, country, region, level, ...statusFor(subject, relation) }
 }

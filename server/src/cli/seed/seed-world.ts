@@ -1,10 +1,9 @@
 import type { Chart } from '@rhythm/core/contract/chart'
 import { sql } from 'drizzle-orm'
 import { expireCachedPages } from '#features/rankings/shared-state'
-import { rebuildPlayers } from '#flows/rebuild-rankings'
+import { buildAll } from '#flows/rebuild-rankings'
 import { before, DAY } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
-import { HIGHEST_ID, LOWEST_ID, nextRange } from '#platform/database/id-range'
 import type { Platform } from '#platform/platform'
 import { OperatorError } from '#platform/refusal'
 import { plays } from '#schema/plays'
@@ -17,8 +16,8 @@ import { befriend, type GeneratedPlayer, insertPlayers, makePlayer, signIn } fro
 import { PlayMaker } from './plays'
 import { Random } from './random'
 
-const LOADED_AT_ONCE = 10_000
-const RANKED_AT_ONCE = 50_000
+const LOADED_AT_ONCE = 1000
+const REPORT_EVERY = 100_000
 const WORLD_AGE = 180 * DAY
 
 export interface SeedOptions {
@@ -58,28 +57,25 @@ async function fill(tx: Tx, now: Date, options: SeedOptions): Promise<SeededWorl
 	const playMaker = new PlayMaker(random, charts, await seedMachines(tx, random, since), rich)
 
 	const first: GeneratedPlayer[] = []
+	let loading: Promise<void> | undefined
 	for (let done = 0; done < total; done += LOADED_AT_ONCE) {
 		const players = Array.from({ length: Math.min(LOADED_AT_ONCE, total - done) }, (_, at) =>
 			makePlayer(random, names, { index: done + at, total, now }),
 		)
+		const played = players.flatMap((player) => playMaker.playsOf(player))
 		first.push(...players.slice(0, signedIn - first.length))
+		await loading
 		await insertPlayers(tx, players, since)
-		await insertAll(
-			tx,
-			plays,
-			players.flatMap((player) => playMaker.playsOf(player)),
-		)
-		report('Generated', done + LOADED_AT_ONCE)
+		// The database takes these in while the next are made.
+		loading = insertAll(tx, plays, played)
+		if (done > 0 && done % REPORT_EVERY === 0) report('Generated', done)
 	}
+	await loading
+	report('Generated', total)
 	await befriend(tx, first, friendsEach, since)
 
 	await tx.execute('analyze users, profiles, plays, charts, songs, packs')
-	for (let after = LOWEST_ID, done = 0; after !== HIGHEST_ID;) {
-		const range = await nextRange(tx, 'users', after, RANKED_AT_ONCE)
-		await rebuildPlayers(tx, range)
-		if (done < total) report('Ranked', (done += RANKED_AT_ONCE))
-		after = range.upTo
-	}
+	await buildAll(tx, (done) => report('Ranked', done))
 	if (rich) await seedHistory(tx, random, now)
 	options.onProgress?.('Building the indexes')
 	return { players: await signIn(tx, first, now), charts }

@@ -30,6 +30,7 @@ interface Effects extends Measures {
 	id: string
 	/** A new best score, overall or on a pad: the only kind of play that can move a rating. */
 	isBest: boolean
+	gainedXp: number
 	held: AwardCode[]
 }
 
@@ -102,7 +103,8 @@ export async function storePlays<Play extends NewPlay>(
 			${REPLACE_BEST} where excluded.score > bests.score
 			returning player_id, pad_only, chart_id, score
 		), counted as (${countScores(SCORE_MOVES)})
-		select id, player_id in (select player_id from improved) as "isBest", score, ${CLEARED} as cleared, xp,
+		select id, player_id in (select player_id from improved) as "isBest", score, ${CLEARED} as cleared,
+			xp, ${XP} as "gainedXp",
 			1 + (select count(*)::int from (
 				select from bests where player_id = play.player_id and not pad_only
 				and chart_id <> play.chart_id limit ${MOST_CHARTS}

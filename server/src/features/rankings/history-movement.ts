@@ -1,23 +1,41 @@
 import { type SQL, sql } from 'drizzle-orm'
 import { dayOf, MOVEMENT_DAYS } from './history-days'
+import type { PlaceScope } from './list-sql'
 
-interface PastRank {
-	scope: 'world' | 'country' | 'region'
-	/** The alias of a row with player_id, board, country and region. */
-	entry: SQL
-	now: Date
+const SCOPES: PlaceScope[] = ['world', 'country', 'region']
+
+/** Reads the `rank_history` row named `past`, for the `ratings` row named `entry`. */
+function pastRank(scope: PlaceScope, entry: string, today: number): SQL {
+	const samePlace = {
+		world: 'true',
+		country: `past.country = ${entry}.country`,
+		region: `past.country = ${entry}.country and past.region = ${entry}.region`,
+	}
+	return sql`case when ${sql.raw(samePlace[scope])}
+		then ${sql.raw(`past.${scope}_ranks`)}[past.day - ${today - MOVEMENT_DAYS} + 1] end`
 }
 
-/** An expression of one index probe. Null for a player who was not on this list 7 days ago. */
-export function rankWeekAgo({ scope, entry, now }: PastRank): SQL {
-	const samePlace = {
-		world: sql`true`,
-		country: sql`past.country = ${entry}.country`,
-		region: sql`past.country = ${entry}.country and past.region = ${entry}.region`,
-	}
-	return sql`(
-		select ${sql.raw(`${scope}_ranks`)}[past.day - ${dayOf(now) - MOVEMENT_DAYS} + 1]
-		from rank_history as past
-		where past.player_id = ${entry}.player_id and past.board = ${entry}.board and ${samePlace[scope]}
-	)`
+/** For the `ratings` row named `entry`. Null if the player was not on this list 7 days ago. */
+export function rankWeekAgo(scope: PlaceScope, entry: string, now: Date): SQL {
+	const row = sql.raw(entry)
+	return sql`case when ${row}.noted_day = ${dayOf(now)} then ${sql.raw(`${entry}.${scope}_week_ago`)} else (
+		select ${pastRank(scope, entry, dayOf(now))} from rank_history as past
+		where past.player_id = ${row}.player_id and past.board = ${row}.board
+	) end`
+}
+
+/**
+ * Notes in `ratings` what the history rows named `past` give for a day, which spares a page one
+ * look-up a row. That is all that it does, so a row that a play has locked can be left out.
+ */
+export function noteRanksWeekAgo(day: number): SQL {
+	const columns = sql.raw(SCOPES.map((scope) => `${scope}_week_ago`).join())
+	const ranks = SCOPES.map((scope) => pastRank(scope, 'ratings', day))
+	return sql`
+		update ratings set (noted_day, ${columns}) = (${day}, ${sql.join(ranks, sql`, `)})
+		from past, lateral (
+			select ctid from ratings where (player_id, board) = (past.player_id, past.board)
+			for no key update skip locked
+		) as free
+		where ratings.ctid = free.ctid`
 }

@@ -96,11 +96,15 @@ export async function advanceSnapshot(tx: Tx, now: Date): Promise<boolean> {
 }
 
 export async function takeDailySnapshot(
-	{ transact, clock }: Platform,
+	{ db, transact, clock }: Platform,
 	stopped: AbortSignal,
 ): Promise<void> {
+	let steps = 0
 	while (!stopped.aborted && (await transact((tx) => advanceSnapshot(tx, clock.now())))) {
+		steps++
 		// The embedded database answers without a turn of the event loop, in which requests arrive.
 		await setImmediate()
 	}
+	// Every rating was written, and ranks are counted from the indexes alone only after a vacuum.
+	if (steps > 0 && !stopped.aborted) await db.execute('vacuum ratings')
 }

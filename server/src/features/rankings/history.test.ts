@@ -78,7 +78,10 @@ test('movement is against 7 days ago, for the world, country and region of every
 			}
 		}
 	}
-	await passDays(1)
+	// From midnight, and not only once the day's snapshot is done.
+	server.clock.advance(DAY)
+	expect([await movementOf(player), await movementOf(neighbour)]).toEqual([0, 0])
+	await server.passTime(0)
 	expect([await movementOf(player), await movementOf(neighbour)]).toEqual([0, 0])
 })
 

@@ -1,6 +1,6 @@
 import type { Scope } from '@rhythm/core/contract/rankings'
 import { type SQL, sql } from 'drizzle-orm'
-import { COARSE, FINE } from './rating-sql'
+import { NARROWEST, WIDEST, WIDTHS } from './rating-sql'
 
 /**
  * The SQL of one ranking list. Each part reads a row named `ask`, of viewer, board, country and
@@ -14,35 +14,52 @@ export interface ListSql {
 	total: SQL
 	/** How many members come before the position that the named row holds. */
 	countAhead: (row: string) => SQL
-	/** Selects the positions of `span.size` members, from rank `span.first` on. */
+	/** Selects `span.size` members in order, from rank `span.first` on. */
 	slice: SQL
 }
 
 export type PlaceScope = Exclude<Scope, 'friends'>
 
 export const ORDER = 'shortfall, reached_at, player_id'
-const FINE_PER_COARSE = COARSE / FINE
 
 export function positionOf(row: string): string {
 	return `(${row}.shortfall, ${row}.reached_at, ${row}.player_id)`
 }
 
-/** A rank is the coarse buckets above, the fine ones above within its own, and a short count. */
+/** The first shortfall of the bucket that holds this one. With no width, of the whole list. */
+function startOf(shortfall: string, width?: number): string {
+	return width ? `${shortfall} / ${width} * ${width}` : '0'
+}
+
+/**
+ * A rank is the buckets above at each width, within the player's own wider bucket, and then a short
+ * count. Going to a rank takes the same steps down.
+ */
 function countedList(place: string, inPlace: string): ListSql {
-	const buckets = (width: number): string =>
-		`rank_counts where board = ask.board and width = ${width} and place = ${place}`
+	const buckets = (width: number, from: string): string => `
+		rank_counts where board = ask.board and width = ${width} and place = ${place}
+			and bucket >= ${from} / ${width}`
 	const sum = (from: string): string => `(select coalesce(sum(players), 0) from ${from})`
-	/** The bucket that holds a rank, and how many of its players come before that rank. */
-	const bucketOf = (skipped: string, from: string): string => `(
-		select bucket::int, ${skipped} - (running - players) as skipped
-		from (
-			select bucket, players, sum(players) over (order by bucket rows unbounded preceding) as running
-			from ${from} order by bucket
-		) as sums
-		where running > ${skipped} order by sums.bucket limit 1
-	)`
-	const withinCoarse = `bucket >= coarse.bucket * ${FINE_PER_COARSE}
-		and bucket < (coarse.bucket + 1) * ${FINE_PER_COARSE}`
+	const above = (shortfall: string): string[] =>
+		WIDTHS.map((width, level) => {
+			const from = startOf(shortfall, WIDTHS[level - 1])
+			return sum(`${buckets(width, from)} and bucket < ${shortfall} / ${width}`)
+		})
+	/** Each gives the start of the bucket that holds the rank, and how many in it come before. */
+	const steps = WIDTHS.map((width, level) => {
+		const outer = `step${level}`
+		const end =
+			level > 0 ? `and bucket < (${outer}.start + ${WIDTHS[level - 1]}) / ${width}` : ''
+		return `lateral (
+			select bucket::int * ${width} as start, ${outer}.skipped - (running - players) as skipped
+			from (
+				select bucket, players, sum(players) over (order by bucket rows unbounded preceding) as running
+				from ${buckets(width, `${outer}.start`)} ${end} order by bucket
+			) as sums
+			where running > ${outer}.skipped order by sums.bucket limit 1
+		) as step${level + 1}`
+	})
+	const last = `step${WIDTHS.length}`
 
 	return {
 		members: sql.raw(`members as not materialized (
@@ -53,22 +70,22 @@ function countedList(place: string, inPlace: string): ListSql {
 			select * from (
 				select * from ratings where player_id = ask.viewer and board = ask.board offset 0
 			) as own where listed and ${inPlace}`),
-		total: sql.raw(sum(buckets(COARSE))),
+		total: sql.raw(sum(buckets(WIDEST, '0'))),
 		countAhead: (row) =>
-			sql.raw(`(
-				${sum(`${buckets(COARSE)} and bucket < ${row}.shortfall / ${COARSE}`)}
-				+ ${sum(`${buckets(FINE)} and bucket >= ${row}.shortfall / ${COARSE} * ${FINE_PER_COARSE}
-					and bucket < ${row}.shortfall / ${FINE}`)}
-				+ (select count(*) from members
-					where shortfall between ${row}.shortfall / ${FINE} * ${FINE} and ${row}.shortfall
-					and (${ORDER}) < ${positionOf(row)})
-			)`),
+			sql.raw(`(${above(`${row}.shortfall`).join(' + ')} + (
+				select count(*) from members
+				where shortfall between ${startOf(`${row}.shortfall`, NARROWEST)} and ${row}.shortfall
+					and (${ORDER}) < ${positionOf(row)}
+			))`),
 		slice: sql.raw(`
-			select found.* from ${bucketOf('(span.first - 1)', buckets(COARSE))} as coarse,
-			lateral ${bucketOf('coarse.skipped', `${buckets(FINE)} and ${withinCoarse}`)} as fine,
+			select found.* from (select 0 as start, span.first - 1 as skipped) as step0, ${steps.join()},
 			lateral (
-				select ${ORDER} from members where shortfall >= fine.bucket * ${FINE}
-				order by ${ORDER} offset fine.skipped limit span.size
+				select ${ORDER} from members where shortfall >= ${last}.start
+				order by ${ORDER} offset ${last}.skipped limit 1
+			) as first,
+			lateral (
+				select * from members where (${ORDER}) >= ${positionOf('first')}
+				order by ${ORDER} limit span.size
 			) as found`),
 	}
 }
@@ -87,9 +104,7 @@ const FRIENDS: ListSql = {
 	total: sql.raw('(select count(*) from members)'),
 	countAhead: (row) =>
 		sql.raw(`(select count(*) from members where (${ORDER}) < ${positionOf(row)})`),
-	slice: sql.raw(
-		`select ${ORDER} from members order by ${ORDER} offset span.first - 1 limit span.size`,
-	),
+	slice: sql.raw(`select * from members order by ${ORDER} offset span.first - 1 limit span.size`),
 }
 
 export const LISTS: Record<Scope, ListSql> = {

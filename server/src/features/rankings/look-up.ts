@@ -50,7 +50,7 @@ function standingSource(scope: Scope, now: Date): SQL {
 		) as rated on true
 		left join lateral (
 			select ${sql.raw(ORDER)}, ${countAhead('member')}::int + 1 as rank,
-				${oldRankIn(scope, sql`member`, now)} as old_rank
+				${oldRankIn(scope, 'member', now)} as old_rank
 			from (${viewer}) as member offset 0
 		) as own on true`
 }
@@ -65,10 +65,8 @@ const STANDING_COLUMNS = sql`
 		select json_build_object(
 			'playerId', player_id, 'displayName', display_name, 'avatarKey', avatar_key, 'shortfall', shortfall
 		)
-		from (
-			select player_id, shortfall from members where (${ORDER}) < ${positionOf('own')}
-			order by shortfall desc, reached_at desc, player_id desc limit 1
-		) as above join profiles using (player_id)
+		from members where (${ORDER}) < ${positionOf('own')}
+		order by shortfall desc, reached_at desc, player_id desc limit 1
 	)`)} as ahead`
 
 /** Turns each way of asking for a page into its first rank and its size. */

@@ -1,12 +1,13 @@
 import type { Pass } from '@rhythm/core/contract/rankings'
-import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm'
+import { and, eq, inArray, lt, or, sql } from 'drizzle-orm'
 import { before, DAY } from '#platform/clock'
-import { type Db, list, type Tx } from '#platform/database/db'
+import type { Db, Tx } from '#platform/database/db'
+import { records } from '#platform/database/records'
 import { sweepRows } from '#platform/database/sweep'
 import { passes } from '#schema/rankings'
 import { type CardRow, toCard } from '#visibility/cards'
 import { maySeeStatus, type Privacy } from '#visibility/rules'
-import { boardAt, BOARDS } from './boards'
+import { boardAt } from './boards'
 import { friendPassed } from './events'
 import type { Rise } from './write-ratings'
 
@@ -18,51 +19,50 @@ const PASSER_PRIVACY = sql.raw(`
 
 export interface Passed {
 	playerId: string
+	passerId: string
 	board: number
 }
 
-/** The friends that a play took its player past, and who may know that the player is playing. */
-export async function findPassed(db: Db, passerId: string, rises: Rise[]): Promise<Passed[]> {
-	const byBoard = BOARDS.map((_, number) => rises.find(({ board }) => board === number))
-	/** A field of the rise on the row's own board. The subquery keeps one plan for every call. */
-	const rise = (field: keyof Rise, type: 'int' | 'timestamptz'): SQL => {
-		const values = list(byBoard.map((each) => each?.[field] ?? null))
-		return sql`(select ${values}::${sql.raw(type)}[])[board + 1]`
-	}
+const RISE_TYPES = {
+	playerId: 'uuid',
+	board: 'int',
+	rating: 'int',
+	oldRating: 'int',
+	oldReachedAt: 'timestamptz',
+}
+
+/** The friends that plays took their players past, and who may know that those are playing. */
+export async function findPassed(db: Db, rises: Rise[]): Promise<Passed[]> {
 	const rows = await db.rows<Passed & Privacy>(sql`
-		select passed.*, ${PASSER_PRIVACY} from (
-			select player_id as "playerId", min(board) as board from ratings
-			where player_id = any(array(
-					select other_id from friendships where player_id = ${passerId} and status = 'accepted'
-				))
-				and rating < ${rise('rating', 'int')} and listed
-				and (-rating, reached_at, player_id)
-					< (-${rise('oldRating', 'int')}, ${rise('oldReachedAt', 'timestamptz')}, ${passerId})
-			group by player_id
-		) as passed join profiles as passer on passer.player_id = ${passerId}`)
+		select passed.player_id as "playerId", passer.player_id as "passerId", board, ${PASSER_PRIVACY}
+		from (
+			select theirs.player_id, rise.player_id as passer_id, min(board) as board
+			from ${records('rise', rises, RISE_TYPES)}, lateral (
+				select player_id from ratings
+				where player_id = any(array(
+						select other_id from friendships where player_id = rise.player_id and status = 'accepted'
+					))
+					and board = rise.board and rating < rise.rating and listed
+					and (-rating, reached_at, player_id) < (-old_rating, old_reached_at, rise.player_id)
+				offset 0
+			) as theirs
+			group by 1, 2
+		) as passed, lateral (select * from profiles where player_id = passer_id limit 1) as passer`)
 	return rows.filter((privacy) => maySeeStatus(privacy, 'friend'))
 }
 
 /** Keeps the news for those who want it. */
-export async function savePasses(
-	tx: Tx,
-	passerId: string,
-	passed: Passed[],
-	now: Date,
-): Promise<void> {
-	const told = await tx.rows<{ playerId: string }>(sql`
+export async function savePasses(tx: Tx, passed: Passed[], now: Date): Promise<void> {
+	const types = { playerId: 'uuid', passerId: 'uuid', board: 'int' }
+	const told = await tx.rows<Omit<Passed, 'board'>>(sql`
 		insert into passes (player_id, passer_id, board, passed_at)
-		select player_id, ${passerId}, board, ${now}
-		from unnest(
-			${list(passed.map(({ playerId }) => playerId))}::uuid[],
-			${list(passed.map(({ board }) => board))}::int[]
-		) as passed (player_id, board)
-		join profiles using (player_id)
-		where not 'friendPassed' = any(muted_alerts) order by player_id
+		select passed.*, ${now} from ${records('passed', passed, types)}
+		where (select 'friendPassed' <> all(muted_alerts) from profiles where player_id = passed.player_id)
+		order by player_id, passer_id
 		on conflict (player_id, passer_id) do update
 		set (board, passed_at) = (excluded.board, excluded.passed_at)
-		returning player_id as "playerId"`)
-	for (const { playerId } of told) tx.announce(friendPassed({ playerId, passerId }))
+		returning player_id as "playerId", passer_id as "passerId"`)
+	for (const pass of told) tx.announce(friendPassed(pass))
 }
 
 /** Newest first. Friendship, privacy and the lead are all checked again, as they may have ended. */

@@ -3,7 +3,7 @@ import { COUNTRY_CODES, regionsOf } from '@rhythm/core/rules/places'
 import { sql } from 'drizzle-orm'
 import { type Db, list } from '#platform/database/db'
 import { boardNumber } from './boards'
-import { COARSE } from './rating-sql'
+import { WIDEST } from './rating-sql'
 
 /** The countries that have ranked players or, given one, its regions that do. Largest first. */
 export function countPlayersByPlace(
@@ -14,7 +14,7 @@ export function countPlayersByPlace(
 	return db.rows(sql`
 		select code, players from unnest(${list(codes)}::text[]) as code, lateral (
 			select sum(players)::int as players from rank_counts
-			where board = ${boardNumber(board)} and width = ${COARSE}
+			where board = ${boardNumber(board)} and width = ${WIDEST}
 				and place = ${country ? `${country}:` : ''} || code
 		) as counted
 		where players > 0 order by players desc, code`)

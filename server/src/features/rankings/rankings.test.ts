@@ -1,8 +1,10 @@
-import { logOut } from '@rhythm/core/contract/accounts'
+import { getMe, logOut } from '@rhythm/core/contract/accounts'
 import * as api from '@rhythm/core/contract/rankings'
 import { expect, onTestFinished, test } from 'vitest'
+import { hidePlayer } from '#flows/hide-player'
 import { suspendPlayer } from '#flows/suspend-player'
 import { SECOND } from '#platform/clock'
+import { giveAvatar } from '#test/avatars'
 import { Client } from '#test/client'
 import { changeSettings } from '#test/friends'
 import { idsOf, playerWithScore } from '#test/rankings'
@@ -120,6 +122,35 @@ test('no cached page outlives a privacy change, a suspension or a sign-out, on a
 	expect((await list(viewer, { cursor: next })).rows[0].rank).toBe(2)
 	await last.call(logOut)
 	expect((await viewer.send(api.getRankings)).status).toBe(401)
+})
+
+test('rows follow a new name, picture and level, and a moderator who hides them', async () => {
+	const [player, viewer] = await country('JE', [950_000, 500_000])
+	async function shown() {
+		const { id, displayName, avatarUrl, country, region, level } = await player.call(getMe)
+		for (const query of [{}, { type: 'pad', padOnly: true }, { around: 'me' }]) {
+			const { rows, me } = await list(viewer, query)
+			expect(rows[0].player).toEqual({ id, displayName, avatarUrl, country, region, level })
+			expect(me.ahead.player).toEqual({ id, displayName, avatarUrl })
+		}
+		return { displayName, avatarUrl, level }
+	}
+	expect(await shown()).toMatchObject({ avatarUrl: null, level: 7 })
+	await changeSettings(player, { displayName: 'Rock "Ape"' })
+	await giveAvatar(player)
+	expect(await shown()).toMatchObject({
+		displayName: 'Rock "Ape"',
+		avatarUrl: expect.any(String),
+	})
+	// Not a best score, so no rating changes.
+	await player.game.play(charts[0].id, 900_000)
+	server.clock.advance(SECOND)
+	expect((await shown()).level).toBe(8)
+	await server.platform.transact((tx) => hidePlayer(tx, player.id))
+	expect(await shown()).toMatchObject({
+		displayName: expect.stringMatching(/^Player /),
+		avatarUrl: null,
+	})
 })
 
 test('search ignores case and accents, stays in its list, and takes wildcards as text', async () => {

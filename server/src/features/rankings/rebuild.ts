@@ -3,27 +3,16 @@ import { type SQL, sql } from 'drizzle-orm'
 import { addToCounters, type CounterPart } from '#platform/database/counters'
 import type { Tx } from '#platform/database/db'
 import { type Derived, mendWrongRows } from '#platform/database/reconcile'
-import { countsOf, RANK_COUNTERS, ratingsOfBests } from './rating-sql'
+import { countsOf, RANK_COUNTERS, RATING_VALUES, wantedRatings } from './rating-sql'
 
-/**
- * `players` is a condition on the player id in the named column. The joined tables go without it:
- * the planner takes a narrow range of ids for one row, and would scan it again for each rating.
- */
+/** `players` is a condition on the player id in the named column. */
 export function derivedRatings(players: (column: string) => SQL): Derived {
 	return {
 		table: 'ratings',
 		key: ['player_id', 'board'],
-		values: ['rating', 'reached_at', 'best_count', 'listed', 'country', 'region'],
+		values: RATING_VALUES,
 		part: players('player_id'),
-		wanted: sql`
-			select player_id, board, earned.rating, earned.best_count, profiles.country, profiles.region,
-				users.status <> 'suspended' as listed,
-				case when kept.rating = earned.rating then kept.reached_at else earned.reached_at end
-					as reached_at
-			from (${ratingsOfBests(players('player_id'))}) as earned
-			join profiles using (player_id)
-			join users on users.id = player_id
-			left join ratings as kept using (player_id, board)`,
+		wanted: wantedRatings(players('player_id')),
 	}
 }
 

@@ -1,7 +1,7 @@
 import type { RankingRow, Scope } from '@rhythm/core/contract/rankings'
 import { MAX_RATING_STEPS, ratingOfSteps } from '@rhythm/core/rules/rating'
 import { type SQL, sql } from 'drizzle-orm'
-import { LISTED_COLUMNS, type ListedRow, toListed } from '#visibility/cards'
+import { type ListedRow, toListed } from '#visibility/cards'
 import type { Position } from './cursors'
 import { rankWeekAgo } from './history-movement'
 
@@ -9,19 +9,18 @@ export interface Entry extends ListedRow, Position {
 	oldRank: number | null
 }
 
-/** `entry` names a row with player_id, board, country and region. */
-export function oldRankIn(scope: Scope, entry: SQL, now: Date): SQL {
-	return scope === 'friends' ? sql`null::int` : rankWeekAgo({ scope, entry, now })
+/** `entry` names a row of `ratings`. */
+export function oldRankIn(scope: Scope, entry: string, now: Date): SQL {
+	return scope === 'friends' ? sql`null::int` : rankWeekAgo(scope, entry, now)
 }
 
-/** Selects the `Entry` for the position in the row named `found`. */
+/** Selects the `Entry` for the row of `ratings` named `found`. */
 export function entryOfFound(scope: Scope, now: Date): SQL {
 	return sql`
-		select found.shortfall, found.reached_at as "reachedAt", ${LISTED_COLUMNS},
-			${oldRankIn(scope, sql`member`, now)} as "oldRank"
-		from profiles,
-			lateral (select found.player_id, ask.board, profiles.country, profiles.region) as member
-		where profiles.player_id = found.player_id limit 1`
+		select found.shortfall, found.reached_at as "reachedAt", found.player_id as "playerId",
+			found.display_name as "displayName", found.avatar_key as "avatarKey", found.country,
+			found.region, found.profile_visibility as "profileVisibility", found.level,
+			${oldRankIn(scope, 'found', now)} as "oldRank"`
 }
 
 export function ratingOfShortfall(shortfall: number): number {

@@ -14,7 +14,7 @@ const MIN_PART_LENGTH = 3
 
 function namesLike(pattern: string, order?: SQL): SQL {
 	return sql`(
-		select ${sql.raw(ORDER)}, search_key from members join profiles using (player_id)
+		select members.*, search_key from members join profiles using (player_id)
 		where search_key like ${pattern} ${order} limit ${MAX_FOUND}
 	)`
 }

@@ -49,6 +49,17 @@ export async function mendWrongRows(db: Db, derived: Derived, alongside?: SQL): 
 	)
 }
 
+/** For a part that has no rows yet, and so nothing to compare. */
+export async function addWantedRows(
+	db: Db,
+	{ table, key, values, wanted }: Derived,
+): Promise<void> {
+	const columns = names([...key, ...values])
+	await db.rows(
+		sql`insert into ${sql.raw(table)} (${columns}) select ${columns} from (${wanted}) as wanted`,
+	)
+}
+
 async function countOf(db: Db, steps: SQL): Promise<number> {
 	return only(
 		await db.rows<{ count: number }>(sql`with ${steps} select count(*)::int from wrong`),
