@@ -9,6 +9,9 @@ export default defineConfig({
 			// These need more than Node, and run with `npm run test:postgres`.
 			...(process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts']),
 		],
+		globalSetup: 'server/test/build-cli.ts',
+		// A worker loads the server and compiles PGlite once. So no test may use `vi.mock`.
+		isolate: false,
 		// Generous, because CI runs other checks on the same cores.
 		testTimeout: 240_000,
 		hookTimeout: 240_000,

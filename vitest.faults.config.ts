@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config'
 export default defineConfig({
 	test: {
 		include: ['server/test/faults/*.test.ts'],
-		env: { TEST_BUNDLE: 'dist/cli.js', TEST_DATABASE_URL: '' },
+		globalSetup: 'server/test/build-cli.ts',
 		// They mostly wait, for a lock to go stale or a player to lapse, so all run side by side.
 		maxWorkers: 8,
 		maxConcurrency: 8,

@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { sql } from 'drizzle-orm'
-import { afterAll } from 'vitest'
 import { ApiClient } from '#cli/api-client'
 import { saveBackup } from '#cli/backup/commands'
 import { tableNames } from '#platform/database/copy'
@@ -13,7 +12,11 @@ import { createStorage, type Storage } from './storage'
 import type { World } from './world'
 
 const removals: Storage['remove'][] = []
-afterAll(() => Promise.all(removals.map((remove) => remove())))
+
+/** For `afterAll`: removes the folders and targets that were made here. */
+export async function removeScratch(): Promise<void> {
+	await Promise.all(removals.splice(0).map((remove) => remove()))
+}
 
 export async function newFolder(): Promise<string> {
 	const folder = await mkdtemp(join(tmpdir(), 'rhythm-test-'))
@@ -24,10 +27,8 @@ export async function newFolder(): Promise<string> {
 export type Target = Storage & { settings: Settings }
 
 /** A place that no server has started on, by default on the engine under test. */
-export async function blankTarget(embedded = !process.env.TEST_DATABASE_URL): Promise<Target> {
-	const storage: Storage = embedded
-		? { env: { DATA_DIR: await newFolder() }, remove: () => Promise.resolve() }
-		: await createStorage()
+export async function blankTarget(postgres?: string): Promise<Target> {
+	const storage = await createStorage({ postgres, migrated: false })
 	removals.push(storage.remove)
 	return { ...storage, settings: loadSettings({ ...storage.env, LOG_LEVEL: 'error' }) }
 }

@@ -1,10 +1,8 @@
 import { type ChildProcess, execFile } from 'node:child_process'
 import { fileURLToPath } from 'node:url'
 
-const MAIN = fileURLToPath(new URL('../src/cli/main.ts', import.meta.url))
-
-/** Node's arguments. The fault tests start it many times, so they name the quicker bundle. */
-export const CLI = process.env.TEST_BUNDLE ? [process.env.TEST_BUNDLE] : ['--import', 'tsx', MAIN]
+/** The bundle, which starts far sooner than the source. `build-cli.ts` keeps it up to date. */
+export const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url))
 
 export interface CliRun {
 	process: ChildProcess
@@ -15,7 +13,7 @@ export interface CliRun {
 export function startCli(args: string[], env: Record<string, string>): CliRun {
 	let started!: ChildProcess
 	const ended: CliRun['ended'] = new Promise((resolve) => {
-		started = execFile(process.execPath, [...CLI, ...args], { env }, (_, stdout, stderr) =>
+		started = execFile(process.execPath, [CLI, ...args], { env }, (_, stdout, stderr) =>
 			resolve({ code: started.exitCode, stdout, stderr }),
 		)
 	})

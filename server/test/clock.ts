@@ -1,4 +1,4 @@
-import { after, type Clock } from '#platform/clock'
+import { after, type Clock, DAY } from '#platform/clock'
 
 /** Runs with real time until it is frozen, and can be moved on either way. */
 export class TestClock implements Clock {
@@ -13,7 +13,8 @@ export class TestClock implements Clock {
 		this.offset += milliseconds
 	}
 
+	/** Stops at the next noon UTC, so that the hour of the run cannot change what a day holds. */
 	freeze(): void {
-		this.frozenAt ??= new Date()
+		this.frozenAt ??= new Date((Math.round(Date.now() / DAY) + 0.5) * DAY)
 	}
 }

@@ -56,7 +56,8 @@ export class TestServer extends World {
 	/** Moves the clock on, runs every timed job and waits for the events that follow. */
 	async passTime(milliseconds: number): Promise<void> {
 		this.clock.advance(milliseconds)
-		await this.platform.jobs.runAll()
+		// A vacuum changes nothing that a test can see, and takes longer than all the rest.
+		await this.platform.jobs.runAll({ except: 'tidy the embedded database' })
 		await this.platform.bus.settled()
 	}
 

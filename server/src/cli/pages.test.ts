@@ -1,9 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { expect, test } from 'vitest'
-import { newFolder } from '#test/backups'
+import { afterAll, expect, test } from 'vitest'
+import { newFolder, removeScratch } from '#test/backups'
 import { useServer } from '#test/use-server'
 import { serveApp } from './pages'
+
+afterAll(removeScratch)
 
 const builds = await newFolder()
 for (const page of ['app', 'game']) {

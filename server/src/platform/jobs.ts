@@ -2,7 +2,7 @@ import type { Log } from './log'
 
 /** Work on a timer. Every process runs every job, so each must be safe to run twice at once. */
 export class Jobs {
-	private readonly runners: (() => Promise<void>)[] = []
+	private readonly runners = new Map<string, () => Promise<void>>()
 	private readonly timers: NodeJS.Timeout[] = []
 	private readonly running = new Map<string, Promise<void>>()
 	private readonly stopping = new AbortController()
@@ -24,14 +24,14 @@ export class Jobs {
 			this.running.set(name, current)
 			return current
 		}
-		this.runners.push(run)
+		this.runners.set(name, run)
 		this.timers.push(setInterval(() => void run(), milliseconds).unref())
 	}
 
 	/** Runs each job once, from its start. */
-	async runAll(): Promise<void> {
+	async runAll({ except }: { except?: string } = {}): Promise<void> {
 		await Promise.all(this.running.values())
-		for (const run of this.runners) await run()
+		for (const [name, run] of this.runners) if (name !== except) await run()
 	}
 
 	async stop(): Promise<void> {

@@ -28,7 +28,12 @@ export async function useRig(): Promise<Rig> {
 	return {
 		postgres,
 		async storage(engine) {
-			const storage = await createStorage(engine === 'postgres' ? postgres.url : undefined)
+			const storage = await createStorage(
+				// Left without tables, so that processes which start together race to migrate it.
+				engine === 'postgres'
+					? { postgres: postgres.url, migrated: false }
+					: { postgres: '' },
+			)
 			storages.push(storage)
 			return storage.env
 		},

@@ -5,10 +5,17 @@ import { getMe } from '@rhythm/core/contract/accounts'
 import { checkRankings } from '@rhythm/core/contract/rebuild'
 import { readMigrationFiles } from 'drizzle-orm/migrator'
 import { create, extract } from 'tar'
-import { describe, expect, onTestFinished, test, vi } from 'vitest'
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest'
 import { NO_FAULTS } from '#flows/rebuild-rankings'
 import { giveAvatar } from '#test/avatars'
-import { backUp, blankTarget, contentsAt, contentsOf, newFolder } from '#test/backups'
+import {
+	backUp,
+	blankTarget,
+	contentsAt,
+	contentsOf,
+	newFolder,
+	removeScratch,
+} from '#test/backups'
 import { startCli } from '#test/cli'
 import { Client } from '#test/client'
 import { fillEveryTable } from '#test/lived-in-world'
@@ -19,6 +26,8 @@ import { useServer } from '#test/use-server'
 import { MIGRATIONS_FOLDER } from '../../../migrations-folder'
 import { sweepRankings } from '../operator/rankings'
 import { restoreBackup } from './restore'
+
+afterAll(removeScratch)
 
 const server = await useServer()
 const ada = await fillEveryTable(server)
@@ -56,6 +65,8 @@ test('the commands carry every row, file and key to a new server, owner-only', a
 	await vi.waitFor(async () => expect(await server.platform.media.scratchKeys()).toEqual([]))
 
 	const target = await blankTarget()
+	// On the embedded engine, the command also has to make the database.
+	await rm(target.env.DATA_DIR, { recursive: true })
 	expect(await startCli(['restore', file], target.env).ended).toMatchObject({ code: 0 })
 	expect(await contentsAt(target)).toEqual(original)
 	const restored = await serve(target)

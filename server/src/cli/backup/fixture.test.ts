@@ -11,9 +11,9 @@ import { getRankings, listPasses } from '@rhythm/core/contract/rankings'
 import { checkRankings } from '@rhythm/core/contract/rebuild'
 import { listModeratorActions, listReports } from '@rhythm/core/contract/reports'
 import { getTournament, listTournaments } from '@rhythm/core/contract/tournaments'
-import { expect, onTestFinished, test } from 'vitest'
+import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { NO_FAULTS } from '#flows/rebuild-rankings'
-import { blankTarget, contentsAt } from '#test/backups'
+import { blankTarget, contentsAt, removeScratch } from '#test/backups'
 import { textsOf } from '#test/chat'
 import { Client } from '#test/client'
 import { TestClock } from '#test/clock'
@@ -24,6 +24,8 @@ import { PASSWORD } from '#test/world'
 import product from '../../../../package.json' with { type: 'json' }
 import { sweepRankings } from '../operator/rankings'
 import { restoreBackup } from './restore'
+
+afterAll(removeScratch)
 
 const FIXTURES = join(import.meta.dirname, '../../../test/fixtures')
 const releases = readdirSync(FIXTURES)

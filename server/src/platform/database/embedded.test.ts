@@ -1,15 +1,11 @@
-import { fsyncSync, mkdtempSync, rmSync } from 'node:fs'
+import fs, { mkdtempSync, rmSync } from 'node:fs'
+import { syncBuiltinESMExports } from 'node:module'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { sql } from 'drizzle-orm'
-import { afterAll, expect, test, vi } from 'vitest'
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest'
 import { openPlatform } from '../platform'
 import { loadSettings } from '../settings'
-
-vi.mock('node:fs', async (importOriginal) => {
-	const fs = await importOriginal()
-	return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) }
-})
 
 const settings = loadSettings({ DATA_DIR: mkdtempSync(join(tmpdir(), 'rhythm-embedded-')) })
 const { db, jobs, close } = await openPlatform(settings)
@@ -20,6 +16,12 @@ afterAll(async () => {
 await db.rows(sql`create table churn as select generate_series(1, 20000) as step`)
 
 test('each commit is flushed to disk before it returns', async () => {
+	const fsyncSync = vi.spyOn(fs, 'fsyncSync')
+	syncBuiltinESMExports()
+	onTestFinished(() => {
+		fsyncSync.mockRestore()
+		syncBuiltinESMExports()
+	})
 	for (let commit = 0; commit < 3; commit++) {
 		fsyncSync.mockClear()
 		await db.rows(sql`insert into churn values (0)`)

@@ -6,7 +6,7 @@ import https from 'node:https'
 import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { afterAll, expect, test, vi } from 'vitest'
-import { newFolder } from '#test/backups'
+import { newFolder, removeScratch } from '#test/backups'
 import { say, startChat } from '#test/chat'
 import { Client } from '#test/client'
 import { ping } from '#test/friends'
@@ -15,6 +15,8 @@ import { packForm, smFile, zipOf } from '#test/pack-files'
 import { TestServer } from '#test/server'
 import { TestSocket } from '#test/socket'
 import { useServer } from '#test/use-server'
+
+afterAll(removeScratch)
 
 // nginx connects from 127.0.0.1, so the client takes another loopback address.
 const CLIENT = '127.0.0.2'
