@@ -5,7 +5,7 @@ import { hideMessage } from '../server/src/features/chat/messages'
 import { say, startChat, talker, textsOf } from '../server/test/chat'
 import { befriend, changeSettings } from '../server/test/friends'
 import type { TestServer } from '../server/test/server'
-import { holdAndChoose, onTab, shown } from './support/app'
+import { holdAndChoose, onTab, setOffline, shown } from './support/app'
 import { rowOf } from './support/friends'
 import { expect, test } from './support/test'
 
@@ -138,11 +138,11 @@ test('offline, the chat opens, sending is off and the draft stays', async ({ ope
 	const { ann, bo, id } = await twoFriends(server)
 	const app = await openApp(ann)
 	await expect(await openChat(app, id)).toContainText('Hello')
-	await app.context().setOffline(true)
+	await setOffline(app, true)
 	await shown(app, 'message-field').fill('Later')
 	await expect(shown(app, 'send-message')).toBeDisabled()
 
-	await app.context().setOffline(false)
+	await setOffline(app, false)
 	await app.reload()
 	await openChat(app, id)
 	await expect(shown(app, 'message-field')).toHaveValue('Later')

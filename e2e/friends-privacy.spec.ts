@@ -131,7 +131,9 @@ test('alerts follow the switches in Settings, which can send a test', async ({
 	await expect(app.getByText('Alerts arrive only while the app is open.')).toBeVisible()
 	await app.getByTestId('alert-favourites').click()
 	await expect(app.getByTestId('alert-favourites')).not.toBeChecked()
-	expect((await me.call(getMe)).alerts).toMatchObject({ favourites: false, friendRequests: true })
+	await expect
+		.poll(() => me.call(getMe))
+		.toMatchObject({ alerts: { favourites: false, friendRequests: true } })
 
 	await TestSocket.open(star)
 	await asker.call(requestFriend, { body: { playerId: me.id } })

@@ -4,7 +4,7 @@ import { listReports } from '@rhythm/core/contract/reports'
 import { openFeed } from '../server/test/feed'
 import { befriend, changeSettings } from '../server/test/friends'
 import { coverPng } from '../server/test/pack-files'
-import { chooseFile, shown } from './support/app'
+import { chooseFile, hold, shown } from './support/app'
 import { expect, test } from './support/test'
 
 const plays = (app: Page) => app.getByTestId(/^play-[\da-f]{8}/)
@@ -45,7 +45,7 @@ test('a play can be reported, and a block clears its player from the feed', asyn
 	const [me, cheat] = [await server.player(), await server.player()]
 	await (await server.game(cheat)).play(chart.id, 1_000_000)
 	const app = await openApp(me)
-	await plays(app).click({ delay: 700 })
+	await hold(plays(app))
 	await app.getByTestId('action-report-play').click()
 	await app.getByTestId('report-submit').click()
 	await expect(app.getByTestId('toast-success')).toBeVisible()
@@ -99,7 +99,7 @@ test('awards show on Home and on a visible profile', async ({ openApp, server })
 	await expect(app.getByTestId('award-play')).toContainText('910,000 on Song 1')
 
 	const other = await openApp(viewer)
-	await plays(other).click({ delay: 700 })
+	await hold(plays(other))
 	await other.getByTestId('action-profile').click()
 	await expect(other.getByTestId('profile-awards')).toContainText('First steps')
 	await expect(other.getByTestId('change-avatar')).toBeHidden()

@@ -3,7 +3,7 @@ import { say, startChat, talker } from '../server/test/chat'
 import { playerWithScore } from '../server/test/rankings'
 import { queuedOn, report, resolve } from '../server/test/reports'
 import { PASSWORD } from '../server/test/world'
-import { holdAndChoose, onTab, openSetting, shown } from './support/app'
+import { holdAndChoose, onTab, openSetting, setOffline, shown } from './support/app'
 import { expect, test } from './support/test'
 
 test('acceptance 11, reports: a reported message is refused a second time, reaches the queue, and can be hidden', async ({
@@ -58,9 +58,9 @@ test('a note survives closing the sheet and going offline, and has a limit', asy
 	await expect(app.getByTestId('report-sheet')).toBeHidden()
 
 	await holdAndChoose(row, 'report-user')
-	await app.context().setOffline(true)
+	await setOffline(app, true)
 	await expect(app.getByTestId('report-submit')).toBeDisabled()
-	await app.context().setOffline(false)
+	await setOffline(app, false)
 	await app.getByTestId('report-submit').click()
 	await expect(app.getByTestId('toast-success')).toBeVisible()
 	expect(await queuedOn(await server.moderator(), rival.id)).toMatchObject([

@@ -1,7 +1,8 @@
 import { Contenders } from '../server/test/contenders'
+import type { TestServer } from '../server/test/server'
+import { hold, isApi } from './support/app'
 import { chooseScope, expectNames, openRankings, rowOf } from './support/rankings'
 import { expect, test } from './support/test'
-import type { TestServer } from '../server/test/server'
 
 async function smallWorld(server: TestServer) {
 	const field = await Contenders.on(server)
@@ -68,7 +69,7 @@ test('rows, the docked row and the profile agree', async ({ openApp, server }) =
 	await expect(rowOf(app, 'Aiko').getByLabel('Friend')).toBeVisible()
 	await expect(rowOf(app, 'Tex').getByLabel('Friend')).toHaveCount(0)
 
-	await rowOf(app, 'Tex').click({ delay: 800 })
+	await hold(rowOf(app, 'Tex'))
 	await expect(app.getByTestId('action-request')).toBeVisible()
 	await app.getByTestId('action-sheet-close').click()
 	await rowOf(app, 'Tex').click()
@@ -109,10 +110,7 @@ test('every list already seen opens offline, after a restart', async ({ openApp,
 	await expectNames(app, ['Keys', 'Mel'])
 	await expect.poll(() => app.evaluate('JSON.stringify(localStorage)')).toMatch(/total\\+":2,/)
 
-	await app.route(
-		(url) => !url.pathname.startsWith('/app/'),
-		(route) => route.abort(),
-	)
+	await app.route(isApi, (route) => route.abort())
 	await app.reload()
 	await app.getByTestId('tab-rankings').click()
 	await expect(app.getByTestId('offline-strip')).toContainText('Offline, last updated')

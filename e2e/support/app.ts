@@ -14,14 +14,25 @@ export async function onTab(tab: Tab, opening: Promise<Page>): Promise<Page> {
 	return app
 }
 
+/** Holds until the menu opens: a busy page may hear a timed release before its own timer. */
 export async function hold(row: Locator): Promise<void> {
-	await row.click({ delay: 700 })
+	const app = row.page()
+	await row.hover()
+	await app.mouse.down()
+	await expect(app.getByTestId('action-sheet')).toBeVisible()
+	await app.mouse.up()
 }
 
 export async function holdAndChoose(row: Locator, action: string): Promise<void> {
 	await hold(row)
 	await row.page().getByTestId(`action-${action}`).click()
 	await expect(row.page().getByTestId('action-sheet')).toBeHidden()
+}
+
+/** The headless shell cuts requests without the event by which a browser tells of it. */
+export async function setOffline(app: Page, offline: boolean): Promise<void> {
+	await app.context().setOffline(offline)
+	await app.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`)
 }
 
 export async function openSetting(app: Page, setting: string): Promise<void> {

@@ -9,10 +9,11 @@ export const PHONE = {
 	timezoneId: 'UTC',
 } satisfies BrowserContextOptions
 
+// The headless shell comes first: a full browser spends a second of CPU on each new window.
+const PROGRAMS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
+
 function findChromium(): string {
-	const onPath = ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
-		which.sync(name, { nothrow: true }),
-	)
+	const onPath = PROGRAMS.map((name) => which.sync(name, { nothrow: true }))
 	const found = [process.env.CHROMIUM, ...onPath].find(Boolean)
 	if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its path.')
 	return found

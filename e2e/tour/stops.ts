@@ -1,4 +1,4 @@
-import { hold, holdAndChoose } from '../support/app'
+import { hold, holdAndChoose, setOffline } from '../support/app'
 import type { Guide } from './guide'
 import type { TourWorld } from './world'
 
@@ -109,7 +109,7 @@ async function tourModeration(guide: Guide): Promise<void> {
 
 async function tourOffline(guide: Guide): Promise<void> {
 	await guide.openTab('home')
-	await guide.app.context().setOffline(true)
+	await setOffline(guide.app, true)
 	await guide.visit('Rankings/offline', ['tab-rankings'], 'offline-strip')
 }
 
