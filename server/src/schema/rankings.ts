@@ -46,8 +46,10 @@ export const ratings = pgTable(
 		avatarKey: text(),
 		profileVisibility: text({ enum: VISIBILITIES }).notNull(),
 	},
-	({ playerId, board, country, region, shortfall, reachedAt }) => [
+	({ playerId, board, country, region, rating, shortfall, reachedAt }) => [
 		primaryKey({ columns: [playerId, board] }),
+		// Friends' ratings are read, and compared with a play's, without visiting the table.
+		index('ratings_player').on(playerId, board, rating),
 		index('ratings_world')
 			.on(board, shortfall, reachedAt, playerId)
 			.where(sql`listed`),

@@ -19,23 +19,28 @@ type Playing = NonNullable<PlayerStatus['playing']>
 type LastPlay = NonNullable<Playing['lastPlay']>
 type StoredPlaying = Omit<Playing, 'lastPlay'> & { lastPlay?: Omit<LastPlay, 'grade'> }
 
-/** What `readSubjects` selects, in its order. */
+/**
+ * What `readSubjects` selects, one a line, with null as an empty one. That takes the database half
+ * the time of JSON. No name holds a line break, and the JSON parts escape theirs.
+ */
 type Facts = [
-	displayName: string,
-	avatarKey: string | null,
+	avatarKey: string,
 	place: string,
 	profileVisibility: Visibility,
 	onlineVisibility: Visibility,
-	appearOffline: boolean,
-	shareArcade: boolean | null,
-	ratingSteps: number | null,
-	online: boolean | null,
-	lastSeenAt: string | null,
-	playing: StoredPlaying | null,
-	arcade: PlayerStatus['arcade'] | null,
+	appearOffline: Flag,
+	shareArcade: Flag,
+	ratingSteps: string,
+	online: Flag,
+	lastSeenAt: string,
+	playingJson: string,
+	arcadeJson: string,
+	displayName: string,
 ]
+type Flag = 't' | 'f' | ''
 
-function toPlaying({ lastPlay, ...game }: StoredPlaying): Playing {
+function toPlaying(json: string): Playing {
+	const { lastPlay, ...game } = JSON.parse(json) as StoredPlaying
 	// A hidden pack's chart has no name to show.
 	return lastPlay?.chart
 		? { ...game, lastPlay: { ...lastPlay, grade: gradeOf(lastPlay.score) } }
@@ -46,10 +51,14 @@ function toUtc(time: string): string {
 	return new Date(time).toISOString()
 }
 
+function toArcade(json: string): PlayerStatus['arcade'] {
+	const arcade = JSON.parse(json) as NonNullable<PlayerStatus['arcade']>
+	return { ...arcade, playedAt: toUtc(arcade.playedAt) }
+}
+
 /** Depends on nothing but its arguments, so equal facts always mean an equal subject. */
 export function parseSubject(playerId: string, facts: string): Subject {
 	const [
-		displayName,
 		avatarKey,
 		place,
 		profileVisibility,
@@ -59,22 +68,23 @@ export function parseSubject(playerId: string, facts: string): Subject {
 		ratingSteps,
 		online,
 		lastSeenAt,
-		playing,
-		arcade,
-	] = JSON.parse(facts) as Facts
+		playingJson,
+		arcadeJson,
+		displayName,
+	] = facts.split('\n') as Facts
 	return {
-		player: toCard({ playerId, displayName, avatarKey }),
-		rating: ratingSteps === null ? null : ratingOfSteps(ratingSteps),
+		player: toCard({ playerId, displayName, avatarKey: avatarKey || null }),
+		rating: ratingSteps ? ratingOfSteps(Number(ratingSteps)) : null,
 		place,
 		profileVisibility,
 		onlineVisibility,
-		appearOffline,
-		shareArcade,
+		appearOffline: appearOffline === 't',
+		shareArcade: shareArcade === 't',
 		status: {
-			online: online ?? false,
+			online: online === 't',
 			lastSeenAt: lastSeenAt ? toUtc(lastSeenAt) : undefined,
-			playing: playing ? toPlaying(playing) : undefined,
-			arcade: arcade ? { ...arcade, playedAt: toUtc(arcade.playedAt) } : undefined,
+			playing: playingJson ? toPlaying(playingJson) : undefined,
+			arcade: arcadeJson ? toArcade(arcadeJson) : undefined,
 		},
 	}
 }

@@ -30,7 +30,7 @@ const PLAYING = sql`
 
 const FRIEND_IDS = sql.raw(`(
 	select string_agg(other_id::text, ',') from friendships f
-	where f.player_id = users.id and f.status = 'accepted')`)
+	where f.player_id = profiles.player_id and f.status = 'accepted')`)
 
 /**
  * One statement, so that a status, the settings that guard it and the friends who may get it are
@@ -43,26 +43,27 @@ export function readSubjects(
 	{ withFriends = false } = {},
 ): Promise<SubjectRow[]> {
 	const onlineSince = before(now, ONLINE_WINDOW_MS)
+	const playing = sql`case when last_seen_at > ${onlineSince} then (
+		select ${PLAYING} from game_sessions g join devices on devices.id = g.device_id
+		where g.player_id = profiles.player_id and g.last_heard_at > ${onlineSince} and g.idle_at > ${now}
+		order by g.chart_id is null, g.started_at desc, g.id limit 1
+	) end`
+	const arcade = sql`case when arcade_played_at > ${before(now, ARCADE_WINDOW_MS)} then (
+		select json_build_object('id', id, 'name', name, 'playedAt', arcade_played_at)
+		from arcades where arcades.id = presence.arcade_id
+	) end`
 	return db.rows(sql`
-		select users.id as "playerId", ${withFriends ? FRIEND_IDS : sql`null`} as "friendIds",
-			json_build_array(
-				display_name, avatar_key, country || region,
-				profile_visibility, online_visibility, appear_offline, share_arcade,
-				(select rating from ratings where ratings.player_id = users.id and board = 0),
-				last_seen_at > ${onlineSince}, last_seen_at,
-				case when last_seen_at > ${onlineSince} then (
-					select ${PLAYING} from game_sessions g join devices on devices.id = g.device_id
-					where g.player_id = users.id and g.last_heard_at > ${onlineSince} and g.idle_at > ${now}
-					order by g.chart_id is null, g.started_at desc, g.id limit 1
-				) end,
-				case when arcade_played_at > ${before(now, ARCADE_WINDOW_MS)} then (
-					select json_build_object('id', id, 'name', name, 'playedAt', arcade_played_at)
-					from arcades where arcades.id = presence.arcade_id
-				) end
-			)::text as facts
-		from users join profiles on profiles.player_id = users.id
-			left join presence on presence.player_id = users.id
-		where users.id = any(${idList(playerIds)}) and users.status = 'active'`)
+		select player_id as "playerId", ${withFriends ? FRIEND_IDS : sql`null`} as "friendIds",
+			concat(
+				avatar_key, '\n', country, region, '\n', profile_visibility, '\n', online_visibility, '\n',
+				appear_offline, '\n', share_arcade, '\n',
+				(select rating from ratings where ratings.player_id = profiles.player_id and board = 0), '\n',
+				last_seen_at > ${onlineSince}, '\n', last_seen_at, '\n',
+				${playing}, '\n', ${arcade}, '\n', display_name
+			) as facts
+		from profiles left join presence using (player_id)
+		where player_id = any(${idList(playerIds)})
+			and not exists (select from users where id = player_id and status = 'suspended')`)
 }
 
 /** `friendIds` is empty unless it is asked for. */

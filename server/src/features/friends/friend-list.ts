@@ -9,11 +9,11 @@ import { parseSubject } from '#visibility/subject'
 import { readSubjects, type SubjectRow } from '#visibility/subjects'
 
 const GROUPS = ['favourites', 'others', 'incoming', 'outgoing'] as const
-type Ties = Record<(typeof GROUPS)[number], string[]>
+type Ties = Record<(typeof GROUPS)[number], string | null>
 
 /** Ids come joined by commas, which is far quicker to read than a row or an array item each. */
-async function loadTiesOf(db: Db, viewerIds: readonly string[]): Promise<Ties[]> {
-	const rows = await db.rows<Record<keyof Ties, string | null>>(sql`
+function loadTiesOf(db: Db, viewerIds: readonly string[]): Promise<Ties[]> {
+	return db.rows(sql`
 		select ties.* from unnest(${idList(viewerIds)}) with ordinality as viewer (id, position),
 		lateral (
 			select
@@ -26,30 +26,45 @@ async function loadTiesOf(db: Db, viewerIds: readonly string[]): Promise<Ties[]>
 			from friendships where player_id = viewer.id
 		) ties
 		order by position`)
-	return rows.map(
-		(row) =>
-			Object.fromEntries(
-				GROUPS.map((group) => [group, row[group]?.split(',') ?? []]),
-			) as Ties,
-	)
 }
 
 interface Row {
 	friend: Friend
-	json: string
+	/** Its JSON after a comma. Joining bytes takes a tenth of the time of joining and encoding text. */
+	bytes: Buffer
 }
 
 function toRow(friend: Friend): Row {
-	return { friend, json: JSON.stringify(friend) }
+	return { friend, bytes: Buffer.from(`,${JSON.stringify(friend)}`) }
+}
+
+/** Stays empty for a suspended player. */
+interface Slot {
+	row: Row | undefined
+}
+
+function rowsIn(slots: Slot[]): Row[] {
+	return slots.map(({ row }) => row).filter((row) => row !== undefined)
 }
 
 function asFavourite({ friend }: Row): Row {
 	return toRow({ ...friend, favourite: true })
 }
 
-function asRequests(rows: Row[]): string {
-	const requests: FriendList['incoming'] = rows.map(({ friend: { player } }) => ({ player }))
-	return JSON.stringify(requests)
+function asRequests(rows: Row[]): FriendList['incoming'] {
+	return rows.map(({ friend: { player } }) => ({ player }))
+}
+
+function listJson(friends: Row[], incoming: Row[], outgoing: Row[]): Buffer {
+	const requests = JSON.stringify({
+		incoming: asRequests(incoming),
+		outgoing: asRequests(outgoing),
+	})
+	return Buffer.concat([
+		Buffer.from('{"friends":['),
+		...friends.map(({ bytes }, index) => (index > 0 ? bytes : bytes.subarray(1))),
+		Buffer.from(`],${requests.slice(1)}`),
+	])
 }
 
 /**
@@ -62,22 +77,25 @@ export class FriendLists {
 
 	constructor(private readonly db: Db) {}
 
-	async load(viewerIds: readonly string[], now: Date): Promise<string[]> {
-		const allTies = await loadTiesOf(this.db, viewerIds)
-		const everyone = new Set<string>()
-		for (const ids of allTies.flatMap((ties) => Object.values(ties)))
-			for (const id of ids) everyone.add(id)
-		const rows = new Map<string, Row>()
-		for (const read of await readSubjects(this.db, [...everyone], now))
-			rows.set(read.playerId, this.rowOf(read))
-		const rowsOf = (ids: string[]): Row[] =>
-			ids.map((id) => rows.get(id)).filter((row) => row !== undefined)
+	async load(viewerIds: readonly string[], now: Date): Promise<Buffer[]> {
+		// Each id is looked up once, as that is most of the work.
+		const slots = new Map<string, Slot>()
+		const slotOf = (id: string): Slot => {
+			let slot = slots.get(id)
+			if (!slot) slots.set(id, (slot = { row: undefined }))
+			return slot
+		}
+		const lists = (await loadTiesOf(this.db, viewerIds)).map((ties) =>
+			GROUPS.map((group) => ties[group]?.split(',').map(slotOf) ?? []),
+		)
+		for (const read of await readSubjects(this.db, [...slots.keys()], now))
+			slotOf(read.playerId).row = this.rowOf(read)
 
-		return allTies.map(({ favourites, others, incoming, outgoing }) => {
-			const friends = [...rowsOf(favourites).map(asFavourite), ...rowsOf(others)]
-				.sort((a, b) => compareFriends(a.friend, b.friend))
-				.map(({ json }) => json)
-			return `{"friends":[${friends.join()}],"incoming":${asRequests(rowsOf(incoming))},"outgoing":${asRequests(rowsOf(outgoing))}}`
+		return lists.map((groups) => {
+			const [favourites = [], others = [], incoming = [], outgoing = []] = groups.map(rowsIn)
+			const friends = favourites.map(asFavourite).concat(others)
+			friends.sort((a, b) => compareFriends(a.friend, b.friend))
+			return listJson(friends, incoming, outgoing)
 		})
 	}
 

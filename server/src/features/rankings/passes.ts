@@ -1,5 +1,5 @@
 import type { Pass } from '@rhythm/core/contract/rankings'
-import { and, eq, inArray, lt, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm'
 import { before, DAY } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
 import { records } from '#platform/database/records'
@@ -7,7 +7,7 @@ import { sweepRows } from '#platform/database/sweep'
 import { passes } from '#schema/rankings'
 import { type CardRow, toCard } from '#visibility/cards'
 import { maySeeStatus, type Privacy } from '#visibility/rules'
-import { boardAt } from './boards'
+import { boardAt, BOARDS } from './boards'
 import { friendPassed } from './events'
 import type { Rise } from './write-ratings'
 
@@ -31,22 +31,31 @@ const RISE_TYPES = {
 	oldReachedAt: 'timestamptz',
 }
 
+/** An array of the aggregate on each board, so that one look-up a friend serves them all. */
+function byBoard(aggregate: string): SQL {
+	return sql.raw(
+		`array[${BOARDS.map((_, board) => `${aggregate} filter (where board = ${board})`).join()}]`,
+	)
+}
+
 /** The friends that plays took their players past, and who may know that those are playing. */
 export async function findPassed(db: Db, rises: Rise[]): Promise<Passed[]> {
 	const rows = await db.rows<Passed & Privacy>(sql`
 		select passed.player_id as "playerId", passer.player_id as "passerId", board, ${PASSER_PRIVACY}
 		from (
-			select theirs.player_id, rise.player_id as passer_id, min(board) as board
-			from ${records('rise', rises, RISE_TYPES)}, lateral (
-				select player_id from ratings
-				where player_id = any(array(
-						select other_id from friendships where player_id = rise.player_id and status = 'accepted'
-					))
-					and board = rise.board and rating < rise.rating and listed
-					and (-rating, reached_at, player_id) < (-old_rating, old_reached_at, rise.player_id)
-				offset 0
-			) as theirs
-			group by 1, 2
+			select player_id as passer_id, ${byBoard('max(rating)')} as ratings,
+				${byBoard('min(old_rating)')} as old_ratings, ${byBoard('min(old_reached_at)')} as old_times,
+				min(old_rating) as lowest, max(rating) as highest
+			from ${records('rise', rises, RISE_TYPES)} group by player_id
+		) as risen, lateral (
+			select player_id, min(board) as board from ratings
+			where player_id = any(array(
+					select other_id from friendships where player_id = passer_id and status = 'accepted'
+				))
+				and rating between lowest and highest
+				and rating < risen.ratings[board + 1] and rating >= old_ratings[board + 1] and listed
+				and (rating > old_ratings[board + 1] or (reached_at, player_id) < (old_times[board + 1], passer_id))
+			group by player_id
 		) as passed, lateral (select * from profiles where player_id = passer_id limit 1) as passer`)
 	return rows.filter((privacy) => maySeeStatus(privacy, 'friend'))
 }

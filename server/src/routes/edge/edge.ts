@@ -23,7 +23,11 @@ export type Call<R extends Route> = ParsedInput<R> & {
 
 /** A handler may answer with JSON that it has already serialised, or send the reply itself. */
 type Handled<R extends Route> =
-	ServedAnswer<R> | string | FastifyReply | (undefined extends ServedAnswer<R> ? void : never)
+	| ServedAnswer<R>
+	| string
+	| Buffer
+	| FastifyReply
+	| (undefined extends ServedAnswer<R> ? void : never)
 
 export interface RouteLimits {
 	/** Calls a minute from one caller, or from one address on an open route. */
