@@ -499,6 +499,7 @@ CREATE INDEX "plays_newest" ON "plays" USING btree ("played_at","id");--> statem
 CREATE INDEX "progress_listed" ON "progress" USING btree ("player_id","xp");--> statement-breakpoint
 CREATE INDEX "presence_present" ON "presence" USING btree ("last_seen_at") WHERE phase <> 'left';--> statement-breakpoint
 CREATE INDEX "presence_at_arcade" ON "presence" USING btree ("arcade_played_at") WHERE arcade_played_at is not null;--> statement-breakpoint
+CREATE INDEX "ratings_player" ON "ratings" USING btree ("player_id","board","rating");--> statement-breakpoint
 CREATE INDEX "ratings_world" ON "ratings" USING btree ("board","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "ratings_country" ON "ratings" USING btree ("board","country","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "ratings_region" ON "ratings" USING btree ("board","country","region","shortfall","reached_at","player_id") WHERE listed;--> statement-breakpoint
