@@ -1,5 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
+import axe from 'axe-core'
+import type { Player } from '../server/test/world'
 import { expect, test } from './support/test'
 import { Guide } from './tour/guide'
 import { screensAndSheets } from './tour/registered'
@@ -9,6 +10,15 @@ import { fillWorld } from './tour/world'
 const nextPaint = () =>
 	new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
 
+async function runAxe(tags: string[]) {
+	const { violations } = await window.axe.run({
+		runOnly: tags,
+		rules: { 'color-contrast-enhanced': { enabled: false } },
+		resultTypes: ['violations'],
+	})
+	return violations
+}
+
 /** The themes differ in colour alone, so the light one needs only the rules about colour. */
 async function violationsOn(app: Page) {
 	const found = []
@@ -16,12 +26,7 @@ async function violationsOn(app: Page) {
 		await app.emulateMedia({ colorScheme })
 		await app.evaluate(nextPaint)
 		const rules = colorScheme === 'dark' ? ['wcag2a', 'wcag2aa'] : ['cat.color']
-		const { violations } = await new AxeBuilder({ page: app })
-			.setLegacyMode()
-			.options({ resultTypes: ['violations'] })
-			.withTags(rules)
-			.disableRules('color-contrast-enhanced')
-			.analyze()
+		const violations = await app.evaluate(runAxe, rules)
 		for (const { id, nodes } of violations)
 			found.push(...nodes.map(({ html }) => `${colorScheme}, ${id}: ${html}`))
 	}
@@ -36,9 +41,16 @@ test('no screen or sheet breaks a WCAG AA rule, dark or light', async ({ openApp
 		expect.soft(await violationsOn(app), stop).toEqual([])
 	}
 
-	await tourWelcome(new Guide(await openApp(), scan))
+	async function guideFor(player?: Player) {
+		const app = await openApp(player)
+		// Once for the page, since loading axe costs more than a scan.
+		await app.evaluate(axe.source)
+		return new Guide(app, scan)
+	}
+
+	await tourWelcome(await guideFor())
 	const world = await fillWorld(server)
-	const guide = new Guide(await openApp(world.me), scan)
+	const guide = await guideFor(world.me)
 	for (const leg of SIGNED_IN_LEGS) await leg(guide, world)
 
 	expect([...visited].sort()).toEqual(screensAndSheets())

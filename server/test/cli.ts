@@ -1,8 +1,13 @@
 import { type ChildProcess, execFile } from 'node:child_process'
 import { fileURLToPath } from 'node:url'
 
-/** The bundle, which starts far sooner than the source. `build-cli.ts` keeps it up to date. */
-export const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url))
+const BUNDLE = fileURLToPath(new URL('../../dist/cli.js', import.meta.url))
+
+/**
+ * Node's arguments. The bundle, which `build-cli.ts` keeps up to date, starts sooner than the
+ * source, and a process that lives for seconds gains nothing from optimising PGlite's WebAssembly.
+ */
+export const CLI = ['--liftoff-only', BUNDLE]
 
 export interface CliRun {
 	process: ChildProcess
@@ -13,7 +18,7 @@ export interface CliRun {
 export function startCli(args: string[], env: Record<string, string>): CliRun {
 	let started!: ChildProcess
 	const ended: CliRun['ended'] = new Promise((resolve) => {
-		started = execFile(process.execPath, [CLI, ...args], { env }, (_, stdout, stderr) =>
+		started = execFile(process.execPath, [...CLI, ...args], { env }, (_, stdout, stderr) =>
 			resolve({ code: started.exitCode, stdout, stderr }),
 		)
 	})

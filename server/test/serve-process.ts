@@ -25,7 +25,7 @@ export class ServeProcess extends World {
 
 	static async start(settings: Record<string, string>): Promise<ServeProcess> {
 		const env = { PORT: '0', FLOOD_LIMITS: 'off', ...SECRETS, ...settings }
-		const child = spawn(process.execPath, [CLI, 'serve'], { env })
+		const child = spawn(process.execPath, [...CLI, 'serve'], { env })
 		const exited = new Promise<number | null>((resolve) => child.on('close', resolve))
 		const output: string[] = []
 		for (const stream of [child.stdout, child.stderr])
