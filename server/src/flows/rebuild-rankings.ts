@@ -67,14 +67,14 @@ export async function buildAll(tx: Tx, onProgress: (players: number) => void): P
 	// If it was ever vacuumed, the planner would take it to stay empty, and scan it for each row.
 	await tx.execute('truncate ratings')
 	const inOrder = [derivedXp, derivedAwards, derivedArcadeBests, derivedBests, derivedRatings]
-	for (let after = LOWEST_ID, done = 0; after !== HIGHEST_ID;) {
+	for (let after = LOWEST_ID, done = 0; after !== HIGHEST_ID; done += PLAYERS_PER_BUILD) {
 		const range = await nextRange(tx, 'users', after, PLAYERS_PER_BUILD)
+		if (done > 0 && range.upTo !== HIGHEST_ID) onProgress(done)
 		for (const derived of inOrder)
 			await addWantedRows(
 				tx,
 				derived((column) => isWithin(column, range)),
 			)
-		onProgress((done += PLAYERS_PER_BUILD))
 		after = range.upTo
 	}
 	for (const board of BOARDS.keys()) await mendCounters(tx, rankCounters(board))

@@ -15,7 +15,9 @@ export function batched<Key, Value>(
 
 	function start(keys: readonly Key[]): Promise<Value[]> {
 		const values = load(keys)
-		const ended = Promise.allSettled([values]).then(() => running.delete(ended))
+		const ended: Promise<unknown> = Promise.allSettled([values]).then(() =>
+			running.delete(ended),
+		)
 		running.add(ended)
 		return values
 	}

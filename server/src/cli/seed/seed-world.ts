@@ -49,7 +49,7 @@ async function refuseUnlessEmpty(db: Db): Promise<void> {
 async function fill(tx: Tx, now: Date, options: SeedOptions): Promise<SeededWorld> {
 	const { players: total, signedIn = 2000, friendsEach = 200, rich = false, seed = 1 } = options
 	const report = (what: string, done: number): void =>
-		options.onProgress?.(`${what} ${Math.min(done, total).toLocaleString('en')} players`)
+		options.onProgress?.(`${what} ${done.toLocaleString('en')} players`)
 	const random = new Random(seed)
 	const names = new Names(random)
 	const since = before(now, WORLD_AGE)
@@ -76,6 +76,7 @@ async function fill(tx: Tx, now: Date, options: SeedOptions): Promise<SeededWorl
 
 	await tx.execute('analyze users, profiles, plays, charts, songs, packs')
 	await buildAll(tx, (done) => report('Ranked', done))
+	report('Ranked', total)
 	if (rich) await seedHistory(tx, random, now)
 	options.onProgress?.('Building the indexes')
 	return { players: await signIn(tx, first, now), charts }
