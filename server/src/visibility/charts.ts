@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
 import { mediaUrl } from '#platform/media-url'
+import { notFound } from '#platform/refusal'
 
 export type TitledChartRow = Omit<TitledChart, 'coverUrl'> & { coverKey: string | null }
 
@@ -36,4 +37,10 @@ export async function loadTitledCharts(
 		select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
 		where charts.id = any(${idList(ids)}) and ${NAMED_BY_SCORES}`)
 	return new Map(rows.map((row) => [row.id, toTitledChart(row)]))
+}
+
+export async function requireTitledChart(db: Db, chartId: string): Promise<TitledChart> {
+	const chart = (await loadTitledCharts(db, [chartId])).get(chartId)
+	if (!chart) throw notFound('chart')
+	return chart
 }

@@ -7,9 +7,8 @@ import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { HIGHEST_ID } from '#platform/database/id-range'
-import { notFound } from '#platform/refusal'
 import { CARD_COLUMNS, type CardRow, DELETED_PLAYER, toCard } from '#visibility/cards'
-import { loadTitledCharts } from '#visibility/charts'
+import { loadTitledCharts, requireTitledChart } from '#visibility/charts'
 import { maySeeProfile, type Privacy, type Relation } from '#visibility/rules'
 import { relationOf } from '#visibility/sights'
 import { requireArcade } from './require-arcade'
@@ -79,8 +78,7 @@ export async function loadBoard(
 	viewerId: string,
 	{ id: arcadeId, chartId }: ParsedInput<typeof getArcadeBoard>['params'],
 ): Promise<ServedAnswer<typeof getArcadeBoard>> {
-	const chart = (await loadTitledCharts(db, [chartId])).get(chartId)
-	if (!chart) throw notFound('chart')
+	const chart = await requireTitledChart(db, chartId)
 	const found = await loadScores(
 		db,
 		viewerId,

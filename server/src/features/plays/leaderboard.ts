@@ -4,10 +4,9 @@ import { sql } from 'drizzle-orm'
 import { LRUCache } from 'lru-cache'
 import { type Db, only } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
-import { notFound } from '#platform/refusal'
 import { BEST_SCORE_COLUMNS, type BestScoreRow, toBestScore } from '#visibility/best-scores'
 import { DELETED_PLAYER, LISTED_COLUMNS, type ListedRow, toListed } from '#visibility/cards'
-import { loadTitledCharts } from '#visibility/charts'
+import { requireTitledChart } from '#visibility/charts'
 import { BUCKET } from './score-counts'
 
 const TOP = sql.raw('100')
@@ -77,8 +76,7 @@ export function createLeaderboardReader({ db, clock }: Platform): (ask: Ask) => 
 	})
 
 	return async (ask) => {
-		const chart = (await loadTitledCharts(db, [ask.chartId])).get(ask.chartId)
-		if (!chart) throw notFound('chart')
+		const chart = await requireTitledChart(db, ask.chartId)
 		const key = `${ask.chartId} ${ask.padOnly}`
 		const now = clock.now().getTime()
 		let top = kept.get(key)
