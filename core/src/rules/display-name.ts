@@ -1,8 +1,8 @@
 import { characterCount, foldText } from './text'
 
 export const DELETED_PLAYER_NAME = 'Deleted player'
-export const MIN_NAME_LENGTH = 3
-export const MAX_NAME_LENGTH = 20
+const MIN_NAME_LENGTH = 3
+const MAX_NAME_LENGTH = 20
 
 export type NameProblem = 'name_length' | 'name_characters' | 'name_reserved'
 

@@ -20,6 +20,8 @@ export function usePackCover(id: string, url: string): string | undefined {
 		queryKey: [getPackCover.path, { id, url }],
 		staleTime: Infinity,
 		queryFn: ({ signal }) =>
-			call(getPackCover, { params: { id } }, { signal, responseType: 'blob' }).then(toDataUri),
+			call(getPackCover, { params: { id } }, { signal, responseType: 'blob' }).then(
+				toDataUri,
+			),
 	}).data
 }
