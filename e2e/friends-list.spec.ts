@@ -238,3 +238,21 @@ test('a stranger in a ranking is compared with, and asked', async ({ openApp, se
 	await star.call(updateMe, { body: { profileVisibility: 'friends' } })
 	await expect(app.getByText('You can compare only with players')).toBeVisible()
 })
+
+test('a long list under another screen mounts no more rows', async ({ openApp, server }) => {
+	const me = await server.player()
+	for (let count = 0; count < 40; count++) await befriend(me, await server.player())
+	const [online, asker] = [await server.player(), await server.player()]
+	await befriend(me, online)
+	await TestSocket.open(online)
+	await asker.call(requestFriend, { body: { playerId: me.id } })
+	const app = await onTab('friends', openApp(me))
+	await expect(rowOf(app, online)).toBeVisible()
+
+	await app.getByTestId('open-requests').click()
+	await expect(shown(app, `incoming-${asker.id}`)).toBeVisible()
+	await app.emulateMedia({ colorScheme: 'light' })
+	await app.context().setOffline(true)
+	await expect(app.getByTestId('offline-strip')).toBeVisible()
+	expect(await app.getByTestId(/^friend-[\da-f]{8}/).count()).toBeLessThan(25)
+})

@@ -63,6 +63,15 @@ body {
 	}
 }
 
+/*
+ * A covered screen keeps its size, as on a phone. With `display: none` its list would measure every
+ * row as empty, and go on mounting rows to fill the screen until React gave up.
+ */
+[aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}
+
 * {
 	scrollbar-width: none;
 }
