@@ -7,7 +7,7 @@ type TestID = string | RegExp
 export class Guide {
 	constructor(
 		readonly app: Page,
-		private readonly inspect: (app: Page, stop: string) => Promise<void>,
+		private readonly inspect: (app: Page, stop: string, landmark: Locator) => Promise<void>,
 	) {}
 
 	/** The first on the open tab: the other tabs lie behind it, hidden from assistive tools. */
@@ -34,7 +34,7 @@ export class Guide {
 		await this.tap(...taps)
 		await expect(this.find(landmark)).toBeVisible()
 		await expect(this.find('skeleton')).toHaveCount(0)
-		await this.inspect(this.app, stop)
+		await this.inspect(this.app, stop, this.find(landmark))
 	}
 
 	/** Visits a screen, and returns to the one before. */

@@ -6,9 +6,8 @@ import { say, startGroup, talker } from '../../server/test/chat'
 import { befriend, changeSettings } from '../../server/test/friends'
 import { pendingPack } from '../../server/test/packs'
 import { report } from '../../server/test/reports'
-import type { TestServer } from '../../server/test/server'
 import { TestTournament } from '../../server/test/tournaments'
-import type { Player } from '../../server/test/world'
+import type { Player, World } from '../../server/test/world'
 
 export interface TourWorld {
 	me: Player
@@ -16,18 +15,27 @@ export interface TourWorld {
 	signInCode: string
 }
 
+/** Parts of a world that is already filled, to use in place of new ones. */
+interface Existing {
+	me?: Player
+	/** Five pad charts. */
+	chartIds?: string[]
+	arcadeId?: string
+}
+
 /** A moderator with something to see on every screen. */
-export async function fillWorld(server: TestServer): Promise<TourWorld> {
-	const me = await server.moderator()
+export async function fillWorld(server: World, existing: Existing = {}): Promise<TourWorld> {
+	const me = existing.me ?? (await server.moderator())
 	const [friend, other] = [await talker(server, 'Ada'), await talker(server, 'Bo Rival')]
 	const stranger = await server.player({ displayName: 'Kit' })
 	await befriend(me, friend, other)
 	await stranger.call(requestFriend, { body: { playerId: me.id } })
 	await changeSettings(friend, { shareArcade: true })
 
-	const chartIds = (await server.charts(6, 8, 10, 12, 15)).map(({ id }) => id)
+	const chartIds =
+		existing.chartIds ?? (await server.charts(6, 8, 10, 12, 15)).map(({ id }) => id)
 	const cup = await TestTournament.inQualifiers(server, chartIds.slice(0, 2), [me, friend, other])
-	const arcadeId = await server.arcade()
+	const arcadeId = existing.arcadeId ?? (await server.arcade())
 	await server.operator.call(createArcadeEvent, {
 		params: { id: arcadeId },
 		body: { title: 'Free play', startsAt: new Date(Date.now() + DAY).toISOString() },
