@@ -2,7 +2,7 @@ import type { OwnStanding } from '@rhythm/core/contract/rankings'
 import { BESTS_TO_RANK } from '@rhythm/core/rules/rating'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Text, XStack } from '@/components/common'
+import { RowText, XStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { Movement } from './movement'
 
@@ -30,8 +30,8 @@ export function Standing({ me, total }: StandingProps): ReactElement {
 		const counts = { done: me.bestCount, needed: BESTS_TO_RANK }
 		return (
 			<>
-				<Text variant='strong'>{t('rankings.own.unranked', counts)}</Text>
-				<Text variant='quiet'>{t('rankings.own.progress', counts)}</Text>
+				<RowText variant='strong'>{t('rankings.own.unranked', counts)}</RowText>
+				<RowText variant='quiet'>{t('rankings.own.progress', counts)}</RowText>
 			</>
 		)
 	}
@@ -39,28 +39,28 @@ export function Standing({ me, total }: StandingProps): ReactElement {
 	if (me.rank === null || me.topPercent === null) {
 		return (
 			<>
-				<Text variant='strong'>{t('rankings.own.elsewhere')}</Text>
-				<Text variant='quiet'>{t('rankings.own.rating', { rating })}</Text>
+				<RowText variant='strong'>{t('rankings.own.elsewhere')}</RowText>
+				<RowText variant='quiet'>{t('rankings.own.rating', { rating })}</RowText>
 			</>
 		)
 	}
 	return (
 		<>
 			<XStack columnGap='$xs' flexWrap='wrap' alignItems='baseline'>
-				<Text testID='own-rank' variant='title' color='$primary'>
+				<RowText testID='own-rank' variant='title' tone='primary'>
 					{t('rankings.rank', { rank: format.number(me.rank) })}
-				</Text>
-				<Text variant='quiet'>
+				</RowText>
+				<RowText variant='quiet'>
 					{t('rankings.ofTotal', { total: format.number(total) })}
-				</Text>
+				</RowText>
 				<Movement places={me.movement} />
 			</XStack>
-			<Text variant='label'>
+			<RowText variant='label'>
 				{rating} · {t('rankings.own.top', { percent: format.percent(me.topPercent / 100) })}
-			</Text>
-			<Text testID='own-gap' variant='caption'>
+			</RowText>
+			<RowText testID='own-gap' variant='caption'>
 				{gap}
-			</Text>
+			</RowText>
 		</>
 	)
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { RowText } from '@/components/common'
 import { ARTWORK_INK } from '@/configs/styling/artwork'
-import { FONT_SIZE } from '@/configs/styling/fonts'
+import { FONT_SIZE, LINE_HEIGHT } from '@/configs/styling/fonts'
 import { PALETTES } from '@/configs/styling/palettes'
 import { PICTURE_SIZE, RADIUS } from '@/configs/styling/tokens'
 import { useFormat } from '@/locales/format'
@@ -50,7 +50,12 @@ export function RankFigure({ rank }: { rank: number }): ReactElement {
 	const backgroundColor = PALETTES.dark[medal]
 	return (
 		<View testID='medal' style={[styles.disc, { backgroundColor }]}>
-			<RowText testID='rank' variant='strong' style={styles.ink}>
+			<RowText
+				testID='rank'
+				variant='strong'
+				maxFontSizeMultiplier={PICTURE_SIZE.xs / LINE_HEIGHT.md}
+				style={styles.ink}
+			>
 				{rank}
 			</RowText>
 		</View>

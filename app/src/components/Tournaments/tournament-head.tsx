@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native'
 import type { Tournament } from '@rhythm/core/contract/tournaments'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Cover, Rail, RailCard, Text, XStack, YStack } from '@/components/common'
+import { Rail, Text, XStack, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
-import { chartName } from '@/utils/chart-name'
+import { ChartCard } from './chart-card'
 import { EntryButton } from './entry-button'
 import { StatusChip } from './status-chip'
 
 export function TournamentHead({ tournament }: { tournament: Tournament }): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const navigation = useNavigation()
 	const { name, status, startsAt, entrantCount: count, charts } = tournament
 	const entrants = t('compete.tournaments.entrants', { count, number: format.number(count) })
 	return (
@@ -30,15 +28,8 @@ export function TournamentHead({ tournament }: { tournament: Tournament }): Reac
 			</YStack>
 			{charts.length > 0 && (
 				<Rail testID='tournament-charts' title={t('compete.tournaments.charts')}>
-					{charts.map(({ id, songId, coverUrl, title, gameType, difficulty }) => (
-						<RailCard
-							key={id}
-							testID={`tournament-chart-${id}`}
-							picture={<Cover id={songId} url={coverUrl} size='lg' />}
-							title={title}
-							subtitle={chartName(t, { gameType, difficulty })}
-							onPress={() => navigation.navigate('Leaderboard', { chartId: id })}
-						/>
+					{charts.map((chart) => (
+						<ChartCard key={chart.id} chart={chart} />
 					))}
 				</Rail>
 			)}

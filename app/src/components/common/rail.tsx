@@ -37,7 +37,7 @@ export function Heading({ title, testID, onPress }: HeadingProps): ReactElement 
 	)
 }
 
-/** A heading over a short run of `RailCard`s. Every card is mounted, so give it 20 or so. */
+/** A heading over a short run of cards. Every card is mounted, so give it 20 or so. */
 export function Rail({
 	children,
 	testID,

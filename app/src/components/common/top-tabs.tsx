@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { RADIUS, SIZE, SPACE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
-import { XStack, YStack } from './stacks'
-import { Text } from './text'
+import { usePalette } from '@/stores/theme'
+import { RowText } from './row-text'
+import { XStack } from './stacks'
 import { Touchable } from './touchable'
 
 interface TopTabsProps<Value extends string> {
@@ -17,7 +20,24 @@ interface TabProps<Value extends string> extends Omit<TopTabsProps<Value>, 'tabs
 	selected: boolean
 }
 
-const SHARES_ROW = { flexGrow: 1, flexShrink: 1 }
+const styles = StyleSheet.create({
+	tab: {
+		flexGrow: 1,
+		flexShrink: 1,
+		minHeight: SIZE.touch,
+		justifyContent: 'center',
+		paddingHorizontal: SPACE.sm,
+	},
+	label: { textAlign: 'center' },
+	indicator: {
+		position: 'absolute',
+		left: SPACE.sm,
+		right: SPACE.sm,
+		bottom: SPACE.xs,
+		height: SIZE.indicator,
+		borderRadius: RADIUS.full,
+	},
+})
 
 function Tab<Value extends string>({
 	testID,
@@ -26,6 +46,8 @@ function Tab<Value extends string>({
 	selected,
 	onChange,
 }: TabProps<Value>): ReactElement {
+	const { onPrimary } = usePalette()
+
 	function choose(): void {
 		playHaptic('selection')
 		onChange(value)
@@ -37,29 +59,18 @@ function Tab<Value extends string>({
 			role='tab'
 			aria-selected={selected}
 			onPress={choose}
-			style={SHARES_ROW}
+			style={styles.tab}
 		>
-			<YStack minHeight='$touch' justifyContent='center' paddingHorizontal='$sm'>
-				<Text
-					variant={selected ? 'strong' : 'body'}
-					color='$onPrimary'
-					textAlign='center'
-					numberOfLines={1}
-				>
-					{label}
-				</Text>
-				{selected && (
-					<YStack
-						position='absolute'
-						left='$sm'
-						right='$sm'
-						bottom='$xs'
-						height='$indicator'
-						borderRadius='$full'
-						backgroundColor='$onPrimary'
-					/>
-				)}
-			</YStack>
+			<RowText
+				variant={selected ? 'strong' : 'body'}
+				tone='onPrimary'
+				numberOfLines={1}
+				adjustsFontSizeToFit
+				style={styles.label}
+			>
+				{label}
+			</RowText>
+			{selected && <View style={[styles.indicator, { backgroundColor: onPrimary }]} />}
 		</Touchable>
 	)
 }

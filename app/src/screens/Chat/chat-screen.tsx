@@ -13,6 +13,7 @@ import { chatTitle } from '@/components/Chat/chat-title'
 import { Composer } from '@/components/Chat/composer'
 import { MessageList } from '@/components/Chat/message-list'
 import { EmptyState, KeyboardSafe } from '@/components/common'
+import { HeaderButtons } from '@/components/Shell/header-buttons'
 
 export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactElement {
 	const { conversationId } = route.params
@@ -32,8 +33,11 @@ export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string
 		const others = conversation?.others.map(({ player }) => player)
 		navigation.setOptions({
 			title: others ? chatTitle(t, others) : '',
-			// No Scan here: the names need the room.
-			headerRight: () => conversation && <PeopleButton conversation={conversation} />,
+			headerRight: () => (
+				<HeaderButtons tight>
+					{conversation && <PeopleButton conversation={conversation} />}
+				</HeaderButtons>
+			),
 		})
 	}, [navigation, conversation, t])
 

@@ -1,5 +1,6 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack'
 import { NewConversationButton } from '@/components/Chat/chat-buttons'
+import { HeaderButtons } from '@/components/Shell/header-buttons'
 import { titled } from '../options'
 import { ChatScreen } from './chat-screen'
 import { ConversationsScreen } from './conversations-screen'
@@ -9,7 +10,13 @@ import { NewConversationScreen } from './new-conversation-screen'
 export const chatScreens = {
 	Conversations: createNativeStackScreen({
 		screen: ConversationsScreen,
-		options: titled('chat.title', { headerRight: () => <NewConversationButton /> }),
+		options: titled('chat.title', {
+			headerRight: () => (
+				<HeaderButtons tight>
+					<NewConversationButton />
+				</HeaderButtons>
+			),
+		}),
 	}),
 	NewConversation: createNativeStackScreen({
 		screen: NewConversationScreen,

@@ -2,7 +2,16 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUpdateMe } from '@/api/mutations/account'
 import { useMe } from '@/api/queries/account'
-import { Card, Divider, FormScreen, IconDisc, QueryState, SwitchRow } from '@/components/common'
+import {
+	Card,
+	Divider,
+	FormScreen,
+	IconDisc,
+	QueryState,
+	SwitchRow,
+	Text,
+	YStack,
+} from '@/components/common'
 import { AppearOfflineRow } from '@/components/Privacy/appear-offline-row'
 import { AudiencePicker } from '@/components/Privacy/audience-picker'
 
@@ -14,19 +23,21 @@ export function PrivacyScreen(): ReactElement {
 	if (!me) return <QueryState query={query} />
 	return (
 		<FormScreen testID='privacy'>
-			<Card padding='$none' gap='$none'>
-				<AppearOfflineRow me={me} />
-				<Divider />
-				<SwitchRow
-					writes
-					testID='share-arcade'
-					leading={<IconDisc icon='map-marker-outline' />}
-					title={t('privacy.shareArcade')}
-					subtitle={t('privacy.shareArcadeHint')}
-					value={me.shareArcade === true}
-					onChange={(shareArcade) => mutate({ body: { shareArcade } })}
-				/>
-			</Card>
+			<YStack gap='$sm'>
+				<Card padding='$none' gap='$none'>
+					<AppearOfflineRow me={me} />
+					<Divider />
+					<SwitchRow
+						writes
+						testID='share-arcade'
+						leading={<IconDisc icon='map-marker-outline' />}
+						title={t('privacy.shareArcade')}
+						value={me.shareArcade === true}
+						onChange={(shareArcade) => mutate({ body: { shareArcade } })}
+					/>
+				</Card>
+				<Text variant='quiet'>{t('privacy.shareArcadeHint')}</Text>
+			</YStack>
 			<AudiencePicker
 				testID='profile-visibility'
 				title={t('privacy.profile')}

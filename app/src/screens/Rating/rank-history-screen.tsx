@@ -25,7 +25,7 @@ export function RankHistoryScreen({ route }: RankHistoryProps): ReactElement {
 	return (
 		<FormScreen testID='rank-history'>
 			<XStack marginVertical={-SPACE.md} justifyContent='space-between'>
-				<Text variant='quiet' flexShrink={1}>
+				<Text variant='quiet' flex={1}>
 					{t('rankings.history.span')}
 				</Text>
 				<PadOnlyButton

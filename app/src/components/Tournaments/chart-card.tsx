@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import type { Tournament } from '@rhythm/core/contract/tournaments'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Cover, Text, Touchable, XStack, YStack } from '@/components/common'
+import { chartName } from '@/utils/chart-name'
+
+/** As wide as its title, since an entrant has to find that song in the game. */
+export function ChartCard({ chart }: { chart: Tournament['charts'][number] }): ReactElement {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	return (
+		<Touchable
+			testID={`tournament-chart-${chart.id}`}
+			feedback='shrink'
+			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
+		>
+			<XStack
+				maxWidth='$dialog'
+				gap='$md'
+				padding='$sm'
+				paddingRight='$md'
+				borderRadius='$md'
+				backgroundColor='$surface'
+			>
+				<Cover id={chart.songId} url={chart.coverUrl} />
+				<YStack flexShrink={1}>
+					<Text variant='strong'>{chart.title}</Text>
+					<Text variant='quiet'>{chartName(t, chart)}</Text>
+				</YStack>
+			</XStack>
+		</Touchable>
+	)
+}
