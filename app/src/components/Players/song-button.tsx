@@ -2,7 +2,18 @@ import { useNavigation } from '@react-navigation/native'
 import type { PlayerStatus } from '@rhythm/core/contract/status'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Chip, GradeBadge, Icon, Touchable, XStack } from '@/components/common'
+import { StyleSheet } from 'react-native'
+import { Chip, GradeBadge, Icon, Touchable } from '@/components/common'
+import { SIZE } from '@/configs/styling/tokens'
+
+const styles = StyleSheet.create({
+	button: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		minHeight: SIZE.touch,
+		minWidth: SIZE.touch,
+	},
+})
 
 interface SongButtonProps {
 	testID: string
@@ -21,19 +32,18 @@ export function SongButton({ testID, playing }: SongButtonProps): ReactElement |
 		<Touchable
 			testID={testID}
 			feedback='shrink'
+			style={styles.button}
 			aria-label={
 				finished ? `${t('common.grade', { grade: finished.grade })}, ${label}` : label
 			}
 			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
 		>
-			<XStack minHeight='$touch' minWidth='$touch'>
-				{finished ? (
-					<GradeBadge grade={finished.grade} />
-				) : (
-					<Chip icon='music-note' tone='success' label={String(chart.difficulty)} />
-				)}
-				<Icon name='chevron-right' size='sm' tone='muted' />
-			</XStack>
+			{finished ? (
+				<GradeBadge grade={finished.grade} />
+			) : (
+				<Chip icon='music-note' tone='success' label={String(chart.difficulty)} />
+			)}
+			<Icon name='chevron-right' size='sm' tone='muted' />
 		</Touchable>
 	)
 }

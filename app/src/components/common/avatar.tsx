@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { ARTWORK_INK, artworkOf } from '@/configs/styling/artwork'
 import { PICTURE_SIZE, RADIUS, SIZE, type PictureSize } from '@/configs/styling/tokens'
 import { useServer } from '@/stores/session'
+import { usePalette } from '@/stores/theme'
 import { mapValues } from '@/utils/map-values'
 import { CachedImage } from './cached-image'
 import { Icon } from './icon'
@@ -16,6 +17,14 @@ const DOT_SHARE = 0.18
 
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const
 const FILLS_DISC = { ...CENTRED, position: 'absolute', inset: 0, borderRadius: '$full' } as const
+
+const DOT = {
+	position: 'absolute',
+	right: 0,
+	bottom: 0,
+	borderRadius: RADIUS.full,
+	borderWidth: SIZE.indicator,
+} as const
 
 const STYLES = mapValues(PICTURE_SIZE, (side) =>
 	StyleSheet.create({
@@ -40,22 +49,19 @@ function Picture({ url }: { url: string }): ReactElement {
 	)
 }
 
-function OnlineDot({ side }: { side: number }): ReactElement {
+function OnlineDot({ size }: { size: PictureSize }): ReactElement {
 	const { t } = useTranslation()
+	const { background, success } = usePalette()
+	const side = PICTURE_SIZE[size] * DOT_SHARE + SIZE.bar
 	return (
-		<YStack
+		<View
 			testID='online-dot'
 			role='img'
 			aria-label={t('common.online')}
-			position='absolute'
-			right={0}
-			bottom={0}
-			width={side}
-			height={side}
-			borderRadius='$full'
-			borderWidth={SIZE.indicator}
-			borderColor='$background'
-			backgroundColor='$success'
+			style={[
+				DOT,
+				{ width: side, height: side, borderColor: background, backgroundColor: success },
+			]}
 		/>
 	)
 }
@@ -79,7 +85,7 @@ export function Avatar({ player, size = 'sm', online = false }: AvatarProps): Re
 				</YStack>
 			)}
 			{player.avatarUrl && <Picture url={player.avatarUrl} />}
-			{online && <OnlineDot side={PICTURE_SIZE[size] * DOT_SHARE + SIZE.bar} />}
+			{online && <OnlineDot size={size} />}
 		</View>
 	)
 }

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { useFormat } from '@/locales/format'
 import { usePalette } from '@/stores/theme'
+import { RowText } from './row-text'
 import { XStack } from './stacks'
-import { Text } from './text'
 
 interface SectionHeaderProps {
 	title: string
@@ -29,13 +29,13 @@ export function SectionHeader({ title, count, testID }: SectionHeaderProps): Rea
 				<Rect width='100%' height='100%' fill={`url(#${fade})`} />
 			</Svg>
 			<XStack gap='$sm' paddingHorizontal='$lg'>
-				<Text variant='strong' color='$onPrimary'>
+				<RowText variant='strong' tone='onPrimary'>
 					{title}
-				</Text>
+				</RowText>
 				{count !== undefined && (
-					<Text variant='label' color='$onPrimary'>
+					<RowText variant='label' tone='onPrimary'>
 						{format.number(count)}
-					</Text>
+					</RowText>
 				)}
 			</XStack>
 		</XStack>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFriends } from '@/api/queries/friends'
 import { KeyboardSafe, YStack, type EmptyStateProps } from '@/components/common'
@@ -16,7 +16,8 @@ export function FriendsScreen(): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const now = useNow()
-	const { query, list, live } = useFriends()
+	// Sorting and drawing a change can then be broken off for a tap or a keystroke.
+	const { query, list, live } = useDeferredValue(useFriends())
 	const { sort } = useFriendSort()
 	const [name, setName] = useState('')
 	const [chosenArcade, chooseArcade] = useState<string>()
