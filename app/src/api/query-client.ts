@@ -1,4 +1,5 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query'
+import { useConnectionStore } from '@/stores/connection'
 import { onSessionEnd } from '@/stores/session'
 import { isTransient, showError } from './errors'
 
@@ -23,6 +24,8 @@ export const queryClient: QueryClient = new QueryClient({
 	defaultOptions: {
 		queries: {
 			staleTime: FRESH_MS,
+			// The socket's opening fetches everything, so a launch would ask for it all twice.
+			refetchOnMount: () => !useConnectionStore.getState().launching,
 			// Whatever was seen must open offline. The saved cache has the bounds.
 			gcTime: Infinity,
 			retry: (failures, error) => failures < 1 && isTransient(error),

@@ -1,7 +1,10 @@
 import { create } from 'zustand'
+import { useSessionStore } from './session'
 
 interface ConnectionState {
 	reachable: boolean
+	/** A signed-in launch has yet to ask for fresh copies of its saved answers. */
+	launching: boolean
 	/** Reads that have waited long enough to count the server as slow. */
 	overdueReads: number
 	/** When the list on screen was fetched, if there is one. */
@@ -10,6 +13,7 @@ interface ConnectionState {
 
 export const useConnectionStore = create<ConnectionState>(() => ({
 	reachable: true,
+	launching: useSessionStore.getState().session !== null,
 	overdueReads: 0,
 	shownDataAt: null,
 }))

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react'
 import { Appearance } from 'react-native'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
@@ -39,8 +40,15 @@ export function chooseTheme(choice: ThemeChoice): void {
 	useThemeStore.setState({ choice })
 }
 
-export function useThemeName(): ThemeName {
+/** For the provider. A subscription for each text and icon would cost far more than the context. */
+export function useWantedTheme(): ThemeName {
 	return useThemeStore(nameOf)
+}
+
+export const ThemeNameContext = createContext<ThemeName>('dark')
+
+export function useThemeName(): ThemeName {
+	return use(ThemeNameContext)
 }
 
 /** Plain colours, for what Tamagui does not draw: icons, SVG and native controls. */

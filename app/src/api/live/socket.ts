@@ -5,8 +5,16 @@ import { refreshMatching } from '@/api/route-hooks'
 import { useIsForeground } from '@/services/foreground'
 import { recheckReachability } from '@/services/reachability'
 import { keepSocketOpen, useFrame } from '@/services/socket'
-import { useIsReachable } from '@/stores/connection'
+import { useConnectionStore, useIsReachable } from '@/stores/connection'
 import { useServer, useSessionStore } from '@/stores/session'
+
+/** How long a launch waits for its socket before it fetches without one. */
+const LAUNCH_PATIENCE_MS = 1000
+
+function catchUp(): void {
+	useConnectionStore.setState({ launching: false })
+	void refreshMatching()
+}
 
 /** Holds the one socket while the app is in front. It skips the backoff when the server is back. */
 export function useSocket(): void {
@@ -31,7 +39,14 @@ export function useSocket(): void {
 		})
 	}, [server, token, foreground, reachable, deleting])
 
+	useEffect(() => {
+		const patience = setTimeout(() => {
+			if (useConnectionStore.getState().launching) catchUp()
+		}, LAUNCH_PATIENCE_MS)
+		return () => clearTimeout(patience)
+	}, [])
+
 	// Fetching after the socket opens leaves no gap between a snapshot and the frames that follow.
-	useFrame('socket.opened', () => void refreshMatching())
-	useFrame('resync', () => void refreshMatching())
+	useFrame('socket.opened', catchUp)
+	useFrame('resync', catchUp)
 }

@@ -3,15 +3,15 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { StatusBar } from 'react-native'
 import { YStack } from '@/components/common'
 import { tamaguiConfig } from '@/configs/styling/tamagui'
-import { useThemeName } from '@/stores/theme'
+import { ThemeNameContext, useWantedTheme } from '@/stores/theme'
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-	const theme = useThemeName()
+	const theme = useWantedTheme()
 	return (
 		<TamaguiProvider config={tamaguiConfig} defaultTheme={theme}>
 			<StatusBar barStyle={theme === 'light' ? 'dark-content' : 'light-content'} />
 			<YStack flex={1} backgroundColor='$background'>
-				{children}
+				<ThemeNameContext value={theme}>{children}</ThemeNameContext>
 			</YStack>
 		</TamaguiProvider>
 	)

@@ -19,6 +19,9 @@ import { SPACE } from '@/configs/styling/tokens'
 import { useFeedScope } from '@/stores/feed-scope'
 import { useMyId } from '@/stores/session'
 
+const USUAL_HEADER = 420
+const PLAY_ROW = 73
+
 export function HomeScreen(): ReactElement {
 	const { t } = useTranslation()
 	const playerId = useMyId()
@@ -34,6 +37,10 @@ export function HomeScreen(): ReactElement {
 			rows={feed.data}
 			keyExtractor={(play) => play.id}
 			renderRow={(play) => <PlayRow play={play} />}
+			// So that the first frame draws only the few rows that fit under the header.
+			estimatedHeaderSize={USUAL_HEADER}
+			estimatedItemSize={PLAY_ROW}
+			drawDistance={PLAY_ROW * 2}
 			onScroll={({ nativeEvent }) => setReadingOn(nativeEvent.contentOffset.y > headerHeight)}
 			empty={{
 				icon: 'pulse',
