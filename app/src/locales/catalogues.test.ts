@@ -53,6 +53,7 @@ const FOR_GAMES_AND_OPERATORS = [
 	'matches_undecided',
 	'not_in_match',
 	'pack_closed',
+	'pack_id_taken',
 	'play_id_taken',
 	'tournament_finished',
 ]
