@@ -2,7 +2,6 @@ import { HISTORY_DAYS } from '@rhythm/core/contract/rank-history'
 import { type SQL, sql } from 'drizzle-orm'
 import { list, type Tx } from '#platform/database/db'
 import { daysKept, type Ranks, RECENT_DAYS } from './history-days'
-import { noteRanksWeekAgo } from './history-movement'
 
 export interface DayEntry {
 	playerId: string
@@ -42,7 +41,7 @@ export async function appendDay(
 			then excluded.${column} else kept.${column} end`)
 	const each = (read: (entry: DayEntry) => string | number): unknown => list(entries.map(read))
 
-	const append = sql`
+	await tx.rows(sql`
 		insert into rank_history as kept (player_id, board, day, country, region,
 			world_ranks, country_ranks, region_ranks, ratings, peak_rank, peak_rating, peak_day)
 		select player_id, ${board}, ${day}, country, region,
@@ -65,10 +64,5 @@ export async function appendDay(
 				then ${extended('country_ranks', RECENT_DAYS)} else excluded.country_ranks end,
 			region_ranks = case when (kept.country, kept.region) = (excluded.country, excluded.region)
 				then ${extended('region_ranks', RECENT_DAYS)} else excluded.region_ranks end,
-			${atPeak('peak_rank')}, ${atPeak('peak_rating')}, ${atPeak('peak_day')}
-		returning player_id, board, day, country, region, world_ranks[:${RECENT_DAYS}], country_ranks, region_ranks`
-	// Sorted, so that all of the history is written before any rating is locked.
-	await tx.rows(sql`
-		with appended as (${append}), past as materialized (select * from appended order by player_id)
-		${noteRanksWeekAgo(day)}`)
+			${atPeak('peak_rank')}, ${atPeak('peak_rating')}, ${atPeak('peak_day')}`)
 }

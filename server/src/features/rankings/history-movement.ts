@@ -1,4 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm'
+import type { Db } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { dayOf, MOVEMENT_DAYS } from './history-days'
 import type { PlaceScope } from './list-sql'
 
@@ -24,18 +26,26 @@ export function rankWeekAgo(scope: PlaceScope, entry: string, now: Date): SQL {
 	) end`
 }
 
+/** Players whose history on a board has just been brought up to a day. */
+export interface Recorded {
+	day: number
+	board: number
+	playerIds: string[]
+}
+
 /**
- * Notes in `ratings` what the history rows named `past` give for a day, which spares a page one
- * look-up a row. That is all that it does, so a row that a play has locked can be left out.
+ * Notes in `ratings` what the history gives for that day, which spares a page one look-up a row. That
+ * is all that it does, so a row that a play has locked can be left out, and a restart may lose some.
  */
-export function noteRanksWeekAgo(day: number): SQL {
+export async function noteRanksWeekAgo(db: Db, { day, board, playerIds }: Recorded): Promise<void> {
 	const columns = sql.raw(SCOPES.map((scope) => `${scope}_week_ago`).join())
 	const ranks = SCOPES.map((scope) => pastRank(scope, 'ratings', day))
-	return sql`
-		update ratings set (noted_day, ${columns}) = (${day}, ${sql.join(ranks, sql`, `)})
-		from past, lateral (
-			select ctid from ratings where (player_id, board) = (past.player_id, past.board)
-			for no key update skip locked
-		) as free
-		where ratings.ctid = free.ctid`
+	await db.rows(sql`
+		update ratings set noted_day = ${day}, (${columns}) = (
+			select ${sql.join(ranks, sql`, `)} from rank_history as past
+			where past.player_id = ratings.player_id and past.board = ratings.board
+		)
+		where ctid = any(array(
+			select ctid from ratings where player_id = any(${idList(playerIds)}) and board = ${board}
+			for no key update skip locked))`)
 }
