@@ -2,7 +2,7 @@ import { FIELD_PROBLEMS, type FieldProblem } from '@rhythm/core/contract/field-p
 import { enUS as dates } from 'date-fns/locale/en-US'
 import official from 'i18n-iso-countries/langs/en.json'
 import { regionFirst, THOUSANDS, type Language } from '../language'
-import text from './text.json'
+import { text } from './text'
 
 /** Where the list's first name for a country is not the one that people say. */
 const EVERYDAY = {

@@ -1,7 +1,7 @@
 import { es as dates } from 'date-fns/locale/es'
 import official from 'i18n-iso-countries/langs/es.json'
 import { regionFirst, THOUSANDS, type Language } from '../language'
-import catalogue from './text.json'
+import { text } from './text'
 
 const EVERYDAY = {
 	BN: 'Brunéi',
@@ -13,7 +13,7 @@ const EVERYDAY = {
 }
 
 export const es: Language = {
-	catalogue,
+	catalogue: text,
 	dates,
 	dateTime: 'PP, HH:mm',
 	countries: { everyday: EVERYDAY, all: official.countries },

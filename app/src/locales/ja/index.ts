@@ -1,7 +1,7 @@
 import { ja as dates } from 'date-fns/locale/ja'
 import official from 'i18n-iso-countries/langs/ja.json'
 import type { Language } from '../language'
-import catalogue from './text.json'
+import { text } from './text'
 
 const EVERYDAY = {
 	BN: 'ブルネイ',
@@ -18,7 +18,7 @@ const EVERYDAY = {
 }
 
 export const ja: Language = {
-	catalogue,
+	catalogue: text,
 	dates,
 	dateTime: 'PP HH:mm',
 	countries: { everyday: EVERYDAY, all: official.countries },

@@ -1,0 +1,41 @@
+import alerts from './alerts.json'
+import auth from './auth.json'
+import awards from './awards.json'
+import chat from './chat.json'
+import common from './common.json'
+import compete from './compete.json'
+import { errors } from './errors'
+import feed from './feed.json'
+import fieldProblems from './field-problems.json'
+import friends from './friends.json'
+import home from './home.json'
+import moderation from './moderation.json'
+import players from './players.json'
+import privacy from './privacy.json'
+import rankings from './rankings.json'
+import reports from './reports.json'
+import scan from './scan.json'
+import settings from './settings.json'
+import songs from './songs.json'
+
+export const text = {
+	alerts,
+	auth,
+	awards,
+	chat,
+	common,
+	compete,
+	errors,
+	feed,
+	fieldProblems,
+	friends,
+	home,
+	moderation,
+	players,
+	privacy,
+	rankings,
+	reports,
+	scan,
+	settings,
+	songs,
+}
