@@ -9,6 +9,7 @@ const WORKSPACES = [['scripts', 'bench', 'e2e'], ['server', 'app', 'game'], ['co
 const SERVER = [
 	['cli'],
 	['routes'],
+	['jobs', 'live'],
 	['flows'],
 	['features'],
 	['visibility'],
@@ -64,6 +65,17 @@ export const importRules = (root) => {
 				'import-x/no-restricted-paths': ['error', { basePath: root, zones }],
 				'import-x/no-cycle': ['error', { ignoreExternal: true }],
 				'import-x/no-duplicates': 'error',
+			},
+		},
+		{
+			files: ['server/src/routes/**/*.ts'],
+			ignores: TESTS,
+			rules: {
+				'no-restricted-properties': [
+					'error',
+					{ object: 'jobs', property: 'every', message: 'Timed work belongs in jobs/.' },
+					{ object: 'bus', property: 'on', message: 'Listeners belong in live/.' },
+				],
 			},
 		},
 	]

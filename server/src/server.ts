@@ -1,6 +1,8 @@
 import multipart from '@fastify/multipart'
 import websocket from '@fastify/websocket'
 import type { FastifyInstance } from 'fastify'
+import { scheduleJobs } from '#jobs/index'
+import { startLive } from '#live/index'
 import { openPlatform, type Platform, type PlatformOverrides } from '#platform/platform'
 import { OperatorError } from '#platform/refusal'
 import type { Settings } from '#platform/settings'
@@ -35,8 +37,10 @@ export async function startServer(
 	await collectOpenApi(app)
 	await options.extend?.(app, platform)
 
+	scheduleJobs(platform)
+	const live = startLive(platform)
 	const edge = new Edge(app, platform)
-	for (const addTopic of TOPICS) await addTopic(edge)
+	for (const addTopic of TOPICS) await addTopic(edge, live)
 	serveSocket(edge)
 	await app.ready()
 

@@ -1,16 +1,13 @@
 import * as api from '@rhythm/core/contract/accounts'
-import { accountChanged } from '#features/accounts/events'
 import { loadMe } from '#features/accounts/me'
-import { sendOneTimeCode, sweepOneTimeCodes } from '#features/accounts/one-time-codes'
-import { endSession, sweepSessions } from '#features/accounts/sessions'
+import { sendOneTimeCode } from '#features/accounts/one-time-codes'
+import { endSession } from '#features/accounts/sessions'
 import { changePassword } from '#flows/change-password'
 import { deleteAccount } from '#flows/delete-account'
 import { editProfile } from '#flows/edit-profile'
 import { setRole } from '#flows/set-role'
 import { signInWithCode, signInWithPassword } from '#flows/sign-in'
 import { signUp } from '#flows/sign-up'
-import { sweepAttempts } from '#platform/attempts'
-import { MINUTE } from '#platform/clock'
 import type { Edge } from './edge/edge'
 
 /** A whole arcade may share one address. */
@@ -18,7 +15,7 @@ const OPEN_ROUTE_LIMIT = { perMinute: 60 }
 
 export function accountRoutes(edge: Edge): void {
 	const { platform } = edge
-	const { db, clock, transact, bus, sockets, jobs } = platform
+	const { db, clock, transact } = platform
 
 	edge.handle(api.register, ({ body }) => signUp(platform, body), OPEN_ROUTE_LIMIT)
 
@@ -53,14 +50,4 @@ export function accountRoutes(edge: Edge): void {
 
 	edge.handle(api.grantModerator, ({ body }) => setRole(platform, body.email, 'moderator'))
 	edge.handle(api.revokeModerator, ({ body }) => setRole(platform, body.email, 'player'))
-
-	bus.on(accountChanged, (changes) => {
-		for (const { playerId } of changes) sockets.send(playerId, { type: 'me.changed' })
-	})
-
-	jobs.every(10 * MINUTE, 'sweep one-time codes, attempts and sessions', async () => {
-		await sweepOneTimeCodes(db, clock.now())
-		await sweepAttempts(db, clock.now())
-		await sweepSessions(db, clock.now())
-	})
 }

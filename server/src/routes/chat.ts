@@ -1,25 +1,14 @@
 import * as api from '@rhythm/core/contract/chat'
 import { lockCaller } from '#features/accounts/lock'
 import { countUnread, loadConversation, loadConversations } from '#features/chat/conversations'
-import { conversationChanged, messageRead, messageSent } from '#features/chat/events'
 import { leaveGroup } from '#features/chat/membership'
 import { loadMessages, markRead, storeMessage } from '#features/chat/messages'
-import {
-	tellChanges,
-	tellMessages,
-	tellOfBlocks,
-	tellOfPlayers,
-	tellReads,
-} from '#features/chat/tell-members'
-import { blockChanged } from '#features/friends/events'
-import { cardChanged } from '#features/presence/events'
 import { startConversation } from '#flows/start-conversation'
-import type { EventKind } from '#platform/event-bus'
 import type { Edge } from './edge/edge'
 
 export function chatRoutes(edge: Edge): void {
 	const { platform } = edge
-	const { db, clock, transact, bus } = platform
+	const { db, clock, transact } = platform
 
 	edge.handle(
 		api.startConversation,
@@ -63,30 +52,5 @@ export function chatRoutes(edge: Edge): void {
 
 	edge.onFrame('message.read', ({ playerId }, { conversationId, messageId }) =>
 		transact((tx) => markRead(tx, { playerId, conversationId }, messageId)),
-	)
-
-	// In turn, or a message read from the database just before it was hidden could arrive just after.
-	let turn: Promise<unknown> = Promise.resolve()
-	function relay<Event>(kind: EventKind<Event>, tell: (events: Event[]) => Promise<void>): void {
-		bus.on(kind, (events) => {
-			const told = turn.then(() => tell(events))
-			turn = Promise.allSettled([told])
-			return told
-		})
-	}
-	relay(messageSent, (sent) =>
-		tellMessages(
-			platform,
-			sent.map(({ messageId }) => messageId),
-		),
-	)
-	relay(conversationChanged, (changes) => tellChanges(platform, changes))
-	relay(blockChanged, (sightings) => tellOfBlocks(platform, sightings))
-	bus.on(messageRead, (marks) => tellReads(platform, marks))
-	bus.on(cardChanged, (changes) =>
-		tellOfPlayers(
-			platform,
-			changes.map(({ playerId }) => playerId),
-		),
 	)
 }

@@ -1,6 +1,5 @@
 import * as api from '@rhythm/core/contract/friends'
 import { addBlock, liftBlock, loadBlocked, requireNoBlock } from '#features/friends/blocks'
-import { blocksChanged } from '#features/friends/events'
 import { FriendLists } from '#features/friends/friend-list'
 import {
 	acceptRequest,
@@ -22,7 +21,7 @@ const NO_QUOTAS = { maxPending: Infinity, maxBlocks: Infinity }
 
 export function friendRoutes(edge: Edge): void {
 	const { platform } = edge
-	const { db, clock, transact, bus, sockets, settings } = platform
+	const { db, clock, transact, settings } = platform
 	const { maxPending, maxBlocks } = settings.FLOOD_LIMITS === 'off' ? NO_QUOTAS : QUOTAS
 
 	const lists = new FriendLists(db)
@@ -85,8 +84,4 @@ export function friendRoutes(edge: Edge): void {
 			await keepPushToken(tx, caller.sessionId, body.token)
 		}),
 	)
-
-	bus.on(blocksChanged, (changes) => {
-		for (const { playerId } of changes) sockets.send(playerId, { type: 'blocks.changed' })
-	})
 }

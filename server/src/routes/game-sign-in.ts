@@ -1,21 +1,15 @@
 import * as api from '@rhythm/core/contract/game-sign-in'
 import { signInUri } from '@rhythm/core/rules/sign-in-code'
-import { createCode, sweepCodes } from '#features/game-sign-in/codes'
-import { createDevice, markDeviceHeard, sweepHomeDevices } from '#features/game-sign-in/devices'
-import { gamesChanged } from '#features/game-sign-in/events'
-import {
-	endIdleGameSessions,
-	endOwnGameSession,
-	loadGameSessions,
-} from '#features/game-sign-in/game-sessions'
+import { createCode } from '#features/game-sign-in/codes'
+import { createDevice, markDeviceHeard } from '#features/game-sign-in/devices'
+import { endOwnGameSession, loadGameSessions } from '#features/game-sign-in/game-sessions'
 import { claimCode, decideCode, lookUpCode, recordHeartbeat } from '#flows/game-sign-in'
-import { HOUR, MINUTE, SECOND } from '#platform/clock'
 import { notFound, Refusal } from '#platform/refusal'
 import type { Edge } from './edge/edge'
 
 export function gameSignInRoutes(edge: Edge): void {
 	const { platform } = edge
-	const { db, clock, transact, bus, sockets, jobs } = platform
+	const { db, clock, transact } = platform
 
 	edge.handle(
 		api.registerDevice,
@@ -79,14 +73,4 @@ export function gameSignInRoutes(edge: Edge): void {
 			throw notFound('game sign-in')
 		}
 	})
-
-	bus.on(gamesChanged, (changes) => {
-		for (const { playerId } of changes) sockets.send(playerId, { type: 'games.changed' })
-	})
-
-	jobs.every(15 * SECOND, 'end idle game sign-ins', () =>
-		transact((tx) => endIdleGameSessions(tx, clock.now())),
-	)
-	jobs.every(10 * MINUTE, 'sweep game codes', () => sweepCodes(db, clock.now()))
-	jobs.every(HOUR, 'sweep unused home devices', () => sweepHomeDevices(db, clock.now()))
 }

@@ -1,3 +1,4 @@
+import type { Live } from '#live/index'
 import { accountRoutes } from './accounts'
 import { activityRoutes } from './activity'
 import { arcadeRoutes } from './arcades'
@@ -20,7 +21,7 @@ import { reportRoutes } from './reports'
 import { serverInfoRoutes } from './server-info'
 import { tournamentRoutes } from './tournaments'
 
-export const TOPICS: ((edge: Edge) => void | Promise<void>)[] = [
+export const TOPICS: ((edge: Edge, live: Live) => void | Promise<void>)[] = [
 	accountRoutes,
 	activityRoutes,
 	arcadeRoutes,

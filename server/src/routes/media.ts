@@ -1,14 +1,11 @@
 import { getPicture } from '@rhythm/core/contract/media'
-import { sweepMedia } from '#features/media/sweep'
-import { HOUR } from '#platform/clock'
-import { fileReleased } from '#platform/media/release'
 import { notFound } from '#platform/refusal'
 import { isPictureServed } from '#visibility/pictures'
 import type { Edge } from './edge/edge'
 import { sendMedia } from './edge/send-media'
 
 export function mediaRoutes(edge: Edge): void {
-	const { db, bus, jobs, media } = edge.platform
+	const { db, media } = edge.platform
 
 	edge.handle(
 		getPicture,
@@ -20,7 +17,4 @@ export function mediaRoutes(edge: Edge): void {
 		// Scrolling a list asks for a picture a row, and an arcade's players share one address.
 		{ perMinute: 6000 },
 	)
-
-	bus.on(fileReleased, (files) => media.remove(files.map(({ key }) => key)))
-	jobs.every(HOUR, 'sweep media', (stopped) => sweepMedia(edge.platform, stopped))
 }

@@ -2,18 +2,15 @@ import { listAwards } from '@rhythm/core/contract/awards'
 import * as api from '@rhythm/core/contract/plays'
 import { gradeOf } from '@rhythm/core/rules/scoring'
 import { loadAwards } from '#features/plays/awards'
-import { playRecorded } from '#features/plays/events'
 import { createLeaderboardReader } from '#features/plays/leaderboard'
 import { loadPlayerBests } from '#features/plays/player-bests'
-import { runRecounts } from '#flows/hide-scores'
 import { createPlayRecorder } from '#flows/record-play'
-import { SECOND } from '#platform/clock'
 import { requireVisibleProfile } from '#visibility/sights'
 import type { Edge } from './edge/edge'
 
 export function playRoutes(edge: Edge): void {
 	const { platform } = edge
-	const { db, bus, sockets, jobs } = platform
+	const { db } = platform
 	const recordPlay = createPlayRecorder(platform)
 	const readLeaderboard = createLeaderboardReader(platform)
 
@@ -36,13 +33,4 @@ export function playRoutes(edge: Edge): void {
 		await requireVisibleProfile(db, caller.playerId, params.id)
 		return { rows: await loadAwards(db, params.id) }
 	})
-
-	bus.on(playRecorded, (recorded) => {
-		for (const { playerId, chartId } of recorded)
-			sockets.send(playerId, { type: 'play.recorded', chartId })
-	})
-
-	jobs.every(SECOND / 2, 'recount the players of changed packs', (stopped) =>
-		runRecounts(platform, stopped),
-	)
 }

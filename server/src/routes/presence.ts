@@ -1,48 +1,11 @@
-import { accountChanged } from '#features/accounts/events'
-import {
-	blockChanged,
-	friendshipStarted,
-	requestReceived,
-	tieChanged,
-} from '#features/friends/events'
-import { playingChanged } from '#features/game-sign-in/events'
-import { sweepSilentGames } from '#features/game-sign-in/game-activity'
-import { arrivalKind, Arrivals, requestKind, sendAlerts } from '#features/presence/alerts'
-import {
-	cardChanged,
-	favouriteArrived,
-	presenceChanged,
-	privacyChanged,
-	watchStarted,
-} from '#features/presence/events'
-import type { News } from '#features/presence/news'
-import { Newsroom } from '#features/presence/newsroom'
-import { markSocketsSeen, sweepPresence } from '#features/presence/seen'
-import { tellRows, tellStatuses } from '#features/presence/tell-friends'
-import { Watches } from '#features/presence/watches'
+import { markSocketsSeen } from '#features/presence/seen'
+import type { Live } from '#live/index'
 import { batched } from '#platform/batch'
-import { SECOND } from '#platform/clock'
-import { type EventKind, eventsMissed } from '#platform/event-bus'
-import { loadSubjects } from '#visibility/subjects'
 import type { Edge } from './edge/edge'
 
-export function presenceRoutes(edge: Edge): void {
-	const { platform } = edge
-	const { db, clock, transact, bus, jobs } = platform
-	const watches = new Watches(platform)
-	const arrivals = new Arrivals(platform)
-	const newsroom = new Newsroom(async (round) => {
-		const subjects = await loadSubjects(db, [...round.keys()], clock.now(), {
-			withFriends: true,
-		})
-		await tellRows(platform, round, subjects)
-		await tellStatuses(platform, round, subjects)
-		await watches.tell(round, subjects)
-		arrivals.note(round, subjects)
-	})
-
+export function presenceRoutes(edge: Edge, { presence }: Live): void {
 	const see = batched(async (playerIds: readonly string[]) => {
-		await markSocketsSeen(platform, playerIds)
+		await markSocketsSeen(edge.platform, playerIds)
 		return [...playerIds]
 	})
 	edge.onConnect(({ playerId }) => see(playerId))
@@ -51,54 +14,8 @@ export function presenceRoutes(edge: Edge): void {
 		if (echo) connection.send({ type: 'presence.pong' })
 	})
 
-	/** Watchers are compared with what they were last told, so they need no word of what changed. */
-	function recheckWatchers(playerIds: string[]): Promise<void> {
-		for (const playerId of playerIds) if (watches.has(playerId)) newsroom.about(playerId)
-		return newsroom.flush()
-	}
-	edge.onFrame('profile.watch', (connection, { playerId }) => {
-		if (!playerId) return watches.stop(connection)
-		watches.start(connection, playerId)
-		// As an event, so that the socket's next frame does not wait for everyone's news.
-		bus.deliver([watchStarted({ playerId })])
-	})
-	edge.onClose((connection) => watches.stop(connection))
-	for (const kind of [watchStarted, accountChanged, blockChanged] as EventKind<{
-		playerId: string
-	}>[]) {
-		bus.on(kind, (changes) => recheckWatchers(changes.map(({ playerId }) => playerId)))
-	}
-	bus.on(eventsMissed, () => recheckWatchers(watches.watched()))
-
-	function report<Event extends { playerId: string }>(
-		kind: EventKind<Event>,
-		note: (news: News, event: Event) => unknown,
-	): void {
-		bus.on(kind, (events) => {
-			for (const event of events) note(newsroom.about(event.playerId), event)
-			return newsroom.flush()
-		})
-	}
-	report(presenceChanged, (news, { arrived }) => news.noteStatus(arrived))
-	report(playingChanged, (news, { started }) => news.noteStatus(started))
-	report(privacyChanged, (news) => (news.privacy = true))
-	report(cardChanged, (news) => (news.card = true))
-	report(tieChanged, (news, { viewerId }) => news.tiedViewers.add(viewerId))
-	report(friendshipStarted, (news, { viewerId }) => {
-		news.tiedViewers.add(viewerId)
-		news.newFriends.add(viewerId)
-	})
-
-	bus.on(favouriteArrived, (sightings) => sendAlerts(platform, sightings, arrivalKind))
-	bus.on(requestReceived, (sightings) => sendAlerts(platform, sightings, requestKind))
-
-	// One transaction, so that a player whose game and presence lapse together makes one frame.
-	jobs.every(SECOND / 2, 'announce who has left', () =>
-		transact(async (tx) => {
-			await sweepSilentGames(tx, clock.now())
-			await sweepPresence(tx, clock.now())
-		}),
+	edge.onFrame('profile.watch', (connection, { playerId }) =>
+		presence.watchProfile(connection, playerId),
 	)
-	jobs.every(SECOND, 'tell news that a database fault held up', () => newsroom.flush())
-	jobs.every(2 * SECOND, 'raise alerts', () => arrivals.raise())
+	edge.onClose((connection) => presence.watchProfile(connection, null))
 }

@@ -1,19 +1,13 @@
 import * as api from '@rhythm/core/contract/rank-history'
 import { loadRankHistory } from '#features/rankings/history'
-import { takeDailySnapshot } from '#features/rankings/history-snapshot'
-import { MINUTE } from '#platform/clock'
 import { requireVisibleProfile } from '#visibility/sights'
 import type { Edge } from './edge/edge'
 
 export function rankHistoryRoutes(edge: Edge): void {
-	const { db, clock, jobs } = edge.platform
+	const { db, clock } = edge.platform
 
 	edge.handle(api.getRankHistory, async ({ caller, params, query }) => {
 		await requireVisibleProfile(db, caller.playerId, params.id)
 		return loadRankHistory(db, params.id, query.padOnly, clock.now())
 	})
-
-	jobs.every(MINUTE, 'take the daily rank snapshot', (stopped) =>
-		takeDailySnapshot(edge.platform, stopped),
-	)
 }

@@ -1,18 +1,16 @@
 import * as api from '@rhythm/core/contract/rankings'
 import { loadBreakdown } from '#features/rankings/breakdown'
 import { loadClimb } from '#features/rankings/climb'
-import { friendPassed } from '#features/rankings/events'
-import { dropSeenPasses, loadPasses, sweepPasses } from '#features/rankings/passes'
+import { dropSeenPasses, loadPasses } from '#features/rankings/passes'
 import { countPlayersByPlace } from '#features/rankings/places'
 import { loadPlayerRanks } from '#features/rankings/player-ranks'
 import { createRankingReader } from '#features/rankings/ranking-reader'
 import { searchList } from '#features/rankings/search'
-import { HOUR } from '#platform/clock'
 import { requireVisibleProfile } from '#visibility/sights'
 import type { Edge } from './edge/edge'
 
 export async function rankingRoutes(edge: Edge): Promise<void> {
-	const { db, clock, bus, sockets, jobs } = edge.platform
+	const { db, clock } = edge.platform
 	const readRanking = await createRankingReader(edge.platform)
 
 	edge.handle(api.getRankings, ({ caller, query }) => readRanking(caller.playerId, query))
@@ -46,16 +44,4 @@ export async function rankingRoutes(edge: Edge): Promise<void> {
 	edge.handle(api.markPassesSeen, ({ caller, body }) =>
 		dropSeenPasses(db, caller.playerId, body.playerIds),
 	)
-
-	bus.on(friendPassed, async (passed) => {
-		for (const { playerId, passerId } of passed) {
-			if (!sockets.has(playerId)) continue
-			const pass = (await loadPasses(db, playerId)).find(
-				({ player }) => player.id === passerId,
-			)
-			if (pass) sockets.send(playerId, { type: 'ranking.passed', pass })
-		}
-	})
-
-	jobs.every(HOUR, 'sweep old passes', () => sweepPasses(db, clock.now()))
 }

@@ -1,13 +1,12 @@
 import type { WebsocketPluginOptions } from '@fastify/websocket'
-import { frameToServer, SESSION_ENDED, SOCKET_PATH } from '@rhythm/core/contract/frames'
+import { frameToServer, SOCKET_PATH } from '@rhythm/core/contract/frames'
 import { route } from '@rhythm/core/contract/route'
 import type { WebSocket } from 'ws'
 import { z } from 'zod'
-import { sessionsEnded } from '#features/accounts/events'
-import { liveSessionIds, type Session } from '#features/accounts/sessions'
+import { type Session } from '#features/accounts/sessions'
+import { closeEndedSockets } from '#live/sessions'
 import { batched } from '#platform/batch'
 import { SECOND } from '#platform/clock'
-import { eventsMissed } from '#platform/event-bus'
 import { parseInput } from '#platform/parse-input'
 import { invalidInput } from '#platform/refusal'
 import { Connection } from '#platform/sockets'
@@ -41,7 +40,7 @@ function parseJson(text: string): unknown {
 }
 
 export function serveSocket(edge: Edge): void {
-	const { sockets, bus, jobs, db, log, clock, settings } = edge.platform
+	const { sockets, db, log, clock, settings } = edge.platform
 	const limited = settings.FLOOD_LIMITS !== 'off'
 
 	async function receive(connection: Connection, text: string): Promise<void> {
@@ -56,20 +55,8 @@ export function serveSocket(edge: Edge): void {
 		}
 	}
 
-	async function closeEnded(connections: readonly Connection[]): Promise<void> {
-		if (connections.length === 0) return
-		const live = await liveSessionIds(
-			db,
-			connections.map(({ sessionId }) => sessionId),
-		)
-		for (const connection of connections) {
-			connection.ended ||= !live.has(connection.sessionId)
-			if (connection.ended) connection.socket.close(SESSION_ENDED, 'session ended')
-		}
-	}
-
 	const recheck = batched(async (connections: readonly Connection[]) => {
-		await closeEnded(connections)
+		await closeEndedSockets(db, connections)
 		return [...connections]
 	})
 
@@ -126,14 +113,4 @@ export function serveSocket(edge: Edge): void {
 	// Not a job: an answer takes real time, however far the clock is moved.
 	const probing = setInterval(() => void sockets.probe(), PROBE_INTERVAL).unref()
 	edge.app.addHook('onClose', () => clearInterval(probing))
-
-	bus.on(sessionsEnded, (ended) =>
-		closeEnded(ended.flatMap(({ playerId }) => sockets.of(playerId))),
-	)
-	bus.on(eventsMissed, async () => {
-		await closeEnded(sockets.all())
-		await sockets.paced(sockets.all(), (connection) => connection.send({ type: 'resync' }))
-	})
-	// A process can die between a sign-out's commit and its event.
-	jobs.every(30 * SECOND, 'close sockets of ended sessions', () => closeEnded(sockets.all()))
 }

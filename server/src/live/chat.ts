@@ -1,0 +1,41 @@
+import { conversationChanged, messageRead, messageSent } from '#features/chat/events'
+import {
+	tellChanges,
+	tellMessages,
+	tellOfBlocks,
+	tellOfPlayers,
+	tellReads,
+} from '#features/chat/tell-members'
+import { blockChanged } from '#features/friends/events'
+import { cardChanged } from '#features/presence/events'
+import type { EventKind } from '#platform/event-bus'
+import type { Platform } from '#platform/platform'
+
+export function relayChatEvents(platform: Platform): void {
+	const { bus } = platform
+
+	// In turn, or a message read from the database just before it was hidden could arrive just after.
+	let turn: Promise<unknown> = Promise.resolve()
+	function relay<Event>(kind: EventKind<Event>, tell: (events: Event[]) => Promise<void>): void {
+		bus.on(kind, (events) => {
+			const told = turn.then(() => tell(events))
+			turn = Promise.allSettled([told])
+			return told
+		})
+	}
+	relay(messageSent, (sent) =>
+		tellMessages(
+			platform,
+			sent.map(({ messageId }) => messageId),
+		),
+	)
+	relay(conversationChanged, (changes) => tellChanges(platform, changes))
+	relay(blockChanged, (sightings) => tellOfBlocks(platform, sightings))
+	bus.on(messageRead, (marks) => tellReads(platform, marks))
+	bus.on(cardChanged, (changes) =>
+		tellOfPlayers(
+			platform,
+			changes.map(({ playerId }) => playerId),
+		),
+	)
+}
