@@ -12,6 +12,8 @@ const SERVER = [
 	['jobs', 'live'],
 	['flows'],
 	['features'],
+	['notifications'],
+	['queries'],
 	['visibility'],
 	['schema', 'platform'],
 ]

@@ -1,10 +1,10 @@
 import type { createReport } from '@rhythm/core/contract/reports'
 import type { ParsedInput } from '@rhythm/core/contract/route'
 import { lockCaller } from '#features/accounts/lock'
+import { requireVisibleTarget } from '#features/moderation/report-targets'
 import { addReport, lockTarget } from '#features/moderation/reports'
 import type { Platform } from '#platform/platform'
 import { invalidInput } from '#platform/refusal'
-import { requireVisibleTarget } from '#visibility/report-targets'
 
 export function fileReport(
 	{ transact, clock }: Platform,

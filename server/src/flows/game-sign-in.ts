@@ -11,8 +11,8 @@ import { markSeen } from '#features/presence/seen'
 import { spendAttempt } from '#platform/attempts'
 import type { Platform } from '#platform/platform'
 import { notFound } from '#platform/refusal'
-import { toCard } from '#visibility/cards'
-import { loadTitledCharts } from '#visibility/charts'
+import { toCard } from '#queries/cards'
+import { loadTitledCharts } from '#queries/charts'
 import { lockSession } from './lock-session'
 
 export async function lookUpCode(

@@ -30,7 +30,7 @@ export function relayChatEvents(platform: Platform): void {
 		),
 	)
 	relay(conversationChanged, (changes) => tellChanges(platform, changes))
-	relay(blockChanged, (sightings) => tellOfBlocks(platform, sightings))
+	relay(blockChanged, (pairs) => tellOfBlocks(platform, pairs))
 	bus.on(messageRead, (marks) => tellReads(platform, marks))
 	bus.on(cardChanged, (changes) =>
 		tellOfPlayers(

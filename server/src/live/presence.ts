@@ -3,7 +3,7 @@ import {
 	blockChanged,
 	friendshipStarted,
 	requestReceived,
-	tieChanged,
+	friendshipChanged,
 } from '#features/friends/events'
 import { playingChanged } from '#features/game-sign-in/events'
 import { arrivalKind, Arrivals, requestKind, sendAlerts } from '#features/presence/alerts'
@@ -14,15 +14,15 @@ import {
 	privacyChanged,
 	watchStarted,
 } from '#features/presence/events'
-import type { News } from '#features/presence/news'
-import { Newsroom } from '#features/presence/newsroom'
+import type { PlayerChanges } from '#features/presence/player-changes'
+import { ChangeQueue } from '#features/presence/change-queue'
 import { tellRows, tellStatuses } from '#features/presence/tell-friends'
 import { Watches } from '#features/presence/watches'
 import { SECOND } from '#platform/clock'
 import { type EventKind, eventsMissed } from '#platform/event-bus'
 import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
-import { loadSubjects } from '#visibility/subjects'
+import { loadPresences } from '#queries/presence'
 
 export interface LivePresence {
 	/** Sends this socket the status of one player from now on, or of none. */
@@ -34,20 +34,20 @@ export function startLivePresence(platform: Platform): LivePresence {
 
 	const watches = new Watches(platform)
 	const arrivals = new Arrivals(platform)
-	const newsroom = new Newsroom(async (round) => {
-		const subjects = await loadSubjects(db, [...round.keys()], clock.now(), {
+	const changeQueue = new ChangeQueue(async (batch) => {
+		const presences = await loadPresences(db, [...batch.keys()], clock.now(), {
 			withFriends: true,
 		})
-		await tellRows(platform, round, subjects)
-		await tellStatuses(platform, round, subjects)
-		await watches.tell(round, subjects)
-		arrivals.note(round, subjects)
+		await tellRows(platform, batch, presences)
+		await tellStatuses(platform, batch, presences)
+		await watches.tell(batch, presences)
+		arrivals.note(batch, presences)
 	})
 
 	/** Watchers are compared with what they were last told, so they need no word of what changed. */
 	function recheckWatchers(playerIds: string[]): Promise<void> {
-		for (const playerId of playerIds) if (watches.has(playerId)) newsroom.about(playerId)
-		return newsroom.flush()
+		for (const playerId of playerIds) if (watches.has(playerId)) changeQueue.about(playerId)
+		return changeQueue.flush()
 	}
 	for (const kind of [watchStarted, accountChanged, blockChanged] as EventKind<{
 		playerId: string
@@ -58,34 +58,34 @@ export function startLivePresence(platform: Platform): LivePresence {
 
 	function report<Event extends { playerId: string }>(
 		kind: EventKind<Event>,
-		note: (news: News, event: Event) => unknown,
+		note: (changes: PlayerChanges, event: Event) => unknown,
 	): void {
 		bus.on(kind, (events) => {
-			for (const event of events) note(newsroom.about(event.playerId), event)
-			return newsroom.flush()
+			for (const event of events) note(changeQueue.about(event.playerId), event)
+			return changeQueue.flush()
 		})
 	}
-	report(presenceChanged, (news, { arrived }) => news.noteStatus(arrived))
-	report(playingChanged, (news, { started }) => news.noteStatus(started))
-	report(privacyChanged, (news) => (news.privacy = true))
-	report(cardChanged, (news) => (news.card = true))
-	report(tieChanged, (news, { viewerId }) => news.tiedViewers.add(viewerId))
-	report(friendshipStarted, (news, { viewerId }) => {
-		news.tiedViewers.add(viewerId)
-		news.newFriends.add(viewerId)
+	report(presenceChanged, (changes, { arrived }) => changes.noteStatus(arrived))
+	report(playingChanged, (changes, { started }) => changes.noteStatus(started))
+	report(privacyChanged, (changes) => (changes.privacy = true))
+	report(cardChanged, (changes) => (changes.card = true))
+	report(friendshipChanged, (changes, { viewerId }) => changes.staleViewers.add(viewerId))
+	report(friendshipStarted, (changes, { viewerId }) => {
+		changes.staleViewers.add(viewerId)
+		changes.newFriends.add(viewerId)
 	})
 
-	bus.on(favouriteArrived, (sightings) => sendAlerts(platform, sightings, arrivalKind))
-	bus.on(requestReceived, (sightings) => sendAlerts(platform, sightings, requestKind))
+	bus.on(favouriteArrived, (pairs) => sendAlerts(platform, pairs, arrivalKind))
+	bus.on(requestReceived, (pairs) => sendAlerts(platform, pairs, requestKind))
 
-	jobs.every(SECOND, 'tell news that a database fault held up', () => newsroom.flush())
+	jobs.every(SECOND, 'tell changes that a database fault held up', () => changeQueue.flush())
 	jobs.every(2 * SECOND, 'raise alerts', () => arrivals.raise())
 
 	return {
 		watchProfile(connection, playerId) {
 			if (!playerId) return watches.stop(connection)
 			watches.start(connection, playerId)
-			// As an event, so that the socket's next frame does not wait for everyone's news.
+			// As an event, so that the socket's next frame does not wait for everyone's changes.
 			bus.deliver([watchStarted({ playerId })])
 		},
 	}

@@ -3,14 +3,14 @@ import { addBlock, liftBlock, loadBlocked, requireNoBlock } from '#features/frie
 import { FriendLists } from '#features/friends/friend-list'
 import {
 	acceptRequest,
-	endTie,
+	endFriendship,
 	notAvailable,
 	sendRequest,
 	setFavourite,
 	statusOf,
 } from '#features/friends/friendships'
 import { keepPushToken } from '#features/friends/push-tokens'
-import { changeTie } from '#flows/change-tie'
+import { changeRelationship } from '#flows/change-relationship'
 import { lockSession } from '#flows/lock-session'
 import { batched } from '#platform/batch'
 import { notFound } from '#platform/refusal'
@@ -31,7 +31,7 @@ export function friendRoutes(edge: Edge): void {
 	edge.handle(
 		api.requestFriend,
 		({ caller, body }) =>
-			changeTie(platform, caller, body.playerId, async (tx, pair, other) => {
+			changeRelationship(platform, caller, body.playerId, async (tx, pair, other) => {
 				if (other !== 'active') throw notAvailable()
 				await requireNoBlock(tx, pair)
 				return { state: await sendRequest(tx, pair, { now: clock.now(), maxPending }) }
@@ -40,7 +40,7 @@ export function friendRoutes(edge: Edge): void {
 	)
 
 	edge.handle(api.acceptFriend, ({ caller, params }) =>
-		changeTie(platform, caller, params.playerId, async (tx, pair, other) => {
+		changeRelationship(platform, caller, params.playerId, async (tx, pair, other) => {
 			if (other !== 'active') throw notFound('friend request')
 			await acceptRequest(tx, pair)
 			return { state: 'friend' as const }
@@ -48,30 +48,30 @@ export function friendRoutes(edge: Edge): void {
 	)
 
 	edge.handle(api.declineFriend, ({ caller, params }) =>
-		changeTie(platform, caller, params.playerId, async (tx, pair) => {
-			if ((await statusOf(tx, pair)) === 'incoming') await endTie(tx, pair)
+		changeRelationship(platform, caller, params.playerId, async (tx, pair) => {
+			if ((await statusOf(tx, pair)) === 'incoming') await endFriendship(tx, pair)
 		}),
 	)
 
 	edge.handle(api.removeFriend, ({ caller, params }) =>
-		changeTie(platform, caller, params.playerId, endTie),
+		changeRelationship(platform, caller, params.playerId, endFriendship),
 	)
 
 	edge.handle(api.updateFriend, ({ caller, params, body }) =>
-		changeTie(platform, caller, params.playerId, (tx, pair) =>
+		changeRelationship(platform, caller, params.playerId, (tx, pair) =>
 			setFavourite(tx, pair, body.favourite),
 		),
 	)
 
 	edge.handle(api.blockPlayer, ({ caller, body }) =>
-		changeTie(platform, caller, body.playerId, (tx, pair, other) => {
+		changeRelationship(platform, caller, body.playerId, (tx, pair, other) => {
 			if (other === 'deleted') throw notFound('player')
 			return addBlock(tx, pair, { now: clock.now(), maxBlocks })
 		}),
 	)
 
 	edge.handle(api.unblockPlayer, ({ caller, params }) =>
-		changeTie(platform, caller, params.playerId, liftBlock),
+		changeRelationship(platform, caller, params.playerId, liftBlock),
 	)
 
 	edge.handle(api.listBlocks, async ({ caller }) => ({

@@ -1,7 +1,7 @@
 import * as api from '@rhythm/core/contract/players'
 import { compare } from '#features/friends/compare'
+import { loadProfileFor } from '#features/friends/profile'
 import { findPlayers } from '#features/friends/search'
-import { loadProfileFor } from '#visibility/profile'
 import type { Edge } from './edge/edge'
 
 export function playerRoutes(edge: Edge): void {

@@ -5,7 +5,7 @@ import { loadAwards } from '#features/plays/awards'
 import { createLeaderboardReader } from '#features/plays/leaderboard'
 import { loadPlayerBests } from '#features/plays/player-bests'
 import { createPlayRecorder } from '#flows/record-play'
-import { requireVisibleProfile } from '#visibility/sights'
+import { requireVisibleProfile } from '#visibility/profiles'
 import type { Edge } from './edge/edge'
 
 export function playRoutes(edge: Edge): void {

@@ -1,6 +1,6 @@
 import * as api from '@rhythm/core/contract/rank-history'
 import { loadRankHistory } from '#features/rankings/history'
-import { requireVisibleProfile } from '#visibility/sights'
+import { requireVisibleProfile } from '#visibility/profiles'
 import type { Edge } from './edge/edge'
 
 export function rankHistoryRoutes(edge: Edge): void {

@@ -6,7 +6,7 @@ import { countPlayersByPlace } from '#features/rankings/places'
 import { loadPlayerRanks } from '#features/rankings/player-ranks'
 import { createRankingReader } from '#features/rankings/ranking-reader'
 import { searchList } from '#features/rankings/search'
-import { requireVisibleProfile } from '#visibility/sights'
+import { requireVisibleProfile } from '#visibility/profiles'
 import type { Edge } from './edge/edge'
 
 export async function rankingRoutes(edge: Edge): Promise<void> {

@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm'
 import { AUDIENCE } from '#schema/plays'
+import { relationOf } from './relations'
 import type { Relation } from './rules'
-import { relationOf } from './sights'
 import { isSuspended } from './suspension'
 
 /*

@@ -1,23 +1,6 @@
-import type { message } from '@rhythm/core/contract/chat'
 import { type SQL, sql } from 'drizzle-orm'
-import type { z } from 'zod'
-import type { Db } from '#platform/database/db'
-import { CARD_COLUMNS, type CardRow, toCard } from './cards'
 import { maySeeStatus, type Privacy, type Relation } from './rules'
 import { isSuspended } from './suspension'
-
-export type ServedMessage = z.output<typeof message>
-export type MessageRow = Omit<ServedMessage, 'senderId' | 'sender'> & CardRow
-
-/** Selects a `MessageRow` from `messages` joined to its sender's `profiles`. */
-export const MESSAGE_COLUMNS = sql`
-	messages.id, messages.conversation_id as "conversationId", seq, text, sent_at as "sentAt",
-	${CARD_COLUMNS}`
-
-export function toMessage(row: MessageRow): ServedMessage {
-	const { id, conversationId, seq, text, sentAt } = row
-	return { id, conversationId, seq, senderId: row.playerId, sender: toCard(row), text, sentAt }
-}
 
 function unblocked(viewer: SQL, player: SQL): SQL {
 	return sql`${player} not in (
@@ -45,18 +28,4 @@ export function chatsOpenTo(viewer: SQL): SQL {
 /** Reading a message gives away that the reader is online. */
 export function readSeqFor(reader: Privacy & { readSeq: number }, relation: Relation): number {
 	return maySeeStatus(reader, relation) ? reader.readSeq : 0
-}
-
-export async function findVisibleMessage(
-	db: Db,
-	viewerId: string,
-	messageId: string,
-): Promise<ServedMessage | undefined> {
-	const viewer = sql`${viewerId}`
-	const [row] = await db.rows<MessageRow>(sql`
-		select ${MESSAGE_COLUMNS}
-		from messages join profiles on profiles.player_id = sender_id
-			join ${chatsOpenTo(viewer)} mine using (conversation_id)
-		where messages.id = ${messageId} and ${messageShownTo(viewer)}`)
-	return row && toMessage(row)
 }

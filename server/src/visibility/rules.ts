@@ -45,11 +45,11 @@ export function maySeeArcade(privacy: StatusPrivacy, relation: Relation): boolea
 
 /** The part of a status that a viewer gets. Hidden is the same as never having been online. */
 export function statusFor(
-	subject: StatusPrivacy & { status: PlayerStatus },
+	presence: StatusPrivacy & { status: PlayerStatus },
 	relation: Relation,
 ): PlayerStatus {
-	const { status } = subject
-	if (!maySeeStatus(subject, relation)) return { online: false }
+	const { status } = presence
+	if (!maySeeStatus(presence, relation)) return { online: false }
 	if (relation === 'stranger') return { online: status.online }
-	return maySeeArcade(subject, relation) ? status : { ...status, arcade: undefined }
+	return maySeeArcade(presence, relation) ? status : { ...status, arcade: undefined }
 }

@@ -4,9 +4,9 @@ import { levelOf } from '@rhythm/core/rules/scoring'
 import { eq } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { unauthorized } from '#platform/refusal'
+import { toCard } from '#queries/cards'
 import { profiles, users } from '#schema/accounts'
 import { progress } from '#schema/plays'
-import { toCard } from '#visibility/cards'
 import { nextMoveAt } from './profiles'
 
 export type ServedMe = ServedAnswer<typeof getMe>

@@ -22,7 +22,7 @@ interface FreshPlay {
 	json: string
 	audience: number
 	/** The watchers who are not strangers to its player. */
-	ties: Map<string, Relation>
+	relations: Map<string, Relation>
 }
 
 /** One statement, so that plays, settings, friendships and blocks are all of one moment. */
@@ -45,7 +45,7 @@ async function loadFresh(db: Db, playIds: string[], watcherIds: string[]): Promi
 		age,
 		json: JSON.stringify(toFeedPlay(row)),
 		audience: row.audience,
-		ties: new Map<string, Relation>([
+		relations: new Map<string, Relation>([
 			[row.playerId, 'self'],
 			...row.friendIds.map((id) => [id, 'friend'] as const),
 			...row.blockedIds.map((id) => [id, 'blocked'] as const),
@@ -58,7 +58,7 @@ function pickerOf(fresh: FreshPlay[]): (viewerId: string, scope: FeedScope) => F
 	const open = fresh.filter(({ audience }) => reaches(audience, 'stranger'))
 	const close = new Map<string, FreshPlay[]>()
 	for (const play of fresh) {
-		for (const [viewerId, relation] of play.ties) {
+		for (const [viewerId, relation] of play.relations) {
 			const theirs = close.get(viewerId) ?? []
 			if (reaches(play.audience, relation) && theirs.length < PLAYS_PER_FRAME)
 				close.set(viewerId, [...theirs, play])
@@ -68,7 +68,7 @@ function pickerOf(fresh: FreshPlay[]): (viewerId: string, scope: FeedScope) => F
 		const picked = [...(close.get(viewerId) ?? [])]
 		for (const play of scope === 'everyone' ? open : []) {
 			if (picked.length === PLAYS_PER_FRAME) break
-			if (!play.ties.has(viewerId)) picked.push(play)
+			if (!play.relations.has(viewerId)) picked.push(play)
 		}
 		return picked.sort((a, b) => a.age - b.age)
 	}

@@ -2,13 +2,13 @@ import type { feedPlay } from '@rhythm/core/contract/activity'
 import { gradeOf } from '@rhythm/core/rules/scoring'
 import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
-import { DELETED_PLAYER, toCard } from '#visibility/cards'
+import { DELETED_PLAYER, toCard } from '#queries/cards'
 import {
 	TITLED_CHART_COLUMNS,
 	TITLED_CHARTS,
 	type TitledChartRow,
 	toTitledChart,
-} from '#visibility/charts'
+} from '#queries/charts'
 
 export type ServedPlay = z.output<typeof feedPlay>
 

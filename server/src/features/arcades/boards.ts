@@ -7,10 +7,10 @@ import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { HIGHEST_ID } from '#platform/database/id-range'
-import { CARD_COLUMNS, type CardRow, DELETED_PLAYER, toCard } from '#visibility/cards'
-import { loadTitledCharts, requireTitledChart } from '#visibility/charts'
+import { CARD_COLUMNS, type CardRow, DELETED_PLAYER, toCard } from '#queries/cards'
+import { loadTitledCharts, requireTitledChart } from '#queries/charts'
+import { relationOf } from '#visibility/relations'
 import { maySeeProfile, type Privacy, type Relation } from '#visibility/rules'
-import { relationOf } from '#visibility/sights'
 import { requireArcade } from './require-arcade'
 
 const TOP = 50

@@ -10,17 +10,10 @@ import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, pageLimit, toPage } from '#platform/cursor'
 import { type Db, only } from '#platform/database/db'
-import { type CardRow, toCard } from '#visibility/cards'
-import {
-	chatsOpenTo,
-	memberShownTo,
-	MESSAGE_COLUMNS,
-	type MessageRow,
-	messageShownTo,
-	readSeqFor,
-	toMessage,
-} from '#visibility/chat'
-import { loadSights } from '#visibility/sights'
+import { type CardRow, toCard } from '#queries/cards'
+import { MESSAGE_COLUMNS, type MessageRow, toMessage } from '#queries/messages'
+import { loadViewedPlayers } from '#queries/viewed-players'
+import { chatsOpenTo, memberShownTo, messageShownTo, readSeqFor } from '#visibility/chat'
 import { requireChat, type Seat } from './membership'
 
 const position = z.tuple([instant, id])
@@ -121,11 +114,14 @@ export async function loadConversation(db: Db, seat: Seat): Promise<Conversation
 		select player_id as id, read_seq as "readSeq"
 		from (${otherMembers(sql`${playerId}`, sql`${conversationId}`)}) other`)
 	const memberIds = members.map((member) => member.id)
-	const sights = await loadSights(db, playerId, memberIds)
+	const players = await loadViewedPlayers(db, playerId, memberIds)
 	const others = members.flatMap(({ id: memberId, readSeq }) => {
-		const sight = sights.get(memberId)
-		if (!sight) return []
-		return { player: toCard(sight), readSeq: readSeqFor({ ...sight, readSeq }, sight.relation) }
+		const player = players.get(memberId)
+		if (!player) return []
+		return {
+			player: toCard(player),
+			readSeq: readSeqFor({ ...player, readSeq }, player.relation),
+		}
 	})
 	return { id: conversationId, type, others }
 }

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm'
 import { type Db, list, only, type Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
+import { loadViewedPlayers } from '#queries/viewed-players'
 import { conversationMembers, conversations } from '#schema/chat'
 import { chatsOpenTo } from '#visibility/chat'
-import { loadSights } from '#visibility/sights'
 import { conversationChanged } from './events'
 
 /** One player in one conversation. */
@@ -45,7 +45,7 @@ export async function openDirectChat(
 	partnerId: string,
 	now: Date,
 ): Promise<string> {
-	const partner = (await loadSights(tx, playerId, [partnerId])).get(partnerId)
+	const partner = (await loadViewedPlayers(tx, playerId, [partnerId])).get(partnerId)
 	if (!partner || partner.relation === 'blocked') throw cannotMessage()
 	const [existing] = await tx.rows<{ id: string }>(sql`
 		select conversation_id as id from conversation_members
@@ -64,8 +64,8 @@ export async function createGroup(
 	friendIds: string[],
 	now: Date,
 ): Promise<string> {
-	const sights = await loadSights(tx, makerId, friendIds)
-	if (friendIds.some((id) => sights.get(id)?.relation !== 'friend')) {
+	const players = await loadViewedPlayers(tx, makerId, friendIds)
+	if (friendIds.some((id) => players.get(id)?.relation !== 'friend')) {
 		throw new Refusal(403, 'not_friends', 'Only your friends can be put in a group.')
 	}
 	const members = [makerId, ...friendIds].map((playerId) => ({ playerId }))

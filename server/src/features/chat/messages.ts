@@ -6,14 +6,13 @@ import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only, type Tx } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import {
-	chatsOpenTo,
 	findVisibleMessage,
 	MESSAGE_COLUMNS,
 	type MessageRow,
-	messageShownTo,
 	type ServedMessage,
 	toMessage,
-} from '#visibility/chat'
+} from '#queries/messages'
+import { chatsOpenTo, messageShownTo } from '#visibility/chat'
 import { conversationChanged, messageRead, messageSent } from './events'
 import { cannotMessage, requireChat, type Seat } from './membership'
 

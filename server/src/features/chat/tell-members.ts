@@ -2,16 +2,10 @@ import { sql } from 'drizzle-orm'
 import { list } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
 import type { Platform } from '#platform/platform'
-import {
-	MESSAGE_COLUMNS,
-	type MessageRow,
-	messageShownTo,
-	readSeqFor,
-	toMessage,
-} from '#visibility/chat'
+import { MESSAGE_COLUMNS, type MessageRow, toMessage } from '#queries/messages'
+import { messageShownTo, readSeqFor } from '#visibility/chat'
+import { relationOf, type ViewerAndPlayer } from '#visibility/relations'
 import type { Privacy, Relation } from '#visibility/rules'
-import { relationOf } from '#visibility/sights'
-import type { Sighting } from '#visibility/ties'
 import type { ChatChange, ReadMark } from './events'
 
 export async function tellMessages({ db, sockets }: Platform, ids: string[]): Promise<void> {
@@ -70,13 +64,13 @@ export async function tellChanges(platform: Platform, changes: ChatChange[]): Pr
 }
 
 /** Tells each viewer of their chats in which the player has a seat, or has left messages behind. */
-export async function tellOfBlocks(platform: Platform, sightings: Sighting[]): Promise<void> {
+export async function tellOfBlocks(platform: Platform, pairs: ViewerAndPlayer[]): Promise<void> {
 	const shared = await platform.db.rows<ChatChange>(sql`
 		select conversation_id as "conversationId", viewer as "viewerId"
 		from unnest(
-			${list(sightings.map(({ viewerId }) => viewerId))}::uuid[],
-			${list(sightings.map(({ playerId }) => playerId))}::uuid[]
-		) as sighting (viewer, player)
+			${list(pairs.map(({ viewerId }) => viewerId))}::uuid[],
+			${list(pairs.map(({ playerId }) => playerId))}::uuid[]
+		) as pair (viewer, player)
 		join conversation_members mine on mine.player_id = viewer
 		where conversation_id in (
 			select conversation_id from conversation_members where player_id = player

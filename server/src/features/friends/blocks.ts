@@ -2,11 +2,11 @@ import type { PlayerCard } from '@rhythm/core/contract/player'
 import { and, desc, eq, or } from 'drizzle-orm'
 import type { Db, Tx } from '#platform/database/db'
 import { Refusal } from '#platform/refusal'
+import { toCard } from '#queries/cards'
 import { profiles } from '#schema/accounts'
 import { blocks } from '#schema/friends'
-import { toCard } from '#visibility/cards'
-import { blockChanged, blocksChanged } from './events'
-import { announcePair, endTie, notAvailable, type Pair } from './friendships'
+import { blockChanged, blockListChanged } from './events'
+import { announcePair, endFriendship, notAvailable, type Pair } from './friendships'
 
 async function hasBlocked(db: Db, blockerId: string, blockedId: string): Promise<boolean> {
 	const match = and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId))
@@ -22,7 +22,7 @@ export async function requireNoBlock(tx: Tx, { playerId, otherId }: Pair): Promi
 
 function announceBlock(tx: Tx, pair: Pair): void {
 	announcePair(tx, pair, blockChanged)
-	tx.announce(blocksChanged({ playerId: pair.playerId }))
+	tx.announce(blockListChanged({ playerId: pair.playerId }))
 }
 
 export async function addBlock(
@@ -36,7 +36,7 @@ export async function addBlock(
 		throw new Refusal(409, 'too_many_blocks', `You can block ${maxBlocks} players at most.`)
 	}
 	await tx.insert(blocks).values({ blockerId: playerId, blockedId: otherId, createdAt: now })
-	await endTie(tx, pair)
+	await endFriendship(tx, pair)
 	announceBlock(tx, pair)
 }
 
@@ -67,5 +67,5 @@ export async function eraseBlocks(tx: Tx, playerId: string): Promise<void> {
 		.delete(blocks)
 		.where(or(eq(blocks.blockerId, playerId), eq(blocks.blockedId, playerId)))
 		.returning()
-	for (const { blockerId } of erased) tx.announce(blocksChanged({ playerId: blockerId }))
+	for (const { blockerId } of erased) tx.announce(blockListChanged({ playerId: blockerId }))
 }

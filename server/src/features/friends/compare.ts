@@ -13,9 +13,9 @@ import {
 	TITLED_CHARTS,
 	type TitledChartRow,
 	toTitledChart,
-} from '#visibility/charts'
-import { requireVisibleProfile } from '#visibility/sights'
-import { loadSubjects } from '#visibility/subjects'
+} from '#queries/charts'
+import { loadPresences } from '#queries/presence'
+import { requireVisibleProfile } from '#visibility/profiles'
 import type { Pair } from './friendships'
 
 const position = z.tuple([difficulty, id])
@@ -37,8 +37,8 @@ export async function compare(
 ): Promise<Answer<typeof comparePlayer>> {
 	const after = decodeCursor(position, cursor)
 	await requireVisibleProfile(db, playerId, otherId)
-	const subjects = await loadSubjects(db, [playerId, otherId], clock.now())
-	const [me, them] = [subjects.get(playerId), subjects.get(otherId)]
+	const presences = await loadPresences(db, [playerId, otherId], clock.now())
+	const [me, them] = [presences.get(playerId), presences.get(otherId)]
 	if (!me || !them) throw notFound('player')
 
 	const shared = sql`${TITLED_CHARTS}

@@ -4,9 +4,7 @@ import { sql } from 'drizzle-orm'
 import { LRUCache } from 'lru-cache'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
-import { toFriend } from '#visibility/friend-row'
-import { parseSubject } from '#visibility/subject'
-import { readSubjects, type SubjectRow } from '#visibility/subjects'
+import { toFriend, parsePresence, readPresences, type PresenceRow } from '#queries/presence'
 
 const GROUPS = ['favourites', 'others', 'incoming', 'outgoing'] as const
 type Ties = Record<(typeof GROUPS)[number], string | null>
@@ -14,7 +12,7 @@ type Ties = Record<(typeof GROUPS)[number], string | null>
 /** Ids come joined by commas, which is far quicker to read than a row or an array item each. */
 function loadTiesOf(db: Db, viewerIds: readonly string[]): Promise<Ties[]> {
 	return db.rows(sql`
-		select ties.* from unnest(${idList(viewerIds)}) with ordinality as viewer (id, position),
+		select relations.* from unnest(${idList(viewerIds)}) with ordinality as viewer (id, position),
 		lateral (
 			select
 				string_agg(other_id::text, ',') filter (where status = 'accepted' and favourite) as favourites,
@@ -24,7 +22,7 @@ function loadTiesOf(db: Db, viewerIds: readonly string[]): Promise<Ties[]> {
 				string_agg(other_id::text, ',' order by created_at desc, other_id)
 					filter (where status = 'outgoing') as outgoing
 			from friendships where player_id = viewer.id
-		) ties
+		) relations
 		order by position`)
 }
 
@@ -85,10 +83,10 @@ export class FriendLists {
 			if (!slot) slots.set(id, (slot = { row: undefined }))
 			return slot
 		}
-		const lists = (await loadTiesOf(this.db, viewerIds)).map((ties) =>
-			GROUPS.map((group) => ties[group]?.split(',').map(slotOf) ?? []),
+		const lists = (await loadTiesOf(this.db, viewerIds)).map((relations) =>
+			GROUPS.map((group) => relations[group]?.split(',').map(slotOf) ?? []),
 		)
-		for (const read of await readSubjects(this.db, [...slots.keys()], now))
+		for (const read of await readPresences(this.db, [...slots.keys()], now))
 			slotOf(read.playerId).row = this.rowOf(read)
 
 		return lists.map((groups) => {
@@ -99,10 +97,10 @@ export class FriendLists {
 		})
 	}
 
-	private rowOf({ playerId, facts }: SubjectRow): Row {
+	private rowOf({ playerId, facts }: PresenceRow): Row {
 		const known = this.made.get(playerId)
 		if (known?.facts === facts) return known
-		const row = { ...toRow(toFriend(parseSubject(playerId, facts), false)), facts }
+		const row = { ...toRow(toFriend(parsePresence(playerId, facts), false)), facts }
 		this.made.set(playerId, row)
 		return row
 	}

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm'
 import { only, type Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
 import type { friendships } from '#schema/friends'
-import { friendshipStarted, requestReceived, tieChanged } from './events'
+import { friendshipStarted, requestReceived, friendshipChanged } from './events'
 
 /** The caller and another player. Both are locked, so their counts hold until the commit. */
 export interface Pair {
@@ -19,7 +19,7 @@ export function notAvailable(): Refusal {
 	return new Refusal(404, 'not_available', 'This player cannot be added as a friend.')
 }
 
-export function announcePair(tx: Tx, { playerId, otherId }: Pair, kind = tieChanged): void {
+export function announcePair(tx: Tx, { playerId, otherId }: Pair, kind = friendshipChanged): void {
 	tx.announce(kind({ viewerId: playerId, playerId: otherId }))
 	tx.announce(kind({ viewerId: otherId, playerId }))
 }
@@ -31,7 +31,7 @@ export async function statusOf(tx: Tx, { playerId, otherId }: Pair): Promise<Sta
 	return row?.status
 }
 
-async function countTies(tx: Tx, playerId: string): Promise<Record<Status, number>> {
+async function countFriendships(tx: Tx, playerId: string): Promise<Record<Status, number>> {
 	return only(
 		await tx.rows<Record<Status, number>>(sql`
 			select count(*) filter (where status = 'accepted')::int as accepted,
@@ -42,7 +42,7 @@ async function countTies(tx: Tx, playerId: string): Promise<Record<Status, numbe
 }
 
 async function requireRoom(tx: Tx, { playerId, otherId }: Pair, maxPending: number): Promise<void> {
-	const mine = await countTies(tx, playerId)
+	const mine = await countFriendships(tx, playerId)
 	if (mine.accepted >= MAX_FRIENDS) {
 		throw new Refusal(409, 'too_many_friends', `You can have ${MAX_FRIENDS} friends at most.`)
 	}
@@ -50,7 +50,7 @@ async function requireRoom(tx: Tx, { playerId, otherId }: Pair, maxPending: numb
 		const message = `You have ${maxPending} requests waiting. Cancel one first.`
 		throw new Refusal(409, 'too_many_requests_sent', message)
 	}
-	const theirs = await countTies(tx, otherId)
+	const theirs = await countFriendships(tx, otherId)
 	if (theirs.accepted >= MAX_FRIENDS || theirs.incoming >= maxPending) throw notAvailable()
 }
 
@@ -91,7 +91,7 @@ export async function sendRequest(
 }
 
 /** Ends a friendship or a request, whichever there is. */
-export async function endTie(tx: Tx, pair: Pair): Promise<void> {
+export async function endFriendship(tx: Tx, pair: Pair): Promise<void> {
 	const { playerId, otherId } = pair
 	const ended = await tx.rows(sql`
 		delete from friendships
@@ -106,7 +106,7 @@ export async function setFavourite(tx: Tx, pair: Pair, favourite: boolean): Prom
 		update friendships set favourite = ${favourite}
 		where player_id = ${playerId} and other_id = ${otherId} and status = 'accepted' returning 1`)
 	if (changed.length === 0) throw notFound('friend')
-	tx.announce(tieChanged({ viewerId: playerId, playerId: otherId }))
+	tx.announce(friendshipChanged({ viewerId: playerId, playerId: otherId }))
 }
 
 /** Rows are locked in key order, since two friends may delete their accounts at once. */
@@ -119,6 +119,6 @@ export async function eraseFriendships(tx: Tx, playerId: string): Promise<void> 
 			order by player_id, other_id for update)
 		returning player_id as "viewerId"`)
 	for (const { viewerId } of ended) {
-		if (viewerId !== playerId) tx.announce(tieChanged({ viewerId, playerId }))
+		if (viewerId !== playerId) tx.announce(friendshipChanged({ viewerId, playerId }))
 	}
 }

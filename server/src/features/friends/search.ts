@@ -3,7 +3,7 @@ import { foldForSearch } from '@rhythm/core/rules/text'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { likeLiteral } from '#platform/database/like'
-import { LISTED_COLUMNS, type ListedRow, toListed } from '#visibility/cards'
+import { LISTED_COLUMNS, type ListedRow, toListed } from '#queries/cards'
 
 const MAX_FOUND = 30
 /** The trigram index cannot serve less. */

@@ -1,6 +1,6 @@
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import { sql } from 'drizzle-orm'
-import { type CardRow, cardRowOf, toCard } from '#visibility/cards'
+import { type CardRow, cardRowOf, toCard } from '#queries/cards'
 import { type CoveredPack, coverUrlOf } from '#visibility/pictures'
 
 export interface CreditsRow extends CoveredPack {

@@ -5,7 +5,7 @@ import { and, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
-import { TITLED_CHART_COLUMNS, type TitledChartRow, toTitledChart } from '#visibility/charts'
+import { TITLED_CHART_COLUMNS, type TitledChartRow, toTitledChart } from '#queries/charts'
 
 const position = z.tuple([difficulty, id])
 

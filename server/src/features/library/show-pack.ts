@@ -2,7 +2,7 @@ import type { Pack, PackDetail, Song, SongDetail } from '@rhythm/core/contract/l
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
-import { NAMED_BY_SCORES } from '#visibility/charts'
+import { NAMED_BY_SCORES } from '#queries/charts'
 import { coverUrlOf } from '#visibility/pictures'
 import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './credits'
 import type { Viewer } from './pack-access'

@@ -5,9 +5,9 @@ import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only, type Tx } from '#platform/database/db'
+import { loadCards, toCard } from '#queries/cards'
 import { profiles, users } from '#schema/accounts'
 import { moderatorActions } from '#schema/moderation'
-import { loadCards, toCard } from '#visibility/cards'
 
 const IS_LATEST_SUSPENSION = sql`moderator_actions.action = 'suspend' and moderator_actions.seq = (
 	select max(seq) from moderator_actions other

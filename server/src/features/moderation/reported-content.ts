@@ -3,10 +3,10 @@ import { gradeOf } from '@rhythm/core/rules/scoring'
 import { inArray } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Db } from '#platform/database/db'
+import { loadTitledCharts } from '#queries/charts'
 import { messages } from '#schema/chat'
 import { packs } from '#schema/library'
 import { plays } from '#schema/plays'
-import { loadTitledCharts } from '#visibility/charts'
 import { coverUrlOf } from '#visibility/pictures'
 
 type Content = z.output<typeof reportedContent>

@@ -11,14 +11,14 @@ import {
 import { type SQL, sql } from 'drizzle-orm'
 import { type Db, list, type Tx } from '#platform/database/db'
 import { records } from '#platform/database/records'
-import type { plays } from '#schema/plays'
 import {
 	TITLED_CHART_COLUMNS,
 	TITLED_CHARTS,
 	type TitledChartRow,
 	toTitledChart,
-} from '#visibility/charts'
-import { COUNTED_PLAYS } from '#visibility/counted-plays'
+} from '#queries/charts'
+import { COUNTED_PLAYS } from '#queries/counted-plays'
+import type { plays } from '#schema/plays'
 import { XP } from './counting-sql'
 
 type Award = ServedAnswer<typeof listAwards>['rows'][number]

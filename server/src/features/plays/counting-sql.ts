@@ -1,6 +1,6 @@
 import { POINTS_PER_XP } from '@rhythm/core/rules/scoring'
 import { type SQL, sql } from 'drizzle-orm'
-import { COUNTED_PLAYS } from '#visibility/counted-plays'
+import { COUNTED_PLAYS } from '#queries/counted-plays'
 
 /** `pointsOf` and `xpOfPlay`, for a row of a play and its chart. */
 export const POINTS = sql.raw('score * difficulty')

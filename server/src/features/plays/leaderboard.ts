@@ -4,9 +4,9 @@ import { sql } from 'drizzle-orm'
 import { LRUCache } from 'lru-cache'
 import { type Db, only } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
-import { BEST_SCORE_COLUMNS, type BestScoreRow, toBestScore } from '#visibility/best-scores'
-import { DELETED_PLAYER, LISTED_COLUMNS, type ListedRow, toListed } from '#visibility/cards'
-import { requireTitledChart } from '#visibility/charts'
+import { BEST_SCORE_COLUMNS, type BestScoreRow, toBestScore } from '#queries/best-scores'
+import { DELETED_PLAYER, LISTED_COLUMNS, type ListedRow, toListed } from '#queries/cards'
+import { requireTitledChart } from '#queries/charts'
 import { BUCKET } from './score-counts'
 
 const TOP = sql.raw('100')

@@ -10,7 +10,7 @@ import {
 	TITLED_BESTS,
 	type TitledBestRow,
 	toTitledBest,
-} from '#visibility/best-scores'
+} from '#queries/best-scores'
 
 const position = z.tuple([z.int32(), id])
 

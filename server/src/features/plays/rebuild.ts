@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
 import { type Derived, mendWrongRows } from '#platform/database/reconcile'
-import { COUNTED_PLAYS } from '#visibility/counted-plays'
+import { COUNTED_PLAYS } from '#queries/counted-plays'
 import { awardsOfPlays } from './awards'
 import { bestsOfPlays, xpOfPlays } from './counting-sql'
 import { countScores } from './score-counts'

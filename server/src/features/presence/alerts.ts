@@ -3,12 +3,11 @@ import { sql } from 'drizzle-orm'
 import { before, MINUTE } from '#platform/clock'
 import { list } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
+import { type PlayerPresence, loadPresences } from '#queries/presence'
+import { loadRelationships, type ViewerAndPlayer, type Relationship } from '#visibility/relations'
 import { maySeeStatus, statusFor } from '#visibility/rules'
-import type { Subject } from '#visibility/subject'
-import { loadSubjects } from '#visibility/subjects'
-import { loadTies, type Sighting, type Tie } from '#visibility/ties'
 import { favouriteArrived } from './events'
-import type { Round, Subjects } from './tell-friends'
+import type { ChangeBatch, Presences } from './tell-friends'
 
 const TIME_BETWEEN_ALERTS = 30 * MINUTE
 
@@ -18,9 +17,9 @@ export class Arrivals {
 
 	constructor(private readonly platform: Platform) {}
 
-	note(round: Round, subjects: Subjects): void {
-		for (const [playerId, subject] of subjects) {
-			if (round.get(playerId)?.arrived && maySeeStatus(subject, 'friend'))
+	note(batch: ChangeBatch, presences: Presences): void {
+		for (const [playerId, presence] of presences) {
+			if (batch.get(playerId)?.arrived && maySeeStatus(presence, 'friend'))
 				this.playerIds.add(playerId)
 		}
 	}
@@ -36,7 +35,7 @@ export class Arrivals {
 		const arrived = [...this.playerIds]
 		this.playerIds.clear()
 
-		const admirers = await db.rows<Sighting>(sql`
+		const admirers = await db.rows<ViewerAndPlayer>(sql`
 			select theirs.player_id as "viewerId", theirs.other_id as "playerId"
 			from friendships theirs join profiles on profiles.player_id = theirs.player_id
 			where theirs.other_id = any(${list(arrived)}) and theirs.favourite
@@ -44,7 +43,7 @@ export class Arrivals {
 		const connected = admirers.filter(({ viewerId }) => sockets.has(viewerId))
 		const due = await describeEach(this.platform, connected, arrivalKind)
 		if (due.length === 0) return
-		const claimed = await db.rows<Sighting>(sql`
+		const claimed = await db.rows<ViewerAndPlayer>(sql`
 			update friendships set alerted_at = ${now}
 			where (player_id, other_id) in (
 				select player_id, other_id from friendships
@@ -59,10 +58,13 @@ export class Arrivals {
 	}
 }
 
-type KindOf = (subject: Subject, tie: Tie) => FriendAlert['kind'] | undefined
+type KindOf = (
+	presence: PlayerPresence,
+	relationship: Relationship,
+) => FriendAlert['kind'] | undefined
 
-export const arrivalKind: KindOf = (subject, { relation, favourite }) => {
-	const { online, playing } = statusFor(subject, relation)
+export const arrivalKind: KindOf = (presence, { relation, favourite }) => {
+	const { online, playing } = statusFor(presence, relation)
 	if (!favourite || !online) return undefined
 	return playing ? 'playing' : 'online'
 }
@@ -73,30 +75,32 @@ export const requestKind: KindOf = (_, { status }) =>
 /** The alerts that still hold, as things stand now. */
 async function describeEach(
 	{ db, clock }: Platform,
-	sightings: Sighting[],
+	pairs: ViewerAndPlayer[],
 	kindOf: KindOf,
 ): Promise<{ viewerId: string; alert: FriendAlert }[]> {
-	if (sightings.length === 0) return []
-	const subjects = await loadSubjects(
+	if (pairs.length === 0) return []
+	const presences = await loadPresences(
 		db,
-		sightings.map(({ playerId }) => playerId),
+		pairs.map(({ playerId }) => playerId),
 		clock.now(),
 	)
-	return (await loadTies(db, sightings)).flatMap((tie) => {
-		const subject = subjects.get(tie.playerId)
-		const kind = subject && kindOf(subject, tie)
-		return kind ? [{ viewerId: tie.viewerId, alert: { kind, player: subject.player } }] : []
+	return (await loadRelationships(db, pairs)).flatMap((relationship) => {
+		const presence = presences.get(relationship.playerId)
+		const kind = presence && kindOf(presence, relationship)
+		return kind
+			? [{ viewerId: relationship.viewerId, alert: { kind, player: presence.player } }]
+			: []
 	})
 }
 
 /** One frame for each viewer. */
 export async function sendAlerts(
 	platform: Platform,
-	sightings: Sighting[],
+	pairs: ViewerAndPlayer[],
 	kindOf: KindOf,
 ): Promise<void> {
 	const { sockets } = platform
-	const connected = sightings.filter(({ viewerId }) => sockets.has(viewerId))
+	const connected = pairs.filter(({ viewerId }) => sockets.has(viewerId))
 	const byViewer = new Map<string, FriendAlert[]>()
 	for (const { viewerId, alert } of await describeEach(platform, connected, kindOf)) {
 		byViewer.set(viewerId, [...(byViewer.get(viewerId) ?? []), alert])

@@ -1,9 +1,9 @@
 import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
+import type { PlayerPresence } from '#queries/presence'
+import { loadRelationships } from '#visibility/relations'
 import { maySeeProfile, type Relation } from '#visibility/rules'
-import type { Subject } from '#visibility/subject'
-import { loadTies } from '#visibility/ties'
-import { type Round, statusFrame, type Subjects } from './tell-friends'
+import { type ChangeBatch, statusFrame, type Presences } from './tell-friends'
 
 /** A socket's open profile, with what it was last told, so that it hears only of changes. */
 interface Watch {
@@ -14,24 +14,24 @@ interface Watch {
 }
 
 /** The level is left out: it moves with each play, hidden or not. */
-function profileShown(subject: Subject | undefined, relation: Relation): string {
-	if (!subject) return 'gone'
-	return JSON.stringify([subject.player, maySeeProfile(subject, relation) && subject.place])
+function profileShown(presence: PlayerPresence | undefined, relation: Relation): string {
+	if (!presence) return 'gone'
+	return JSON.stringify([presence.player, maySeeProfile(presence, relation) && presence.place])
 }
 
-function tellWatcher(watch: Watch, subject: Subject | undefined, relation: Relation): void {
+function tellWatcher(watch: Watch, presence: PlayerPresence | undefined, relation: Relation): void {
 	const { connection, playerId } = watch
-	const profile = profileShown(subject, relation)
+	const profile = profileShown(presence, relation)
 	if (watch.toldProfile && watch.toldProfile !== profile) {
 		connection.send({ type: 'profile.changed', playerId })
 	}
 	watch.toldProfile = profile
 
-	const frame = subject
-		? statusFrame(subject, relation)
+	const frame = presence
+		? statusFrame(presence, relation)
 		: ({ type: 'presence.update', playerId, online: false } as const)
 	// After the first answer, a friend gets the frames that all friends do.
-	const status = subject && relation === 'friend' ? 'as a friend' : JSON.stringify(frame)
+	const status = presence && relation === 'friend' ? 'as a friend' : JSON.stringify(frame)
 	if (watch.toldStatus !== status) connection.send(frame)
 	watch.toldStatus = status
 }
@@ -69,9 +69,9 @@ export class Watches {
 		return [...this.byPlayer.keys()]
 	}
 
-	async tell(round: Round, subjects: Subjects): Promise<void> {
-		const watches = [...round.keys()].flatMap((id) => [...(this.byPlayer.get(id) ?? [])])
-		const ties = await loadTies(
+	async tell(batch: ChangeBatch, presences: Presences): Promise<void> {
+		const watches = [...batch.keys()].flatMap((id) => [...(this.byPlayer.get(id) ?? [])])
+		const relations = await loadRelationships(
 			this.platform.db,
 			watches.map(({ connection, playerId }) => ({
 				viewerId: connection.playerId,
@@ -79,9 +79,9 @@ export class Watches {
 			})),
 		)
 		for (const [index, watch] of watches.entries()) {
-			const tie = ties[index]
-			if (tie && this.byConnection.get(watch.connection) === watch) {
-				tellWatcher(watch, subjects.get(watch.playerId), tie.relation)
+			const relationship = relations[index]
+			if (relationship && this.byConnection.get(watch.connection) === watch) {
+				tellWatcher(watch, presences.get(watch.playerId), relationship.relation)
 			}
 		}
 	}

@@ -8,7 +8,7 @@ import {
 	TITLED_BESTS,
 	type TitledBestRow,
 	toTitledBest,
-} from '#visibility/best-scores'
+} from '#queries/best-scores'
 import { boardNumber } from './boards'
 import { bestsOnBoard } from './rating-sql'
 

@@ -1,7 +1,7 @@
 import type { Scope } from '@rhythm/core/contract/rankings'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
-import type { CardRow } from '#visibility/cards'
+import type { CardRow } from '#queries/cards'
 import type { Cursor } from './cursors'
 import { LISTS, ORDER, positionOf } from './list-sql'
 import { bestsOnBoard } from './rating-sql'

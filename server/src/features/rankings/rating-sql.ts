@@ -1,7 +1,7 @@
 import { BOARD_TYPES } from '@rhythm/core/contract/rankings'
 import { BESTS_TO_RANK, COUNTED_BESTS, POINTS_PER_STEP } from '@rhythm/core/rules/rating'
 import { type SQL, sql } from 'drizzle-orm'
-import { LEVEL } from '#visibility/cards'
+import { LEVEL } from '#queries/cards'
 
 /** Each list's players are counted in buckets of each of these widths, in rating steps. */
 export const WIDTHS = [16_384, 1024, 32] as const

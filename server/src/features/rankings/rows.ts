@@ -1,7 +1,7 @@
 import type { RankingRow, Scope } from '@rhythm/core/contract/rankings'
 import { MAX_RATING_STEPS, ratingOfSteps } from '@rhythm/core/rules/rating'
 import { type SQL, sql } from 'drizzle-orm'
-import { type ListedRow, toListed } from '#visibility/cards'
+import { type ListedRow, toListed } from '#queries/cards'
 import type { Position } from './cursors'
 import { rankWeekAgo } from './history-movement'
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { list, type Tx } from '#platform/database/db'
 import { records } from '#platform/database/records'
-import { COUNTED_PLAYS } from '#visibility/counted-plays'
+import { COUNTED_PLAYS } from '#queries/counted-plays'
 
 export const STANDING_ORDER = sql.raw('qualifier_score desc nulls last, reached, entries.id')
 

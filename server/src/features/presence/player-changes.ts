@@ -1,5 +1,5 @@
 /** What has happened around one player since their viewers were last told. */
-export class News {
+export class PlayerChanges {
 	/** Their status changed, as it would look to a friend who may see it. */
 	status = false
 	/** They came online or started playing. */
@@ -9,7 +9,7 @@ export class News {
 	/** Their settings show friends more, or less, than before. */
 	privacy = false
 	/** Viewers who need their row again. */
-	readonly tiedViewers = new Set<string>()
+	readonly staleViewers = new Set<string>()
 	readonly newFriends = new Set<string>()
 
 	noteStatus(arrived: boolean): void {
@@ -17,12 +17,12 @@ export class News {
 		this.arrived ||= arrived
 	}
 
-	absorb(other: News): void {
+	absorb(other: PlayerChanges): void {
 		this.status ||= other.status
 		this.arrived ||= other.arrived
 		this.card ||= other.card
 		this.privacy ||= other.privacy
-		for (const viewerId of other.tiedViewers) this.tiedViewers.add(viewerId)
+		for (const viewerId of other.staleViewers) this.staleViewers.add(viewerId)
 		for (const viewerId of other.newFriends) this.newFriends.add(viewerId)
 	}
 }

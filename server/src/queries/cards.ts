@@ -6,7 +6,7 @@ import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
 import { mediaUrl } from '#platform/media-url'
-import { maySeeProfile } from './rules'
+import { maySeeProfile } from '#visibility/rules'
 
 export interface CardRow {
 	playerId: string

@@ -2,9 +2,9 @@ import type { ReportTarget, TargetType } from '@rhythm/core/contract/reports'
 import { sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
-import { PLAY_STANDS, playReaches } from './activity'
-import { findVisibleMessage } from './chat'
-import { loadSights } from './sights'
+import { findVisibleMessage } from '#queries/messages'
+import { loadViewedPlayers } from '#queries/viewed-players'
+import { PLAY_STANDS, playReaches } from '#visibility/activity'
 
 /** Null for an official pack, and for what a deleted player left. */
 type AuthorId = string | null
@@ -24,7 +24,7 @@ const authorOfPlay: FindAuthor = async (db, viewerId, playId) => {
 
 const FIND_AUTHOR: Record<TargetType, FindAuthor> = {
 	user: async (db, viewerId, playerId) =>
-		(await loadSights(db, viewerId, [playerId])).get(playerId)?.playerId,
+		(await loadViewedPlayers(db, viewerId, [playerId])).get(playerId)?.playerId,
 	message: async (db, viewerId, messageId) =>
 		(await findVisibleMessage(db, viewerId, messageId))?.senderId,
 	pack: async (db, _viewerId, packId) => {

@@ -5,7 +5,7 @@ import type { Platform } from '#platform/platform'
 import { invalidInput } from '#platform/refusal'
 
 /** Locks both players, so that crossing requests, blocks and deletions take turns. */
-export function changeTie<Result>(
+export function changeRelationship<Result>(
 	{ transact }: Platform,
 	{ playerId }: { playerId: string },
 	otherId: string,
