@@ -1,6 +1,7 @@
 import type { ParsedFrame } from '@rhythm/core/contract/frames'
 import type { ParsedInput, Route, ServedAnswer } from '@rhythm/core/contract/route'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import { Json } from '#platform/json'
 import { parseInput } from '#platform/parse-input'
 import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
@@ -24,6 +25,7 @@ export type Call<R extends Route> = ParsedInput<R> & {
 /** A handler may answer with JSON that it has already serialised, or send the reply itself. */
 type Handled<R extends Route> =
 	| ServedAnswer<R>
+	| Json<ServedAnswer<R>>
 	| string
 	| Buffer
 	| FastifyReply
@@ -70,7 +72,8 @@ export class Edge {
 					request,
 					reply: reply.code(usualStatus).type('application/json; charset=utf-8'),
 				}
-				return handler(call as unknown as Call<R>)
+				const answer = await handler(call as unknown as Call<R>)
+				return answer instanceof Json ? answer.bytes : answer
 			},
 		})
 	}
