@@ -43,6 +43,8 @@ export const me = playerCard.extend({
 	appearOffline: z.boolean(),
 	/** Whether friends see the arcade's name; null until the player has been asked. */
 	shareArcade: z.boolean().nullable(),
+	/** Puts a profile that is not public on its country's and region's lists. A public one always is. */
+	listedLocally: z.boolean(),
 	alerts: z.record(z.enum(ALERT_KINDS), z.boolean()),
 })
 export type Me = z.input<typeof me>
@@ -126,6 +128,7 @@ export const updateMe = route({
 			onlineVisibility: visibility,
 			appearOffline: z.boolean(),
 			shareArcade: z.boolean(),
+			listedLocally: z.boolean(),
 			alerts: z.partialRecord(z.enum(ALERT_KINDS), z.boolean()),
 		})
 		.partial(),

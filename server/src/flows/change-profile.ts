@@ -33,7 +33,16 @@ export async function changeProfile(
 	if (changed('avatarKey')) releaseFiles(tx, former.avatarKey)
 	if (changed('displayName', 'avatarKey')) tx.announce(cardChanged({ playerId }))
 	await announcePrivacy(tx, former, profile)
-	if (changed('displayName', 'avatarKey', 'profileVisibility', 'country', 'region')) {
+	if (
+		changed(
+			'displayName',
+			'avatarKey',
+			'profileVisibility',
+			'listedLocally',
+			'country',
+			'region',
+		)
+	) {
 		await expireCachedPages(tx)
 		await writeRatings(tx, [playerId])
 	}

@@ -50,6 +50,8 @@ export const profiles = pgTable(
 		onlineVisibility: text({ enum: VISIBILITIES }).notNull().default('everyone'),
 		appearOffline: boolean().notNull().default(false),
 		shareArcade: boolean(),
+		/** The player's choice to be on their country's and region's lists with a private profile. */
+		listedLocally: boolean().notNull().default(false),
 		mutedAlerts: text({ enum: ALERT_KINDS }).array().notNull().default([]),
 	},
 	(table) => [

@@ -37,6 +37,7 @@ export async function loadMe(db: Db, playerId: string, now: Date): Promise<Serve
 		onlineVisibility: profile.onlineVisibility,
 		appearOffline: profile.appearOffline,
 		shareArcade: profile.shareArcade,
+		listedLocally: profile.listedLocally,
 		alerts: Object.fromEntries(alerts) as Record<AlertKind, boolean>,
 	}
 }

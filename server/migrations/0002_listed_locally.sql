@@ -1,0 +1,1 @@
+ALTER TABLE "profiles" ADD COLUMN "listed_locally" boolean DEFAULT false NOT NULL;
