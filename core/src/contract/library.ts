@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { chart, titledChart } from './chart'
-import { id, idParams, pageOf, pageQuery, requiredText, text } from './fields'
+import { chart, chartHash, titledChart } from './chart'
+import { gameType, id, idParams, pageOf, pageQuery, requiredText, text } from './fields'
 import { playerCard } from './player'
 import { route } from './route'
 
@@ -29,12 +29,16 @@ const songDetails = z.object({
 	bpmMax: bpm,
 })
 
+const newChart = chart.omit({ id: true }).extend({
+	hash: chartHash.nullish(),
+	style: requiredText(200).toLowerCase().nullish(),
+	name: requiredText(200).nullish(),
+})
+
 const newSong = songDetails
 	.extend({
-		charts: z
-			.array(chart.omit({ id: true }))
-			.min(1)
-			.max(200),
+		subtitle: text(200).optional(),
+		charts: z.array(newChart).min(1).max(200),
 	})
 	.refine(({ bpmMin, bpmMax }) => bpmMin <= bpmMax, {
 		path: ['bpmMax'],
@@ -42,7 +46,7 @@ const newSong = songDetails
 	})
 export type NewSong = z.output<typeof newSong>
 
-const song = songDetails.extend({ id, charts: z.array(chart) })
+export const song = songDetails.extend({ id, subtitle: z.string(), charts: z.array(chart) })
 export type Song = z.input<typeof song>
 
 const pack = z.object({
@@ -75,7 +79,9 @@ const listedPack = pack.omit({ songs: true, description: true }).extend({
 	...packCredits,
 	songCount: z.int(),
 	/** The first song that the search matched. */
-	foundSong: z.object({ id, title: z.string(), artist: z.string() }).nullable(),
+	foundSong: z
+		.object({ id, title: z.string(), subtitle: z.string(), artist: z.string() })
+		.nullable(),
 })
 export type ListedPack = z.input<typeof listedPack>
 
@@ -124,9 +130,10 @@ export const getSong = route({
 export const listCharts = route({
 	method: 'GET',
 	path: '/charts',
-	summary: 'The published charts, easiest first. `bpm` matches a song whose range overlaps it',
+	summary: 'The published charts, easiest first. `bpm` matches a chart whose range overlaps it',
 	access: ['session', 'device', 'operator'],
 	query: libraryQuery.extend({
+		gameType: gameType.optional(),
 		difficulty: range.optional(),
 		length: range.optional(),
 		bpm: range.optional(),

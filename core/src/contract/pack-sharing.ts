@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { chart } from './chart'
 import { difficulty, id, idParams, instant, pageOf, pageQuery, requiredText, text } from './fields'
-import { PACK_STATUSES } from './library'
+import { PACK_STATUSES, song } from './library'
 import { pictureFile } from './media'
 import { playerCard } from './player'
 import { route } from './route'
@@ -51,8 +51,6 @@ const sharedPackSummary = z.object({
 export type SharedPackSummary = z.input<typeof sharedPackSummary>
 
 const reviewedChart = chart.extend({
-	/** As in the file, such as "dance-single Hard". */
-	label: z.string(),
 	/** The file's meter, where it lay outside 1 to 30 and was clamped. */
 	clampedFrom: z.int().nullable(),
 	notesPerSecond: z.number(),
@@ -60,17 +58,7 @@ const reviewedChart = chart.extend({
 export type ReviewedChart = z.input<typeof reviewedChart>
 
 const sharedPack = sharedPackSummary.extend({
-	songs: z.array(
-		z.object({
-			id,
-			title: z.string(),
-			artist: z.string(),
-			lengthSec: z.int(),
-			bpmMin: z.int(),
-			bpmMax: z.int(),
-			charts: z.array(reviewedChart),
-		}),
-	),
+	songs: z.array(song.extend({ charts: z.array(reviewedChart) })),
 	skipped: z.array(skippedSong),
 })
 export type SharedPack = z.input<typeof sharedPack>

@@ -10,7 +10,8 @@ export type TitledChartRow = Omit<TitledChart, 'coverUrl'> & { coverKey: string 
 /** Selects a `TitledChartRow` from `TITLED_CHARTS`. */
 export const TITLED_CHART_COLUMNS = sql.raw(`
 	charts.id, charts.game_type as "gameType", charts.difficulty, charts.note_count as "noteCount",
-	songs.id as "songId", packs.id as "packId", songs.title, songs.artist,
+	charts.hash, charts.style, charts.name,
+	songs.id as "songId", packs.id as "packId", songs.title, songs.subtitle, songs.artist,
 	case when packs.status = 'published' then packs.cover_key end as "coverKey"`)
 
 export const TITLED_CHARTS = sql.raw(
@@ -23,9 +24,24 @@ export const NAMED_BY_SCORES = sql.raw(
 )
 
 export function toTitledChart(row: TitledChartRow): TitledChart {
-	const { id, gameType, difficulty, noteCount, songId, packId, title, artist } = row
+	const { id, gameType, difficulty, noteCount, hash, style, name } = row
+	const { songId, packId, title, subtitle, artist } = row
 	const coverUrl = mediaUrl(row.coverKey)
-	return { id, gameType, difficulty, noteCount, songId, packId, title, artist, coverUrl }
+	return {
+		id,
+		gameType,
+		difficulty,
+		noteCount,
+		hash,
+		style,
+		name,
+		songId,
+		packId,
+		title,
+		subtitle,
+		artist,
+		coverUrl,
+	}
 }
 
 /** Charts that scores may not name are absent from the map. */

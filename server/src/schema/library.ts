@@ -66,8 +66,9 @@ export const songs = pgTable(
 			.references(() => packs.id),
 		position: integer().notNull(),
 		title: text().notNull(),
+		subtitle: text().notNull().default(''),
 		artist: text().notNull(),
-		/** The title and the artist, a line each, through `foldForSearch`. */
+		/** The title, subtitle and artist and their transliterations, a line each, through `foldForSearch`. */
 		searchKey: sortKey().notNull(),
 		lengthSec: integer().notNull(),
 		bpmMin: integer().notNull(),
@@ -90,14 +91,17 @@ export const charts = pgTable(
 		gameType: text({ enum: GAME_TYPES }).notNull(),
 		difficulty: smallint().notNull(),
 		noteCount: integer().notNull(),
-		/** The chart file's steps type and difficulty name. */
-		label: text().notNull().default(''),
+		/** These three come from the chart file, and a catalogue may leave them out. */
+		hash: text(),
+		style: text(),
+		name: text(),
+		/** The chart's own range where its file gives it one, else its song's. */
+		bpmMin: integer().notNull(),
+		bpmMax: integer().notNull(),
 		/** The chart file's meter, where it was out of range. */
 		clampedFrom: integer(),
 		/** Copies of the song's and the pack's values, which never change, so that the finder filters in one index. */
 		songLength: integer().notNull(),
-		songBpmMin: integer().notNull(),
-		songBpmMax: integer().notNull(),
 		packOfficial: boolean().notNull().default(true),
 	},
 	(table) => [
@@ -106,19 +110,21 @@ export const charts = pgTable(
 			table.difficulty,
 			table.id,
 			table.songLength,
-			table.songBpmMin,
-			table.songBpmMax,
+			table.bpmMin,
+			table.bpmMax,
+			table.gameType,
 		),
 		index('charts_source').on(
 			table.packOfficial,
 			table.difficulty,
 			table.id,
 			table.songLength,
-			table.songBpmMin,
-			table.songBpmMax,
+			table.bpmMin,
+			table.bpmMax,
+			table.gameType,
 		),
-		index('charts_length').on(table.songLength, table.songBpmMin, table.songBpmMax),
-		index('charts_bpm_min').on(table.songBpmMin),
-		index('charts_bpm_max').on(table.songBpmMax),
+		index('charts_length').on(table.songLength, table.bpmMin, table.bpmMax),
+		index('charts_bpm_min').on(table.bpmMin),
+		index('charts_bpm_max').on(table.bpmMax),
 	],
 )

@@ -21,7 +21,8 @@ function ChartLine({
 }): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const { id, label, difficulty, clampedFrom, notesPerSecond } = chart
+	const { id, difficulty, clampedFrom, notesPerSecond } = chart
+	const label = [chart.style, chart.name].join(' ')
 	return (
 		<XStack
 			testID='reviewed-chart'

@@ -63,9 +63,11 @@ async function importZip(
 	})
 	for (const { file, message } of pack.skipped) console.log(`Skipped ${file}: ${message}`)
 	for (const song of pack.songs) {
-		for (const { label, clampedFrom, difficulty } of song.charts) {
+		for (const { style, name, clampedFrom, difficulty } of song.charts) {
 			if (clampedFrom !== null)
-				console.log(`${song.title}, ${label}: meter ${clampedFrom} became ${difficulty}.`)
+				console.log(
+					`${song.title}, ${[style, name].join(' ')}: meter ${clampedFrom} became ${difficulty}.`,
+				)
 		}
 	}
 	return pack

@@ -38,7 +38,9 @@ const ARTISTS = (
 ).split(',')
 
 const SONGS_PER_PACK = 12
-const TIERS = 3
+const TIER_NAMES = ['Easy', 'Hard', 'Challenge']
+const TIERS = TIER_NAMES.length
+const STYLES = { pad: 'dance-single', keyboard: 'kb7-single', touch: null }
 const DIFFICULTIES_PER_TIER = MAX_DIFFICULTY / TIERS
 
 /** Publishes the official packs, with some 14 charts of each difficulty for each game type. */
@@ -67,7 +69,7 @@ export async function seedCatalogue(tx: Tx, random: Random, since: Date): Promis
 	)
 	const chartRows = songRows.flatMap((song, number) =>
 		GAME_TYPES.flatMap((gameType, typeIndex) =>
-			Array.from({ length: TIERS }, (_, tier) => {
+			TIER_NAMES.map((name, tier) => {
 				const step = (number * 3 + typeIndex) % DIFFICULTIES_PER_TIER
 				const difficulty = tier * DIFFICULTIES_PER_TIER + step + 1
 				const notesPerSecond = 0.6 + difficulty * (0.33 + random.fraction() * 0.06)
@@ -77,6 +79,9 @@ export async function seedCatalogue(tx: Tx, random: Random, since: Date): Promis
 					position: typeIndex * TIERS + tier,
 					gameType,
 					difficulty,
+					hash: null,
+					style: STYLES[gameType],
+					name,
 					noteCount: Math.round(song.lengthSec * notesPerSecond),
 				}
 			}),

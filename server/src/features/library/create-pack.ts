@@ -8,15 +8,15 @@ import { withSearchKey } from './search-key'
 /** A statement takes at most 65,535 parameters. */
 const ROWS_PER_INSERT = 2000
 
-/** What a chart's row keeps of its song. */
+/** What a chart's row keeps of its song, unless the chart has a tempo of its own. */
 export function songColumnsOf(
-	song: Omit<Song, 'charts'>,
-): Pick<typeof charts.$inferInsert, 'songId' | 'songLength' | 'songBpmMin' | 'songBpmMax'> {
+	song: Pick<Song, 'id' | 'lengthSec' | 'bpmMin' | 'bpmMax'>,
+): Pick<typeof charts.$inferInsert, 'songId' | 'songLength' | 'bpmMin' | 'bpmMax'> {
 	return {
 		songId: song.id,
 		songLength: song.lengthSec,
-		songBpmMin: song.bpmMin,
-		songBpmMax: song.bpmMax,
+		bpmMin: song.bpmMin,
+		bpmMax: song.bpmMax,
 	}
 }
 
@@ -36,15 +36,19 @@ export async function createPack(
 	const packSongs = newSongs.map((song) => ({
 		...song,
 		id: randomUUID(),
-		charts: song.charts.map((chart) => ({ ...chart, id: randomUUID() })),
+		subtitle: song.subtitle ?? '',
+		charts: song.charts.map(({ hash = null, style = null, name = null, ...chart }) => ({
+			...chart,
+			...{ id: randomUUID(), hash, style, name },
+		})),
 	}))
 	await tx
 		.insert(songs)
 		.values(packSongs.map((song, position) => withSearchKey({ ...song, packId: id, position })))
 	const chartRows = packSongs.flatMap((song) =>
 		song.charts.map((chart, position) => ({
-			...chart,
 			...songColumnsOf(song),
+			...chart,
 			packOfficial: official,
 			position,
 		})),

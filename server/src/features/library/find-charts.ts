@@ -20,18 +20,20 @@ export async function findCharts(
 	db: Db,
 	query: ParsedInput<typeof listCharts>['query'],
 ): Promise<ServedAnswer<typeof listCharts>> {
-	const { cursor, limit, source, difficulty: level, length, bpm } = query
+	const { cursor, limit, source, gameType, difficulty: level, length, bpm } = query
 	const start = decodeCursor(position, cursor)
 	const wanted = and(
 		source && sql`pack_official = ${source === 'official'}`,
+		gameType && sql`game_type = ${gameType}`,
 		level && sql`charts.difficulty between ${level[0]}::int and ${level[1]}::int`,
 		length && sql`song_length between ${length[0]} and ${length[1]}`,
-		bpm && sql`song_bpm_max >= ${bpm[0]} and song_bpm_min <= ${bpm[1]}`,
+		bpm && sql`charts.bpm_max >= ${bpm[0]} and charts.bpm_min <= ${bpm[1]}`,
 		start && sql`(charts.difficulty, charts.id) > (${start[0]}, ${start[1]})`,
 	)
 	// Not prepared: the best index depends on the ranges. `offset 0` leaves only that choice to plan.
 	const { rows } = (await db.execute(sql`
-		select ${TITLED_CHART_COLUMNS}, length_sec as "lengthSec", bpm_min as "bpmMin", bpm_max as "bpmMax"
+		select ${TITLED_CHART_COLUMNS}, length_sec as "lengthSec",
+			charts.bpm_min as "bpmMin", charts.bpm_max as "bpmMax"
 		from charts,
 			lateral (select * from songs where id = song_id offset 0) as songs,
 			lateral (select * from packs where id = pack_id and status = 'published' offset 0) as packs

@@ -19,7 +19,7 @@ export async function findPacks(
 	const start = decodeCursor(position, cursor)
 	const match = await searchPacks(db, search)
 	const foundSong = match
-		? sql`(select json_build_object('id', id, 'title', title, 'artist', artist) ${match.fromFoundSong})`
+		? sql`(select json_build_object('id', id, 'title', title, 'subtitle', subtitle, 'artist', artist) ${match.fromFoundSong})`
 		: sql`null`
 	const found = await db.rows<PackRow>(sql`
 		select title, official, published_at as "publishedAt", ${CREDITS_COLUMNS},

@@ -38,7 +38,13 @@ describe('a pending pack', async () => {
 		const { songs, author: card } = await moderator.call(api.getPackReview, { params })
 		expect(card?.id).toBe(author.id)
 		expect(songs[0]?.charts).toMatchObject([
-			{ label: 'dance-single Hard', difficulty: 3, clampedFrom: null, notesPerSecond: 2 },
+			{
+				style: 'dance-single',
+				name: 'Hard',
+				difficulty: 3,
+				clampedFrom: null,
+				notesPerSecond: 2,
+			},
 			{ difficulty: 30, clampedFrom: 99 },
 		])
 	})

@@ -72,10 +72,11 @@ export async function loadSharedPack(db: Db, packId: string): Promise<SharedPack
 	const summary = only(await loadSummaries(db, isIt))
 	const { skipped } = only(await db.select({ skipped: packs.skipped }).from(packs).where(isIt))
 	const packSongs = await db.rows<SharedPack['songs'][number]>(sql`
-		select songs.id, title, artist, length_sec as "lengthSec", bpm_min as "bpmMin", bpm_max as "bpmMax",
+		select songs.id, title, subtitle, artist, length_sec as "lengthSec",
+			songs.bpm_min as "bpmMin", songs.bpm_max as "bpmMax",
 			json_agg(json_build_object(
 				'id', charts.id, 'gameType', game_type, 'difficulty', difficulty, 'noteCount', note_count,
-				'label', label, 'clampedFrom', clamped_from,
+				'hash', hash, 'style', style, 'name', name, 'clampedFrom', clamped_from,
 				'notesPerSecond', round(note_count::numeric / greatest(length_sec, 1), 2)
 			) order by charts.position) as charts
 		from ${songs} join ${charts} on song_id = songs.id

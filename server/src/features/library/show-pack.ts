@@ -8,11 +8,12 @@ import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './credits'
 import type { Viewer } from './pack-access'
 
 const SONG = sql.raw(`json_build_object(
-	'id', songs.id, 'title', songs.title, 'artist', artist,
-	'lengthSec', length_sec, 'bpmMin', bpm_min, 'bpmMax', bpm_max,
+	'id', songs.id, 'title', songs.title, 'subtitle', subtitle, 'artist', artist,
+	'lengthSec', length_sec, 'bpmMin', songs.bpm_min, 'bpmMax', songs.bpm_max,
 	'charts', (
 		select json_agg(json_build_object(
-			'id', id, 'gameType', game_type, 'difficulty', difficulty, 'noteCount', note_count
+			'id', id, 'gameType', game_type, 'difficulty', difficulty, 'noteCount', note_count,
+			'hash', hash, 'style', style, 'name', name
 		) order by position) from charts where song_id = songs.id
 	))`)
 

@@ -1,7 +1,8 @@
 import { MAX_CHARTS_IN_PACK, type SkippedSong } from '@rhythm/core/contract/pack-sharing'
+import { readSimfile } from '@rhythm/core/simfile/simfile'
+import { Unreadable } from '@rhythm/core/simfile/unreadable'
+import { decodeText } from '#platform/decode-text'
 import type { Refusal } from '#platform/refusal'
-import { readSimfile } from '../simfile/simfile'
-import { Unreadable } from '../simfile/unreadable'
 import { type ReadSong, tidyText, toSong } from './to-song'
 import { badArchive, type ChartFile, requireAtMost, withChartFiles } from './zip'
 
@@ -46,7 +47,10 @@ export function readArchive(path: string): Promise<ArchiveContents> {
 			if (!file.isSsc && readFromSsc.has(songKeyOf(file))) continue
 			try {
 				const folderName = file.folder.split('/').at(-1) ?? ''
-				const song = toSong(readSimfile(await unpack(file)), [folderName, file.stem])
+				const song = toSong(readSimfile(decodeText(await unpack(file))), [
+					folderName,
+					file.stem,
+				])
 				requireAtMost((chartCount += song.charts.length), MAX_CHARTS_IN_PACK, 'charts')
 				read.set(file, song)
 				if (file.isSsc) readFromSsc.add(songKeyOf(file))

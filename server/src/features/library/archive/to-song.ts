@@ -1,14 +1,19 @@
-import { MAX_BPM, MAX_LENGTH_SEC, type NewSong } from '@rhythm/core/contract/library'
+import type { Chart } from '@rhythm/core/contract/chart'
+import { MAX_BPM, MAX_LENGTH_SEC, type Song } from '@rhythm/core/contract/library'
 import { MAX_DIFFICULTY, MIN_DIFFICULTY } from '@rhythm/core/rules/scoring'
-import { isLights, type Simfile, type SimfileChart } from '../simfile/simfile'
-import { Unreadable } from '../simfile/unreadable'
+import { isLights, type Simfile, type SimfileChart } from '@rhythm/core/simfile/simfile'
+import { Unreadable } from '@rhythm/core/simfile/unreadable'
 
-const PAD_STEPS = /^(dance|pump|techno|ez2|smx|ds3ddx|para|maniax)-/i
+const PAD_STEPS = /^(dance|pump|techno|ez2|smx|ds3ddx|para|maniax)-/
 const MAX_TEXT = 200
 const MAX_FIGURE = 1_000_000
 
-type ReadChart = NewSong['charts'][number] & { label: string; clampedFrom: number | null }
-export type ReadSong = Omit<NewSong, 'charts'> & { charts: ReadChart[] }
+type BpmRange = Pick<Song, 'bpmMin' | 'bpmMax'>
+type ReadChart = Omit<Chart, 'id'> & BpmRange & { clampedFrom: number | null }
+export type ReadSong = Omit<Song, 'id' | 'charts'> & {
+	transliterations: string[]
+	charts: ReadChart[]
+}
 
 function clamp(value: number, min: number, max: number): number {
 	return Math.min(max, Math.max(min, value))
@@ -20,31 +25,38 @@ export function tidyText(text: string): string {
 	return [...line.normalize('NFC').trim()].slice(0, MAX_TEXT).join('').trim()
 }
 
-function toChart({ stepsType, difficultyName, meter, noteCount }: SimfileChart): ReadChart {
+function storableRange({ bpmMin, bpmMax }: BpmRange): BpmRange {
+	return { bpmMin: Math.min(bpmMin, MAX_BPM), bpmMax: Math.min(bpmMax, MAX_BPM) }
+}
+
+function toChart(chart: SimfileChart): ReadChart {
+	const { hash, style, name, meter, noteCount } = chart
 	if (noteCount > MAX_FIGURE) throw new Unreadable('too_large')
 	const difficulty = clamp(meter, MIN_DIFFICULTY, MAX_DIFFICULTY)
 	return {
-		gameType: PAD_STEPS.test(stepsType) ? 'pad' : 'keyboard',
+		gameType: PAD_STEPS.test(style) ? 'pad' : 'keyboard',
 		difficulty,
 		noteCount,
-		label: tidyText(`${stepsType} ${difficultyName}`),
+		hash,
+		style: tidyText(style) || null,
+		name: tidyText(name) || null,
+		...storableRange(chart),
 		clampedFrom: difficulty === meter ? null : clamp(meter, -MAX_FIGURE, MAX_FIGURE),
 	}
 }
 
 /** Applies the library's rules to a chart file. A blank title takes the first usable other name. */
 export function toSong(simfile: Simfile, otherNames: string[]): ReadSong {
-	const playable = simfile.charts.filter(
-		(chart) => chart.noteCount > 0 && !isLights(chart.stepsType),
-	)
+	const playable = simfile.charts.filter((chart) => chart.noteCount > 0 && !isLights(chart.style))
 	if (playable.length === 0 || simfile.lengthSec === null) throw new Unreadable('no_charts')
 	if (!(simfile.lengthSec <= MAX_LENGTH_SEC)) throw new Unreadable('too_long')
 	return {
 		title: [simfile.title, ...otherNames].map(tidyText).find(Boolean) ?? 'Untitled',
+		subtitle: tidyText(simfile.subtitle),
 		artist: tidyText(simfile.artist),
+		transliterations: simfile.transliterations.map(tidyText),
 		lengthSec: Math.max(0, Math.round(simfile.lengthSec)),
-		bpmMin: Math.min(simfile.bpmMin, MAX_BPM),
-		bpmMax: Math.min(simfile.bpmMax, MAX_BPM),
+		...storableRange(simfile),
 		charts: playable.map(toChart),
 	}
 }

@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer'
 import { crc32 } from 'node:zlib'
+import { Unreadable } from '@rhythm/core/simfile/unreadable'
 import yauzl, { type Entry, type ZipFile } from 'yauzl'
 import { Refusal } from '#platform/refusal'
-import { Unreadable } from '../simfile/unreadable'
 
 const MAX_ENTRIES = 20_000
 const MAX_INDEX_BYTES = 10_000_000

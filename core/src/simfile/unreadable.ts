@@ -1,4 +1,4 @@
-import type { SkipReason } from '@rhythm/core/contract/pack-sharing'
+import type { SkipReason } from '../contract/pack-sharing'
 
 const MESSAGES: Record<SkipReason, string> = {
 	damaged: 'The file is damaged inside the zip.',

@@ -1,13 +1,14 @@
 import { createOfficialPack } from '@rhythm/core/contract/library'
+import { readSimfile } from '@rhythm/core/simfile/simfile'
+import { Unreadable } from '@rhythm/core/simfile/unreadable'
 import fc from 'fast-check'
 import iconv from 'iconv-lite'
 import { expect, test } from 'vitest'
+import { decodeText } from '#platform/decode-text'
 import { smFile } from '#test/pack-files'
-import { toSong } from '../archive/to-song'
-import { readSimfile } from './simfile'
-import { Unreadable } from './unreadable'
+import { toSong } from './to-song'
 
-const read = (text) => readSimfile(Buffer.from(text))
+const read = (text) => readSimfile(decodeText(Buffer.from(text)))
 const sm = (notes, header = '') => `#BPMS:0=60;${header}#NOTES:dance-single::Hard:9::\n${notes};`
 const ssc = (chartTags, header = '#VERSION:0.83;') =>
 	`${header}#OFFSET:-1;#BPMS:0=60;#STOPS:1=10;#NOTEDATA:;#STEPSTYPE:pump-single;#METER:4;${chartTags}#NOTES:\n00000\n,10000\n;`
@@ -78,7 +79,7 @@ test.each([
 	['UTF-16', iconv.encode(TEXT, 'utf16')],
 	['no semicolons', Buffer.from(TEXT.replaceAll(';', ''))],
 ])('a file with %s reads like a clean one', (_, bytes) => {
-	expect(readSimfile(bytes)).toEqual({ ...read(TEXT), title: 'Déjà vu – Señor’s' })
+	expect(readSimfile(decodeText(bytes))).toEqual({ ...read(TEXT), title: 'Déjà vu – Señor’s' })
 })
 
 test.each([':', '#NOTEDATA:;', '\n#', '1=1,'])('a flood of %j is refused', (unit) => {
