@@ -23,6 +23,7 @@ export interface GeneratedPlayer {
 	position: number
 	email: string
 	displayName: string
+	avatarKey: string | null
 	country: string
 	region: string
 	skill: number
@@ -34,7 +35,12 @@ export interface GeneratedPlayer {
 export function makePlayer(
 	random: Random,
 	names: Names,
-	{ index, total, now }: { index: number; total: number; now: Date },
+	{
+		index,
+		total,
+		now,
+		avatarKey = null,
+	}: { index: number; total: number; now: Date; avatarKey?: string | null },
 ): GeneratedPlayer {
 	const position = index / total
 	const place = pickPlace(random)
@@ -44,6 +50,7 @@ export function makePlayer(
 		position,
 		email: `player${index + 1}@example.invalid`,
 		displayName: names.next(place.country),
+		avatarKey,
 		...place,
 		skill: pickSkill(random),
 		gameType: random.pick(DEVICE_LOTS),
@@ -65,9 +72,10 @@ export async function insertPlayers(
 	await insertAll(
 		tx,
 		profiles,
-		players.map(({ id, displayName, country, region }) => ({
+		players.map(({ id, displayName, avatarKey, country, region }) => ({
 			playerId: id,
 			...nameColumns(displayName),
+			avatarKey,
 			country,
 			region,
 		})),

@@ -28,6 +28,8 @@ export interface SeedOptions {
 	friendsEach?: number
 	/** For a small world that people will look at: many plays each, and 90 days of rank history. */
 	rich?: boolean
+	/** The stored pictures of the first players. */
+	avatarKeys?: readonly (string | null)[]
 	seed?: number
 	onProgress?: (message: string) => void
 }
@@ -60,7 +62,12 @@ async function fill(tx: Tx, now: Date, options: SeedOptions): Promise<SeededWorl
 	let loading: Promise<void> | undefined
 	for (let done = 0; done < total; done += LOADED_AT_ONCE) {
 		const players = Array.from({ length: Math.min(LOADED_AT_ONCE, total - done) }, (_, at) =>
-			makePlayer(random, names, { index: done + at, total, now }),
+			makePlayer(random, names, {
+				index: done + at,
+				total,
+				now,
+				avatarKey: options.avatarKeys?.[done + at],
+			}),
 		)
 		const played = players.flatMap((player) => playMaker.playsOf(player))
 		first.push(...players.slice(0, signedIn - first.length))
