@@ -1,20 +1,24 @@
 import { z } from 'zod'
-import { flag, idParams } from './fields'
+import { idParams } from './fields'
+import { boardQuery } from './rankings'
 import { route } from './route'
 
 export const HISTORY_DAYS = 90
 
-/** A world rank and rating on one day, in UTC. */
+/** A world rank and rating on one day, in the zone of `utcOffset`. */
 const rankOnDay = z.object({ day: z.iso.date(), rank: z.int(), rating: z.number() })
 export type RankOnDay = z.input<typeof rankOnDay>
 
 export const getRankHistory = route({
 	method: 'GET',
 	path: '/players/:id/rank-history',
-	summary: "A player's world rank and rating across all game types, day by day",
+	summary: "A player's world rank and rating on one board, day by day",
 	access: ['session'],
 	params: idParams,
-	query: z.object({ padOnly: flag.default(false) }),
+	query: boardQuery.extend({
+		/** The reader's zone, in minutes east of UTC: -480 for California in winter. */
+		utcOffset: z.coerce.number<number>().int().min(-720).max(840).default(0),
+	}),
 	answers: {
 		200: z.object({
 			/** The last 90 days, oldest first, without the days spent unranked. Today is live. */

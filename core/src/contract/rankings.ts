@@ -26,7 +26,7 @@ export type Scope = (typeof SCOPES)[number]
 export const board = z.object({ type: z.enum(BOARD_TYPES), padOnly: z.boolean() })
 export type Board = z.input<typeof board>
 
-const boardQuery = z.object({
+export const boardQuery = z.object({
 	type: z.enum(BOARD_TYPES).default('all'),
 	padOnly: flag.default(false),
 })
@@ -51,6 +51,11 @@ const playerAhead = z.object({ player: playerCard, rating: z.number(), gap: z.nu
 const ownStanding = z.object({
 	/** Null when you are not on this list. */
 	rank: z.int().nullable(),
+	/**
+	 * True on your own country's or region's list when your private profile keeps you off it, or
+	 * will once you are ranked. `listedLocally` puts you on it.
+	 */
+	leftOffAsPrivate: z.boolean(),
 	/** Null when you are unranked on this board. */
 	rating: z.number().nullable(),
 	/** Your best scores on this board; 5 make you ranked. */
@@ -128,12 +133,15 @@ export const getClimb = route({
 	answers: { 200: z.object({ ahead: playerAhead.nullable(), rows: z.array(suggestion) }) },
 })
 
-const placing = z.object({ rank: z.int(), total: z.int() })
+const placing = z.object({ rank: z.int(), total: z.int(), movement })
+export type Placing = z.input<typeof placing>
+
 const boardRanks = board.extend({
 	rating: z.number(),
 	world: placing,
-	country: placing,
-	region: placing,
+	/** Both are null for a player whose private profile keeps them off these lists. */
+	country: placing.nullable(),
+	region: placing.nullable(),
 })
 export type BoardRanks = z.input<typeof boardRanks>
 

@@ -8,6 +8,6 @@ export function rankHistoryRoutes(edge: Edge): void {
 
 	edge.handle(api.getRankHistory, async ({ caller, params, query }) => {
 		await requireVisibleProfile(db, caller.playerId, params.id)
-		return loadRankHistory(db, params.id, query.padOnly, clock.now())
+		return loadRankHistory(db, params.id, query, clock.now())
 	})
 }

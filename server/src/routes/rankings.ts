@@ -29,7 +29,7 @@ export async function rankingRoutes(edge: Edge): Promise<void> {
 
 	edge.handle(api.getPlayerRanks, async ({ caller, params }) => {
 		await requireVisibleProfile(db, caller.playerId, params.id)
-		return { rows: await loadPlayerRanks(db, params.id) }
+		return { rows: await loadPlayerRanks(db, params.id, clock.now()) }
 	})
 
 	edge.handle(api.getRatingBreakdown, async ({ caller, params, query }) => {

@@ -29,17 +29,22 @@ function Placings({ ranks }: { ranks: BoardRanks }): ReactElement {
 	const format = useFormat()
 	return (
 		<XStack flexWrap='wrap' gap='$md' alignItems='flex-start'>
-			{PLACES.map((scope) => (
-				<YStack key={scope} testID={`ranks-${scope}`} flexGrow={1}>
-					<Text variant='caption'>{t(`rankings.scope.${scope}`)}</Text>
-					<Text variant='title' color={scope === 'world' ? '$primary' : '$color'}>
-						{t('rankings.rank', { rank: format.number(ranks[scope].rank) })}
-					</Text>
-					<Text variant='caption'>
-						{t('rankings.ofTotal', { total: format.number(ranks[scope].total) })}
-					</Text>
-				</YStack>
-			))}
+			{PLACES.map(
+				(scope) =>
+					ranks[scope] && (
+						<YStack key={scope} testID={`ranks-${scope}`} flexGrow={1}>
+							<Text variant='caption'>{t(`rankings.scope.${scope}`)}</Text>
+							<Text variant='title' color={scope === 'world' ? '$primary' : '$color'}>
+								{t('rankings.rank', { rank: format.number(ranks[scope].rank) })}
+							</Text>
+							<Text variant='caption'>
+								{t('rankings.ofTotal', {
+									total: format.number(ranks[scope].total),
+								})}
+							</Text>
+						</YStack>
+					),
+			)}
 		</XStack>
 	)
 }

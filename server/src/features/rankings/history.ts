@@ -1,4 +1,5 @@
 import { HISTORY_DAYS, type RankOnDay } from '@rhythm/core/contract/rank-history'
+import type { Board } from '@rhythm/core/contract/rankings'
 import { ratingOfSteps } from '@rhythm/core/rules/rating'
 import { and, eq } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
@@ -14,10 +15,10 @@ function rankOnDay(day: number, rank: number, ratingSteps: number): RankOnDay {
 export async function loadRankHistory(
 	db: Db,
 	playerId: string,
-	padOnly: boolean,
+	query: Board,
 	now: Date,
 ): Promise<{ days: RankOnDay[]; peak: RankOnDay | null }> {
-	const board = boardNumber({ type: 'all', padOnly })
+	const board = boardNumber(query)
 	const today = dayOf(now)
 	const [kept] = await db
 		.select()
@@ -31,7 +32,9 @@ export async function loadRankHistory(
 	}
 	const peak = kept ? rankOnDay(kept.peakDay, kept.peakRank, kept.peakRating) : null
 
-	const live = (await loadPlayerRanks(db, playerId)).find((each) => boardNumber(each) === board)
+	const live = (await loadPlayerRanks(db, playerId, now)).find(
+		(each) => boardNumber(each) === board,
+	)
 	if (!live) return { days, peak }
 	const current = { day: dateOf(today), rank: live.world.rank, rating: live.rating }
 	return { days: [...days, current], peak: peak && peak.rank <= current.rank ? peak : current }

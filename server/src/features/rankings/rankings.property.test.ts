@@ -150,7 +150,9 @@ async function expectRankings({ naive, members, active, server }, dice) {
 		const ranks = (await viewer.app.call(api.getPlayerRanks, { params })).rows.find(
 			({ type, padOnly }) => type === board.type && padOnly === board.padOnly,
 		)
-		expect(ranks?.world).toEqual(me.rank ? { rank: me.rank, total: world.length } : undefined)
+		expect(ranks?.world).toEqual(
+			me.rank ? { rank: me.rank, total: world.length, movement: me.movement } : undefined,
+		)
 	}
 	for (const member of active) expect((await member.app.call(getMe)).xp).toBe(naive.xp(member))
 }

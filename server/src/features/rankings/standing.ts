@@ -44,6 +44,7 @@ export function toOwnStanding(found: FoundStanding): OwnStanding {
 	const { rank, rating, bestCount, total, oldRank, ahead } = found
 	return {
 		rank,
+		leftOffAsPrivate: false,
 		rating: rating === null ? null : ratingOfSteps(rating),
 		bestCount,
 		topPercent: rank && topPercent(rank, total),
