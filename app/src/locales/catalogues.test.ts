@@ -48,6 +48,7 @@ describe.each(LANGUAGE_TAGS)('%s', (tag) => {
 
 const FOR_GAMES_AND_OPERATORS = [
 	'charts_fixed',
+	'conversation_id_taken',
 	'entrant_suspended',
 	'match_not_ready',
 	'matches_undecided',
@@ -55,6 +56,7 @@ const FOR_GAMES_AND_OPERATORS = [
 	'pack_closed',
 	'pack_id_taken',
 	'play_id_taken',
+	'status_changed',
 	'tournament_finished',
 ]
 

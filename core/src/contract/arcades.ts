@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { topLevelRegion } from '../rules/subdivisions'
 import { titledChart } from './chart'
 import {
 	country,
@@ -33,6 +34,8 @@ const machine = z.object({
 })
 
 const arcadeDetails = arcade.extend({
+	/** Empty if the operator gave none. */
+	address: z.string(),
 	lat: z.number(),
 	lng: z.number(),
 	machines: z.array(machine),
@@ -90,21 +93,46 @@ export const getArcadeBoard = route({
 	},
 })
 
+const arcadeFields = z.object({
+	name: requiredText(100),
+	address: text(200).optional(),
+	country,
+	/** A smaller subdivision, such as FR-75, stands for the region that holds it. */
+	region: region.overwrite(topLevelRegion),
+	lat: z.number().min(-90).max(90),
+	lng: z.number().min(-180).max(180),
+})
+
+export const newArcade = arcadeFields
+	.extend({ region: arcadeFields.shape.region.default('') })
+	.check(regionInCountry)
+
 export const createArcade = route({
 	method: 'POST',
 	path: '/operator/arcades',
 	summary: 'Add an arcade',
 	access: ['operator'],
-	body: z
-		.object({
-			name: requiredText(100),
-			country,
-			region: region.default(''),
-			lat: z.number().min(-90).max(90),
-			lng: z.number().min(-180).max(180),
-		})
-		.check(regionInCountry),
+	body: newArcade,
 	answers: { 201: z.object({ id }) },
+})
+
+export const editArcade = route({
+	method: 'PATCH',
+	path: '/operator/arcades/:id',
+	summary: "Correct an arcade's details",
+	access: ['operator'],
+	params: idParams,
+	body: arcadeFields.partial(),
+	answers: { 200: arcadeDetails },
+})
+
+export const removeArcade = route({
+	method: 'DELETE',
+	path: '/operator/arcades/:id',
+	summary: 'Remove an arcade and revoke its machines. Plays made there still count',
+	access: ['operator'],
+	params: idParams,
+	answers: { 204: nothing },
 })
 
 export const revokeMachine = route({

@@ -6,10 +6,14 @@ import { route } from './route'
 export const MAX_MESSAGE_LENGTH = 1000
 /** Its maker included. */
 export const MAX_GROUP_MEMBERS = 50
+/** In a direct chat, from someone who is not a friend, until the other answers. */
+export const MAX_UNANSWERED = 3
 /** Counting stops here, so that a chat left unread for a year costs no more than any other. */
 export const MAX_UNREAD = 100
 /** How many members a row of the list names. */
 export const NAMED_MEMBERS = 3
+
+export const MESSAGE_KINDS = ['text', 'left'] as const
 
 export const messageText = requiredText(MAX_MESSAGE_LENGTH)
 
@@ -20,6 +24,8 @@ export const message = z.object({
 	seq: z.int(),
 	senderId: id,
 	sender: playerCard,
+	/** `left` is the line that the server writes when its sender leaves a group. */
+	kind: z.enum(MESSAGE_KINDS),
 	text: z.string(),
 	sentAt: instant,
 })
@@ -37,12 +43,14 @@ const listedConversation = conversationHead.extend({
 export type ListedConversation = z.input<typeof listedConversation>
 
 const conversation = conversationHead.extend({
+	/** The `seq` of the last message that you read, or 0. */
+	readSeq: z.int(),
 	/** `readSeq` is that of the last message they read: 0 for none, or if their status is hidden. */
 	others: z.array(z.object({ player: playerCard, readSeq: z.int() })),
 })
 export type Conversation = z.input<typeof conversation>
 
-/** Refusals: 404 `cannot_message`; 403 `not_friends`. */
+/** Refusals: 404 `cannot_message`; 403 `not_friends`; 409 `conversation_id_taken`. */
 export const startConversation = route({
 	method: 'POST',
 	path: '/conversations',
@@ -53,6 +61,8 @@ export const startConversation = route({
 			.array(id)
 			.min(1, 'Name at least one other player')
 			.max(MAX_GROUP_MEMBERS - 1, `A group has ${MAX_GROUP_MEMBERS} members at most`),
+		/** An id that you made for a new group. A repeat with it makes one group. */
+		id: id.optional(),
 	}),
 	answers: { 201: z.object({ id }) },
 })
@@ -96,7 +106,7 @@ export const listMessages = route({
 export const leaveGroup = route({
 	method: 'POST',
 	path: '/conversations/:id/leave',
-	summary: 'Leave a group. Your messages stay, and the last to leave ends it',
+	summary: 'Leave a group. The others are told, and your messages stay. A repeat changes nothing',
 	access: ['session'],
 	params: idParams,
 	answers: { 204: nothing },

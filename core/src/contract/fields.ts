@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { nameProblem, tidyName } from '../rules/display-name'
 import { isCountry, isRegionOf } from '../rules/places'
 import { GRADES, MAX_DIFFICULTY, MAX_SCORE, MIN_DIFFICULTY } from '../rules/scoring'
-import { characterCount } from '../rules/text'
+import { characterCount, isBlank } from '../rules/text'
 
 export const GAME_TYPES = ['pad', 'keyboard', 'touch'] as const
 export type GameType = (typeof GAME_TYPES)[number]
@@ -52,7 +52,9 @@ export function text(max: number): z.ZodString {
 }
 
 export function requiredText(max: number): z.ZodString {
-	return text(max).min(1, 'required')
+	return text(max)
+		.min(1, { error: 'required', abort: true })
+		.refine((value) => !isBlank(value), 'required')
 }
 
 export const email = z

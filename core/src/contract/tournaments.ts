@@ -1,6 +1,16 @@
 import { z } from 'zod'
 import { titledChart } from './chart'
-import { id, idParams, instant, nothing, pageOf, pageQuery, requiredText } from './fields'
+import {
+	id,
+	idParams,
+	instant,
+	nothing,
+	pageOf,
+	pageQuery,
+	requiredText,
+	score,
+	text,
+} from './fields'
 import { cardOrDeletedPlayer } from './player'
 import { route } from './route'
 
@@ -17,10 +27,14 @@ export type TournamentStatus = (typeof TOURNAMENT_STATUSES)[number]
 export const MAX_ENTRANTS = 1024
 const MAX_CHARTS = 20
 
+const status = z.enum(TOURNAMENT_STATUSES)
+
 const summary = z.object({
 	id,
 	name: z.string(),
-	status: z.enum(TOURNAMENT_STATUSES),
+	status,
+	/** Only plays made on a pad count in its qualifiers. */
+	padOnly: z.boolean(),
 	startsAt: instant,
 	entrantCount: z.int(),
 })
@@ -54,6 +68,7 @@ const match = z.object({
 export type Match = z.input<typeof match>
 
 const tournament = summary.extend({
+	description: z.string(),
 	charts: z.array(titledChart),
 	/** By seed, or by qualifier score until there are seeds. */
 	entries: z.array(entry),
@@ -64,6 +79,8 @@ export type Tournament = z.input<typeof tournament>
 
 const details = z.object({
 	name: requiredText(100),
+	description: text(1000).optional(),
+	padOnly: z.boolean().optional(),
 	chartIds: z
 		.array(id)
 		.min(1, 'Give at least one chart.')
@@ -89,6 +106,15 @@ export const getTournament = route({
 	access: ['session', 'operator'],
 	params: idParams,
 	answers: { 200: tournament },
+})
+
+export const listQualifierScores = route({
+	method: 'GET',
+	path: '/tournaments/:id/my-scores',
+	summary: 'Your score that counts in the qualifiers on each chart where you have one',
+	access: ['session'],
+	params: idParams,
+	answers: { 200: z.object({ rows: z.array(z.object({ chartId: id, score })) }) },
 })
 
 export const enterTournament = route({
@@ -121,7 +147,7 @@ export const createTournament = route({
 export const editTournament = route({
 	method: 'PATCH',
 	path: '/operator/tournaments/:id',
-	summary: 'Change a tournament. Its charts are fixed once qualifiers open',
+	summary: 'Change a tournament. Its charts and `padOnly` are fixed once qualifiers open',
 	access: ['operator'],
 	params: idParams,
 	body: details.partial(),
@@ -134,7 +160,18 @@ export const advanceTournament = route({
 	summary: 'Move a tournament one status on. Finishing needs the winner of the final',
 	access: ['operator'],
 	params: idParams,
+	/** With `from`, the answer is 409 unless that is its status, so a repeat cannot skip one. */
+	body: z.object({ from: status.optional() }).optional(),
 	answers: { 200: summary },
+})
+
+export const cancelTournament = route({
+	method: 'DELETE',
+	path: '/operator/tournaments/:id',
+	summary: 'Remove a tournament with its entries and matches. 409 once it has final results',
+	access: ['operator'],
+	params: idParams,
+	answers: { 204: nothing },
 })
 
 export const setMatchWinner = route({

@@ -3,6 +3,13 @@ import { countGraphemes } from 'unicode-segmenter/grapheme'
 
 const IGNORABLE = /\p{Default_Ignorable_Code_Point}/gu
 const LATIN_ACCENTS = /[\u0300-\u036f]/g
+// U+2800 is the braille cell with no dots.
+const INVISIBLE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u
+
+/** True for text that would draw nothing, such as a lone zero-width space. */
+export function isBlank(text: string): boolean {
+	return INVISIBLE.test(text)
+}
 
 /** Counts as a person would: an emoji, or a letter with its accents, is one. */
 export function characterCount(text: string): number {

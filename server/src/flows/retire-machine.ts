@@ -1,10 +1,15 @@
+import { deleteArcade, loadMachineIds, lockArcade } from '#features/arcades/manage'
 import { revokeMachineToken } from '#features/game-sign-in/devices'
 import { endGameSessionOn } from '#features/game-sign-in/game-sessions'
-import type { Platform } from '#platform/platform'
+import type { Tx } from '#platform/database/db'
 
-export function retireMachine({ transact }: Platform, deviceId: string): Promise<void> {
-	return transact(async (tx) => {
-		await revokeMachineToken(tx, deviceId)
-		await endGameSessionOn(tx, deviceId)
-	})
+export async function retireMachine(tx: Tx, deviceId: string): Promise<void> {
+	await revokeMachineToken(tx, deviceId)
+	await endGameSessionOn(tx, deviceId)
+}
+
+export async function retireArcade(tx: Tx, arcadeId: string): Promise<void> {
+	await lockArcade(tx, arcadeId)
+	for (const deviceId of await loadMachineIds(tx, arcadeId)) await retireMachine(tx, deviceId)
+	await deleteArcade(tx, arcadeId)
 }

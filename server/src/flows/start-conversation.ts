@@ -7,15 +7,15 @@ import { invalidInput } from '#platform/refusal'
 export function startConversation(
 	{ transact, clock }: Platform,
 	playerId: string,
-	memberIds: string[],
+	{ id, memberIds }: { id?: string; memberIds: string[] },
 ): Promise<string> {
-	const otherIds = [...new Set(memberIds)].filter((id) => id !== playerId)
+	const otherIds = [...new Set(memberIds)].filter((memberId) => memberId !== playerId)
 	const [partnerId] = otherIds
 	if (!partnerId) throw invalidInput('memberIds', 'This is you. Choose another player.')
 	return transact(async (tx) => {
 		await lockCaller(tx, playerId, ...otherIds)
 		return otherIds.length === 1
 			? openDirectChat(tx, playerId, partnerId, clock.now())
-			: createGroup(tx, playerId, otherIds, clock.now())
+			: createGroup(tx, { id, makerId: playerId, friendIds: otherIds }, clock.now())
 	})
 }

@@ -10,12 +10,13 @@ export type MessageRow = Omit<ServedMessage, 'senderId' | 'sender'> & CardRow
 
 /** Selects a `MessageRow` from `messages` joined to its sender's `profiles`. */
 export const MESSAGE_COLUMNS = sql`
-	messages.id, messages.conversation_id as "conversationId", seq, text, sent_at as "sentAt",
+	messages.id, messages.conversation_id as "conversationId", seq, kind, text, sent_at as "sentAt",
 	${CARD_COLUMNS}`
 
 export function toMessage(row: MessageRow): ServedMessage {
-	const { id, conversationId, seq, text, sentAt } = row
-	return { id, conversationId, seq, senderId: row.playerId, sender: toCard(row), text, sentAt }
+	const { id, conversationId, seq, kind, text, sentAt } = row
+	const sender = toCard(row)
+	return { id, conversationId, seq, senderId: sender.id, sender, kind, text, sentAt }
 }
 
 export async function findVisibleMessage(

@@ -1,13 +1,14 @@
 import * as api from '@rhythm/core/contract/arcades'
-import { addArcade, findArcades, loadArcade } from '#features/arcades/arcades'
+import { findArcades, loadArcade } from '#features/arcades/arcades'
 import { loadBoard, loadBoards } from '#features/arcades/boards'
 import { addEvent, removeEvent } from '#features/arcades/calendar'
-import { retireMachine } from '#flows/retire-machine'
+import { addArcade, changeArcade } from '#features/arcades/manage'
+import { retireArcade, retireMachine } from '#flows/retire-machine'
 import type { Edge } from './edge/edge'
 
 export function arcadeRoutes(edge: Edge): void {
 	const { platform } = edge
-	const { db, clock } = platform
+	const { db, clock, transact } = platform
 
 	edge.handle(api.listArcades, ({ query }) => findArcades(db, query))
 
@@ -19,7 +20,14 @@ export function arcadeRoutes(edge: Edge): void {
 
 	edge.handle(api.createArcade, ({ body }) => addArcade(db, body))
 
-	edge.handle(api.revokeMachine, ({ params }) => retireMachine(platform, params.id))
+	edge.handle(api.editArcade, async (call) => {
+		await transact((tx) => changeArcade(tx, call))
+		return loadArcade(db, call.params.id, clock.now())
+	})
+
+	edge.handle(api.removeArcade, ({ params }) => transact((tx) => retireArcade(tx, params.id)))
+
+	edge.handle(api.revokeMachine, ({ params }) => transact((tx) => retireMachine(tx, params.id)))
 
 	edge.handle(api.createArcadeEvent, ({ params, body }) =>
 		addEvent(db, { ...body, arcadeId: params.id }, clock.now()),

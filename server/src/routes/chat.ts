@@ -13,7 +13,7 @@ export function chatRoutes(edge: Edge): void {
 	edge.handle(
 		api.startConversation,
 		async ({ caller, body }) => ({
-			id: await startConversation(platform, caller.playerId, body.memberIds),
+			id: await startConversation(platform, caller.playerId, body),
 		}),
 		{ perMinute: 30 },
 	)
@@ -35,7 +35,7 @@ export function chatRoutes(edge: Edge): void {
 	edge.handle(api.leaveGroup, ({ caller: { playerId }, params }) =>
 		transact(async (tx) => {
 			await lockCaller(tx, playerId)
-			await leaveGroup(tx, { playerId, conversationId: params.id })
+			await leaveGroup(tx, { playerId, conversationId: params.id }, clock)
 		}),
 	)
 

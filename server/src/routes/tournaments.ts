@@ -8,7 +8,9 @@ import {
 	announceTournament,
 	changeTournament,
 	moveTournamentOn,
+	removeTournament,
 } from '#features/tournaments/organise'
+import { loadQualifierScores } from '#features/tournaments/qualifiers'
 import type { Edge } from './edge/edge'
 
 export function tournamentRoutes(edge: Edge): void {
@@ -19,9 +21,11 @@ export function tournamentRoutes(edge: Edge): void {
 		loadTournaments(db, caller.kind === 'session' ? caller.playerId : null, query),
 	)
 
-	edge.handle(api.getTournament, async ({ params, reply }) =>
-		reply.send(await readDetail(params.id)),
-	)
+	edge.handle(api.getTournament, ({ params }) => readDetail(params.id))
+
+	edge.handle(api.listQualifierScores, async ({ caller, params }) => ({
+		rows: await loadQualifierScores(db, params.id, caller.playerId),
+	}))
 
 	edge.handle(api.enterTournament, ({ caller, params }) =>
 		transact(async (tx) => {
@@ -41,8 +45,12 @@ export function tournamentRoutes(edge: Edge): void {
 		transact((tx) => changeTournament(tx, params.id, body)),
 	)
 
-	edge.handle(api.advanceTournament, ({ params }) =>
-		transact((tx) => moveTournamentOn(tx, params.id)),
+	edge.handle(api.advanceTournament, ({ params, body }) =>
+		transact((tx) => moveTournamentOn(tx, params.id, body?.from)),
+	)
+
+	edge.handle(api.cancelTournament, ({ params }) =>
+		transact((tx) => removeTournament(tx, params.id)),
 	)
 
 	edge.handle(api.setMatchWinner, ({ params, body }) =>

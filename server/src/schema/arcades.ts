@@ -8,6 +8,7 @@ export const arcades = pgTable(
 		name: text().notNull(),
 		/** The name through `foldForSearch`. */
 		searchKey: sortKey().notNull(),
+		address: text().notNull().default(''),
 		country: text().notNull(),
 		region: text().notNull(),
 		lat: doublePrecision().notNull(),
@@ -27,7 +28,7 @@ export const arcadeEvents = pgTable(
 		id: uuid().primaryKey().defaultRandom(),
 		arcadeId: uuid()
 			.notNull()
-			.references(() => arcades.id),
+			.references(() => arcades.id, { onDelete: 'cascade' }),
 		title: text().notNull(),
 		startsAt: moment().notNull(),
 	},

@@ -1,5 +1,7 @@
+import { MESSAGE_KINDS } from '@rhythm/core/contract/chat'
 import {
 	boolean,
+	foreignKey,
 	index,
 	integer,
 	pgTable,
@@ -30,6 +32,8 @@ export const conversationMembers = pgTable(
 		/** The other player of a direct chat. Null in a group. */
 		partnerId: uuid().references(() => users.id),
 		readSeq: integer().notNull().default(0),
+		/** How many messages this member has written here, hidden ones included. */
+		sentCount: integer().notNull().default(0),
 	},
 	(table) => [
 		primaryKey({ columns: [table.conversationId, table.playerId] }),
@@ -49,6 +53,7 @@ export const messages = pgTable(
 			.notNull()
 			.references(() => users.id),
 		clientId: text().notNull(),
+		kind: text({ enum: MESSAGE_KINDS }).notNull().default('text'),
 		text: text().notNull(),
 		sentAt: moment().notNull(),
 		hidden: boolean().notNull().default(false),
@@ -62,7 +67,26 @@ export const messages = pgTable(
 			table.senderId,
 			table.sentAt,
 			table.hidden,
+			table.kind,
 		),
 		uniqueIndex('messages_once').on(table.senderId, table.clientId, table.conversationId),
+	],
+)
+
+/** Group messages that were written across a block. Lifting the block does not deliver them. */
+export const withheldMessages = pgTable(
+	'withheld_messages',
+	{
+		playerId: uuid().notNull(),
+		conversationId: uuid().notNull(),
+		seq: integer().notNull(),
+	},
+	(table) => [
+		primaryKey({ columns: [table.playerId, table.conversationId, table.seq] }),
+		foreignKey({
+			name: 'withheld_messages_member',
+			columns: [table.conversationId, table.playerId],
+			foreignColumns: [conversationMembers.conversationId, conversationMembers.playerId],
+		}).onDelete('cascade'),
 	],
 )

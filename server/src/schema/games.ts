@@ -17,7 +17,7 @@ export const devices = pgTable(
 		model: text(),
 		gameType: text({ enum: GAME_TYPES }).notNull(),
 		locationType: text({ enum: LOCATION_TYPES }).notNull(),
-		arcadeId: uuid().references(() => arcades.id),
+		arcadeId: uuid().references(() => arcades.id, { onDelete: 'set null' }),
 		lastHeardAt: moment(),
 		createdAt: moment().notNull(),
 	},

@@ -19,7 +19,7 @@ export const presence = pgTable(
 			.notNull()
 			.default('left'),
 		/** Kept for an hour after a play there. */
-		arcadeId: uuid().references(() => arcades.id),
+		arcadeId: uuid().references(() => arcades.id, { onDelete: 'set null' }),
 		arcadePlayedAt: moment(),
 	},
 	(table) => [

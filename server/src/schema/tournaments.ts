@@ -18,6 +18,8 @@ export const tournaments = pgTable(
 	{
 		id: uuid().primaryKey().defaultRandom(),
 		name: text().notNull(),
+		description: text().notNull().default(''),
+		padOnly: boolean().notNull().default(false),
 		status: text({ enum: TOURNAMENT_STATUSES }).notNull().default('announced'),
 		chartIds: uuid().array().notNull(),
 		startsAt: moment().notNull(),

@@ -75,6 +75,11 @@ test('in a group, a block hides each from the other in history, previews, counts
 	expect(await textsOf(cy, id)).toEqual(['ann', 'cy'])
 	expect(await textsOf(bo, id)).toEqual(['ann', 'bo, before', 'bo, after'])
 	expect(await textsOf(ann, id)).toHaveLength(4)
+
+	await cy.call(unblockPlayer, { params: { playerId: bo.id } })
+	expect(await textsOf(cy, id)).toEqual(['ann', 'bo, before', 'cy'])
+	expect(await textsOf(bo, id)).toEqual(['ann', 'bo, before', 'bo, after'])
+	expect(await cy.call(getUnread)).toEqual({ unread: 2 })
 })
 
 test('a hidden message leaves history, the preview and the count, and a resend does not revive it', async () => {

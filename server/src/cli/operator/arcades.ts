@@ -3,9 +3,11 @@ import { GAME_TYPES, type GameType } from '@rhythm/core/contract/fields'
 import { registerDevice } from '@rhythm/core/contract/game-sign-in'
 import type { RouteInput } from '@rhythm/core/contract/route'
 import { Command, Option } from 'commander'
-import { anId, aNumber, aTime, TIME_HELP } from './arguments'
+import { anId, aNumber, aTime, requireChanges, TIME_HELP } from './arguments'
 import { asOperator, operatorCommand } from './operator-command'
 import { printPages } from './print-pages'
+
+const REGION_HELP = 'ISO 3166-2, such as US-CA; needed where the country has regions'
 
 interface MachineOptions {
 	name: string
@@ -42,6 +44,7 @@ const show = actionOn('arcade', 'show', "Print an arcade's machines and upcoming
 			operator.call(api.getArcade, { params: { id } }),
 		)
 		console.log(describe(arcade))
+		if (arcade.address) console.log(arcade.address)
 		for (const { id, name, gameType, online } of arcade.machines)
 			console.log(`Machine ${id}  ${name}: ${gameType}, ${online ? 'online' : 'offline'}`)
 		for (const { id, title, startsAt } of arcade.events)
@@ -53,7 +56,8 @@ const add = operatorCommand('add')
 	.description('Add an arcade')
 	.requiredOption('--name <name>', 'what players see')
 	.requiredOption('--country <code>', 'ISO 3166-1, such as US')
-	.option('--region <code>', 'ISO 3166-2, such as US-CA; needed where the country has regions')
+	.option('--region <code>', REGION_HELP)
+	.option('--address <text>', 'the street address')
 	.requiredOption('--lat <degrees>', 'latitude', aNumber)
 	.requiredOption('--lng <degrees>', 'longitude', aNumber)
 	.action(async (body: RouteInput<typeof api.createArcade>['body'], command: Command) => {
@@ -62,6 +66,35 @@ const add = operatorCommand('add')
 		)
 		console.log(`Added arcade ${id}`)
 	})
+
+const edit = actionOn('arcade', 'edit', "Correct an arcade's details")
+	.option('--name <name>', 'what players see')
+	.option('--country <code>', 'ISO 3166-1, such as US')
+	.option('--region <code>', REGION_HELP)
+	.option('--address <text>', 'the street address; "" removes it')
+	.option('--lat <degrees>', 'latitude', aNumber)
+	.option('--lng <degrees>', 'longitude', aNumber)
+	.action(
+		async (
+			id: string,
+			options: RouteInput<typeof api.editArcade>['body'],
+			command: Command,
+		) => {
+			const { name, country, region, address, lat, lng } = options
+			const body = requireChanges({ name, country, region, address, lat, lng })
+			const arcade = await asOperator(command, (operator) =>
+				operator.call(api.editArcade, { params: { id }, body }),
+			)
+			console.log(describe(arcade))
+		},
+	)
+
+const remove = actionOn('arcade', 'remove', 'Remove an arcade, and revoke its machines').action(
+	async (id: string, _: unknown, command: Command) => {
+		await asOperator(command, (operator) => operator.call(api.removeArcade, { params: { id } }))
+		console.log('The arcade is removed. Plays made there still count.')
+	},
+)
 
 const addMachine = actionOn('arcade', 'add-machine', 'Add a machine, and print its token')
 	.requiredOption('--name <name>', 'what players see when they sign in')
@@ -119,5 +152,15 @@ const removeEvent = actionOn('event', 'remove-event', 'Remove an event').action(
 export const arcadeCommand = new Command('arcade')
 	.helpGroup('Operator commands:')
 	.description('Add arcades, their machines and their events')
-for (const command of [list, show, add, addMachine, revokeMachine, addEvent, removeEvent])
+for (const command of [
+	list,
+	show,
+	add,
+	edit,
+	remove,
+	addMachine,
+	revokeMachine,
+	addEvent,
+	removeEvent,
+])
 	arcadeCommand.addCommand(command)

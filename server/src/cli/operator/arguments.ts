@@ -1,6 +1,7 @@
 import { id } from '@rhythm/core/contract/fields'
 import { InvalidArgumentError } from 'commander'
 import { z } from 'zod'
+import { OperatorError } from '#platform/refusal'
 
 const TYPED_TIME = /^(\d{4}-\d\d-\d\d)[T ]+(\d\d:\d\d(?::\d\d(?:\.\d+)?)?) *(Z|[+-]\d\d:\d\d)?$/
 
@@ -37,4 +38,11 @@ export function aTime(typed: string): string {
 	if (Number.isNaN(date.getTime()) || !z.iso.date().safeParse(day).success)
 		throw new InvalidArgumentError(`It must be a date and a time, ${TIME_HELP}.`)
 	return date.toISOString()
+}
+
+/** For an edit command, whose options are all optional. */
+export function requireChanges<Changes extends object>(changes: Changes): Changes {
+	if (Object.values(changes).every((value) => value === undefined))
+		throw new OperatorError('Give at least one option to change. --help lists them.')
+	return changes
 }

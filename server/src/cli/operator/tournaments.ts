@@ -3,10 +3,10 @@ import { listCharts } from '@rhythm/core/contract/library'
 import * as api from '@rhythm/core/contract/tournaments'
 import { isBye } from '@rhythm/core/rules/bracket'
 import { foldForSearch, foldText } from '@rhythm/core/rules/text'
-import { Command } from 'commander'
+import { Command, Option } from 'commander'
 import { OperatorError } from '#platform/refusal'
 import type { ApiClient } from '../api-client'
-import { anId, aNumber, aTime, someIds, TIME_HELP } from './arguments'
+import { anId, aNumber, aTime, requireChanges, someIds, TIME_HELP } from './arguments'
 import { asOperator, operatorCommand } from './operator-command'
 import { printPages } from './print-pages'
 
@@ -14,16 +14,19 @@ interface Details {
 	name: string
 	charts: string[]
 	starts: string
+	description?: string
+	padOnly?: boolean
 }
 
 function describe({
 	id,
 	name,
 	status,
+	padOnly,
 	startsAt,
 	entrantCount,
 }: Omit<api.ListedTournament, 'entered'>): string {
-	return `${id}  ${name}: ${status}, starts ${startsAt}, entrants: ${entrantCount}`
+	return `${id}  ${name}${padOnly ? ' (pad only)' : ''}: ${status}, starts ${startsAt}, entrants: ${entrantCount}`
 }
 
 function describeChart({ id, title, gameType, difficulty }: TitledChart): string {
@@ -35,6 +38,7 @@ function print(tournament: api.Tournament): void {
 	const nameOf = (seed: number | null): string =>
 		entries[Number(seed) - 1]?.player.displayName ?? '?'
 	console.log(describe(tournament))
+	if (tournament.description) console.log(tournament.description)
 	for (const chart of charts) console.log(`Chart ${describeChart(chart)}`)
 	for (const { player, qualifierScore, seed } of entries)
 		console.log(
@@ -130,8 +134,10 @@ const create = operatorCommand('create')
 	.requiredOption('--name <name>', 'what players see')
 	.requiredOption('--charts <ids...>', 'the qualifier charts', someIds)
 	.requiredOption('--starts <time>', TIME_HELP, aTime)
-	.action(async ({ name, charts, starts }: Details, command: Command) => {
-		const body = { name, chartIds: charts, startsAt: starts }
+	.option('--description <text>', 'rules, prizes or anything else that entrants should read')
+	.option('--pad-only', 'count only plays made on a pad')
+	.action(async ({ name, charts, starts, description, padOnly }: Details, command: Command) => {
+		const body = { name, chartIds: charts, startsAt: starts, description, padOnly }
 		console.log(
 			describe(
 				await asOperator(command, (operator) =>
@@ -141,14 +147,17 @@ const create = operatorCommand('create')
 		)
 	})
 
-const edit = tournamentAction('edit', "Change a tournament's name, charts or start")
+const edit = tournamentAction('edit', "Change a tournament's details")
 	.option('--name <name>', 'what players see')
 	.option('--charts <ids...>', 'the qualifier charts, until qualifiers open', someIds)
 	.option('--starts <time>', TIME_HELP, aTime)
-	.action(async (id: string, { name, charts, starts }: Partial<Details>, command: Command) => {
-		if ((name ?? charts ?? starts) === undefined)
-			throw new OperatorError('Give --name, --charts or --starts.')
-		const input = { params: { id }, body: { name, chartIds: charts, startsAt: starts } }
+	.option('--description <text>', 'what entrants should read')
+	.option('--pad-only', 'count only plays made on a pad, until qualifiers open')
+	.option('--no-pad-only', 'count plays from any device')
+	.action(async (id: string, details: Partial<Details>, command: Command) => {
+		const { name, charts, starts, description, padOnly } = details
+		const body = { name, chartIds: charts, startsAt: starts, description, padOnly }
+		const input = { params: { id }, body: requireChanges(body) }
 		console.log(
 			describe(
 				await asOperator(command, (operator) => operator.call(api.editTournament, input)),
@@ -159,17 +168,33 @@ const edit = tournamentAction('edit', "Change a tournament's name, charts or sta
 const advance = tournamentAction(
 	'advance',
 	`Move one status on: ${api.TOURNAMENT_STATUSES.join(', ')}`,
-).action((id: string, _: unknown, command: Command) =>
-	asOperator(command, async (operator) => {
-		await operator.call(api.advanceTournament, { params: { id } })
-		const tournament = await operator.call(api.getTournament, { params: { id } })
-		console.log(describe(tournament))
-		if (tournament.status === 'bracket' && tournament.matches.length === 0)
-			console.log(
-				'Fewer than two entrants set a score, so there are no matches. Advance again to finish.',
-			)
-	}),
 )
+	.addOption(
+		new Option('--from <status>', 'refuse unless this is its status').choices(
+			api.TOURNAMENT_STATUSES,
+		),
+	)
+	.action((id: string, options: { from?: api.TournamentStatus }, command: Command) =>
+		asOperator(command, async (operator) => {
+			const from =
+				options.from ?? (await operator.call(api.getTournament, { params: { id } })).status
+			await operator.call(api.advanceTournament, { params: { id }, body: { from } })
+			const tournament = await operator.call(api.getTournament, { params: { id } })
+			console.log(describe(tournament))
+			if (tournament.status === 'bracket' && tournament.matches.length === 0)
+				console.log(
+					'Fewer than two entrants set a score, so there are no matches. Advance again to finish.',
+				)
+		}),
+	)
+
+const cancel = tournamentAction(
+	'cancel',
+	'Remove a tournament, with its entries and matches',
+).action(async (id: string, _: unknown, command: Command) => {
+	await asOperator(command, (operator) => operator.call(api.cancelTournament, { params: { id } }))
+	console.log('The tournament is cancelled.')
+})
 
 const winner = tournamentAction('winner', "Enter a match's winner, or correct it")
 	.argument('<round>', 'from 1', aNumber)
@@ -181,5 +206,5 @@ const winner = tournamentAction('winner', "Enter a match's winner, or correct it
 export const tournamentCommand = new Command('tournament')
 	.helpGroup('Operator commands:')
 	.description('Create and run tournaments')
-for (const command of [list, show, findCharts, create, edit, advance, winner])
+for (const command of [list, show, findCharts, create, edit, advance, cancel, winner])
 	tournamentCommand.addCommand(command)

@@ -7,7 +7,7 @@ import { and, eq, like, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { before } from '#platform/clock'
 import { decodeCursor, toPage } from '#platform/cursor'
-import { type Db, only } from '#platform/database/db'
+import type { Db } from '#platform/database/db'
 import { wordPatterns } from '#platform/database/like'
 import { notFound } from '#platform/refusal'
 import { arcades } from '#schema/arcades'
@@ -20,14 +20,6 @@ const position = z.tuple([text(1000), id])
 
 /** A revoked machine has no token. */
 const MACHINES = sql.raw('devices where arcade_id = arcades.id and token_hash is not null')
-
-export async function addArcade(
-	db: Db,
-	arcade: Omit<typeof arcades.$inferInsert, 'searchKey'>,
-): Promise<{ id: string }> {
-	const row = { ...arcade, searchKey: foldForSearch(arcade.name) }
-	return only(await db.insert(arcades).values(row).returning({ id: arcades.id }))
-}
 
 export async function findArcades(
 	db: Db,
@@ -63,7 +55,7 @@ export async function findArcades(
 
 export async function loadArcade(db: Db, arcadeId: string, now: Date): Promise<Details> {
 	const [arcade] = await db.rows<Omit<Details, 'events'>>(sql`
-		select id, name, country, region, lat, lng, to_json(array(
+		select id, name, address, country, region, lat, lng, to_json(array(
 			select json_build_object(
 				'id', id, 'name', name, 'model', model, 'gameType', game_type,
 				'online', coalesce(last_heard_at > ${before(now, ONLINE_WINDOW_MS)}, false))

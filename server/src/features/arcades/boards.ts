@@ -59,7 +59,7 @@ export async function loadBoards(
 			select top.* from tops, lateral ${topAfter(sql`tops.difficulty, tops.chart_id`)} as top
 		) select * from tops limit ${limit + 1}`,
 	)
-	if (found.length === 0) await requireArcade(db, params.id)
+	await requireArcade(db, params.id)
 	const { rows, next } = toPage(found, limit, (row) => [row.difficulty, row.chartId])
 	const charts = await loadTitledCharts(
 		db,
@@ -87,7 +87,7 @@ export async function loadBoard(
 				and difficulty = ${chart.difficulty} and chart_id = ${chartId}
 			order by ${BOARD_ORDER} limit ${TOP}`,
 	)
-	if (found.length === 0) await requireArcade(db, arcadeId)
+	await requireArcade(db, arcadeId)
 	return {
 		chart,
 		rows: found.map((row, index) => Object.assign(toScore(row), { rank: index + 1 })),

@@ -85,7 +85,7 @@ test('one who leaves is shut out, their messages stay, and the last to leave end
 	await bo.call(leaveGroup, { params: { id } })
 	await cy.socket.next('conversation.changed')
 
-	expect(await textsOf(cy, id)).toEqual(['bye'])
+	expect(await textsOf(cy, id)).toEqual(['bye', 'Left the group'])
 	expect((await cy.call(getConversation, { params: { id } })).others).toHaveLength(1)
 	expect((await refusalOf(bo.socket, id, 'back')).code).toBe('cannot_message')
 	for (const route of [getConversation, listMessages, leaveGroup]) {

@@ -14,7 +14,7 @@ import { type CardRow, toCard } from '#queries/cards'
 import { MESSAGE_COLUMNS, type MessageRow, toMessage } from '#queries/messages'
 import { loadViewedPlayers } from '#queries/viewed-players'
 import { chatsOpenTo, memberShownTo, messageShownTo, readSeqFor } from '#visibility/chat'
-import { requireChat, type Seat } from './membership'
+import { requireChat, type Member } from './membership'
 
 const position = z.tuple([instant, id])
 
@@ -32,7 +32,7 @@ function unreadMessages(viewer: SQL): SQL {
 	return sql`
 		select from messages
 		where messages.conversation_id = mine.conversation_id and seq > mine.read_seq
-			and sender_id <> ${viewer} and ${messageShownTo(viewer)}
+			and sender_id <> ${viewer} and kind = 'text' and ${messageShownTo(viewer)}
 		order by seq limit ${MAX_UNREAD}`
 }
 
@@ -45,7 +45,7 @@ function otherMembers(viewer: SQL, conversation: SQL): SQL {
 		order by name_key`
 }
 
-/** A chat's place comes from the last message that this viewer sees, so that no other shows through. */
+/** Chats are ordered by the last message that this viewer sees, so the order reveals no other. */
 export async function loadConversations(
 	db: Db,
 	viewerId: string,
@@ -107,13 +107,13 @@ export async function countUnread(db: Db, viewerId: string): Promise<{ unread: n
 	)
 }
 
-export async function loadConversation(db: Db, seat: Seat): Promise<Conversation> {
-	const { playerId, conversationId } = seat
-	const type = await requireChat(db, seat)
+export async function loadConversation(db: Db, member: Member): Promise<Conversation> {
+	const { playerId, conversationId } = member
+	const chat = await requireChat(db, member)
 	const members = await db.rows<{ id: string; readSeq: number }>(sql`
 		select player_id as id, read_seq as "readSeq"
 		from (${otherMembers(sql`${playerId}`, sql`${conversationId}`)}) other`)
-	const memberIds = members.map((member) => member.id)
+	const memberIds = members.map((other) => other.id)
 	const players = await loadViewedPlayers(db, playerId, memberIds)
 	const others = members.flatMap(({ id: memberId, readSeq }) => {
 		const player = players.get(memberId)
@@ -123,5 +123,5 @@ export async function loadConversation(db: Db, seat: Seat): Promise<Conversation
 			readSeq: readSeqFor({ ...player, readSeq }, player.relation),
 		}
 	})
-	return { id: conversationId, type, others }
+	return { id: conversationId, ...chat, others }
 }

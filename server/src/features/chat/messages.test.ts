@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import {
 	getConversation,
 	getUnread,
@@ -5,9 +6,10 @@ import {
 	listMessages,
 	type Message,
 } from '@rhythm/core/contract/chat'
+import { removeFriend } from '@rhythm/core/contract/friends'
 import { expect, onTestFinished, test } from 'vitest'
 import { refusalOf, say, startChat, startGroup, talker, textsOf } from '#test/chat'
-import { comeOnline, takeFrames } from '#test/friends'
+import { befriend, comeOnline, takeFrames } from '#test/friends'
 import { TestServer } from '#test/server'
 import { TestSocket } from '#test/socket'
 import { ON_POSTGRES } from '#test/storage'
@@ -50,7 +52,7 @@ test('a message holds 1,000 characters as a person counts them', async () => {
 	const { ann, id } = await pair()
 	const longest = '👩🏽‍❤️‍💋‍👨🏿'.repeat(1000)
 	await say(ann.socket, id, longest)
-	for (const text of ['x'.repeat(1001), ' \n ', 'a\0b']) {
+	for (const text of ['x'.repeat(1001), ' \n ', 'a\0b', '\u200b', '\u3164 \u2800\ufe0f']) {
 		expect((await refusalOf(ann.socket, id, text)).code).toBe('invalid_input')
 	}
 	expect(await textsOf(ann, id)).toEqual([longest])
@@ -74,6 +76,7 @@ test('messages sent at once have one order for everyone, and paging misses none'
 
 test('unread counts stop at 100', async () => {
 	const { ann, bo, id } = await pair()
+	await befriend(ann, bo)
 	await server.platform.transact(async (tx) => {
 		for (let count = 0; count <= 100; count++) {
 			const draft = { playerId: ann.id, conversationId: id, clientId: `${count}`, text: 'hi' }
@@ -116,3 +119,24 @@ if (ON_POSTGRES) {
 		expect((await socket.next('message.new')).message).toEqual(message)
 	})
 }
+
+test('a stranger gets three messages until the other answers, then the usual refusal', async () => {
+	const { ann, bo, id } = await pair()
+	for (const text of ['1', '2', '3']) await say(ann.socket, id, text, text)
+	expect(await refusalOf(ann.socket, id, '4')).toEqual(
+		await refusalOf(ann.socket, randomUUID(), '4'),
+	)
+	expect((await say(ann.socket, id, '3', '3')).text).toBe('3')
+
+	await say(bo.socket, id, 'Who is this?')
+	await say(ann.socket, id, '4')
+	expect(await textsOf(bo, id)).toEqual(['1', '2', '3', 'Who is this?', '4'])
+})
+
+test('a friend needs no answer, and one who stops being a friend does', async () => {
+	const { ann, bo, id } = await pair()
+	await befriend(ann, bo)
+	for (const text of ['1', '2', '3', '4']) await say(ann.socket, id, text)
+	await bo.call(removeFriend, { params: { playerId: ann.id } })
+	expect((await refusalOf(ann.socket, id, '5')).code).toBe('cannot_message')
+})

@@ -1,3 +1,4 @@
+import { MAX_UNANSWERED } from '@rhythm/core/contract/chat'
 import type { PageQuery } from '@rhythm/core/contract/fields'
 import { sql } from 'drizzle-orm'
 import { z } from 'zod'
@@ -12,9 +13,10 @@ import {
 	type ServedMessage,
 	toMessage,
 } from '#queries/messages'
-import { chatsOpenTo, messageShownTo } from '#visibility/chat'
-import { conversationChanged, messageRead, messageSent } from './events'
-import { cannotMessage, requireChat, type Seat } from './membership'
+import { chatsOpenTo, messageShownTo, welcomesMessages } from '#visibility/chat'
+import { appendMessage } from './append-message'
+import { conversationChanged, messageRead } from './events'
+import { cannotMessage, requireChat, type Member } from './membership'
 
 const PAST_EVERY_SEQ = 2 ** 31 - 1
 
@@ -24,60 +26,59 @@ const PAST_EVERY_SEQ = 2 ** 31 - 1
  */
 export async function storeMessage(
 	tx: Tx,
-	draft: Seat & { clientId: string; text: string },
+	draft: Member & { clientId: string; text: string },
 	clock: Clock,
 ): Promise<ServedMessage | undefined> {
 	const { playerId, conversationId, clientId, text } = draft
-	const { earlierId, seq } = only(
-		await tx.rows<{ earlierId: string | null; seq: number | null }>(sql`
-			with earlier as (
+	const sender = sql`${playerId}`
+	const { earlierId, mayWrite } = only(
+		await tx.rows<{ earlierId: string | null; mayWrite: boolean }>(sql`
+			select (
 				select id from messages
-				where sender_id = ${playerId} and client_id = ${clientId}
+				where sender_id = ${sender} and client_id = ${clientId}
 					and conversation_id = ${conversationId}
-			), turn as (
-				update conversations set last_seq = last_seq + 1
-				where id = ${conversationId} and not exists (select from earlier) and exists (
-					select from ${chatsOpenTo(sql`${playerId}`)} mine
-					where conversation_id = ${conversationId})
-				returning last_seq
-			)
-			select (select id from earlier) as "earlierId", (select last_seq from turn) as seq`),
+			) as "earlierId", exists (
+				select from ${chatsOpenTo(sender)} mine
+				where conversation_id = ${conversationId} and (
+					partner_id is null or sent_count < ${MAX_UNANSWERED}
+					or ${welcomesMessages(sql`mine.partner_id`, sender, sql`mine.conversation_id`)})
+			) as "mayWrite"`),
 	)
-	if (seq === null) {
-		const earlier = earlierId && (await findVisibleMessage(tx, playerId, earlierId))
+	if (earlierId) {
+		const earlier = await findVisibleMessage(tx, playerId, earlierId)
 		if (!earlier) throw cannotMessage()
 		return earlier
 	}
-	// The clock is read under the conversation's lock, so that times follow the order.
-	const stored = await tx.rows<{ messageId: string }>(sql`
-		insert into messages (conversation_id, seq, sender_id, client_id, text, sent_at)
-		values (${conversationId}, ${seq}, ${playerId}, ${clientId}, ${text}, ${clock.now()})
-		returning id as "messageId"`)
-	tx.announce(messageSent(only(stored)))
+	if (!mayWrite) throw cannotMessage()
+	await appendMessage(
+		tx,
+		{ conversationId, senderId: playerId, clientId, kind: 'text', text },
+		clock,
+	)
 	return undefined
 }
 
 export async function loadMessages(
 	db: Db,
-	seat: Seat,
+	member: Member,
 	{ cursor, limit }: PageQuery,
 ): Promise<{ rows: ServedMessage[]; next: string | null }> {
 	const before = decodeCursor(z.int32(), cursor) ?? PAST_EVERY_SEQ
-	await requireChat(db, seat)
+	await requireChat(db, member)
 	const rows = await db.rows<MessageRow>(sql`
 		select ${MESSAGE_COLUMNS} from (
 			select * from messages
-			where conversation_id = ${seat.conversationId} and seq < ${before}
-				and ${messageShownTo(sql`${seat.playerId}`)}
+			where conversation_id = ${member.conversationId} and seq < ${before}
+				and ${messageShownTo(sql`${member.playerId}`)}
 			order by seq desc limit ${limit + 1}
 		) messages join profiles on profiles.player_id = sender_id
 		order by seq desc`)
 	return toPage(rows.map(toMessage), limit, ({ seq }) => seq)
 }
 
-/** The mark only moves forward, whichever of the player's phones speaks last. */
-export async function markRead(tx: Tx, seat: Seat, messageId: string): Promise<void> {
-	const { playerId, conversationId } = seat
+/** The read position only moves forward, whichever of the player's phones speaks last. */
+export async function markRead(tx: Tx, member: Member, messageId: string): Promise<void> {
+	const { playerId, conversationId } = member
 	const message = await findVisibleMessage(tx, playerId, messageId)
 	if (message?.conversationId !== conversationId) throw notFound('message')
 	const { seq } = message

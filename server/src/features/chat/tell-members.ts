@@ -63,7 +63,7 @@ export async function tellChanges(platform: Platform, changes: ChatChange[]): Pr
 	tell(platform, [...changes, ...members])
 }
 
-/** Tells each viewer of their chats in which the player has a seat, or has left messages behind. */
+/** Tells each viewer of their chats in which the player is a member, or has left messages behind. */
 export async function tellOfBlocks(platform: Platform, pairs: ViewerAndPlayer[]): Promise<void> {
 	const shared = await platform.db.rows<ChatChange>(sql`
 		select conversation_id as "conversationId", viewer as "viewerId"

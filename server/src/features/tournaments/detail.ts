@@ -3,9 +3,10 @@ import type { ServedAnswer } from '@rhythm/core/contract/route'
 import type { getTournament } from '@rhythm/core/contract/tournaments'
 import { type BracketMatch, placingsOf } from '@rhythm/core/rules/bracket'
 import { sql } from 'drizzle-orm'
-import { LRUCache } from 'lru-cache'
 import { batched } from '#platform/batch'
-import { type Db, only } from '#platform/database/db'
+import type { Db } from '#platform/database/db'
+import type { Json } from '#platform/json'
+import { JsonCache } from '#platform/json-cache'
 import { notFound } from '#platform/refusal'
 import { type CardRow, DELETED_PLAYER, toCard } from '#queries/cards'
 import { loadTitledCharts } from '#queries/charts'
@@ -27,10 +28,10 @@ interface DetailRow extends Omit<Detail, 'charts' | 'entries' | 'matches'> {
 const CACHE_BYTES = 16_000_000
 
 /** One statement, so that the status, the seeds and the bracket are all of one moment. */
-async function loadDetail(db: Db, id: string, charts: TitledChart[]): Promise<Detail> {
-	const { entries, matches, ...summary } = only(
-		await db.rows<DetailRow>(sql`
-			select id, name, status, starts_at as "startsAt", entrant_count as "entrantCount",
+async function loadDetail(db: Db, id: string, charts: TitledChart[]): Promise<Detail | undefined> {
+	const [found] = await db.rows<DetailRow>(sql`
+			select id, name, description, status, pad_only as "padOnly", starts_at as "startsAt",
+				entrant_count as "entrantCount",
 				to_json(array(
 					select json_build_object(
 						'playerId', player_id, 'displayName', display_name, 'avatarKey', avatar_key,
@@ -44,8 +45,9 @@ async function loadDetail(db: Db, id: string, charts: TitledChart[]): Promise<De
 						'winnerSeed', winner_seed, 'walkover', walkover)
 					from matches where tournament_id = ${id} order by round, slot
 				)) as matches
-			from tournaments where id = ${id}`),
-	)
+			from tournaments where id = ${id}`)
+	if (!found) return undefined
+	const { entries, matches, ...summary } = found
 	const placings = placingsOf(matches)
 	const idOf = (seed: number | null): string | null =>
 		seed === null ? null : (entries[seed - 1]?.playerId ?? null)
@@ -68,38 +70,34 @@ async function loadDetail(db: Db, id: string, charts: TitledChart[]): Promise<De
 	}
 }
 
-/** A mark that changes whenever the detail does. The epoch rises with any new name or picture. */
+/** The version changes whenever the detail does. The epoch in it rises with any new name or picture. */
 async function loadState(
 	db: Db,
 	id: string,
-): Promise<{ mark: string; charts: TitledChart[] } | undefined> {
+): Promise<{ version: string; charts: TitledChart[] } | undefined> {
 	const [found] = await db.rows<{ revision: number; epoch: number; chartIds: string[] }>(sql`
 		select revision, (select epoch from ranking_state), chart_ids as "chartIds"
 		from tournaments where id = ${id}`)
 	if (!found) return undefined
 	const titled = await loadTitledCharts(db, found.chartIds)
 	const charts = found.chartIds.flatMap((chartId) => titled.get(chartId) ?? [])
-	return { mark: JSON.stringify([found.revision, found.epoch, charts]), charts }
+	return { version: JSON.stringify([found.revision, found.epoch, charts]), charts }
 }
 
 /**
  * A full bracket is 400 KB of JSON and the same for every viewer, so its bytes are kept. They are
  * sent only after the database has shown, since the request arrived, that they still hold.
  */
-export function createDetailReader(db: Db): (id: string) => Promise<Buffer> {
-	const kept = new LRUCache<string, { mark: string; json: Buffer }>({
-		maxSize: CACHE_BYTES,
-		sizeCalculation: ({ mark, json }): number => mark.length + json.length,
-	})
+export function createDetailReader(db: Db): (id: string) => Promise<Json<Detail>> {
+	const cache = new JsonCache<Detail>({ maxBytes: CACHE_BYTES })
 
-	async function read(id: string): Promise<Buffer | undefined> {
+	async function read(id: string): Promise<Json<Detail> | undefined> {
 		const state = await loadState(db, id)
 		if (!state) return undefined
-		const known = kept.get(id)
-		if (known?.mark === state.mark) return known.json
-		const json = Buffer.from(JSON.stringify(await loadDetail(db, id, state.charts)))
-		kept.set(id, { mark: state.mark, json })
-		return json
+		const cached = cache.get(id, state.version)
+		if (cached) return cached.json
+		const detail = await loadDetail(db, id, state.charts)
+		return detail && cache.set(id, state.version, detail).json
 	}
 
 	const readTogether = batched((ids: readonly string[]) => {

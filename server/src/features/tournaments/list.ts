@@ -1,11 +1,11 @@
 import { id, instant } from '@rhythm/core/contract/fields'
 import type { ParsedInput, ServedAnswer } from '@rhythm/core/contract/route'
 import type { createTournament, listTournaments } from '@rhythm/core/contract/tournaments'
-import { eq, sql } from 'drizzle-orm'
+import { and, desc, eq, exists, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only } from '#platform/database/db'
-import { tournaments } from '#schema/tournaments'
+import { entries, tournaments } from '#schema/tournaments'
 
 type Page = ServedAnswer<typeof listTournaments>
 
@@ -15,6 +15,7 @@ export const SUMMARY = {
 	id: tournaments.id,
 	name: tournaments.name,
 	status: tournaments.status,
+	padOnly: tournaments.padOnly,
 	startsAt: tournaments.startsAt,
 	entrantCount: tournaments.entrantCount,
 }
@@ -33,14 +34,29 @@ export async function loadTournaments(
 	{ cursor, limit }: ParsedInput<typeof listTournaments>['query'],
 ): Promise<Page> {
 	const last = decodeCursor(position, cursor)
-	const found = await db.rows<Page['rows'][number] & { prominence: number }>(sql`
-		select id, name, status, starts_at as "startsAt", entrant_count as "entrantCount", prominence,
-			exists (
-				select from entries where tournament_id = tournaments.id and player_id = ${viewerId}
-			) as entered
-		from tournaments
-		where ${last ? sql`(prominence, starts_at, id) < (${last[0]}, ${last[1]}, ${last[2]})` : sql`true`}
-		order by prominence desc, starts_at desc, id desc limit ${limit + 1}`)
+	const entered = viewerId
+		? exists(
+				db
+					.select()
+					.from(entries)
+					.where(
+						and(
+							eq(entries.tournamentId, tournaments.id),
+							eq(entries.playerId, viewerId),
+						),
+					),
+			)
+		: sql`false`
+	const found = await db
+		.select({
+			...SUMMARY,
+			prominence: tournaments.prominence,
+			entered: entered.mapWith(Boolean),
+		})
+		.from(tournaments)
+		.where(last && sql`(prominence, starts_at, id) < (${last[0]}, ${last[1]}, ${last[2]})`)
+		.orderBy(desc(tournaments.prominence), desc(tournaments.startsAt), desc(tournaments.id))
+		.limit(limit + 1)
 	const { rows, next } = toPage(found, limit, (row) => [row.prominence, row.startsAt, row.id])
 	return { rows: rows.map(({ prominence: _, ...row }) => row), next }
 }

@@ -9,12 +9,17 @@ export type TournamentRow = typeof tournaments.$inferSelect
 export const IS_SHOWN = sql.raw('(active or seed is not null)')
 
 /** Every change starts here. A flow takes this lock after its players', and before rank counters. */
-export async function reviseTournament(tx: Tx, id: string): Promise<TournamentRow> {
+export async function tryReviseTournament(tx: Tx, id: string): Promise<TournamentRow | undefined> {
 	const [tournament] = await tx
 		.update(tournaments)
 		.set({ revision: sql`revision + 1` })
 		.where(eq(tournaments.id, id))
 		.returning()
+	return tournament
+}
+
+export async function reviseTournament(tx: Tx, id: string): Promise<TournamentRow> {
+	const tournament = await tryReviseTournament(tx, id)
 	if (!tournament) throw notFound('tournament')
 	return tournament
 }

@@ -3,12 +3,13 @@ import {
 	type createTournament,
 	TOURNAMENT_STATUSES,
 	type TournamentDetails,
+	type TournamentStatus,
 } from '@rhythm/core/contract/tournaments'
 import { eq, sql } from 'drizzle-orm'
 import { type Db, list, only, type Tx } from '#platform/database/db'
 import { invalidInput, Refusal } from '#platform/refusal'
 import { TITLED_CHARTS } from '#queries/charts'
-import { tournaments } from '#schema/tournaments'
+import { entries, matches, tournaments } from '#schema/tournaments'
 import { SUMMARY } from './list'
 import { reviseTournament, type TournamentRow } from './lock'
 import { countUndecided, createMatches } from './matches'
@@ -44,22 +45,41 @@ export async function changeTournament(
 	id: string,
 	changes: Partial<TournamentDetails>,
 ): Promise<Summary> {
-	const { status, chartIds } = await reviseTournament(tx, id)
-	if (changes.chartIds && changes.chartIds.join() !== chartIds.join()) {
-		if (status !== 'announced' && status !== 'registration')
-			throw new Refusal(
-				409,
-				'charts_fixed',
-				'The charts are fixed once qualifiers open.',
-				'chartIds',
-			)
-		await requirePlayable(tx, changes.chartIds)
-	}
+	const current = await reviseTournament(tx, id)
+	const { chartIds = current.chartIds, padOnly = current.padOnly } = changes
+	const chartsChange = chartIds.join() !== current.chartIds.join()
+	const rulesAreFixed = current.status !== 'announced' && current.status !== 'registration'
+	if (rulesAreFixed && (chartsChange || padOnly !== current.padOnly))
+		throw new Refusal(
+			409,
+			'charts_fixed',
+			'The charts and the pad-only rule are fixed once qualifiers open.',
+			chartsChange ? 'chartIds' : 'padOnly',
+		)
+	if (chartsChange) await requirePlayable(tx, chartIds)
 	return save(tx, id, changes)
 }
 
-export async function moveTournamentOn(tx: Tx, id: string): Promise<Summary> {
+/** A finished bracket is its players' history, so it stays. */
+export async function removeTournament(tx: Tx, id: string): Promise<void> {
+	const { status } = await reviseTournament(tx, id)
+	const removed = await tx.delete(matches).where(eq(matches.tournamentId, id)).returning()
+	if (status === 'finished' && removed.length > 0)
+		throw new Refusal(409, 'tournament_finished', 'This tournament has its final results.')
+	await tx.delete(entries).where(eq(entries.tournamentId, id))
+	await tx.delete(tournaments).where(eq(tournaments.id, id))
+}
+
+export async function moveTournamentOn(
+	tx: Tx,
+	id: string,
+	from: TournamentStatus | undefined,
+): Promise<Summary> {
 	const current = await reviseTournament(tx, id)
+	if (from && from !== current.status) {
+		const message = `Its status is ${current.status}, not ${from}. Nothing was changed.`
+		throw new Refusal(409, 'status_changed', message, 'from')
+	}
 	const status = TOURNAMENT_STATUSES[TOURNAMENT_STATUSES.indexOf(current.status) + 1]
 	if (!status) throw new Refusal(409, 'tournament_finished', 'This tournament has finished.')
 	if (status === 'bracket') await createMatches(tx, id, await seedEntries(tx, id))

@@ -1,34 +1,46 @@
 import { sql } from 'drizzle-orm'
-import { list, type Tx } from '#platform/database/db'
+import { type Db, list, type Tx } from '#platform/database/db'
 import { records } from '#platform/database/records'
 import { COUNTED_PLAYS } from '#queries/counted-plays'
 
 export const STANDING_ORDER = sql.raw('qualifier_score desc nulls last, reached, entries.id')
 
-/** Sums each entry's best counted play on each chart. A score of 0 adds nothing, so it dates nothing. */
+/** The best counted qualifier play on each chart, for the row of `entries` in the outer query. */
+const BEST_PLAYS = sql`(
+	select distinct on (plays.chart_id) plays.chart_id, score, qualifier_plays.revision
+	from ${COUNTED_PLAYS} join qualifier_plays on play_id = plays.id
+	where entry_id = entries.id order by plays.chart_id, score desc, qualifier_plays.revision)`
+
+/** Sums each entry's best plays. A score of 0 adds nothing, so it does not move the tie-break. */
 export async function scoreEntries(tx: Tx, entryIds: readonly string[]): Promise<void> {
 	await tx.rows(sql`
 		update entries set (qualifier_score, reached) = (
 			select sum(score),
 				coalesce(max(revision) filter (where score > 0), min(revision), entries.reached)
-			from (
-				select distinct on (chart_id) score, revision
-				from ${COUNTED_PLAYS} join qualifier_plays on play_id = plays.id
-				where entry_id = entries.id order by chart_id, score desc, revision
-			) as best
+			from ${BEST_PLAYS} as best
 		) where id = any(${list(entryIds)})`)
+}
+
+export function loadQualifierScores(
+	db: Db,
+	tournamentId: string,
+	playerId: string,
+): Promise<{ chartId: string; score: number }[]> {
+	return db.rows(sql`
+		select chart_id as "chartId", score from entries, lateral ${BEST_PLAYS} as best
+		where tournament_id = ${tournamentId} and player_id = ${playerId}`)
 }
 
 /** The tournament's lock puts each play clearly before or after the close of the qualifiers. */
 export async function countQualifierPlays(
 	tx: Tx,
-	plays: { id: string; playerId: string; chartId: string }[],
+	plays: { id: string; playerId: string; chartId: string; onPad: boolean }[],
 ): Promise<void> {
 	const counted = await tx.rows<{ tournamentId: string; entryId: string; playId: string }>(sql`
 		select tournaments.id as "tournamentId", entries.id as "entryId", play.id as "playId"
-		from ${records('play', plays, { id: 'uuid', playerId: 'uuid', chartId: 'uuid' })}
+		from ${records('play', plays, { id: 'uuid', playerId: 'uuid', chartId: 'uuid', onPad: 'boolean' })}
 		join entries using (player_id) join tournaments on tournaments.id = tournament_id
-		where status = 'qualifiers' and chart_id = any(chart_ids)
+		where status = 'qualifiers' and chart_id = any(chart_ids) and (on_pad or not pad_only)
 		order by tournaments.id for no key update of tournaments`)
 	if (counted.length === 0) return
 	for (const { tournamentId, entryId, playId } of counted) {

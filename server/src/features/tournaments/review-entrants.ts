@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { list, type Tx } from '#platform/database/db'
-import { recountEntrants, reviseTournament } from './lock'
+import { recountEntrants, tryReviseTournament } from './lock'
 import { settleMatches } from './matches'
 import { scoreEntries } from './qualifiers'
 
@@ -26,8 +26,9 @@ export async function reviewEntrants(tx: Tx, playerIds: readonly string[]): Prom
 	if (theirs.length === 0) return
 	const entryIds = theirs.map(({ id }) => id)
 	const tournamentIds = [...new Set(theirs.map(({ tournamentId }) => tournamentId))]
+	// One of them may be cancelled while this waits for its lock.
 	const revised = []
-	for (const id of tournamentIds) revised.push(await reviseTournament(tx, id))
+	for (const id of tournamentIds) revised.push(await tryReviseTournament(tx, id))
 
 	await tx.rows(sql`
 		update entries set active = users.status = 'active'
@@ -35,5 +36,6 @@ export async function reviewEntrants(tx: Tx, playerIds: readonly string[]): Prom
 	await scoreEntries(tx, entryIds)
 	await forgetDeleted(tx, entryIds)
 	await recountEntrants(tx, tournamentIds)
-	for (const { id, status } of revised) if (status === 'bracket') await settleMatches(tx, id)
+	for (const tournament of revised)
+		if (tournament?.status === 'bracket') await settleMatches(tx, tournament.id)
 }
