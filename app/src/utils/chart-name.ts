@@ -1,10 +1,10 @@
 import type { Chart } from '@rhythm/core/contract/chart'
+import { chartNameParts, type NamedChart } from '@rhythm/core/rules/chart-name'
 import type { TFunction } from 'i18next'
 
-/** What tells a song's charts apart, such as "Pad 12". */
-export function chartName(
-	t: TFunction,
-	{ gameType, difficulty }: Pick<Chart, 'gameType' | 'difficulty'>,
-): string {
-	return t('common.chart', { gameType: t(`common.gameType.${gameType}`), difficulty })
+export type ChartWithName = NamedChart & Pick<Chart, 'gameType'>
+
+/** What tells a song's charts apart, such as "Single · Hard 12". `ChartName` shows it in colour. */
+export function chartName(t: TFunction, chart: ChartWithName): string {
+	return chartNameParts(chart, t(`common.gameType.${chart.gameType}`)).join('')
 }

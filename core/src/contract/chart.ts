@@ -18,6 +18,8 @@ export const chart = z.object({
 	style: z.string().nullable(),
 	/** The chart file's difficulty name, such as `Hard`. */
 	name: z.string().nullable(),
+	/** Set only where another chart of the song has the same style, name and meter, as edits may. */
+	variant: z.string().nullable(),
 })
 export type Chart = z.input<typeof chart>
 

@@ -29,7 +29,7 @@ const songDetails = z.object({
 	bpmMax: bpm,
 })
 
-const newChart = chart.omit({ id: true }).extend({
+const newChart = chart.omit({ id: true, variant: true }).extend({
 	hash: chartHash.nullish(),
 	style: requiredText(200).toLowerCase().nullish(),
 	name: requiredText(200).nullish(),

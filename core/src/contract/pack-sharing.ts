@@ -32,6 +32,17 @@ const skippedSong = z.object({
 })
 export type SkippedSong = z.input<typeof skippedSong>
 
+/** A chart file whose song's name is not in UTF-8, and so may have been misread. */
+const guessedEncoding = z.object({
+	file: z.string(),
+	encoding: z.string(),
+	/** The song's title as it was read. */
+	title: z.string(),
+	/** Says all this in English. */
+	message: z.string(),
+})
+export type GuessedEncoding = z.input<typeof guessedEncoding>
+
 /** A pack as its author and the moderators see it. */
 const sharedPackSummary = z.object({
 	id,

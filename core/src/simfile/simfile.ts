@@ -30,6 +30,8 @@ export interface SimfileChart extends BpmRange {
 	style: string
 	/** The difficulty name as written, such as `Hard`. */
 	name: string
+	/** What its author calls it, if anything. */
+	description: string
 	meter: number
 	noteCount: number
 }
@@ -113,6 +115,7 @@ export function readSimfile(text: string): Simfile {
 			hash: chartHash(notes, section.get('BPMS') || (song.get('BPMS') ?? '')),
 			style,
 			name: section.get('DIFFICULTY') ?? '',
+			description: section.get('CHARTNAME') || (section.get('DESCRIPTION') ?? ''),
 			meter: parseInt(section.get('METER') ?? '', 10) || 0,
 			noteCount: count,
 			ownRange: displayedRange(section) ?? (hasOwnTempo ? playedRange(timing) : undefined),

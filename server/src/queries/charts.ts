@@ -10,7 +10,7 @@ export type TitledChartRow = Omit<TitledChart, 'coverUrl'> & { coverKey: string 
 /** Selects a `TitledChartRow` from `TITLED_CHARTS`. */
 export const TITLED_CHART_COLUMNS = sql.raw(`
 	charts.id, charts.game_type as "gameType", charts.difficulty, charts.note_count as "noteCount",
-	charts.hash, charts.style, charts.name,
+	charts.hash, charts.style, charts.name, charts.variant,
 	songs.id as "songId", packs.id as "packId", songs.title, songs.subtitle, songs.artist,
 	case when packs.status = 'published' then packs.cover_key end as "coverKey"`)
 
@@ -24,7 +24,7 @@ export const NAMED_BY_SCORES = sql.raw(
 )
 
 export function toTitledChart(row: TitledChartRow): TitledChart {
-	const { id, gameType, difficulty, noteCount, hash, style, name } = row
+	const { id, gameType, difficulty, noteCount, hash, style, name, variant } = row
 	const { songId, packId, title, subtitle, artist } = row
 	const coverUrl = mediaUrl(row.coverKey)
 	return {
@@ -35,6 +35,7 @@ export function toTitledChart(row: TitledChartRow): TitledChart {
 		hash,
 		style,
 		name,
+		variant,
 		songId,
 		packId,
 		title,

@@ -1,6 +1,6 @@
 import { GAME_TYPES } from '@rhythm/core/contract/fields'
 import { PACK_STATUSES } from '@rhythm/core/contract/library'
-import type { SkippedSong } from '@rhythm/core/contract/pack-sharing'
+import type { GuessedEncoding, SkippedSong } from '@rhythm/core/contract/pack-sharing'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from './accounts'
@@ -24,6 +24,8 @@ export const packs = pgTable(
 		description: text().notNull().default(''),
 		coverKey: text(),
 		archiveKey: text(),
+		/** Of the zip or the catalogue that an official pack came from, so that a second import adds none. */
+		sourceDigest: text(),
 		archiveBytes: integer().notNull().default(0),
 		authorId: uuid().references(() => users.id),
 		official: boolean().notNull(),
@@ -32,6 +34,7 @@ export const packs = pgTable(
 		version: integer().notNull().default(1),
 		rejectionReason: text(),
 		skipped: jsonb().$type<SkippedSong[]>().notNull().default([]),
+		guessedEncodings: jsonb().$type<GuessedEncoding[]>().notNull().default([]),
 		/** When it was first published; null if it never was. */
 		publishedAt: moment(),
 		editedAt: moment(),
@@ -95,6 +98,8 @@ export const charts = pgTable(
 		hash: text(),
 		style: text(),
 		name: text(),
+		/** Tells it from a sibling of the same style, name and meter. */
+		variant: text(),
 		/** The chart's own range where its file gives it one, else its song's. */
 		bpmMin: integer().notNull(),
 		bpmMax: integer().notNull(),

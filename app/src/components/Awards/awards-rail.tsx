@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Award } from '@rhythm/core/contract/awards'
 import { AWARDS, type AwardCode } from '@rhythm/core/rules/awards'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAwards } from '@/api/queries/awards'
@@ -39,7 +40,7 @@ function AwardCard({ award: { code, earnedAt, chart, score } }: { award: Award }
 					icon: 'podium',
 					label: t('awards.earnedWith', {
 						score: format.number(score),
-						song: chart.title,
+						song: songTitle(chart),
 					}),
 					onPress: () => navigation.navigate('Leaderboard', { chartId: chart.id }),
 				},

@@ -1,10 +1,19 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ComparedChart } from '@rhythm/core/contract/players'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Divider, GradeBadge, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
+import {
+	ChartName,
+	Divider,
+	GradeBadge,
+	Icon,
+	Text,
+	Touchable,
+	XStack,
+	YStack,
+} from '@/components/common'
 import { useFormat } from '@/locales/format'
-import { chartName } from '@/utils/chart-name'
 import { SIDE_TONES } from './head-to-head'
 
 interface ResultProps {
@@ -39,7 +48,6 @@ export function ComparedRow({
 	const verdict = t(`players.compare.${lead === 0 ? 'tied' : outcome}`, {
 		gap: format.number(Math.abs(lead)),
 	})
-	const kind = chartName(t, chart)
 	return (
 		<Touchable
 			testID={`compared-${chart.id}`}
@@ -48,9 +56,9 @@ export function ComparedRow({
 			<YStack gap='$xs' paddingHorizontal='$lg' paddingTop='$md'>
 				<YStack alignItems='center'>
 					<Text variant='strong' numberOfLines={1} maxWidth='100%'>
-						{chart.title}
+						{songTitle(chart)}
 					</Text>
-					<Text variant='caption'>{`${kind} · ${verdict}`}</Text>
+					<ChartName wrap variant='caption' chart={chart} detail={verdict} />
 				</YStack>
 				<XStack justifyContent='space-between' flexWrap='wrap' paddingBottom='$sm'>
 					<Result side='me' result={mine} leads={lead > 0} />

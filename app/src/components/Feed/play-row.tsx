@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { FeedPlay } from '@rhythm/core/contract/activity'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Avatar, Row, RowText, ScoreFigure } from '@/components/common'
+import { Avatar, ChartName, Row, RowText, ScoreFigure } from '@/components/common'
 import { usePlayActions } from '@/components/Players/use-play-actions'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
 import { useMyId } from '@/stores/session'
-import { chartName } from '@/utils/chart-name'
 
 const MINUTE_MS = 60_000
 
@@ -19,7 +19,6 @@ export function PlayRow({ play }: { play: FeedPlay }): ReactElement {
 	const showPlayActions = usePlayActions()
 	const now = useNow()
 	const mine = useMyId() === player.id
-	const kind = chartName(t, chart)
 	const when =
 		now - Date.parse(playedAt) < MINUTE_MS ? t('feed.justNow') : format.relative(playedAt, now)
 	return (
@@ -31,11 +30,9 @@ export function PlayRow({ play }: { play: FeedPlay }): ReactElement {
 			subtitle={
 				<>
 					<RowText variant='quiet' tone='color' numberOfLines={1}>
-						{chart.title}
+						{songTitle(chart)}
 					</RowText>
-					<RowText variant='caption' numberOfLines={1}>
-						{`${kind} · ${when}`}
-					</RowText>
+					<ChartName variant='caption' chart={chart} detail={when} />
 				</>
 			}
 			trailing={<ScoreFigure score={score} grade={grade} />}

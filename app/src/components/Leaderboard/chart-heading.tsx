@@ -1,23 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import type { TitledChart } from '@rhythm/core/contract/chart'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import {
-	Chip,
-	Cover,
-	GAME_TYPE_ICONS,
-	Icon,
-	Text,
-	Touchable,
-	XStack,
-	YStack,
-} from '@/components/common'
-import { chartName } from '@/utils/chart-name'
+import { ChartName, Cover, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
 
 export function ChartHeading({ chart }: { chart: TitledChart }): ReactElement {
-	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { gameType, difficulty } = chart
 	return (
 		<Touchable
 			testID='chart-heading'
@@ -27,18 +15,14 @@ export function ChartHeading({ chart }: { chart: TitledChart }): ReactElement {
 				<Cover id={chart.songId} url={chart.coverUrl} size='lg' />
 				<YStack flex={1} alignItems='flex-start' gap='$xxs'>
 					<Text variant='title' numberOfLines={2}>
-						{chart.title}
+						{songTitle(chart)}
 					</Text>
 					{chart.artist !== '' && (
 						<Text variant='quiet' numberOfLines={1}>
 							{chart.artist}
 						</Text>
 					)}
-					<Chip
-						tone='primary'
-						icon={GAME_TYPE_ICONS[gameType]}
-						label={chartName(t, { gameType, difficulty })}
-					/>
+					<ChartName wrap variant='label' chart={chart} />
 				</YStack>
 				<Icon name='chevron-right' tone='muted' />
 			</XStack>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { OpenReport } from '@rhythm/core/contract/reports'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Cover, GradeBadge, Row, Text, YStack } from '@/components/common'
@@ -27,7 +28,7 @@ function ReportedPlay({ play: { chart, ...play } }: { play: Play }): ReactElemen
 			wrap
 			testID='reported-play'
 			title={score}
-			subtitle={`${chart.title} · ${kind} · ${place}`}
+			subtitle={`${songTitle(chart)} · ${kind} · ${place}`}
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
 			trailing={grade}
 			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { TitledChart } from '@rhythm/core/contract/chart'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Cover, Row, Text, YStack } from '@/components/common'
-import { chartName } from '@/utils/chart-name'
+import { ChartName, Cover, Row, Text, YStack } from '@/components/common'
 
 interface ChartRowProps {
 	testID: string
@@ -26,14 +24,12 @@ export function ChartRow({
 	caption,
 	...row
 }: ChartRowProps): ReactElement {
-	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const kind = chartName(t, chart)
 	return (
 		<Row
 			wrap
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
-			subtitle={`${kind} · ${detail}`}
+			subtitle={<ChartName wrap chart={chart} detail={detail} />}
 			trailing={
 				<YStack alignItems='flex-end'>
 					<Text variant='strong'>{figure}</Text>

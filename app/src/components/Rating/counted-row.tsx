@@ -1,4 +1,5 @@
 import type { CountedScore } from '@rhythm/core/contract/rankings'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showActions } from '@/components/common'
@@ -20,13 +21,13 @@ export function CountedRow({
 			testID='counted-score'
 			chart={row.chart}
 			padOnly={padOnly}
-			title={row.chart.title}
+			title={songTitle(row.chart)}
 			detail={`${format.number(row.score)} ${row.grade}`}
 			figure={format.rating(row.value)}
 			caption={t(`common.locationType.${row.locationType}`)}
 			onLongPress={() =>
 				showActions({
-					title: row.chart.title,
+					title: songTitle(row.chart),
 					subtitle: format.number(row.score),
 					actions: [reportAction({ targetType: 'play', targetId: row.playId })],
 				})

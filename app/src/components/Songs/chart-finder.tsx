@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { FoundChart } from '@rhythm/core/contract/library'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCharts } from '@/api/queries/library'
@@ -21,7 +22,7 @@ function FoundChartRow({ chart }: { chart: FoundChart }): ReactElement {
 		<Row
 			testID='chart-row'
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
-			title={chart.title}
+			title={songTitle(chart)}
 			subtitle={joinFacts(facts.timing(chart), chart.artist)}
 			trailing={<Meter chart={chart} />}
 			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}

@@ -7,8 +7,8 @@ import { chartName } from '@/utils/chart-name'
 interface SongFacts {
 	/** "2:05 · 90–180 BPM" */
 	timing: (song: Pick<Song, 'lengthSec' | 'bpmMin' | 'bpmMax'>) => string
-	/** "Pad 12" */
-	chartName: (chart: Pick<Chart, 'gameType' | 'difficulty'>) => string
+	/** "Single · Hard 12" */
+	chartName: (chart: Chart) => string
 	source: (pack: { official: boolean }) => string
 }
 

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Tournament } from '@rhythm/core/contract/tournaments'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Cover, Text, Touchable, XStack, YStack } from '@/components/common'
-import { chartName } from '@/utils/chart-name'
+import { ChartName, Cover, Text, Touchable, XStack, YStack } from '@/components/common'
 
 /** As wide as its title, since an entrant has to find that song in the game. */
 export function ChartCard({ chart }: { chart: Tournament['charts'][number] }): ReactElement {
-	const { t } = useTranslation()
 	const navigation = useNavigation()
 	return (
 		<Touchable
@@ -25,8 +23,8 @@ export function ChartCard({ chart }: { chart: Tournament['charts'][number] }): R
 			>
 				<Cover id={chart.songId} url={chart.coverUrl} />
 				<YStack flexShrink={1}>
-					<Text variant='strong'>{chart.title}</Text>
-					<Text variant='quiet'>{chartName(t, chart)}</Text>
+					<Text variant='strong'>{songTitle(chart)}</Text>
+					<ChartName wrap chart={chart} />
 				</YStack>
 			</XStack>
 		</Touchable>

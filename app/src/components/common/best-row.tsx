@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import type { PlayerBest } from '@rhythm/core/contract/plays'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import { chartName } from '@/utils/chart-name'
+import { ChartName } from './chart-name'
 import { Cover } from './cover'
 import { Row } from './row'
 import { ScoreFigure } from './score-figure'
@@ -22,15 +22,13 @@ export function BestRow({
 	onPress,
 	onLongPress,
 }: BestRowProps): ReactElement {
-	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const kind = chartName(t, chart)
 	return (
 		<Row
 			testID={`best-${chart.id}`}
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
-			title={chart.title}
-			subtitle={[kind, byline ?? chart.artist].filter(Boolean).join(' · ')}
+			title={songTitle(chart)}
+			subtitle={<ChartName chart={chart} detail={byline ?? chart.artist} />}
 			trailing={<ScoreFigure score={score} grade={grade} />}
 			onPress={onPress ?? (() => navigation.navigate('Leaderboard', { chartId: chart.id }))}
 			onLongPress={onLongPress}

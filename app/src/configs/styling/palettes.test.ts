@@ -8,6 +8,7 @@ const INKS = [
 	'success',
 	'warning',
 	'danger',
+	'azure',
 	'gold',
 	'silver',
 	'bronze',

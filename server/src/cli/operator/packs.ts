@@ -4,6 +4,7 @@ import { parse } from 'node:path'
 import { createOfficialPack } from '@rhythm/core/contract/library'
 import { importOfficialPack } from '@rhythm/core/contract/pack-sharing'
 import type { RouteInput } from '@rhythm/core/contract/route'
+import { englishChartName, songTitle } from '@rhythm/core/rules/chart-name'
 import type { Command } from 'commander'
 import { decodeText } from '#platform/decode-text'
 import { OperatorError } from '#platform/refusal'
@@ -63,10 +64,11 @@ async function importZip(
 	})
 	for (const { file, message } of pack.skipped) console.log(`Skipped ${file}: ${message}`)
 	for (const song of pack.songs) {
-		for (const { style, name, clampedFrom, difficulty } of song.charts) {
+		for (const chart of song.charts) {
+			const { clampedFrom, difficulty } = chart
 			if (clampedFrom !== null)
 				console.log(
-					`${song.title}, ${[style, name].join(' ')}: meter ${clampedFrom} became ${difficulty}.`,
+					`${songTitle(song)}, ${englishChartName(chart)}: meter ${clampedFrom} became ${difficulty}.`,
 				)
 		}
 	}

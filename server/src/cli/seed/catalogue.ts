@@ -82,6 +82,7 @@ export async function seedCatalogue(tx: Tx, random: Random, since: Date): Promis
 					hash: null,
 					style: STYLES[gameType],
 					name,
+					variant: null,
 					noteCount: Math.round(song.lengthSec * notesPerSecond),
 				}
 			}),

@@ -38,6 +38,7 @@ export async function createPack(
 		id: randomUUID(),
 		subtitle: song.subtitle ?? '',
 		charts: song.charts.map(({ hash = null, style = null, name = null, ...chart }) => ({
+			variant: null,
 			...chart,
 			...{ id: randomUUID(), hash, style, name },
 		})),

@@ -41,8 +41,11 @@ async function refillSong(tx: Tx, stored: StoredSong, read: ReadSong): Promise<v
 		.set({ title, subtitle, artist, bpmMin, bpmMax, searchKey })
 		.where(eq(songs.id, stored.id))
 	for (const [index, { id }] of stored.charts.entries()) {
-		const { hash, style, name, bpmMin, bpmMax } = read.charts[index]!
-		await tx.update(charts).set({ hash, style, name, bpmMin, bpmMax }).where(eq(charts.id, id))
+		const { hash, style, name, variant, bpmMin, bpmMax } = read.charts[index]!
+		await tx
+			.update(charts)
+			.set({ hash, style, name, variant, bpmMin, bpmMax })
+			.where(eq(charts.id, id))
 	}
 }
 

@@ -76,7 +76,7 @@ export async function loadSharedPack(db: Db, packId: string): Promise<SharedPack
 			songs.bpm_min as "bpmMin", songs.bpm_max as "bpmMax",
 			json_agg(json_build_object(
 				'id', charts.id, 'gameType', game_type, 'difficulty', difficulty, 'noteCount', note_count,
-				'hash', hash, 'style', style, 'name', name, 'clampedFrom', clamped_from,
+				'hash', hash, 'style', style, 'name', name, 'variant', variant, 'clampedFrom', clamped_from,
 				'notesPerSecond', round(note_count::numeric / greatest(length_sec, 1), 2)
 			) order by charts.position) as charts
 		from ${songs} join ${charts} on song_id = songs.id

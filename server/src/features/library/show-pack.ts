@@ -13,7 +13,7 @@ const SONG = sql.raw(`json_build_object(
 	'charts', (
 		select json_agg(json_build_object(
 			'id', id, 'gameType', game_type, 'difficulty', difficulty, 'noteCount', note_count,
-			'hash', hash, 'style', style, 'name', name
+			'hash', hash, 'style', style, 'name', name, 'variant', variant
 		) order by position) from charts where song_id = songs.id
 	))`)
 

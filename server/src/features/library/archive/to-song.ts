@@ -29,10 +29,29 @@ function storableRange({ bpmMin, bpmMax }: BpmRange): BpmRange {
 	return { bpmMin: Math.min(bpmMin, MAX_BPM), bpmMax: Math.min(bpmMax, MAX_BPM) }
 }
 
-function toChart(chart: SimfileChart): ReadChart {
+function storableMeter({ meter }: SimfileChart): number {
+	return clamp(meter, MIN_DIFFICULTY, MAX_DIFFICULTY)
+}
+
+/** Charts that would share a name go by their descriptions, or by number where those do not help. */
+function variantOf(chart: SimfileChart, siblings: SimfileChart[]): string | null {
+	const namesakes = siblings.filter(
+		(other) =>
+			other.style === chart.style &&
+			other.name === chart.name &&
+			storableMeter(other) === storableMeter(chart),
+	)
+	if (namesakes.length === 1) return null
+	const isOwn = namesakes.every(
+		(other) => other === chart || other.description !== chart.description,
+	)
+	return (isOwn && tidyText(chart.description)) || `#${namesakes.indexOf(chart) + 1}`
+}
+
+function toChart(chart: SimfileChart, siblings: SimfileChart[]): ReadChart {
 	const { hash, style, name, meter, noteCount } = chart
 	if (noteCount > MAX_FIGURE) throw new Unreadable('too_large')
-	const difficulty = clamp(meter, MIN_DIFFICULTY, MAX_DIFFICULTY)
+	const difficulty = storableMeter(chart)
 	return {
 		gameType: PAD_STEPS.test(style) ? 'pad' : 'keyboard',
 		difficulty,
@@ -40,6 +59,7 @@ function toChart(chart: SimfileChart): ReadChart {
 		hash,
 		style: tidyText(style) || null,
 		name: tidyText(name) || null,
+		variant: variantOf(chart, siblings),
 		...storableRange(chart),
 		clampedFrom: difficulty === meter ? null : clamp(meter, -MAX_FIGURE, MAX_FIGURE),
 	}
@@ -57,6 +77,6 @@ export function toSong(simfile: Simfile, otherNames: string[]): ReadSong {
 		transliterations: simfile.transliterations.map(tidyText),
 		lengthSec: Math.max(0, Math.round(simfile.lengthSec)),
 		...storableRange(simfile),
-		charts: playable.map(toChart),
+		charts: playable.map((chart) => toChart(chart, playable)),
 	}
 }
