@@ -1,4 +1,5 @@
 import { updateMe } from '@rhythm/core/contract/accounts'
+import type { Alert } from '@rhythm/core/contract/alerts'
 import type { FrameToApp } from '@rhythm/core/contract/frames'
 import {
 	acceptFriend,
@@ -54,6 +55,14 @@ export async function takeFrames(server: TestServer, socket: TestSocket): Promis
 	await server.platform.bus.settled()
 	await ping(socket)
 	return socket.frames.splice(0).filter(({ type }) => type !== 'presence.pong')
+}
+
+/** Takes every frame like `takeFrames`, and gives the alerts among them. */
+export async function takeAlerts(server: TestServer, socket: TestSocket): Promise<Alert[]> {
+	const frames = await takeFrames(server, socket)
+	return frames.flatMap((frame) =>
+		frame.type === 'alerts' ? frame.rows.map(({ alert }) => alert) : [],
+	)
 }
 
 interface Onlooker {

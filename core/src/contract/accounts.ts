@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { ALERT_SWITCHES } from './alerts'
 import {
 	country,
 	displayName,
@@ -22,9 +23,6 @@ export const oneTimeCode = z
 	.overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
 	.regex(/^\d{8}$/, 'one_time_code_format')
 
-export const ALERT_KINDS = ['friendPassed', 'favourites', 'friendRequests', 'messages'] as const
-export type AlertKind = (typeof ALERT_KINDS)[number]
-
 export const me = playerCard.extend({
 	email: z.string(),
 	role: z.enum(ROLES),
@@ -45,7 +43,7 @@ export const me = playerCard.extend({
 	shareArcade: z.boolean().nullable(),
 	/** Puts a profile that is not public on its country's and region's lists. A public one always is. */
 	listedLocally: z.boolean(),
-	alerts: z.record(z.enum(ALERT_KINDS), z.boolean()),
+	alerts: z.record(z.enum(ALERT_SWITCHES), z.boolean()),
 })
 export type Me = z.input<typeof me>
 
@@ -129,7 +127,7 @@ export const updateMe = route({
 			appearOffline: z.boolean(),
 			shareArcade: z.boolean(),
 			listedLocally: z.boolean(),
-			alerts: z.partialRecord(z.enum(ALERT_KINDS), z.boolean()),
+			alerts: z.partialRecord(z.enum(ALERT_SWITCHES), z.boolean()),
 		})
 		.partial(),
 	answers: { 200: me },

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { alertFramesToApp } from './alerts'
 import { chatFramesToApp, chatFramesToServer } from './chat-frames'
 import { feedFramesToApp, feedFramesToServer } from './feed-frames'
 import { friendFramesToApp, friendFramesToServer } from './friend-frames'
@@ -31,6 +32,7 @@ export const frameToApp = z.discriminatedUnion('type', [
 		message: z.string(),
 		clientId: z.string().optional(),
 	}),
+	...alertFramesToApp,
 	...friendFramesToApp,
 	...rankingFramesToApp,
 	...feedFramesToApp,

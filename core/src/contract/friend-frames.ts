@@ -19,11 +19,9 @@ const friendshipChange = z.discriminatedUnion('state', [
 export type FriendshipChange = z.input<typeof friendshipChange>
 
 const friendAlert = z.object({
-	/** `online` and `playing` follow the `favourites` switch, `request` follows `friendRequests`. */
 	kind: z.enum(['online', 'playing', 'request']),
 	player: playerCard,
 })
-export type FriendAlert = z.input<typeof friendAlert>
 
 export const friendFramesToServer = [
 	/**
@@ -43,6 +41,6 @@ export const friendFramesToApp = [
 	z.object({ type: z.literal('blocks.changed') }),
 	/** The watched player's name, picture, place or visibility changed: fetch the profile again. */
 	z.object({ type: z.literal('profile.changed'), playerId: id }),
-	/** Show these as one notification. The server has applied the switches and the 30-minute rule. */
+	/** The part of an `alerts` frame that is about arrivals and requests. */
 	z.object({ type: z.literal('friends.alert'), alerts: z.array(friendAlert) }),
 ] as const

@@ -3,7 +3,6 @@ import { lockCaller } from '#features/accounts/lock'
 import { disownPacks } from '#features/library/pack-status'
 import { eraseFromModeration } from '#features/moderation/reports'
 import { anonymisePlays } from '#features/plays/amend-plays'
-import { dropPassesOf } from '#features/rankings/passes'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
 import { reviewEntrants } from '#features/tournaments/review-entrants'
@@ -20,7 +19,6 @@ export function deleteAccount({ transact }: Platform, playerId: string): Promise
 		await disownPacks(tx, playerId)
 		await anonymisePlays(tx, playerId, await createDeletedPlayer(tx))
 		await eraseSocialData(tx, playerId)
-		await dropPassesOf(tx, playerId)
 		await eraseAccount(tx, playerId)
 		await expireCachedPages(tx)
 		await reviewEntrants(tx, [playerId])

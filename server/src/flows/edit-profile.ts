@@ -1,4 +1,5 @@
-import { ALERT_KINDS, type updateMe } from '@rhythm/core/contract/accounts'
+import type { updateMe } from '@rhythm/core/contract/accounts'
+import { ALERT_SWITCHES } from '@rhythm/core/contract/alerts'
 import type { ParsedInput } from '@rhythm/core/contract/route'
 import { withNameChosen } from '#features/accounts/hidden-names'
 import { lockCaller } from '#features/accounts/lock'
@@ -18,7 +19,7 @@ export function editProfile(
 		const now = clock.now()
 		const profile = await loadProfile(tx, playerId)
 
-		const mutedAlerts = ALERT_KINDS.filter(
+		const mutedAlerts = ALERT_SWITCHES.filter(
 			(kind) => !(alerts?.[kind] ?? !profile.mutedAlerts.includes(kind)),
 		)
 		await changeProfile(tx, profile, {

@@ -1,15 +1,9 @@
 import { accountChanged } from '#features/accounts/events'
-import {
-	blockChanged,
-	friendshipStarted,
-	requestReceived,
-	friendshipChanged,
-} from '#features/friends/events'
+import { blockChanged, friendshipStarted, friendshipChanged } from '#features/friends/events'
 import { playingChanged } from '#features/game-sign-in/events'
-import { arrivalKind, Arrivals, requestKind, sendAlerts } from '#features/presence/alerts'
+import { Arrivals } from '#features/presence/arrivals'
 import {
 	cardChanged,
-	favouriteArrived,
 	presenceChanged,
 	privacyChanged,
 	watchStarted,
@@ -23,6 +17,7 @@ import { type EventKind, eventsMissed } from '#platform/event-bus'
 import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
 import { loadPresences } from '#queries/presence'
+import { maySeeStatus } from '#visibility/rules'
 
 export interface LivePresence {
 	/** Sends this socket the status of one player from now on, or of none. */
@@ -41,7 +36,10 @@ export function startLivePresence(platform: Platform): LivePresence {
 		await tellRows(platform, batch, presences)
 		await tellStatuses(platform, batch, presences)
 		await watches.tell(batch, presences)
-		arrivals.note(batch, presences)
+		for (const [playerId, presence] of presences) {
+			if (batch.get(playerId)?.arrived && maySeeStatus(presence, 'friend'))
+				arrivals.add(playerId)
+		}
 	})
 
 	/** Watchers are compared with what they were last told, so they need no word of what changed. */
@@ -75,11 +73,8 @@ export function startLivePresence(platform: Platform): LivePresence {
 		changes.newFriends.add(viewerId)
 	})
 
-	bus.on(favouriteArrived, (pairs) => sendAlerts(platform, pairs, arrivalKind))
-	bus.on(requestReceived, (pairs) => sendAlerts(platform, pairs, requestKind))
-
 	jobs.every(SECOND, 'tell changes that a database fault held up', () => changeQueue.flush())
-	jobs.every(2 * SECOND, 'raise alerts', () => arrivals.raise())
+	jobs.every(2 * SECOND, 'raise alerts', () => arrivals.alertFans())
 
 	return {
 		watchProfile(connection, playerId) {

@@ -1,6 +1,7 @@
 import type { Live } from '#live/index'
 import { accountRoutes } from './accounts'
 import { activityRoutes } from './activity'
+import { alertRoutes } from './alerts'
 import { arcadeRoutes } from './arcades'
 import { avatarRoutes } from './avatar'
 import { backupRoutes } from './backup'
@@ -24,6 +25,7 @@ import { tournamentRoutes } from './tournaments'
 export const TOPICS: ((edge: Edge, live: Live) => void | Promise<void>)[] = [
 	accountRoutes,
 	activityRoutes,
+	alertRoutes,
 	arcadeRoutes,
 	avatarRoutes,
 	backupRoutes,

@@ -1,7 +1,6 @@
 import * as api from '@rhythm/core/contract/rankings'
 import { loadBreakdown } from '#features/rankings/breakdown'
 import { loadClimb } from '#features/rankings/climb'
-import { dropSeenPasses, loadPasses } from '#features/rankings/passes'
 import { countPlayersByPlace } from '#features/rankings/places'
 import { loadPlayerRanks } from '#features/rankings/player-ranks'
 import { createRankingReader } from '#features/rankings/ranking-reader'
@@ -36,12 +35,4 @@ export async function rankingRoutes(edge: Edge): Promise<void> {
 		await requireVisibleProfile(db, caller.playerId, params.id)
 		return loadBreakdown(db, params.id, query)
 	})
-
-	edge.handle(api.listPasses, async ({ caller }) => ({
-		rows: await loadPasses(db, caller.playerId),
-	}))
-
-	edge.handle(api.markPassesSeen, ({ caller, body }) =>
-		dropSeenPasses(db, caller.playerId, body.playerIds),
-	)
 }

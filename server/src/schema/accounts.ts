@@ -1,4 +1,4 @@
-import { ALERT_KINDS } from '@rhythm/core/contract/accounts'
+import { ALERT_SWITCHES } from '@rhythm/core/contract/alerts'
 import { ROLES, VISIBILITIES } from '@rhythm/core/contract/fields'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
@@ -52,7 +52,7 @@ export const profiles = pgTable(
 		shareArcade: boolean(),
 		/** The player's choice to be on their country's and region's lists with a private profile. */
 		listedLocally: boolean().notNull().default(false),
-		mutedAlerts: text({ enum: ALERT_KINDS }).array().notNull().default([]),
+		mutedAlerts: text({ enum: ALERT_SWITCHES }).array().notNull().default([]),
 	},
 	(table) => [
 		index('profiles_avatar')

@@ -15,8 +15,6 @@ export const friendships = pgTable(
 			.references(() => users.id),
 		status: text({ enum: ['outgoing', 'incoming', 'accepted'] }).notNull(),
 		favourite: boolean().notNull().default(false),
-		/** When the player was last alerted about this favourite. */
-		alertedAt: moment(),
 		createdAt: moment().notNull(),
 	},
 	(table) => [

@@ -83,15 +83,3 @@ export const rankingState = pgTable('ranking_state', {
 	epoch: integer().notNull().default(0),
 	cursorKey: uuid().notNull().defaultRandom(),
 })
-
-/** A friend passed the player, who has not yet seen the news. */
-export const passes = pgTable(
-	'passes',
-	{
-		playerId: uuid().notNull(),
-		passerId: uuid().notNull(),
-		passedAt: moment().notNull(),
-		board: smallint().notNull(),
-	},
-	({ playerId, passerId }) => [primaryKey({ columns: [playerId, passerId] })],
-)

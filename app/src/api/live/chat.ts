@@ -1,15 +1,11 @@
-import { useNavigation } from '@react-navigation/native'
 import { getConversation, getUnread, listConversations } from '@rhythm/core/contract/chat'
 import type { Route } from '@rhythm/core/contract/route'
 import { receiveRefusal, sendWaiting, settle } from '@/api/mutations/chat/outbox'
 import { addToHistory, reloadChat } from '@/api/queries/chat/history'
 import { isOnScreen } from '@/api/queries/chat/reading'
 import { refresh } from '@/api/route-hooks'
-import { i18n } from '@/locales'
 import { useFrame } from '@/services/socket'
 import { useMyId } from '@/stores/session'
-import { excerptOf } from '@/utils/excerpt'
-import { showAlert } from './alerts'
 
 const GATHER_MS = 300
 const due = new Set<Route>()
@@ -26,7 +22,6 @@ function refreshSoon(...routes: Route[]): void {
 }
 
 export function useChatLive(): void {
-	const navigation = useNavigation()
 	const myId = useMyId()
 
 	useFrame('socket.opened', sendWaiting)
@@ -40,19 +35,6 @@ export function useChatLive(): void {
 		refreshSoon(listConversations)
 		if (sender.id === myId || isOnScreen(conversationId)) return
 		refreshSoon(getUnread)
-		showAlert({
-			kind: 'messages',
-			text: i18n.t('chat.alert', { name: sender.displayName, text: excerptOf(message.text) }),
-			onOpen: () =>
-				navigation.navigate(
-					'Tabs',
-					{
-						screen: 'FriendsTab',
-						params: { screen: 'Chat', params: { conversationId }, initial: false },
-					},
-					{ pop: true },
-				),
-		})
 	})
 
 	useFrame('message.read', ({ playerId }) =>

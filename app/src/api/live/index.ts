@@ -1,5 +1,4 @@
 import { useAccountLive } from './account'
-import { useAlerts } from './alerts'
 import { useChatLive } from './chat'
 import { useCompeteLive } from './compete'
 import { useFeedLive } from './feed'
@@ -11,7 +10,6 @@ import { useSocket } from './socket'
 export function Live(): null {
 	useSocket()
 	useAccountLive()
-	useAlerts()
 	useChatLive()
 	useCompeteLive()
 	useFeedLive()

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ListedConversation } from '@rhythm/core/contract/chat'
 import { isSameDay } from 'date-fns/isSameDay'
+import { excerptOf } from '@rhythm/core/rules/excerpt'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Avatar, Badge, IconDisc, Row, Text, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { useMyId } from '@/stores/session'
-import { excerptOf } from '@/utils/excerpt'
 import { chatTitle } from './chat-title'
 
 interface ConversationRowProps {

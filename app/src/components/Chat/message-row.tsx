@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Conversation, Message } from '@rhythm/core/contract/chat'
 import { isSameDay } from 'date-fns/isSameDay'
+import { excerptOf } from '@rhythm/core/rules/excerpt'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showActions, Text } from '@/components/common'
 import { reportAction } from '@/components/Reports/report-sheet'
 import { useFormat } from '@/locales/format'
 import { useMyId } from '@/stores/session'
-import { excerptOf } from '@/utils/excerpt'
 import { Bubble } from './bubble'
 
 interface MessageRowProps {

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { Live } from '@/api/live'
+import { AlertHost } from '@/components/Alerts/alert-host'
 import { ActionSheetHost } from '@/components/common/action-sheet'
 import { ConfirmDialogHost } from '@/components/common/confirm-dialog'
 import { ReportSheetHost } from '@/components/Reports/report-sheet'
@@ -13,6 +14,7 @@ export function RootLayout({ children }: PropsWithChildren): ReactElement {
 		<BottomSheetModalProvider>
 			{children}
 			{signedIn && <Live />}
+			{signedIn && <AlertHost />}
 			<ActionSheetHost />
 			<ReportSheetHost />
 			<ConfirmDialogHost />

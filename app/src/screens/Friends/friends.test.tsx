@@ -9,7 +9,7 @@ import {
 import { sendHeartbeat } from '@rhythm/core/contract/game-sign-in'
 import { screen, waitFor, within } from '@testing-library/react-native'
 import * as client from '@/api/client'
-import { describeAlerts } from '@/api/live/alerts'
+import { describeAlerts } from '@/components/Alerts/alert-host'
 import { queryClient } from '@/api/query-client'
 import { pushGateway } from '@/services/push'
 import { expectText, fill, hold, tap } from '../../../jest/gestures'
@@ -135,11 +135,11 @@ test.each([
 	[['playing'], 'A started playing'],
 	[['online', 'playing'], 'A and B are online'],
 	[['online', 'online', 'playing'], 'A and 2 more favourites are online'],
-	[['online', 'request'], 'B wants to be your friend\nA is online'],
+	[['online', 'request'], 'A is online\nB wants to be your friend'],
 ] as const)('the alerts %j read as one notification', (kinds, text) => {
 	const alerts = kinds.map((kind, index) => ({
 		kind,
 		player: { id: '', displayName: 'ABC'[index]!, avatarUrl: null },
 	}))
-	expect(describeAlerts(alerts)).toBe(text)
+	expect(describeAlerts(alerts).join('\n')).toBe(text)
 })

@@ -1,8 +1,9 @@
-import type { AlertKind } from '@rhythm/core/contract/accounts'
+import { ALERT_SWITCHES } from '@rhythm/core/contract/alerts'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUpdateMe } from '@/api/mutations/account'
 import { useMe } from '@/api/queries/account'
+import { SWITCH_ICONS } from '@/components/Alerts/alert-kinds'
 import {
 	Button,
 	Card,
@@ -12,16 +13,8 @@ import {
 	SwitchRow,
 	Text,
 	XStack,
-	type IconName,
 } from '@/components/common'
 import { notifyLocally } from '@/services/push'
-
-const SWITCHES: { kind: AlertKind; icon: IconName }[] = [
-	{ kind: 'favourites', icon: 'star-outline' },
-	{ kind: 'friendRequests', icon: 'account-plus-outline' },
-	{ kind: 'friendPassed', icon: 'podium' },
-	{ kind: 'messages', icon: 'message-outline' },
-]
 
 export function NotificationsScreen(): ReactElement {
 	const { t } = useTranslation()
@@ -38,12 +31,12 @@ export function NotificationsScreen(): ReactElement {
 				</Text>
 			</XStack>
 			<Card padding='$none' paddingVertical='$xs' gap='$none'>
-				{SWITCHES.map(({ kind, icon }) => (
+				{ALERT_SWITCHES.map((kind) => (
 					<SwitchRow
 						writes
 						key={kind}
 						testID={`alert-${kind}`}
-						leading={<Icon name={icon} tone='primary' />}
+						leading={<Icon name={SWITCH_ICONS[kind]} tone='primary' />}
 						title={t(`alerts.kinds.${kind}`)}
 						subtitle={t(`alerts.hints.${kind}`)}
 						value={me.alerts[kind]}

@@ -30,6 +30,9 @@ afterAll(removeScratch)
 const FIXTURES = join(import.meta.dirname, '../../../test/fixtures')
 const releases = readdirSync(FIXTURES)
 
+/** The tables whose rows a later release has moved to another. */
+const MOVED_TO = { passes: 'alerts' }
+
 test('this release has a fixture: `npm run fixture` makes it', () => {
 	expect(releases).toContain(`${product.version}.tar.gz`)
 })
@@ -40,7 +43,7 @@ test.each(releases)('the database in %s opens whole', async (release) => {
 	const contents = await contentsAt(storage)
 	for (const [table, count] of Object.entries(manifest.tables)) {
 		expect(count, table).toBeGreaterThan(0)
-		expect(contents[table], table).toHaveLength(count)
+		expect(contents[MOVED_TO[table] ?? table], table).toHaveLength(count)
 	}
 
 	const clock = new TestClock()

@@ -1,4 +1,5 @@
-import { ALERT_KINDS, type AlertKind, type getMe } from '@rhythm/core/contract/accounts'
+import type { getMe } from '@rhythm/core/contract/accounts'
+import { ALERT_SWITCHES, type AlertSwitch } from '@rhythm/core/contract/alerts'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { levelOf } from '@rhythm/core/rules/scoring'
 import { eq } from 'drizzle-orm'
@@ -21,7 +22,7 @@ export async function loadMe(db: Db, playerId: string, now: Date): Promise<Serve
 	if (!row?.user.email) throw unauthorized()
 	const { user, profile } = row
 	const xp = row.xp ?? 0
-	const alerts = ALERT_KINDS.map((kind) => [kind, !profile.mutedAlerts.includes(kind)])
+	const alerts = ALERT_SWITCHES.map((kind) => [kind, !profile.mutedAlerts.includes(kind)])
 	return {
 		...toCard(profile),
 		email: row.user.email,
@@ -38,6 +39,6 @@ export async function loadMe(db: Db, playerId: string, now: Date): Promise<Serve
 		appearOffline: profile.appearOffline,
 		shareArcade: profile.shareArcade,
 		listedLocally: profile.listedLocally,
-		alerts: Object.fromEntries(alerts) as Record<AlertKind, boolean>,
+		alerts: Object.fromEntries(alerts) as Record<AlertSwitch, boolean>,
 	}
 }

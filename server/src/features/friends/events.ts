@@ -6,9 +6,6 @@ export const friendshipChanged = defineEvent<ViewerAndPlayer>('friendship-change
 
 export const friendshipStarted = defineEvent<ViewerAndPlayer>('friendship-started')
 
-/** The player asked the viewer, who wants to hear of requests. */
-export const requestReceived = defineEvent<ViewerAndPlayer>('request-received')
-
 /** A block between the two, in either direction, began or ended. */
 export const blockChanged = defineEvent<ViewerAndPlayer>('block-changed')
 

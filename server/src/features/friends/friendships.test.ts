@@ -76,6 +76,7 @@ describe('requests', () => {
 					playerId: ann.id,
 					change: { state: 'incoming', player: card(ann) },
 				},
+				{ type: 'alerts', rows: [{ alert: { kind: 'request', player: card(ann) } }] },
 				{ type: 'friends.alert', alerts: [{ kind: 'request', player: card(ann) }] },
 			]),
 		)

@@ -1,10 +1,11 @@
 import type { FriendshipState } from '@rhythm/core/contract/friends'
 import { MAX_FRIENDS } from '@rhythm/core/rules/presence'
 import { sql } from 'drizzle-orm'
+import { notify } from '#notifications/notify'
 import { only, type Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
 import type { friendships } from '#schema/friends'
-import { friendshipStarted, requestReceived, friendshipChanged } from './events'
+import { friendshipStarted, friendshipChanged } from './events'
 
 /** The caller and another player. Both are locked, so their counts hold until the commit. */
 export interface Pair {
@@ -84,9 +85,7 @@ export async function sendRequest(
 		insert into friendships (player_id, other_id, status, created_at)
 		values (${playerId}, ${otherId}, 'outgoing', ${now}), (${otherId}, ${playerId}, 'incoming', ${now})`)
 	announcePair(tx, pair)
-	const listening = await tx.rows(sql`
-		select from profiles where player_id = ${otherId} and 'friendRequests' <> all(muted_alerts)`)
-	if (listening.length > 0) tx.announce(requestReceived({ viewerId: otherId, playerId }))
+	await notify(tx, [{ kind: 'request', recipientId: otherId, senderId: playerId }], now)
 	return 'outgoing'
 }
 

@@ -11,10 +11,5 @@ export const privacyChanged = defineEvent<{ playerId: string }>('privacy-changed
 /** The player's name or picture changed, or they were suspended or let back in. */
 export const cardChanged = defineEvent<{ playerId: string }>('card-changed')
 
-/** One process has claimed this alert; each one delivers it to the viewer's sockets. */
-export const favouriteArrived = defineEvent<{ viewerId: string; playerId: string }>(
-	'favourite-arrived',
-)
-
 /** A socket on this process has the player's profile open. */
 export const watchStarted = defineEvent<{ playerId: string }>('watch-started')

@@ -1,0 +1,76 @@
+import type { NavigationProp } from '@react-navigation/native'
+import type { Alert, AlertKind, AlertSwitch } from '@rhythm/core/contract/alerts'
+import type { Board } from '@rhythm/core/contract/rankings'
+import { isOnScreen } from '@/api/queries/chat/reading'
+import type { IconName } from '@/components/common'
+import { i18n } from '@/locales'
+import { setRankingFilters } from '@/stores/ranking-filters'
+
+export type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>
+
+export interface AlertLook<Of = Alert> {
+	/** `others` came with it and share its switch. One line speaks for them all. */
+	text: (alert: Of, others: Alert[]) => string
+	open: (navigation: Navigation, alert: Of) => void
+	/** True while the screen already shows what the alert would say. */
+	isShowing?: (alert: Of) => boolean
+}
+
+function openFriends(navigation: Navigation): void {
+	const params = { screen: 'Friends', pop: true } as const
+	navigation.navigate('Tabs', { screen: 'FriendsTab', params }, { pop: true })
+}
+
+const aboutPlayers = (
+	topic: 'arrivals' | 'requests',
+): AlertLook<Extract<Alert, { kind: 'online' | 'playing' | 'request' }>> => ({
+	text: ({ kind, player: { displayName: name } }, [second, ...rest]) => {
+		if (!second || !('player' in second)) return i18n.t(`alerts.${kind}`, { name })
+		if (rest.length > 0) return i18n.t(`alerts.${topic}.many`, { name, count: rest.length + 1 })
+		return i18n.t(`alerts.${topic}.two`, { name, other: second.player.displayName })
+	},
+	open: openFriends,
+})
+
+function nameBoard({ type, padOnly }: Board): string {
+	const board = i18n.t(`rankings.board.${type}`)
+	return padOnly ? i18n.t('alerts.padOnlyBoard', { board }) : board
+}
+
+const LOOKS: { [Kind in AlertKind]: AlertLook<Extract<Alert, { kind: Kind }>> } = {
+	online: aboutPlayers('arrivals'),
+	playing: aboutPlayers('arrivals'),
+	request: aboutPlayers('requests'),
+	passed: {
+		text: (pass, others) => {
+			const names = { name: pass.player.displayName, board: nameBoard(pass) }
+			if (others.length === 0) return i18n.t('alerts.passed', names)
+			return i18n.t('alerts.passedBySeveral', { ...names, count: others.length })
+		},
+		open: (navigation, { type, padOnly }) => {
+			setRankingFilters({ type, padOnly, scope: 'friends' })
+			const params = { screen: 'Rankings', pop: true } as const
+			navigation.navigate('Tabs', { screen: 'RankingsTab', params }, { pop: true })
+		},
+	},
+	message: {
+		text: ({ player, excerpt }) =>
+			i18n.t('alerts.message', { name: player.displayName, text: excerpt }),
+		open: (navigation, { conversationId }) => {
+			const params = { screen: 'Chat', params: { conversationId }, initial: false } as const
+			navigation.navigate('Tabs', { screen: 'FriendsTab', params }, { pop: true })
+		},
+		isShowing: ({ conversationId }) => isOnScreen(conversationId),
+	},
+}
+
+export const SWITCH_ICONS: Record<AlertSwitch, IconName> = {
+	favourites: 'star-outline',
+	friendRequests: 'account-plus-outline',
+	friendPassed: 'podium',
+	messages: 'message-outline',
+}
+
+export function lookOf({ kind }: Alert): AlertLook {
+	return LOOKS[kind] as AlertLook
+}
