@@ -22,8 +22,9 @@ export type TestDevice = Client & { id: string }
 
 export class Game extends Client {
 	/** Gives the play's id. */
-	async play(chartId: string, score: number): Promise<string> {
-		return (await this.call(submitPlay, { body: { id: randomUUID(), chartId, score } })).id
+	async play(chartId: string, score: number, secondsAgo?: number): Promise<string> {
+		const body = { id: randomUUID(), chartId, score, secondsAgo }
+		return (await this.call(submitPlay, { body })).id
 	}
 }
 

@@ -117,7 +117,16 @@ export const listGameSessions = route({
 export const endGameSession = route({
 	method: 'DELETE',
 	path: '/me/games/:id',
-	summary: 'Sign out of a game from the phone',
+	summary: 'Sign out of a game from the phone. It can still deliver the plays made until now',
+	access: ['session'],
+	params: idParams,
+	answers: { 204: nothing },
+})
+
+export const revokeGameSession = route({
+	method: 'POST',
+	path: '/me/games/:id/revoke',
+	summary: `"This wasn't me": sign out, and take no late play either. It works after a sign-out too`,
 	access: ['session'],
 	params: idParams,
 	answers: { 204: nothing },

@@ -1,8 +1,15 @@
 import { z } from 'zod'
+import { MAX_SECONDS_AGO } from '../rules/late-plays'
 import { titledChart } from './chart'
 import { flag, grade, id, idParams, instant, pageOf, pageQuery, score } from './fields'
 import { listedOrDeletedPlayer } from './player'
 import { route } from './route'
+
+const secondsAgo = z
+	.number()
+	.min(0)
+	.max(MAX_SECONDS_AGO, 'A play can be delivered up to 7 days after it ended.')
+	.meta({ description: 'For a play that could not be sent at once: how long ago it ended' })
 
 const recordedPlay = z.object({ id, grade })
 
@@ -20,7 +27,8 @@ export const submitPlay = route({
 	path: '/plays',
 	summary: 'Record a play. The game makes the id; a repeat gets 200 and counts once',
 	access: ['play'],
-	body: z.object({ id, chartId: id, score }),
+	takesEndedPlayTokens: true,
+	body: z.object({ id, chartId: id, score, secondsAgo: secondsAgo.optional() }),
 	answers: { 200: recordedPlay, 201: recordedPlay },
 })
 

@@ -10,6 +10,8 @@ export interface Route {
 	summary: string
 	/** The tokens that may call it, or `'none'` for an open route. */
 	access: 'none' | readonly TokenKind[]
+	/** Lets in a play token whose sign-in has ended, for the handler to judge. */
+	takesEndedPlayTokens?: true
 	params?: z.ZodObject
 	query?: z.ZodType
 	body?: z.ZodType

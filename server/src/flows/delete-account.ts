@@ -1,5 +1,6 @@
 import { createDeletedPlayer, eraseAccount } from '#features/accounts/erase'
 import { lockCaller } from '#features/accounts/lock'
+import { eraseGameSessions } from '#features/game-sign-in/end-game-sessions'
 import { disownPacks } from '#features/library/pack-status'
 import { eraseFromModeration } from '#features/moderation/reports'
 import { anonymisePlays } from '#features/plays/amend-plays'
@@ -15,6 +16,7 @@ export function deleteAccount({ transact }: Platform, playerId: string): Promise
 	return transact(async (tx) => {
 		await lockCaller(tx, playerId)
 		await endAllAccess(tx, playerId)
+		await eraseGameSessions(tx, playerId)
 		await eraseFromModeration(tx, playerId)
 		await disownPacks(tx, playerId)
 		await anonymisePlays(tx, playerId, await createDeletedPlayer(tx))

@@ -1,5 +1,5 @@
 import { endSessionsOf } from '#features/accounts/sessions'
-import { endGameSessionsOf } from '#features/game-sign-in/game-sessions'
+import { endGameSessionsOf } from '#features/game-sign-in/end-game-sessions'
 import type { Tx } from '#platform/database/db'
 
 /** Ends a locked player's sessions, sockets and play tokens. */

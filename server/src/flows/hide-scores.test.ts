@@ -42,7 +42,7 @@ test("a hidden pack's recount carries on after a restart", async () => {
 	const [chart] = await first.charts(10)
 	const players = RECOUNT_BATCH * 2 + 1
 	await first.platform.db.rows(sql`
-		insert into bests (player_id, chart_id, play_id, played_at, score, points, game_type, pad_only)
+		insert into bests (player_id, chart_id, play_id, arrived_at, score, points, game_type, pad_only)
 		select gen_random_uuid(), ${chart.id}, gen_random_uuid(), ${first.clock.now()}, 1, 10, 'pad', false
 		from generate_series(1, ${players}::int)`)
 	await first.platform.transact((tx) => hidePack(tx, chart.packId))

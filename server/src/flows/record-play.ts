@@ -1,6 +1,9 @@
+import type { submitPlay } from '@rhythm/core/contract/plays'
+import type { ParsedInput } from '@rhythm/core/contract/route'
+import { LIVE_SECONDS_AGO } from '@rhythm/core/rules/late-plays'
 import { levelOf } from '@rhythm/core/rules/scoring'
 import { lockCallers } from '#features/accounts/lock'
-import { markGamesHeard } from '#features/game-sign-in/game-activity'
+import { admitLatePlays, markGamesHeard } from '#features/game-sign-in/game-activity'
 import type { GameSession } from '#features/game-sign-in/game-sessions'
 import { type NewPlay, storePlays } from '#features/plays/store-play'
 import { markAtArcades, markSeen } from '#features/presence/seen'
@@ -8,12 +11,14 @@ import { findPassed, savePasses } from '#features/rankings/passes'
 import { type Rise, writeRatings } from '#features/rankings/write-ratings'
 import { countQualifierPlays } from '#features/tournaments/qualifiers'
 import { batched } from '#platform/batch'
-import type { Clock } from '#platform/clock'
+import { before, type Clock, SECOND } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
 import { grouped } from '#platform/grouped'
 import type { Platform } from '#platform/platform'
 
-type Submission = GameSession & Pick<NewPlay, 'id' | 'chartId' | 'score'>
+type Submission = GameSession & ParsedInput<typeof submitPlay>['body']
+type Received = Submission & { receivedAt: Date }
+type DatedPlay = Submission & NewPlay
 
 export type RecordPlay = (submission: Submission) => Promise<{ isRepeat: boolean }>
 
@@ -21,26 +26,49 @@ function playerIdsOf(plays: { playerId: string }[]): string[] {
 	return plays.map(({ playerId }) => playerId)
 }
 
+function isLate({ secondsAgo }: Submission): boolean {
+	return secondsAgo !== undefined
+}
+
+/** A late play is dated from its request, so that a wait for its turn does not make it later. */
+function toDatedPlay(play: Received, arrivedAt: Date): DatedPlay {
+	const { secondsAgo = 0, receivedAt, gameType } = play
+	const playedAt = isLate(play) ? before(receivedAt, secondsAgo * SECOND) : arrivedAt
+	return {
+		...play,
+		playedAt,
+		lateMs: arrivedAt.getTime() - playedAt.getTime(),
+		isLive: secondsAgo <= LIVE_SECONDS_AGO,
+		onPad: gameType === 'pad',
+	}
+}
+
+/** Refuses a play that its token may not deliver, and shows the players of live ones as online. */
+async function markActivity(tx: Tx, plays: DatedPlay[], now: Date): Promise<void> {
+	const stillSignedIn = await admitLatePlays(tx, plays.filter(isLate), now)
+	const live = plays.filter(({ isLive }) => isLive)
+	const heard = live
+		.filter((play) => !isLate(play) || stillSignedIn.has(play.gameSessionId))
+		.map((play) => ({ ...play, chartId: null, playId: play.id }))
+	await markGamesHeard(tx, heard, now)
+	await markSeen(tx, playerIdsOf(live), now)
+	await markAtArcades(tx, live, now)
+}
+
 /** Takes one play from each of several players. */
 async function recordTogether(
 	tx: Tx,
 	clock: Clock,
-	submissions: Submission[],
+	submissions: Received[],
 ): Promise<{ isRepeat: boolean; rises: Rise[] }[]> {
 	await lockCallers(tx, playerIdsOf(submissions))
-	const playedAt = clock.now()
+	const now = clock.now()
 	const stored = await storePlays(
 		tx,
-		submissions.map((play) => ({ ...play, onPad: play.gameType === 'pad', playedAt })),
+		submissions.map((play) => toDatedPlay(play, now)),
 	)
 	await countQualifierPlays(tx, stored)
-	await markGamesHeard(
-		tx,
-		stored.map((play) => ({ ...play, chartId: null, playId: play.id })),
-		playedAt,
-	)
-	await markSeen(tx, playerIdsOf(stored), playedAt)
-	await markAtArcades(tx, stored, playedAt)
+	await markActivity(tx, stored, now)
 	const improvers = playerIdsOf(
 		stored.filter(({ isBest, xp, gainedXp }) => isBest || levelOf(xp) > levelOf(xp - gainedXp)),
 	)
@@ -55,7 +83,7 @@ async function recordTogether(
 /** A play, its bests, XP, awards and ratings commit together. A repeat changes nothing. */
 export function createPlayRecorder({ db, clock, transact }: Platform): RecordPlay {
 	const record = grouped(
-		(submissions: Submission[]) => transact((tx) => recordTogether(tx, clock, submissions)),
+		(submissions: Received[]) => transact((tx) => recordTogether(tx, clock, submissions)),
 		({ playerId, id }) => [`player ${playerId}`, id],
 	)
 
@@ -67,7 +95,7 @@ export function createPlayRecorder({ db, clock, transact }: Platform): RecordPla
 	})
 
 	return async (submission) => {
-		const { isRepeat, rises } = await record(submission)
+		const { isRepeat, rises } = await record({ ...submission, receivedAt: clock.now() })
 		if (rises.length > 0) await tellPassed(rises)
 		return { isRepeat }
 	}

@@ -1,11 +1,11 @@
 import { deleteArcade, loadMachineIds, lockArcade } from '#features/arcades/manage'
 import { revokeMachineToken } from '#features/game-sign-in/devices'
-import { endGameSessionOn } from '#features/game-sign-in/game-sessions'
+import { revokeGameSessionsOn } from '#features/game-sign-in/end-game-sessions'
 import type { Tx } from '#platform/database/db'
 
 export async function retireMachine(tx: Tx, deviceId: string): Promise<void> {
 	await revokeMachineToken(tx, deviceId)
-	await endGameSessionOn(tx, deviceId)
+	await revokeGameSessionsOn(tx, deviceId)
 }
 
 export async function retireArcade(tx: Tx, arcadeId: string): Promise<void> {

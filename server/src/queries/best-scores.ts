@@ -11,7 +11,8 @@ export type TitledBestRow = BestScoreRow & { points: number; chart: TitledChartR
 
 /** Selects a `BestScoreRow` from `bests`: the day alone, as the time tells who was online. */
 export const BEST_SCORE_COLUMNS = sql.raw(`
-	bests.play_id as "playId", bests.score, date_trunc('day', bests.played_at) as "playedAt"`)
+	bests.play_id as "playId", bests.score,
+	date_trunc('day', bests.arrived_at - bests.late_ms * interval '1 ms') as "playedAt"`)
 
 /** Selects a `TitledBestRow` from `TITLED_BESTS`. */
 export const TITLED_BEST_COLUMNS = sql`${BEST_SCORE_COLUMNS}, bests.points,

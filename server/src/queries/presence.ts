@@ -135,7 +135,8 @@ export function readPresences(
 	const onlineSince = before(now, ONLINE_WINDOW_MS)
 	const playing = sql`case when last_seen_at > ${onlineSince} then (
 		select ${PLAYING} from game_sessions g join devices on devices.id = g.device_id
-		where g.player_id = profiles.player_id and g.last_heard_at > ${onlineSince} and g.idle_at > ${now}
+		where g.player_id = profiles.player_id and g.last_heard_at > ${onlineSince}
+			and g.signed_in and g.idle_at > ${now}
 		order by g.chart_id is null, g.started_at desc, g.id limit 1
 	) end`
 	const arcade = sql`case when arcade_played_at > ${before(now, ARCADE_WINDOW_MS)} then (

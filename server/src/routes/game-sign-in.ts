@@ -2,9 +2,10 @@ import * as api from '@rhythm/core/contract/game-sign-in'
 import { signInUri } from '@rhythm/core/rules/sign-in-code'
 import { createCode } from '#features/game-sign-in/codes'
 import { createDevice, markDeviceHeard } from '#features/game-sign-in/devices'
-import { endOwnGameSession, loadGameSessions } from '#features/game-sign-in/game-sessions'
+import { endOwnGameSession, revokeOwnGameSession } from '#features/game-sign-in/end-game-sessions'
+import { loadGameSessions } from '#features/game-sign-in/game-sessions'
 import { claimCode, decideCode, lookUpCode, recordHeartbeat } from '#flows/game-sign-in'
-import { notFound, Refusal } from '#platform/refusal'
+import { Refusal } from '#platform/refusal'
 import type { Edge } from './edge/edge'
 
 export function gameSignInRoutes(edge: Edge): void {
@@ -61,16 +62,20 @@ export function gameSignInRoutes(edge: Edge): void {
 	})
 
 	edge.handle(api.signOutOfGame, async ({ caller }) => {
-		await transact((tx) => endOwnGameSession(tx, caller.playerId, caller.gameSessionId))
+		await transact((tx) =>
+			endOwnGameSession(tx, caller.playerId, caller.gameSessionId, clock.now()),
+		)
 	})
 
 	edge.handle(api.listGameSessions, async ({ caller }) => ({
 		rows: await loadGameSessions(db, caller.playerId, clock.now()),
 	}))
 
-	edge.handle(api.endGameSession, async ({ caller, params }) => {
-		if (!(await transact((tx) => endOwnGameSession(tx, caller.playerId, params.id)))) {
-			throw notFound('game sign-in')
-		}
-	})
+	edge.handle(api.endGameSession, ({ caller, params }) =>
+		transact((tx) => endOwnGameSession(tx, caller.playerId, params.id, clock.now())),
+	)
+
+	edge.handle(api.revokeGameSession, ({ caller, params }) =>
+		transact((tx) => revokeOwnGameSession(tx, caller.playerId, params.id)),
+	)
 }

@@ -46,7 +46,7 @@ export function tournamentRoutes(edge: Edge): void {
 	)
 
 	edge.handle(api.advanceTournament, ({ params, body }) =>
-		transact((tx) => moveTournamentOn(tx, params.id, body?.from)),
+		transact((tx) => moveTournamentOn(tx, params.id, body?.from, edge.platform.clock.now())),
 	)
 
 	edge.handle(api.cancelTournament, ({ params }) =>

@@ -1,7 +1,7 @@
 import { GAME_TYPES, LOCATION_TYPES } from '@rhythm/core/contract/fields'
 import { CODE_STATUSES } from '@rhythm/core/contract/game-sign-in'
 import { sql } from 'drizzle-orm'
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { users } from './accounts'
 import { arcades } from './arcades'
 import { moment } from './columns'
@@ -35,15 +35,15 @@ export const signInCodes = pgTable('sign_in_codes', {
 	expiresAt: moment().notNull(),
 })
 
-/** A player signed in to a game: what a play token stands for. */
+/** A player's sign-in to a game: what a play token stands for. It outlives its end, for late plays. */
 export const gameSessions = pgTable(
 	'game_sessions',
 	{
 		id: uuid().primaryKey(),
-		tokenHash: text().notNull().unique('game_sessions_token_unique'),
+		/** Null once revoked. */
+		tokenHash: text().unique('game_sessions_token_unique'),
 		deviceId: uuid()
 			.notNull()
-			.unique('game_sessions_device_unique')
 			.references(() => devices.id),
 		playerId: uuid()
 			.notNull()
@@ -57,10 +57,20 @@ export const gameSessions = pgTable(
 		live: boolean().notNull().default(true),
 		/** When it ends unless the player plays. */
 		idleAt: moment().notNull(),
+		/** Turns false some seconds after `idleAt` has passed, so always test both. */
+		signedIn: boolean().notNull().default(true),
+		/** When the player signed out, or the next one signed in. */
+		endedAt: moment(),
 	},
 	(table) => [
 		index('game_sessions_player').on(table.playerId),
-		index('game_sessions_idle').on(table.idleAt),
+		index('game_sessions_device').on(table.deviceId),
+		uniqueIndex('game_sessions_one_player')
+			.on(table.deviceId)
+			.where(sql`signed_in`),
+		index('game_sessions_idle')
+			.on(table.idleAt)
+			.where(sql`signed_in`),
 		index('game_sessions_live')
 			.on(table.lastHeardAt)
 			.where(sql`live`),

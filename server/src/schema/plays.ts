@@ -18,7 +18,7 @@ import { moment } from './columns'
 // Plays and bests have no foreign keys: checking millions would triple the time of a bulk load.
 
 /** Who may see a play in the feed. Each takes in the ones before it. */
-export const AUDIENCE = { self: 0, friends: 1, everyone: 2 }
+export const AUDIENCE = { nobody: -1, self: 0, friends: 1, everyone: 2 }
 
 /** A play counts unless it or its pack is hidden. */
 export const plays = pgTable(
@@ -32,7 +32,10 @@ export const plays = pgTable(
 		deviceId: uuid(),
 		/** Null at home. */
 		arcadeId: uuid(),
+		/** When the song ended. */
 		playedAt: moment().notNull(),
+		/** How long after that the play arrived. Zero unless the game said that it was late. */
+		lateMs: integer().notNull().default(0),
 		score: integer().notNull(),
 		onPad: boolean().notNull(),
 		hidden: boolean().notNull().default(false),
@@ -54,6 +57,8 @@ export const plays = pgTable(
 	],
 )
 
+export type Play = typeof plays.$inferSelect
+
 /** A player's best play on a chart and, in a second row, their best made on a pad. */
 export const bests = pgTable(
 	'bests',
@@ -61,7 +66,9 @@ export const bests = pgTable(
 		playerId: uuid().notNull(),
 		chartId: uuid().notNull(),
 		playId: uuid().notNull(),
-		playedAt: moment().notNull(),
+		/** Ties go by this, so that a backdated play takes nobody's place. */
+		arrivedAt: moment().notNull(),
+		lateMs: integer().notNull().default(0),
 		score: integer().notNull(),
 		/** Score × difficulty. With the chart's type here too, a rating needs no join. */
 		points: integer().notNull(),
@@ -77,7 +84,7 @@ export const bests = pgTable(
 			table.padOnly,
 			table.listed,
 			table.score.desc().nullsFirst(),
-			table.playedAt,
+			table.arrivedAt,
 			table.playId,
 			table.playerId,
 		),
@@ -92,7 +99,7 @@ export const arcadeBests = pgTable(
 		arcadeId: uuid().notNull(),
 		chartId: uuid().notNull(),
 		playId: uuid().notNull(),
-		playedAt: moment().notNull(),
+		arrivedAt: moment().notNull(),
 		score: integer().notNull(),
 		/** The chart's, so that one index orders both an arcade's boards and the scores on each. */
 		difficulty: integer().notNull(),
@@ -107,7 +114,7 @@ export const arcadeBests = pgTable(
 				table.difficulty.desc().nullsFirst(),
 				table.chartId.desc().nullsFirst(),
 				table.score.desc().nullsFirst(),
-				table.playedAt,
+				table.arrivedAt,
 				table.playId,
 			)
 			.where(sql`listed`),

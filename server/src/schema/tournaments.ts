@@ -23,6 +23,8 @@ export const tournaments = pgTable(
 		status: text({ enum: TOURNAMENT_STATUSES }).notNull().default('announced'),
 		chartIds: uuid().array().notNull(),
 		startsAt: moment().notNull(),
+		/** A late play counts only if it was made after this. */
+		qualifiersOpenedAt: moment(),
 		entrantCount: integer().notNull().default(0),
 		/** Rises with each change to the tournament, its entries or its matches, under this row's lock. */
 		revision: integer().notNull().default(0),

@@ -34,7 +34,8 @@ function friendsPlays({ viewerId, candidate, limit }: Stretch): SQL {
 	// Told how many friends this viewer has, PostgreSQL would plan each call anew.
 	const viewer = sql`(select ${viewerId}::uuid)`
 	const shown = (audience: SQL): SQL =>
-		sql`(circle.player_id = ${viewerId} or ${reachesSql(audience, 'friend')})`
+		sql`(${reachesSql(audience, 'friend')}
+			or circle.player_id = ${viewerId} and ${reachesSql(audience, 'self')})`
 	const theirPlays = sql`
 		from plays
 		where plays.player_id = circle.player_id and ${candidate} and ${shown(sql`plays.audience`)}

@@ -14,7 +14,7 @@ import { maySeeProfile, type Privacy, type Relation } from '#visibility/rules'
 import { requireArcade } from './require-arcade'
 
 const TOP = 50
-const BOARD_ORDER = sql.raw('difficulty desc, chart_id desc, score desc, played_at, play_id')
+const BOARD_ORDER = sql.raw('difficulty desc, chart_id desc, score desc, arrived_at, play_id')
 const position = z.tuple([difficulty, id])
 
 type Holder = CardRow & Pick<Privacy, 'profileVisibility'> & { relation: Relation }

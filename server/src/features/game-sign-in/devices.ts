@@ -75,12 +75,13 @@ function homeDeviceUnheardSince(time: Date): SQL {
 
 /** A home device is in use when it shows a code, and for as long as someone is signed in to it. */
 export async function sweepHomeDevices(db: Db, now: Date): Promise<void> {
-	const signedIn = sql`exists (select from game_sessions where device_id = devices.id)`
+	const signedIn = sql`exists (select from game_sessions where device_id = devices.id and signed_in)`
+	const hasSession = sql`exists (select from game_sessions where device_id = devices.id)`
 	const hasCode = sql`exists (select from sign_in_codes where device_id = devices.id)`
 	const due = sql`${homeDeviceUnheardSince(before(now, 30 * DAY))} and ${signedIn}`
 	await db.rows(sql`update devices set last_heard_at = ${now} where ${batchOf(devices, due)}`)
 	const unused = homeDeviceUnheardSince(before(now, KEPT_UNUSED_FOR))
-	await sweepRows(db, devices, sql`${unused} and not ${signedIn} and not ${hasCode}`)
+	await sweepRows(db, devices, sql`${unused} and not ${hasSession} and not ${hasCode}`)
 }
 
 /** The row stays, since plays name it. */

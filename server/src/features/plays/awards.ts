@@ -17,7 +17,7 @@ import {
 	type TitledChartRow,
 	toTitledChart,
 } from '#queries/charts'
-import { COUNTED_PLAYS } from '#queries/counted-plays'
+import { ARRIVED_AT, COUNTED_PLAYS } from '#queries/counted-plays'
 import type { plays } from '#schema/plays'
 import { XP } from './counting-sql'
 
@@ -49,22 +49,23 @@ export async function grantAwards(tx: Tx, measured: MeasuredPlay[]): Promise<voi
 		select * from ${records('earned', earned, types)}`)
 }
 
-/** The `awards` rows that the `plays` rows that meet a condition earn, played again in order. */
+/** The `awards` rows that the `plays` rows that meet a condition earn, taken in order of arrival. */
 export function awardsOfPlays(condition: SQL): SQL {
 	return sql`
 		select distinct on (player_id, code) player_id, code, id as play_id, played_at as earned_at
 		from (
-			select player_id, id, played_at, score, cleared,
+			select player_id, id, played_at, arrived_at, score, cleared,
 				sum(gained) over so_far as xp, count(*) filter (where attempt = 1) over so_far as charts
 			from (
-				select plays.player_id, plays.id, played_at, score, ${CLEARED} as cleared, ${XP} as gained,
-					row_number() over (partition by plays.player_id, chart_id order by played_at, plays.id)
+				select plays.player_id, plays.id, played_at, ${ARRIVED_AT} as arrived_at, score,
+					${CLEARED} as cleared, ${XP} as gained,
+					row_number() over (partition by plays.player_id, chart_id order by ${ARRIVED_AT}, plays.id)
 						as attempt
 				from ${COUNTED_PLAYS} where ${condition}
 			) as counted
-			window so_far as (partition by player_id order by played_at, id rows unbounded preceding)
+			window so_far as (partition by player_id order by arrived_at, id rows unbounded preceding)
 		) as measured, lateral (values ${MARKS}) as marks (code, reached)
-		where reached order by player_id, code, played_at, id`
+		where reached order by player_id, code, arrived_at, id`
 }
 
 /** A hidden pack's awards are left out at once; its recount then hands them on. */

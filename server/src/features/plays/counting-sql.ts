@@ -1,6 +1,6 @@
 import { POINTS_PER_XP } from '@rhythm/core/rules/scoring'
 import { type SQL, sql } from 'drizzle-orm'
-import { COUNTED_PLAYS } from '#queries/counted-plays'
+import { ARRIVED_AT, COUNTED_PLAYS } from '#queries/counted-plays'
 
 /** `pointsOf` and `xpOfPlay`, for a row of a play and its chart. */
 export const POINTS = sql.raw('score * difficulty')
@@ -13,24 +13,25 @@ export const JOIN_BEST_KINDS = sql.raw(
 
 export const REPLACE_BEST = sql.raw(`
 	on conflict (player_id, pad_only, chart_id) do update
-	set (play_id, played_at, score, points) =
-		(excluded.play_id, excluded.played_at, excluded.score, excluded.points)`)
+	set (play_id, arrived_at, late_ms, score, points) =
+		(excluded.play_id, excluded.arrived_at, excluded.late_ms, excluded.score, excluded.points)`)
 
 export const BEST_COLUMNS = sql.raw(
-	'player_id, pad_only, chart_id, play_id, played_at, score, points, game_type, listed',
+	'player_id, pad_only, chart_id, play_id, arrived_at, late_ms, score, points, game_type, listed',
 )
 
 /** The `BEST_COLUMNS` that follow from the `plays` rows that meet a condition. */
 export function bestsOfPlays(condition: SQL): SQL {
 	return sql`
 		select distinct on (plays.player_id, pad_only, plays.chart_id)
-			plays.player_id, pad_only, plays.chart_id, plays.id as play_id, played_at, score,
+			plays.player_id, pad_only, plays.chart_id, plays.id as play_id,
+			${ARRIVED_AT} as arrived_at, late_ms, score,
 			${POINTS} as points, charts.game_type, users.status <> 'suspended' as listed
 		from ${COUNTED_PLAYS}
 		join users on users.id = plays.player_id
 		${JOIN_BEST_KINDS}
 		where ${condition}
-		order by plays.player_id, pad_only, plays.chart_id, score desc, played_at, plays.id`
+		order by plays.player_id, pad_only, plays.chart_id, score desc, arrived_at, plays.id`
 }
 
 /** XP summed over the `plays` rows that meet a condition. Selects player_id and xp. */

@@ -37,11 +37,11 @@ function toRow(entry: Entry): ServedAnswer<typeof getLeaderboard>['rows'][number
 function loadRows(db: Db, { viewerId, chartId, padOnly }: Ask, knownMark = ''): Promise<Row[]> {
 	return db.rows(sql`
 		with entries as not materialized (
-			select player_id, play_id, score, played_at from bests
+			select player_id, play_id, score, arrived_at, late_ms from bests
 			where chart_id = ${chartId} and pad_only = ${padOnly} and listed
 		), top as (
-			select *, row_number() over (order by score desc, played_at, play_id) as rank
-			from (select * from entries order by score desc, played_at, play_id limit ${TOP}) as first
+			select *, row_number() over (order by score desc, arrived_at, play_id) as rank
+			from (select * from entries order by score desc, arrived_at, play_id limit ${TOP}) as first
 		), state as materialized (
 			select concat((select epoch from ranking_state), ' ', md5(string_agg(uuid_send(play_id), ''))) as mark
 			from top
@@ -54,7 +54,7 @@ function loadRows(db: Db, { viewerId, chartId, padOnly }: Ask, knownMark = ''): 
 				where score > own.score and score < (own.score / ${BUCKET} + 1) * ${BUCKET}
 			) + (
 				select count(*) from entries
-				where score = own.score and (played_at, play_id) < (own.played_at, own.play_id)
+				where score = own.score and (arrived_at, play_id) < (own.arrived_at, own.play_id)
 			) as rank
 			from entries as own where player_id = ${viewerId}
 		)

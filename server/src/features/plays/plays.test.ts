@@ -91,7 +91,7 @@ test('a pad best outlives a higher keyboard score', async () => {
 test('below the top 100, your own row still has its exact rank', async () => {
 	const [chart] = await server.charts(10)
 	await db.rows(sql`
-		insert into bests (player_id, chart_id, play_id, played_at, score, points, game_type, pad_only)
+		insert into bests (player_id, chart_id, play_id, arrived_at, score, points, game_type, pad_only)
 		select gen_random_uuid(), ${chart.id}, gen_random_uuid(), ${server.clock.now()},
 			900000 + n / 10 - 1, 0, 'pad', false
 		from generate_series(0, 149) as n`)

@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
 import { type Derived, mendWrongRows } from '#platform/database/reconcile'
-import { COUNTED_PLAYS } from '#queries/counted-plays'
+import { ARRIVED_AT, COUNTED_PLAYS } from '#queries/counted-plays'
 import { awardsOfPlays } from './awards'
 import { bestsOfPlays, xpOfPlays } from './counting-sql'
 import { countScores } from './score-counts'
@@ -13,7 +13,7 @@ export function derivedBests(players: Players): Derived {
 	return {
 		table: 'bests',
 		key: ['player_id', 'pad_only', 'chart_id'],
-		values: ['play_id', 'played_at', 'score', 'points', 'game_type', 'listed'],
+		values: ['play_id', 'arrived_at', 'late_ms', 'score', 'points', 'game_type', 'listed'],
 		part: players('player_id'),
 		wanted: bestsOfPlays(players('plays.player_id')),
 	}
@@ -23,15 +23,15 @@ export function derivedArcadeBests(players: Players): Derived {
 	return {
 		table: 'arcade_bests',
 		key: ['player_id', 'arcade_id', 'chart_id'],
-		values: ['play_id', 'played_at', 'score', 'difficulty', 'listed'],
+		values: ['play_id', 'arrived_at', 'score', 'difficulty', 'listed'],
 		part: players('player_id'),
 		wanted: sql`
 			select distinct on (plays.player_id, arcade_id, plays.chart_id)
-				plays.player_id, arcade_id, plays.chart_id, plays.id as play_id, played_at, score,
-				difficulty, users.status <> 'suspended' as listed
+				plays.player_id, arcade_id, plays.chart_id, plays.id as play_id, ${ARRIVED_AT} as arrived_at,
+				score, difficulty, users.status <> 'suspended' as listed
 			from ${COUNTED_PLAYS} join users on users.id = plays.player_id
 			where arcade_id is not null and ${players('plays.player_id')}
-			order by plays.player_id, arcade_id, plays.chart_id, score desc, played_at, plays.id`,
+			order by plays.player_id, arcade_id, plays.chart_id, score desc, arrived_at, plays.id`,
 	}
 }
 

@@ -5,15 +5,19 @@ import { idList } from '#platform/database/id-list'
 import { records } from '#platform/database/records'
 import { notFound, Refusal } from '#platform/refusal'
 import { loadTitledCharts, TITLED_CHARTS } from '#queries/charts'
-import { plays } from '#schema/plays'
+import { AUDIENCE, type Play, plays } from '#schema/plays'
 import { audienceOf } from '#visibility/activity'
+import { ARRIVED_AT } from '#queries/counted-plays'
 import { CLEARED, grantAwards } from './awards'
 import { BEST_COLUMNS, JOIN_BEST_KINDS, POINTS, REPLACE_BEST, XP } from './counting-sql'
 import { playRecorded } from './events'
 import { packLock } from './pack-lock'
 import { countScores } from './score-counts'
 
-export type NewPlay = Omit<typeof plays.$inferSelect, 'hidden' | 'audience'>
+export type NewPlay = Omit<Play, 'hidden' | 'audience'> & {
+	/** False for a play that came too late to be shown in any feed. */
+	isLive: boolean
+}
 
 const PLAY_TYPES = {
 	id: 'uuid',
@@ -22,8 +26,10 @@ const PLAY_TYPES = {
 	deviceId: 'uuid',
 	arcadeId: 'uuid',
 	playedAt: 'timestamptz',
+	lateMs: 'int',
 	score: 'int',
 	onPad: 'boolean',
+	isLive: 'boolean',
 }
 
 interface Effects extends Measures {
@@ -62,10 +68,10 @@ async function requireRepeat(db: Db, play: NewPlay): Promise<void> {
  * Stores one play each for locked players, with the best scores, XP and awards that it earns. Gives
  * those that were not repeats.
  */
-export async function storePlays<Play extends NewPlay>(
+export async function storePlays<Sent extends NewPlay>(
 	tx: Tx,
-	sent: Play[],
-): Promise<(Play & Effects)[]> {
+	sent: Sent[],
+): Promise<(Sent & Effects)[]> {
 	await tx.rows(sql`
 		select pg_advisory_xact_lock_shared(${packLock(sql`pack_id`)}) from (
 			select distinct pack_id from charts join songs on songs.id = song_id
@@ -76,11 +82,13 @@ export async function storePlays<Play extends NewPlay>(
 	const effects = await tx.rows<Effects>(sql`
 		with stored as (
 			insert into plays (
-				id, player_id, chart_id, device_id, arcade_id, played_at, score, on_pad, audience
+				id, player_id, chart_id, device_id, arcade_id, played_at, late_ms, score, on_pad, audience
 			)
-			select sent.*, ${audienceOf(sql`sent.player_id`)} from ${records('sent', sent, PLAY_TYPES)}
+			select id, player_id, chart_id, device_id, arcade_id, played_at, late_ms, score, on_pad,
+				case when is_live then ${audienceOf(sql`sent.player_id`)} else ${AUDIENCE.nobody} end
+			from ${records('sent', sent, PLAY_TYPES)}
 			where (select status from ${TITLED_CHARTS} where charts.id = sent.chart_id) = 'published'
-			on conflict do nothing returning *
+			on conflict do nothing returning *, ${ARRIVED_AT} as arrived_at
 		), play as (
 			select * from stored, lateral (
 				select difficulty, game_type from charts where charts.id = chart_id limit 1
@@ -90,15 +98,15 @@ export async function storePlays<Play extends NewPlay>(
 			on conflict (player_id) do update set xp = progress.xp + excluded.xp
 			returning player_id, xp
 		), at_arcade as (
-			insert into arcade_bests (player_id, arcade_id, chart_id, play_id, played_at, score, difficulty)
-			select player_id, arcade_id, chart_id, id, played_at, score, difficulty
+			insert into arcade_bests (player_id, arcade_id, chart_id, play_id, arrived_at, score, difficulty)
+			select player_id, arcade_id, chart_id, id, arrived_at, score, difficulty
 			from play where arcade_id is not null
 			on conflict (player_id, arcade_id, chart_id) do update
-			set (play_id, played_at, score) = (excluded.play_id, excluded.played_at, excluded.score)
+			set (play_id, arrived_at, score) = (excluded.play_id, excluded.arrived_at, excluded.score)
 			where excluded.score > arcade_bests.score
 		), improved as (
 			insert into bests (${BEST_COLUMNS})
-			select player_id, pad_only, chart_id, id, played_at, score, ${POINTS}, game_type, true
+			select player_id, pad_only, chart_id, id, arrived_at, late_ms, score, ${POINTS}, game_type, true
 			from play ${JOIN_BEST_KINDS}
 			${REPLACE_BEST} where excluded.score > bests.score
 			returning player_id, pad_only, chart_id, score
@@ -112,7 +120,7 @@ export async function storePlays<Play extends NewPlay>(
 			array(select code from awards where player_id = play.player_id) as held
 		from play join earned using (player_id)`)
 
-	const stored: (Play & Effects)[] = []
+	const stored: (Sent & Effects)[] = []
 	for (const play of sent) {
 		const effect = effects.find(({ id }) => id === play.id)
 		if (effect) stored.push({ ...play, ...effect })

@@ -22,7 +22,7 @@ export async function loadBreakdown(
 			(select arcade_id is not null from plays where plays.id = play_id) as "atArcade"
 		from ${TITLED_BESTS}
 		where player_id = ${playerId} and ${bestsOnBoard(sql`${boardNumber(board)}::int`)}
-		order by points desc, bests.played_at, chart_id limit ${COUNTED_BESTS}`)
+		order by points desc, bests.arrived_at, chart_id limit ${COUNTED_BESTS}`)
 	const steps = ratingSteps(rows.map(({ points }) => points))
 	return {
 		rating: steps === null ? null : ratingOfSteps(steps),

@@ -30,10 +30,10 @@ const TYPES = `array['${BOARD_TYPES.join("', '")}']`
 function ratingsOfBests(condition: SQL): SQL {
 	const divisor = `(count(*) * ${POINTS_PER_STEP})`
 	return sql`
-		select player_id, board, max(best_count)::int as best_count, max(played_at) as reached_at,
+		select player_id, board, max(best_count)::int as best_count, max(arrived_at) as reached_at,
 			${sql.raw(`((sum(points) + ${divisor} / 2) / ${divisor})::int`)} as rating
 		from (
-			select player_id, board, points, played_at,
+			select player_id, board, points, arrived_at,
 				row_number() over by_value as position, count(*) over by_value as best_count
 			from bests, lateral (values
 				(pad_only::int),
@@ -41,7 +41,7 @@ function ratingsOfBests(condition: SQL): SQL {
 			) as boards (board)
 			where ${condition}
 			window by_value as (
-				partition by player_id, board order by points desc, played_at
+				partition by player_id, board order by points desc, arrived_at
 				rows between unbounded preceding and unbounded following
 			)
 		) as valued

@@ -74,6 +74,7 @@ export async function moveTournamentOn(
 	tx: Tx,
 	id: string,
 	from: TournamentStatus | undefined,
+	now: Date,
 ): Promise<Summary> {
 	const current = await reviseTournament(tx, id)
 	if (from && from !== current.status) {
@@ -90,5 +91,5 @@ export async function moveTournamentOn(
 			'matches_undecided',
 			`Matches without a winner: ${undecided}. Enter those first.`,
 		)
-	return save(tx, id, { status })
+	return save(tx, id, status === 'qualifiers' ? { status, qualifiersOpenedAt: now } : { status })
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm'
 import { type Db, list, type Tx } from '#platform/database/db'
 import { records } from '#platform/database/records'
 import { COUNTED_PLAYS } from '#queries/counted-plays'
+import type { Play } from '#schema/plays'
 
 export const STANDING_ORDER = sql.raw('qualifier_score desc nulls last, reached, entries.id')
 
@@ -31,16 +32,29 @@ export function loadQualifierScores(
 		where tournament_id = ${tournamentId} and player_id = ${playerId}`)
 }
 
-/** The tournament's lock puts each play clearly before or after the close of the qualifiers. */
+const PLAY_TYPES = {
+	id: 'uuid',
+	playerId: 'uuid',
+	chartId: 'uuid',
+	onPad: 'boolean',
+	playedAt: 'timestamptz',
+	lateMs: 'int',
+}
+
+/**
+ * A play counts if it is made and arrives while the qualifiers are open. The tournament's lock puts
+ * each clearly before or after their close.
+ */
 export async function countQualifierPlays(
 	tx: Tx,
-	plays: { id: string; playerId: string; chartId: string; onPad: boolean }[],
+	plays: Pick<Play, keyof typeof PLAY_TYPES>[],
 ): Promise<void> {
 	const counted = await tx.rows<{ tournamentId: string; entryId: string; playId: string }>(sql`
 		select tournaments.id as "tournamentId", entries.id as "entryId", play.id as "playId"
-		from ${records('play', plays, { id: 'uuid', playerId: 'uuid', chartId: 'uuid', onPad: 'boolean' })}
+		from ${records('play', plays, PLAY_TYPES)}
 		join entries using (player_id) join tournaments on tournaments.id = tournament_id
 		where status = 'qualifiers' and chart_id = any(chart_ids) and (on_pad or not pad_only)
+			and (late_ms = 0 or played_at >= qualifiers_opened_at)
 		order by tournaments.id for no key update of tournaments`)
 	if (counted.length === 0) return
 	for (const { tournamentId, entryId, playId } of counted) {

@@ -49,7 +49,8 @@ test('expired codes, attempts and play tokens leave no rows', async () => {
 
 	await server.passTime(0)
 	expect(await counts()).not.toContain(0)
-	await server.passTime(31 * DAY)
+	// A home game idles out after 30 days, and can deliver late plays for 7 more.
+	await server.passTime(38 * DAY)
 	expect(await counts()).toEqual([0, 0, 0, 0])
 })
 

@@ -21,7 +21,11 @@ export type CallerOf<R extends Route> = R['access'] extends readonly TokenKind[]
 	? Callers[R['access'][number]]
 	: undefined
 
-export type Identify = (token: string | undefined, access: readonly TokenKind[]) => Promise<Caller>
+export type Identify = (
+	token: string | undefined,
+	access: readonly TokenKind[],
+	takesEndedPlayTokens?: boolean,
+) => Promise<Caller>
 
 /** The one place where tokens are checked. Each check reads the database; none is cached. */
 export function createIdentify({ db, clock, settings }: Platform): Identify {
@@ -58,10 +62,11 @@ export function createIdentify({ db, clock, settings }: Platform): Identify {
 		},
 	}
 
-	return async (token, access) => {
+	return async (token, access, takesEndedPlayTokens) => {
 		for (const kind of access) {
 			const caller = token && (await checks[kind](token))
-			if (caller) return caller
+			if (!caller) continue
+			if (caller.kind !== 'play' || caller.isSignedIn || takesEndedPlayTokens) return caller
 		}
 		throw unauthorized()
 	}

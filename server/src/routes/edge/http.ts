@@ -69,8 +69,9 @@ export async function guardRoutes(app: FastifyInstance, platform: Platform): Pro
 	const identify = createIdentify(platform)
 	app.decorateRequest('caller', undefined)
 	app.addHook('onRequest', async (request) => {
-		const access = request.routeOptions.config.contract?.access ?? 'none'
-		if (access !== 'none') request.caller = await identify(tokenOf(request), access)
+		const { access = 'none', takesEndedPlayTokens } = request.routeOptions.config.contract ?? {}
+		if (access !== 'none')
+			request.caller = await identify(tokenOf(request), access, takesEndedPlayTokens)
 	})
 	if (platform.settings.FLOOD_LIMITS === 'off') return
 	await app.register(rateLimit, {
