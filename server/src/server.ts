@@ -3,6 +3,7 @@ import websocket from '@fastify/websocket'
 import type { FastifyInstance } from 'fastify'
 import { scheduleJobs } from '#jobs/index'
 import { startLive } from '#live/index'
+import { fillNameKeys } from '#features/accounts/fill-name-keys'
 import { openPlatform, type Platform, type PlatformOverrides } from '#platform/platform'
 import { OperatorError } from '#platform/refusal'
 import type { Settings } from '#platform/settings'
@@ -30,6 +31,7 @@ export async function startServer(
 	options: ServerOptions = {},
 ): Promise<RunningServer> {
 	const platform = await openPlatform(settings, options)
+	await fillNameKeys(platform)
 	const app = createHttp(platform)
 	await app.register(websocket, SOCKET_OPTIONS)
 	await app.register(multipart)

@@ -20,7 +20,13 @@ export class Client {
 	constructor(
 		readonly url: string,
 		readonly token?: string,
+		readonly headers?: Record<string, string>,
 	) {}
+
+	/** The same caller at another IP address, for a server whose TRUST_PROXY is loopback. */
+	from(address: string): Client {
+		return new Client(this.url, this.token, { 'x-forwarded-for': address })
+	}
 
 	/** Gives the outcome whatever its status. */
 	async send<R extends Route>(route: R, parts: RequestParts = {}): Promise<Outcome<Answer<R>>> {

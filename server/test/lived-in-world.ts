@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
-import { grantModerator, logIn, oneTimeSignIn } from '@rhythm/core/contract/accounts'
+import { randomUUID } from 'node:crypto'
+import { deleteMe, grantModerator, logIn, oneTimeSignIn } from '@rhythm/core/contract/accounts'
 import { createArcadeEvent } from '@rhythm/core/contract/arcades'
 import { blockPlayer, registerPushToken } from '@rhythm/core/contract/friends'
 import { sql } from 'drizzle-orm'
@@ -72,6 +73,9 @@ export async function fillEveryTable(server: TestServer): Promise<Player> {
 	await resolve(moderator, await report(ada, 'pack', hidden.id), 'hide')
 	await report(bo, 'user', ada.id, 'A note')
 
+	const leaver = await server.player()
+	await leaver.call(deleteMe)
+	await server.player({ requestId: randomUUID() })
 	await guest.call(oneTimeSignIn, { body: { email: BO.email } })
 	await guest.send(logIn, { body: { email: BO.email, password: 'not the password' } })
 	await beginRankSnapshot(server)

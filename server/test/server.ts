@@ -50,7 +50,7 @@ export class TestServer extends World {
 
 	/** The newest one-time code that was mailed to the address. */
 	codeSentTo(email: string): string | undefined {
-		return this.sentMail.findLast(({ to }) => to === email)?.text.match(/\d{8}/)?.[0]
+		return this.sentMail.findLast(({ to }) => to === email)?.text.match(/\d{8,}/)?.[0]
 	}
 
 	/** Moves the clock on, runs every timed job and waits for the events that follow. */

@@ -6,6 +6,7 @@ import {
 	email,
 	id,
 	instant,
+	newEmail,
 	nothing,
 	region,
 	regionInCountry,
@@ -18,10 +19,16 @@ import { route } from './route'
 export const password = z.string().min(8, 'password_length').max(200, 'password_length')
 export const passwordAttempt = z.string().min(1, 'required').max(200, 'password_length')
 
+/** 8 digits, or 16 for an address that is being flooded with requests. */
 export const oneTimeCode = z
 	.string()
 	.overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
-	.regex(/^\d{8}$/, 'one_time_code_format')
+	.regex(/^(\d{8}){1,2}$/, 'one_time_code_format')
+
+const requestId = id.optional().meta({
+	description:
+		'Random, and the same on each retry. A retry within an hour then gets the session whose answer was lost',
+})
 
 export const me = playerCard.extend({
 	email: z.string(),
@@ -62,12 +69,13 @@ export const register = route({
 	access: 'none',
 	body: z
 		.object({
-			email,
+			email: newEmail,
 			password: password.optional(),
 			code: oneTimeCode.optional(),
 			displayName,
 			country,
 			region: region.default(''),
+			requestId,
 		})
 		.check(regionInCountry)
 		.refine((body) => (body.password === undefined) !== (body.code === undefined), {
@@ -92,8 +100,25 @@ export const oneTimeSignIn = route({
 	summary:
 		'Without a code, e-mail one (202). With it, sign in; 404 keeps it good for registering',
 	access: 'none',
-	body: z.object({ email, code: oneTimeCode.optional() }),
+	body: z.object({
+		email,
+		code: oneTimeCode.optional(),
+		askFirst: z.boolean().optional().meta({
+			description:
+				'Answer 409 `would_clear_password`, keeping the code good, where signing in would clear the password',
+		}),
+		requestId,
+	}),
 	answers: { 200: signedIn, 202: z.object({ sent: z.literal(true) }) },
+})
+
+export const resetPassword = route({
+	method: 'POST',
+	path: '/auth/reset',
+	summary: 'Set a new password with a one-time code, end every session and game, and sign in',
+	access: 'none',
+	body: z.object({ email, code: oneTimeCode, password, requestId }),
+	answers: { 200: signedIn },
 })
 
 export const logOut = route({
@@ -137,7 +162,7 @@ export const setPassword = route({
 	method: 'PUT',
 	path: '/me/password',
 	summary:
-		'Set the password and end your other sessions. Needs the old password or a one-time code, ' +
+		'Set the password and end your other sessions and your games. Needs the old password or a one-time code, ' +
 		'unless this session began with a code in the last 10 minutes',
 	access: ['session'],
 	body: z.object({
@@ -148,6 +173,22 @@ export const setPassword = route({
 	answers: { 204: nothing },
 })
 
+export const setEmail = route({
+	method: 'PUT',
+	path: '/me/email',
+	summary:
+		'Change your address. Needs the same proof as a new password, and where the server sends ' +
+		'mail, `newEmailCode`: a one-time code that was sent to the new address',
+	access: ['session'],
+	body: z.object({
+		newEmail,
+		newEmailCode: oneTimeCode.optional(),
+		oldPassword: passwordAttempt.optional(),
+		code: oneTimeCode.optional(),
+	}),
+	answers: { 200: me },
+})
+
 export const deleteMe = route({
 	method: 'DELETE',
 	path: '/me',
@@ -156,20 +197,30 @@ export const deleteMe = route({
 	answers: { 204: nothing },
 })
 
+/** Whose account it is, so that the operator notices a wrong address. */
+const namedAccount = z.object({
+	id,
+	email: z.string(),
+	displayName: z.string(),
+	emailConfirmed: z.boolean(),
+})
+
+export const issueOneTimeCode = route({
+	method: 'POST',
+	path: '/operator/one-time-codes',
+	summary: 'Make a one-time code for an account, to pass on yourself',
+	access: ['operator'],
+	body: z.object({ email }),
+	answers: { 201: namedAccount.extend({ code: z.string(), expiresAt: instant }) },
+})
+
 export const grantModerator = route({
 	method: 'POST',
 	path: '/operator/moderators',
 	summary: 'Give an account the moderator role',
 	access: ['operator'],
 	body: z.object({ email }),
-	answers: {
-		200: z.object({
-			id,
-			email: z.string(),
-			displayName: z.string(),
-			emailConfirmed: z.boolean(),
-		}),
-	},
+	answers: { 200: namedAccount },
 })
 
 export const revokeModerator = route({

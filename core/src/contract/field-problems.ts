@@ -8,10 +8,9 @@ export const FIELD_PROBLEMS = {
 	email_invalid: 'Enter an e-mail address, like name@example.com.',
 	password_length: 'Use 8 to 200 characters.',
 	password_or_code: 'Give either a password or a one-time code.',
-	one_time_code_format: 'Enter the 8 digits from the e-mail.',
+	one_time_code_format: 'Enter all the digits of the code.',
 	name_length: 'Use 3 to 20 characters.',
 	name_characters: 'Leave out control and invisible characters.',
-	name_reserved: 'That name is reserved.',
 	country_unknown: 'Choose a country (an ISO 3166-1 code, like US).',
 	region_unknown: 'Choose a region of that country (an ISO 3166-2 code, like US-CA).',
 } as const

@@ -64,6 +64,9 @@ export const email = z
 	.max(254, { error: 'email_invalid', abort: true })
 	.check(z.email({ pattern: z.regexes.html5Email, error: 'email_invalid' }))
 
+/** An address for an account to take needs a whole domain: `dana@gmail` is a slip. */
+export const newEmail = email.regex(/\.[a-z][a-z\d-]+$/, 'email_invalid')
+
 export const displayName = z
 	.string()
 	.max(20 * UNITS_PER_CHARACTER, { error: 'name_length', abort: true })
@@ -104,5 +107,7 @@ export const errorAnswer = z.object({
 	message: z.string(),
 	/** The input at fault, where there is one. */
 	field: z.string().optional(),
+	/** For a limit that time lifts: the seconds to wait. */
+	retryAfter: z.int().optional(),
 })
 export type ErrorAnswer = z.input<typeof errorAnswer>

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { titledChart } from './chart'
-import { grade, idParams, pageOf, pageQuery, requiredText, score } from './fields'
+import { grade, idParams, pageOf, pageQuery, score, text } from './fields'
 import { listedPlayer, playerCard } from './player'
 import { route } from './route'
 import { playerStatus } from './status'
@@ -28,10 +28,10 @@ export const searchPlayers = route({
 	method: 'GET',
 	path: '/players',
 	summary:
-		'Find up to 30 other players by name, in any case and without accents. Names that start ' +
+		'Find up to 30 other players by name, in any case and without accents or separators. Names that start ' +
 		'with the text come first; from three characters on, names that hold it follow',
 	access: ['session'],
-	query: z.object({ search: requiredText(40) }),
+	query: z.object({ search: text(40) }),
 	answers: { 200: z.object({ rows: z.array(listedPlayer) }) },
 })
 

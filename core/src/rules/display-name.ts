@@ -1,10 +1,26 @@
-import { characterCount, foldText } from './text'
+import { characterCount } from './text'
 
 export const DELETED_PLAYER_NAME = 'Deleted player'
+
+/** What the app shows in place of a player's name, in each language, and the staff's titles. */
+export const RESERVED_NAMES = [
+	DELETED_PLAYER_NAME,
+	'退会したプレイヤー',
+	'Jugador eliminado',
+	'Private player',
+	'非公開プレイヤー',
+	'Jugador privado',
+	'You',
+	'Moderator',
+	'モデレーター',
+	'Moderador',
+	'Moderadora',
+]
+
 const MIN_NAME_LENGTH = 3
 const MAX_NAME_LENGTH = 20
 
-export type NameProblem = 'name_length' | 'name_characters' | 'name_reserved'
+export type NameProblem = 'name_length' | 'name_characters'
 
 // These are invisible alone, but change how the emoji or letter before them is drawn.
 // React Native's Babel preset rewrites each literal, so their sources cannot be joined into one.
@@ -29,6 +45,5 @@ export function nameProblem(name: string): NameProblem | undefined {
 	if (UNPRINTABLE.test(unshaped) || STACKED_MARKS.test(name)) return 'name_characters'
 	const length = characterCount(name)
 	if (length < MIN_NAME_LENGTH || length > MAX_NAME_LENGTH) return 'name_length'
-	if (foldText(name) === foldText(DELETED_PLAYER_NAME)) return 'name_reserved'
 	return undefined
 }

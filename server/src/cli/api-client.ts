@@ -11,7 +11,7 @@ export interface RequestParts {
 }
 
 export function requestRoute(
-	{ url, token }: { url: string; token?: string },
+	{ url, token, headers }: { url: string; token?: string; headers?: Record<string, string> },
 	route: Route,
 	{ params, query = {}, body }: RequestParts,
 	signal: AbortSignal | null = AbortSignal.timeout(5 * MINUTE),
@@ -24,6 +24,7 @@ export function requestRoute(
 	return fetch(address, {
 		method: route.method,
 		headers: {
+			...headers,
 			...(token && { authorization: `Bearer ${token}` }),
 			...(isJson && { 'content-type': 'application/json' }),
 		},

@@ -5,6 +5,7 @@ import { backupCommand, restoreCommand } from './backup/commands'
 import { demoCommand } from './demo/demo'
 import { arcadeCommand } from './operator/arcades'
 import { grantModeratorCommand, revokeModeratorCommand } from './operator/moderators'
+import { issueCodeCommand } from './operator/one-time-codes'
 import { importPackCommand } from './operator/packs'
 import { checkRankingsCommand } from './operator/rankings'
 import { tournamentCommand } from './operator/tournaments'
@@ -23,6 +24,7 @@ const program = new Command('rhythm-companion')
 	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
 	.addCommand(importPackCommand)
+	.addCommand(issueCodeCommand)
 	.addCommand(revokeModeratorCommand)
 	.addCommand(tournamentCommand)
 

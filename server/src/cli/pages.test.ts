@@ -14,13 +14,17 @@ for (const page of ['app', 'game']) {
 }
 const server = await useServer({ extend: (app) => serveApp(app, builds) })
 
-test.each(['/health', '/me', '/nowhere'])('%s may not be run, framed or sniffed', async (path) => {
-	const { headers } = await fetch(server.url + path)
-	expect(headers.get('content-security-policy')).toBe(
-		"default-src 'none'; frame-ancestors 'none'",
-	)
-	expect(headers.get('x-content-type-options')).toBe('nosniff')
-})
+test.each(['/health', '/me', '/nowhere'])(
+	'%s may not be run, framed, sniffed or kept',
+	async (path) => {
+		const { headers } = await fetch(server.url + path)
+		expect(headers.get('content-security-policy')).toBe(
+			"default-src 'none'; frame-ancestors 'none'",
+		)
+		expect(headers.get('x-content-type-options')).toBe('nosniff')
+		expect(headers.get('cache-control')).toBe('no-store')
+	},
+)
 
 test('the root leads to the app, which may load only from its own server, also without TLS', async () => {
 	const response = await fetch(server.url)
@@ -31,6 +35,7 @@ test('the root leads to the app, which may load only from its own server, also w
 	expect(policy).toContain("frame-ancestors 'none'")
 	expect(policy).not.toContain('upgrade-insecure-requests')
 	expect(response.headers.get('strict-transport-security')).toBeNull()
+	expect(response.headers.get('cache-control')).not.toContain('no-store')
 })
 
 test('a real server has no game stand-in', async () => {

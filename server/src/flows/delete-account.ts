@@ -1,3 +1,4 @@
+import { markSessionsDeleted } from '#features/accounts/deleted-sessions'
 import { createDeletedPlayer, eraseAccount } from '#features/accounts/erase'
 import { lockCaller } from '#features/accounts/lock'
 import { eraseGameSessions } from '#features/game-sign-in/end-game-sessions'
@@ -12,9 +13,10 @@ import { endAllAccess } from './end-all-access'
 import { eraseSocialData } from './erase-social-data'
 
 /** The player's plays and best scores stay, under a new id that is tied to nothing. */
-export function deleteAccount({ transact }: Platform, playerId: string): Promise<void> {
+export function deleteAccount({ transact, clock }: Platform, playerId: string): Promise<void> {
 	return transact(async (tx) => {
 		await lockCaller(tx, playerId)
+		await markSessionsDeleted(tx, playerId, clock.now())
 		await endAllAccess(tx, playerId)
 		await eraseGameSessions(tx, playerId)
 		await eraseFromModeration(tx, playerId)

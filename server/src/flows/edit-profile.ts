@@ -24,7 +24,7 @@ export function editProfile(
 		)
 		await changeProfile(tx, profile, {
 			...changes,
-			...withNameChosen(profile, changes.displayName),
+			...(await withNameChosen(tx, profile, changes.displayName)),
 			...withPlaceChosen(profile, { country, region }, now),
 			mutedAlerts,
 		})

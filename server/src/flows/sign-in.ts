@@ -1,22 +1,20 @@
-import type { logIn } from '@rhythm/core/contract/accounts'
-import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { lockPlayers } from '#features/accounts/lock'
-import { loadMe } from '#features/accounts/me'
 import {
 	type CodeGuess,
 	isRightCode,
 	spendCode,
 	wrongCode,
 } from '#features/accounts/one-time-codes'
-import { isRightPassword, type PasswordGuess } from '#features/accounts/passwords'
-import { openSession } from '#features/accounts/sessions'
+import { hashPassword, isRightPassword, type PasswordGuess } from '#features/accounts/passwords'
+import { findReceipt, type SignInRequest } from '#features/accounts/sign-in-receipts'
 import { findUserByEmail, loadUser, updateUser, type User } from '#features/accounts/users'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { Refusal } from '#platform/refusal'
 import { endAllAccess } from './end-all-access'
+import { grantSession, grantSessionAgain, type SignedIn } from './grant-session'
 
-type SignedIn = ServedAnswer<typeof logIn>
+type CodeRequest = CodeGuess & SignInRequest
 
 function wrongCredentials(): Refusal {
 	return new Refusal(401, 'wrong_credentials', 'The e-mail address or the password is wrong.')
@@ -40,45 +38,80 @@ export async function signInWithPassword(
 	const found = await findUserByEmail(platform.db, guess.email)
 	if (!(await isRightPassword(platform, guess, found?.passwordHash)) || !found)
 		throw wrongCredentials()
-	const now = platform.clock.now()
 
 	return platform.transact(async (tx) => {
 		const user = await lockAccount(tx, found.id)
 		if (user.passwordHash !== found.passwordHash) throw wrongCredentials()
-		return {
-			token: await openSession(tx, user.id, now, { openedByCode: false }),
-			user: await loadMe(tx, user.id, now),
-		}
+		return grantSession(tx, user.id, guess, platform.clock.now())
 	})
 }
 
+/** The id of the account that a right code opens. The code is not spent yet. */
+async function accountOpenedBy(platform: Platform, guess: CodeGuess): Promise<string> {
+	if (!(await isRightCode(platform, guess))) throw wrongCode(401)
+	const found = await findUserByEmail(platform.db, guess.email)
+	if (found) return found.id
+	throw new Refusal(
+		404,
+		'no_account',
+		'This address has no account yet. Create one with the same code.',
+	)
+}
+
 export async function signInWithCode(
-	{ db, clock, transact }: Platform,
-	guess: CodeGuess,
+	platform: Platform,
+	request: CodeRequest & { askFirst?: boolean },
 ): Promise<SignedIn> {
+	const { db, clock, transact } = platform
 	const now = clock.now()
-	if (!(await isRightCode(db, guess, now))) throw wrongCode(401)
-	const found = await findUserByEmail(db, guess.email)
-	if (!found) {
-		throw new Refusal(
-			404,
-			'no_account',
-			'This address has no account yet. Create one with the same code.',
-		)
-	}
+	const receipt = await findReceipt(db, request, now)
+	if (receipt) return transact((tx) => grantSessionAgain(tx, receipt, now))
+	const playerId = await accountOpenedBy(platform, request)
 
 	return transact(async (tx) => {
-		const { id, emailConfirmed } = await lockAccount(tx, found.id)
-		if (!(await spendCode(tx, guess))) throw wrongCode(401)
+		const { emailConfirmed, passwordHash } = await lockAccount(tx, playerId)
+		const spent = await spendCode(tx, request)
+		if (!spent) throw wrongCode(401)
 		// Someone else may have opened the account on this address, so every earlier way in ends.
-		if (!emailConfirmed) {
-			await updateUser(tx, id, { emailConfirmed: true, passwordHash: null })
-			await endAllAccess(tx, id)
+		const confirms = spent.provesAddress && !emailConfirmed
+		const passwordCleared = confirms && passwordHash !== null
+		if (passwordCleared && request.askFirst) {
+			throw new Refusal(
+				409,
+				'would_clear_password',
+				'The first sign-in by code clears the password, and ends other sessions and games.',
+			)
 		}
-		return {
-			token: await openSession(tx, id, now, { openedByCode: true }),
-			user: await loadMe(tx, id, now),
-			passwordCleared: !emailConfirmed,
+		if (confirms) {
+			await updateUser(tx, playerId, { emailConfirmed: true, passwordHash: null })
+			await endAllAccess(tx, playerId)
 		}
+		return grantSession(tx, playerId, { ...request, passwordCleared }, now)
+	})
+}
+
+export async function resetPassword(
+	platform: Platform,
+	{ password, ...request }: CodeRequest & { password: string },
+): Promise<SignedIn> {
+	const { db, clock, transact } = platform
+	const now = clock.now()
+	const receipt = await findReceipt(db, request, now)
+	const playerId = receipt?.playerId ?? (await accountOpenedBy(platform, request))
+	const passwordHash = await hashPassword(password)
+
+	return transact(async (tx) => {
+		const { emailConfirmed } = await lockAccount(tx, playerId)
+		const spent = receipt ? { provesAddress: false } : await spendCode(tx, request)
+		if (!spent) throw wrongCode(401)
+		// A retry sets the password again, since the player may have typed another meanwhile.
+		await updateUser(tx, playerId, {
+			passwordHash,
+			emailConfirmed: emailConfirmed || spent.provesAddress,
+		})
+		await endAllAccess(tx, playerId, receipt?.sessionId)
+		return receipt
+			? grantSessionAgain(tx, receipt, now)
+			: grantSession(tx, playerId, request, now)
 	})
 }

@@ -1,5 +1,7 @@
+import { sweepDeletedSessions } from '#features/accounts/deleted-sessions'
 import { sweepOneTimeCodes } from '#features/accounts/one-time-codes'
 import { sweepSessions } from '#features/accounts/sessions'
+import { sweepReceipts } from '#features/accounts/sign-in-receipts'
 import { sweepAttempts } from '#platform/attempts'
 import { MINUTE } from '#platform/clock'
 import type { Platform } from '#platform/platform'
@@ -11,5 +13,7 @@ export function scheduleAccountJobs(platform: Platform): void {
 		await sweepOneTimeCodes(db, clock.now())
 		await sweepAttempts(db, clock.now())
 		await sweepSessions(db, clock.now())
+		await sweepReceipts(db, clock.now())
+		await sweepDeletedSessions(db, clock.now())
 	})
 }

@@ -1,3 +1,6 @@
+import { roundWaitUp } from '@rhythm/core/rules/wait'
+import { SECOND } from './clock'
+
 /** A request that cannot be met, with the answer that its sender gets. */
 export class Refusal extends Error {
 	constructor(
@@ -7,6 +10,19 @@ export class Refusal extends Error {
 		readonly field?: string,
 	) {
 		super(message)
+	}
+}
+
+/** A limit that time lifts. */
+export class TooMany extends Refusal {
+	/** In seconds. */
+	readonly retryAfter: number
+
+	constructor(code: 'too_many_attempts' | 'too_many_requests', cause: string, waitMs: number) {
+		const seconds = Math.max(1, Math.ceil(waitMs / SECOND))
+		const { amount, unit } = roundWaitUp(seconds)
+		super(429, code, `${cause} Try again in ${amount} ${unit}${amount === 1 ? '' : 's'}.`)
+		this.retryAfter = seconds
 	}
 }
 
@@ -20,6 +36,10 @@ export function invalidInput(field: string, problem: string): Refusal {
 
 export function unauthorized(): Refusal {
 	return new Refusal(401, 'unauthorized', 'The token is missing, has ended or is the wrong kind.')
+}
+
+export function accountDeleted(): Refusal {
+	return new Refusal(401, 'account_deleted', 'This account has been deleted.')
 }
 
 /** A mistake by whoever runs the server. Commands print its message without a stack. */

@@ -1,7 +1,7 @@
 import { ALERT_SWITCHES } from '@rhythm/core/contract/alerts'
 import { ROLES, VISIBILITIES } from '@rhythm/core/contract/fields'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { moment, sortKey } from './columns'
 
 /** A row outlives its account, emptied, so that plays and brackets still have an owner. */
@@ -37,8 +37,14 @@ export const profiles = pgTable(
 		displayName: text().notNull(),
 		/** The name through `foldText`: what must be unique. */
 		nameKey: sortKey().notNull().unique('profiles_name_unique'),
-		/** The name through `foldForSearch`. */
+		/** The name through `foldNameForSearch`. */
 		searchKey: sortKey().notNull(),
+		/**
+		 * How the name looks, by `skeletonsOf`. Not unique, since look-alikes from before the check
+		 * stay. A migration sets them to null to have the next start work out the name's keys again.
+		 */
+		skeleton: sortKey(),
+		foldedSkeleton: sortKey(),
 		/** True while `displayName` is a moderator's replacement for the last of `hiddenNames`. */
 		nameHidden: boolean().notNull().default(false),
 		hiddenNames: text().array().notNull().default([]),
@@ -67,6 +73,8 @@ export const profiles = pgTable(
 			table.region,
 			table.profileVisibility,
 		),
+		index('profiles_skeleton').on(table.skeleton),
+		index('profiles_folded_skeleton').on(table.foldedSkeleton),
 		index('profiles_search').on(table.searchKey),
 		index('profiles_search_within').using('gin', table.searchKey.op('gin_trgm_ops')),
 	],
@@ -82,6 +90,8 @@ export const sessions = pgTable(
 			.references(() => users.id),
 		/** A session just opened by a one-time code may set a password without another. */
 		openedByCode: boolean().notNull().default(false),
+		/** This session set the present password, so it may be repeating that request. */
+		setPassword: boolean().notNull().default(false),
 		createdAt: moment().notNull(),
 		/** Renewed at most once a day, and null during the first. */
 		usedAt: moment(),
@@ -92,9 +102,36 @@ export const sessions = pgTable(
 	],
 )
 
-export const oneTimeCodes = pgTable('one_time_codes', {
-	emailHash: text().primaryKey(),
-	codeHash: text().notNull(),
-	wrongTries: integer().notNull(),
+/** Lets the retry of a sign-in whose answer was lost find the session that it opened. */
+export const signInReceipts = pgTable('sign_in_receipts', {
+	sessionId: uuid()
+		.primaryKey()
+		.references(() => sessions.id, { onDelete: 'cascade' }),
+	requestHash: text().notNull().unique('sign_in_receipts_request_unique'),
+	passwordCleared: boolean().notNull(),
 	expiresAt: moment().notNull(),
 })
+
+/** The tokens of deleted accounts, tied to nothing, so that their phones can be told why. */
+export const deletedSessions = pgTable('deleted_sessions', {
+	tokenHash: text().primaryKey(),
+	expiresAt: moment().notNull(),
+})
+
+export const oneTimeCodes = pgTable(
+	'one_time_codes',
+	{
+		emailHash: text().notNull(),
+		codeHash: text().notNull(),
+		/** A `long` code is mailed to a flooded address. The operator passes an `issued` one on. */
+		kind: text({ enum: ['mailed', 'long', 'issued'] })
+			.notNull()
+			.default('mailed'),
+		/** A hash of the network that asked for it. */
+		askedFrom: text(),
+		/** A hash of the network of each wrong try. */
+		triedFrom: text().array().notNull().default([]),
+		expiresAt: moment().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.emailHash, table.codeHash] })],
+)

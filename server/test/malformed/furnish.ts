@@ -86,6 +86,7 @@ export async function furnish(world: World): Promise<Furnished> {
 			targetId: [friend.id, message.id, packs[1]!.id, playIds[0]],
 			'signin-codes': [(await machine.call(createSignInCode)).code],
 			email: [asker.email, `${randomUUID()}@example.com`],
+			newEmail: [asker.email, `${randomUUID()}@example.com`],
 			password: [PASSWORD],
 			oldPassword: [PASSWORD],
 			country: ['US'],

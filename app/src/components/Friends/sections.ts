@@ -1,7 +1,7 @@
 import type { Friend, FriendList } from '@rhythm/core/contract/friends'
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import { compareFriends } from '@rhythm/core/rules/friend-order'
-import { foldForSearch } from '@rhythm/core/rules/text'
+import { foldNameForSearch } from '@rhythm/core/rules/text'
 import type { FriendSort } from '@/stores/friend-sort'
 
 export interface Request {
@@ -28,7 +28,7 @@ interface View {
 const foldedNames = new WeakMap<PlayerCard, string>()
 
 function foldedName(player: PlayerCard): string {
-	const folded = foldedNames.get(player) ?? foldForSearch(player.displayName)
+	const folded = foldedNames.get(player) ?? foldNameForSearch(player.displayName)
 	foldedNames.set(player, folded)
 	return folded
 }
@@ -65,7 +65,7 @@ export function requestItems(list: Pick<FriendList, Request['request']>): ListIt
 
 /** The Friends tab from top to bottom. A section with no rows is left out. */
 export function listItems(list: FriendList, { sort, name, arcadeId, live }: View): ListItem[] {
-	const wanted = foldForSearch(name)
+	const wanted = foldNameForSearch(name)
 	const matches = ({ player, arcade }: Pick<Friend, 'player' | 'arcade'>): boolean =>
 		(wanted === '' || foldedName(player).includes(wanted)) &&
 		(arcadeId === undefined || arcade?.id === arcadeId)

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { MAX_GROUP_MEMBERS } from '@rhythm/core/contract/chat'
-import { foldForSearch } from '@rhythm/core/rules/text'
+import { foldNameForSearch } from '@rhythm/core/rules/text'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStartConversation } from '@/api/mutations/chat'
@@ -28,10 +28,10 @@ export function NewConversationScreen(): ReactElement {
 	// By name, so that no row moves under a thumb when a friend comes online.
 	const query = useFriendsQuery(({ friends }) =>
 		friends
-			.map(({ player }) => ({ player, key: foldForSearch(player.displayName) }))
+			.map(({ player }) => ({ player, key: foldNameForSearch(player.displayName) }))
 			.sort((a, b) => (a.key < b.key ? -1 : 1)),
 	)
-	const wanted = foldForSearch(search)
+	const wanted = foldNameForSearch(search)
 	const memberIds = ticked.filter((id) => query.data?.some(({ player }) => player.id === id))
 	const members = memberIds.length + 1
 	const full = members >= MAX_GROUP_MEMBERS

@@ -61,6 +61,7 @@ test.each(releases)('the database in %s opens whole', async (release) => {
 	const rowsOf = async (client, route, params?) => (await client.call(route, { params })).rows
 	const me = await ada.call(getMe)
 
+	await expect(server.player({ displayName: '\u0410da' })).rejects.toThrow('name_taken')
 	const ranking = await rowsOf(ada, getRankings)
 	expect(ranking.map(({ player }) => player.displayName)).toEqual([
 		ADA.displayName,

@@ -1,6 +1,6 @@
 import type { GameType } from '@rhythm/core/contract/fields'
 import { sql } from 'drizzle-orm'
-import { nameColumns } from '#features/accounts/profiles'
+import { nameColumns } from '#features/accounts/names'
 import { before, DAY, MINUTE } from '#platform/clock'
 import { list, type Tx } from '#platform/database/db'
 import { mintToken } from '#platform/tokens'

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
 import { releaseFiles } from '#platform/media/release'
-import { digest } from '#platform/tokens'
-import { oneTimeCodes, profiles, users } from '#schema/accounts'
+import { profiles, users } from '#schema/accounts'
+import { dropCodesOf } from './one-time-codes'
 import { createUser, loadUser } from './users'
 
 /** A real date could tie two emptied rows to each other, or to a person. */
@@ -11,7 +11,7 @@ const NO_DATE = new Date(0)
 /** Frees the name and the address. Only the bare id stays, marked as deleted. */
 export async function eraseAccount(tx: Tx, playerId: string): Promise<void> {
 	const { email } = await loadUser(tx, playerId)
-	if (email) await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.emailHash, digest(email)))
+	if (email) await dropCodesOf(tx, email)
 	const [profile] = await tx.delete(profiles).where(eq(profiles.playerId, playerId)).returning()
 	releaseFiles(tx, profile?.avatarKey)
 	await tx

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto'
-import { foldText } from '@rhythm/core/rules/text'
+import type { Tx } from '#platform/database/db'
 import { Refusal } from '#platform/refusal'
+import { looksLike } from './look-alikes'
+import { claimName } from './names'
 import type { Profile } from './profiles'
 
 /** The changes that put a neutral name in place of one that a moderator has hidden. */
@@ -18,9 +20,13 @@ export function withNameHidden({
 }
 
 /** The changes that follow from a player's own choice of name. A hidden one cannot be taken back. */
-export function withNameChosen(profile: Profile, chosen = profile.displayName): Partial<Profile> {
+export async function withNameChosen(
+	tx: Tx,
+	profile: Profile,
+	chosen = profile.displayName,
+): Promise<Partial<Profile>> {
 	if (chosen === profile.displayName) return {}
-	if (profile.hiddenNames.map(foldText).includes(foldText(chosen))) {
+	if (profile.hiddenNames.some((hidden) => looksLike(hidden, chosen))) {
 		throw new Refusal(
 			409,
 			'name_hidden',
@@ -28,5 +34,6 @@ export function withNameChosen(profile: Profile, chosen = profile.displayName): 
 			'displayName',
 		)
 	}
+	await claimName(tx, chosen, profile)
 	return { nameHidden: false }
 }

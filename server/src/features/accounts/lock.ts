@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
-import { unauthorized } from '#platform/refusal'
+import { accountDeleted, unauthorized } from '#platform/refusal'
 import type { users } from '#schema/accounts'
 
 export type AccountStatus = typeof users.$inferSelect.status
@@ -30,6 +30,7 @@ export async function lockCaller(
 	...otherIds: (string | null)[]
 ): Promise<Map<string, AccountStatus>> {
 	const statuses = await lockPlayers(tx, [playerId, ...otherIds.filter((id) => id !== null)])
+	if (statuses.get(playerId) === 'deleted') throw accountDeleted()
 	if (statuses.get(playerId) !== 'active') throw unauthorized()
 	return statuses
 }

@@ -1,5 +1,13 @@
 import { once } from 'node:events'
-import { getMe, logIn, oneTimeSignIn, register, setPassword } from '@rhythm/core/contract/accounts'
+import {
+	getMe,
+	issueOneTimeCode,
+	logIn,
+	oneTimeSignIn,
+	register,
+	resetPassword,
+	setPassword,
+} from '@rhythm/core/contract/accounts'
 import { SESSION_ENDED } from '@rhythm/core/contract/frames'
 import {
 	approveSignInCode,
@@ -18,12 +26,13 @@ import { useServer } from '#test/use-server'
 import { PASSWORD } from '#test/world'
 
 const inboxes = new Map()
+const fullBoxes = new Set(['bounce@example.com'])
 const smtp = new SMTPServer({
 	authOptional: true,
 	disabledCommands: ['STARTTLS'],
 	disableReverseLookup: true,
 	onRcptTo: ({ address }, _, done) =>
-		done(address.startsWith('bounce') ? new Error('No such box') : undefined),
+		done(fullBoxes.has(address) ? new Error('The box is full') : undefined),
 	onData: (stream, { envelope }, done) => {
 		void simpleParser(stream).then(({ text }) => {
 			inboxes.set(envelope.rcptTo[0].address, text)
@@ -79,7 +88,7 @@ test('a code works once, for 10 minutes, with 5 tries', async () => {
 	expect((await otp({ email, code })).status).toBe(401)
 })
 
-test('an address gets 10 codes an hour', async () => {
+test('one network gets 10 codes an hour for an address', async () => {
 	const answers = await Promise.all(
 		Array.from({ length: 11 }, () => otp({ email: 'busy@example.com' })),
 	)
@@ -121,6 +130,66 @@ test('mail that the mail server refuses is reported', async () => {
 		status: 503,
 		body: { code: 'mail_failed' },
 	})
+})
+
+test('a failed send costs no quota, and leaves the delivered code good', async () => {
+	const { email } = await server.player()
+	const code = await mailedCode(email)
+	fullBoxes.add(email)
+	for (let send = 0; send < 12; send++) expect((await otp({ email })).status).toBe(503)
+	fullBoxes.delete(email)
+	expect((await otp({ email, code })).status).toBe(200)
+	await mailedCode(email)
+})
+
+test('a new code replaces the last one from the same network', async () => {
+	const { email } = await server.player()
+	const [first, second] = [await mailedCode(email), await mailedCode(email)]
+	expect((await otp({ email, code: first })).status).toBe(401)
+	expect((await otp({ email, code: second })).status).toBe(200)
+})
+
+test('an app can ask to be warned before the password is cleared, and the code stays good', async () => {
+	const player = await server.player()
+	const { email } = player
+	const code = await mailedCode(email)
+	expect((await otp({ email, code, askFirst: true })).body.code).toBe('would_clear_password')
+	expect((await player.call(getMe)).hasPassword).toBe(true)
+	expect((await otp({ email, code })).body.passwordCleared).toBe(true)
+	expect((await otp({ email, code: await mailedCode(email), askFirst: true })).status).toBe(200)
+})
+
+test('a password set by code confirms the address, so no later code clears it', async () => {
+	const player = await server.player()
+	const { email } = player
+	await player.call(setPassword, {
+		body: { password: 'set by code', code: await mailedCode(email) },
+	})
+	const { body } = await otp({ email, code: await mailedCode(email) })
+	expect(body).toMatchObject({ passwordCleared: false, user: { hasPassword: true } })
+})
+
+test('one code resets a forgotten password, and ends every session and game', async () => {
+	const player = await server.player()
+	const { email } = player
+	const game = await server.game(player)
+	const body = { email, code: await mailedCode(email), password: 'remembered now' }
+	const { token } = await server.guest.call(resetPassword, { body })
+	expect((await new Client(server.url, token).call(getMe)).id).toBe(player.id)
+	expect((await player.send(getMe)).status).toBe(401)
+	expect((await game.send(sendHeartbeat)).status).toBe(401)
+	await server.guest.call(logIn, { body: { email, password: body.password } })
+	expect((await server.guest.send(resetPassword, { body })).body.code).toBe('wrong_code')
+})
+
+test("the operator's code signs in without mail, and does not pass for proof of the address", async () => {
+	const player = await mailless.player()
+	const { email } = player
+	const { code } = await mailless.operator.call(issueOneTimeCode, { body: { email } })
+	const { user } = await mailless.guest.call(oneTimeSignIn, { body: { email, code } })
+	expect(user).toMatchObject({ id: player.id, hasPassword: true })
+	const again = await mailless.operator.call(issueOneTimeCode, { body: { email } })
+	expect(again.emailConfirmed).toBe(false)
 })
 
 test('a server without mail says so', async () => {

@@ -1,95 +1,139 @@
 import { randomInt } from 'node:crypto'
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
-import { type AttemptLimit, spendAttempt } from '#platform/attempts'
-import { after, HOUR, MINUTE } from '#platform/clock'
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm'
+import { after, MINUTE } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
+import { lockKeys } from '#platform/database/lock-keys'
 import { sweepRows } from '#platform/database/sweep'
 import type { Platform } from '#platform/platform'
 import { Refusal } from '#platform/refusal'
 import { digest } from '#platform/tokens'
 import { oneTimeCodes } from '#schema/accounts'
 
-export const CODE_LIFETIME = 10 * MINUTE
-const MAX_WRONG_TRIES = 5
+type StoredCode = typeof oneTimeCodes.$inferSelect
+export type CodeKind = StoredCode['kind']
 
-// Each new code brings new tries, so this bounds guessing as well as mail.
-const CODE_REQUESTS: AttemptLimit = {
-	name: 'one-time code',
-	max: 10,
-	window: HOUR,
-	message: 'Too many codes were sent to this address. Try again in an hour.',
+export const CODE_LIFETIME = 10 * MINUTE
+const TRIES_PER_NETWORK = 5
+
+/**
+ * The network that asked for a code has its own tries, so nobody elsewhere can use them up. All
+ * other networks share `spareTries`, which let a phone change from Wi-Fi to mobile data. The odds of
+ * guessing, in docs/privacy.md, follow from these figures.
+ */
+const KINDS: Record<CodeKind, { digits: number; spareTries?: number }> = {
+	mailed: { digits: 8, spareTries: 5 },
+	issued: { digits: 8, spareTries: 100 },
+	// Too long to guess, so wrong tries need not end it.
+	long: { digits: 16 },
 }
 
 export interface CodeGuess {
 	email: string
 	code: string
+	network: string
 }
 
-export function wrongCode(status: 401 | 403): Refusal {
-	return new Refusal(status, 'wrong_code', 'That code is wrong or has expired.', 'code')
+export function wrongCode(status: 401 | 403, field = 'code'): Refusal {
+	return new Refusal(status, 'wrong_code', 'That code is wrong or has expired.', field)
 }
 
-function hashesOf({ email, code }: CodeGuess): { emailHash: string; codeHash: string } {
-	return { emailHash: digest(email), codeHash: digest(`${email} ${code}`) }
+function hashFor(email: string, secret: string): string {
+	return digest(`${email} ${secret}`)
 }
 
-/** Mails any address, with or without an account, so the answer says nothing about which. */
-export async function sendOneTimeCode(platform: Platform, email: string): Promise<void> {
-	const { sendMail, db, clock, log } = platform
-	if (!sendMail) {
-		throw new Refusal(403, 'codes_unavailable', 'This server cannot send mail. Use a password.')
-	}
-	await spendAttempt(platform, CODE_REQUESTS, email)
-	const code = String(randomInt(100_000_000)).padStart(8, '0')
+function ofAddress(email: string, ...conditions: SQL[]): SQL | undefined {
+	return and(eq(oneTimeCodes.emailHash, digest(email)), ...conditions)
+}
+
+function lockCodesOf(tx: Tx, email: string): Promise<void> {
+	return lockKeys(tx, [`one-time codes ${email}`])
+}
+
+export function randomCode(kind: CodeKind): string {
+	return Array.from({ length: KINDS[kind].digits }, () => randomInt(10)).join('')
+}
+
+/** It replaces the code that the same network asked for earlier, and no other. Gives its expiry. */
+export async function storeCode(
+	{ transact, clock }: Platform,
+	{
+		email,
+		code,
+		kind,
+		network,
+	}: Omit<CodeGuess, 'network'> & { kind: CodeKind; network?: string },
+): Promise<Date> {
 	const row = {
-		...hashesOf({ email, code }),
-		wrongTries: 0,
+		emailHash: digest(email),
+		codeHash: hashFor(email, code),
+		kind,
+		askedFrom: network && hashFor(email, network),
 		expiresAt: after(clock.now(), CODE_LIFETIME),
 	}
-	await db
-		.insert(oneTimeCodes)
-		.values(row)
-		.onConflictDoUpdate({ target: oneTimeCodes.emailHash, set: row })
-	await sendMail({
-		to: email,
-		subject: 'Your Rhythm Companion code',
-		text: `Your code is ${code}\n\nIt works once, for 10 minutes. If you did not ask for it, ignore this message.\n`,
-	}).catch(({ code: reason }: NodeJS.ErrnoException) => {
-		// A mail server's message may quote the address.
-		log.error({ reason }, 'mail was not sent')
-		throw new Refusal(
-			503,
-			'mail_failed',
-			'The e-mail could not be sent. Check the address, or try later.',
-		)
+	await transact(async (tx) => {
+		await lockCodesOf(tx, email)
+		if (row.askedFrom) {
+			const replaced = ofAddress(email, eq(oneTimeCodes.askedFrom, row.askedFrom))
+			await tx.delete(oneTimeCodes).where(replaced)
+		}
+		await tx.insert(oneTimeCodes).values(row)
+	})
+	return row.expiresAt
+}
+
+export async function hasLongCodeUntil(db: Db, email: string, until: Date): Promise<boolean> {
+	const lasting = ofAddress(
+		email,
+		eq(oneTimeCodes.kind, 'long'),
+		gt(oneTimeCodes.expiresAt, until),
+	)
+	return (await db.$count(oneTimeCodes, lasting)) > 0
+}
+
+function hasTryLeft({ kind, askedFrom, triedFrom }: StoredCode, from: string): boolean {
+	if (triedFrom.filter((other) => other === from).length >= TRIES_PER_NETWORK) return false
+	const spareTriesUsed = triedFrom.filter((other) => other !== askedFrom).length
+	return from === askedFrom || spareTriesUsed < (KINDS[kind].spareTries ?? Infinity)
+}
+
+/** It has a transaction of its own, so that a wrong try is counted when the caller's rolls back. */
+export function isRightCode(
+	{ transact, clock }: Platform,
+	{ email, code, network }: CodeGuess,
+): Promise<boolean> {
+	const from = hashFor(email, network)
+	return transact(async (tx) => {
+		await lockCodesOf(tx, email)
+		const live = await tx
+			.select()
+			.from(oneTimeCodes)
+			.where(ofAddress(email, gt(oneTimeCodes.expiresAt, clock.now())))
+		const open = live.filter((stored) => hasTryLeft(stored, from))
+		if (open.some(({ codeHash }) => codeHash === hashFor(email, code))) return true
+		for (const { codeHash, triedFrom } of open.filter(({ kind }) => KINDS[kind].spareTries)) {
+			await tx
+				.update(oneTimeCodes)
+				.set({ triedFrom: [...triedFrom, from] })
+				.where(ofAddress(email, eq(oneTimeCodes.codeHash, codeHash)))
+		}
+		return false
 	})
 }
 
-/** Runs outside the caller's transaction, so that a wrong try is counted when that rolls back. */
-export async function isRightCode(db: Db, guess: CodeGuess, now: Date): Promise<boolean> {
-	const { emailHash, codeHash } = hashesOf(guess)
-	const [stored] = await db
-		.update(oneTimeCodes)
-		.set({ wrongTries: sql`wrong_tries + (code_hash <> ${codeHash})::int` })
-		.where(
-			and(
-				eq(oneTimeCodes.emailHash, emailHash),
-				lt(oneTimeCodes.wrongTries, MAX_WRONG_TRIES),
-				gt(oneTimeCodes.expiresAt, now),
-			),
-		)
-		.returning()
-	return stored?.codeHash === codeHash
+/** Undefined if another request used the code first. Only a mailed code proves the address. */
+export async function spendCode(
+	tx: Tx,
+	{ email, code }: CodeGuess,
+): Promise<{ provesAddress: boolean } | undefined> {
+	const [spent] = await tx
+		.delete(oneTimeCodes)
+		.where(ofAddress(email, eq(oneTimeCodes.codeHash, hashFor(email, code))))
+		.returning({ kind: oneTimeCodes.kind })
+	return spent && { provesAddress: spent.kind !== 'issued' }
 }
 
-/** False if another request used the code first. */
-export async function spendCode(tx: Tx, guess: CodeGuess): Promise<boolean> {
-	const { emailHash, codeHash } = hashesOf(guess)
-	const spent = await tx
-		.delete(oneTimeCodes)
-		.where(and(eq(oneTimeCodes.emailHash, emailHash), eq(oneTimeCodes.codeHash, codeHash)))
-		.returning()
-	return spent.length > 0
+export async function dropCodesOf(tx: Tx, email: string): Promise<void> {
+	await tx.delete(oneTimeCodes).where(ofAddress(email))
 }
 
 export async function sweepOneTimeCodes(db: Db, now: Date): Promise<void> {

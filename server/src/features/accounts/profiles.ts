@@ -1,35 +1,20 @@
-import { foldForSearch, foldText } from '@rhythm/core/rules/text'
 import { eq } from 'drizzle-orm'
 import { after, DAY } from '#platform/clock'
 import { type Db, only, type Tx } from '#platform/database/db'
-import { brokenConstraint } from '#platform/database/errors'
-import { Refusal } from '#platform/refusal'
 import { profiles } from '#schema/accounts'
 import { accountChanged } from './events'
+import { claimName, nameColumns } from './names'
 
 const TIME_BETWEEN_MOVES = 30 * DAY
 
 export type Profile = typeof profiles.$inferSelect
 
-export function nameColumns(
-	displayName: string,
-): Pick<Profile, 'displayName' | 'nameKey' | 'searchKey'> {
-	return { displayName, nameKey: foldText(displayName), searchKey: foldForSearch(displayName) }
-}
-
-function refuseTakenName(error: unknown): never {
-	if (brokenConstraint(error) !== 'profiles_name_unique') throw error
-	throw new Refusal(409, 'name_taken', 'That display name is taken.', 'displayName')
-}
-
 export async function createProfile(
 	tx: Tx,
 	profile: Pick<Profile, 'playerId' | 'displayName' | 'country' | 'region'>,
 ): Promise<void> {
-	await tx
-		.insert(profiles)
-		.values({ ...profile, ...nameColumns(profile.displayName) })
-		.catch(refuseTakenName)
+	await claimName(tx, profile.displayName)
+	await tx.insert(profiles).values({ ...profile, ...nameColumns(profile.displayName) })
 }
 
 export async function loadProfile(db: Db, playerId: string): Promise<Profile> {
@@ -46,7 +31,6 @@ export async function updateProfile(
 		.update(profiles)
 		.set({ ...changes, ...name })
 		.where(eq(profiles.playerId, playerId))
-		.catch(refuseTakenName)
 	tx.announce(accountChanged({ playerId }))
 }
 

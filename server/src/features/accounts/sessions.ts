@@ -1,7 +1,7 @@
 import type { Role } from '@rhythm/core/contract/fields'
 import { and, eq, ne, sql } from 'drizzle-orm'
 import { before, DAY } from '#platform/clock'
-import type { Db, Tx } from '#platform/database/db'
+import { type Db, only, type Tx } from '#platform/database/db'
 import { batchOf, sweepRows } from '#platform/database/sweep'
 import { idList, textList } from '#platform/database/id-list'
 import { mintToken } from '#platform/tokens'
@@ -22,10 +22,28 @@ export async function openSession(
 	playerId: string,
 	now: Date,
 	{ openedByCode }: { openedByCode: boolean },
-): Promise<string> {
+): Promise<{ sessionId: string; token: string }> {
 	const { token, tokenHash } = mintToken('session')
-	await tx.insert(sessions).values({ tokenHash, playerId, openedByCode, createdAt: now })
-	return token
+	const opened = await tx
+		.insert(sessions)
+		.values({ tokenHash, playerId, openedByCode, createdAt: now })
+		.returning({ sessionId: sessions.id })
+	return { ...only(opened), token }
+}
+
+/** The session's old token stops working. Undefined if the session has ended. */
+export async function replaceToken(tx: Tx, sessionId: string): Promise<string | undefined> {
+	const { token, tokenHash } = mintToken('session')
+	const [session] = await tx
+		.update(sessions)
+		.set({ tokenHash })
+		.where(eq(sessions.id, sessionId))
+		.returning({ id: sessions.id })
+	return session && token
+}
+
+export async function notePasswordSet(tx: Tx, sessionId: string): Promise<void> {
+	await tx.update(sessions).set({ setPassword: true }).where(eq(sessions.id, sessionId))
 }
 
 /** Finding a session counts as using it. */
@@ -58,13 +76,12 @@ export async function liveSessionIds(db: Db, ids: readonly string[]): Promise<Se
 	return new Set(rows.map(({ id }) => id))
 }
 
-export async function wasOpenedByCodeSince(
+export async function loadSession(
 	db: Db,
 	sessionId: string,
-	since: Date,
-): Promise<boolean> {
+): Promise<typeof sessions.$inferSelect | undefined> {
 	const [session] = await db.select().from(sessions).where(eq(sessions.id, sessionId))
-	return session !== undefined && session.openedByCode && session.createdAt > since
+	return session
 }
 
 export async function endSession(tx: Tx, { sessionId, playerId }: Session): Promise<void> {

@@ -6,10 +6,14 @@ import { accountChanged } from './events'
 
 export type User = typeof users.$inferSelect
 
+export function emailTaken(field = 'email'): Refusal {
+	return new Refusal(409, 'email_taken', 'That e-mail address already has an account.', field)
+}
+
 export async function createUser(tx: Tx, user: typeof users.$inferInsert): Promise<User> {
 	const [created] = await tx.insert(users).values(user).onConflictDoNothing().returning()
 	if (created) return created
-	throw new Refusal(409, 'email_taken', 'That e-mail address already has an account.', 'email')
+	throw emailTaken()
 }
 
 export async function findUserByEmail(db: Db, email: string): Promise<User | undefined> {

@@ -14,6 +14,9 @@ const NAMES = [
 	'Ольга',
 	'100%_pad',
 	'100 and pad',
+	'Mint_Tea',
+	'Lime Soda',
+	'._.',
 ]
 const [viewer] = await Promise.all(
 	['Zoe Viewer', ...NAMES].map((displayName) => server.player({ displayName })),
@@ -28,7 +31,12 @@ describe('search', () => {
 		['さ', ['さくら姫']],
 		['くら姫', ['さくら姫']],
 		['ольг', ['Ольга']],
-		['0%_', ['100%_pad']],
+		['0%_p', ['100%_pad']],
+		['mint tea', ['Mint_Tea']],
+		['minttea', ['Mint_Tea']],
+		['lime_soda', ['Lime Soda']],
+		['me-so', ['Lime Soda']],
+		['._.', ['._.']],
 		['%%%', []],
 		["'\\\\", []],
 		['\u200d', []],

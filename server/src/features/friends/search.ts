@@ -1,5 +1,5 @@
 import type { ListedPlayer } from '@rhythm/core/contract/player'
-import { foldForSearch } from '@rhythm/core/rules/text'
+import { foldNameForSearch } from '@rhythm/core/rules/text'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { likeLiteral } from '#platform/database/like'
@@ -16,7 +16,7 @@ export async function findPlayers(
 	viewerId: string,
 	typed: string,
 ): Promise<ListedPlayer[]> {
-	const key = foldForSearch(typed).replace(/\s+/g, ' ')
+	const key = foldNameForSearch(typed)
 	if (key === '') return []
 	const find = (match: SQL, limit: number): Promise<ListedRow[]> =>
 		db.rows(sql`

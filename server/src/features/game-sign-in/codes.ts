@@ -19,7 +19,7 @@ export const CODE_ATTEMPTS: AttemptLimit = {
 	name: 'game code',
 	max: 10,
 	window: 10 * MINUTE,
-	message: 'Too many codes tried. Wait a few minutes.',
+	message: 'Too many codes tried.',
 }
 
 type CodeStatus = SignInCode['status']

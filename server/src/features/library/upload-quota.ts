@@ -11,7 +11,7 @@ export const UPLOADS = {
 	name: 'pack-upload',
 	max: 30,
 	window: DAY,
-	message: 'You have tried to share too many packs today. Try again tomorrow.',
+	message: 'You have tried to share too many packs today.',
 }
 
 /** To be exact, call it on a transaction that has locked the player. */

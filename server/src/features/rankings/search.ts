@@ -1,5 +1,5 @@
 import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
-import { foldForSearch } from '@rhythm/core/rules/text'
+import { foldNameForSearch } from '@rhythm/core/rules/text'
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { likeLiteral } from '#platform/database/like'
@@ -27,7 +27,7 @@ export async function searchList(
 	now: Date,
 ): Promise<RankingRow[]> {
 	const { country, region } = await loadStanding(db, viewerId, query, now)
-	const key = foldForSearch(query.name)
+	const key = foldNameForSearch(query.name)
 	if (!key) return []
 	const literal = likeLiteral(key)
 	const { members, countAhead } = LISTS[query.scope]

@@ -11,6 +11,7 @@ const OPEN_ROUTES = [
 	'POST /auth/login',
 	'POST /auth/otp',
 	'POST /auth/register',
+	'POST /auth/reset',
 ]
 
 const registered = []

@@ -1,10 +1,11 @@
 import type { Route, TokenKind } from '@rhythm/core/contract/route'
+import { isDeletedSession } from '#features/accounts/deleted-sessions'
 import { findSessions, type Session } from '#features/accounts/sessions'
 import { type Device, findDevices } from '#features/game-sign-in/devices'
 import { findGameSessions, type GameSession } from '#features/game-sign-in/game-sessions'
 import { batched } from '#platform/batch'
 import type { Platform } from '#platform/platform'
-import { Refusal, unauthorized } from '#platform/refusal'
+import { accountDeleted, Refusal, unauthorized } from '#platform/refusal'
 import { digest, isSameSecret, TOKEN_PREFIXES } from '#platform/tokens'
 
 interface Callers {
@@ -68,6 +69,8 @@ export function createIdentify({ db, clock, settings }: Platform): Identify {
 			if (!caller) continue
 			if (caller.kind !== 'play' || caller.isSignedIn || takesEndedPlayTokens) return caller
 		}
-		throw unauthorized()
+		const deleted =
+			token?.startsWith(TOKEN_PREFIXES.session) && (await isDeletedSession(db, token))
+		throw deleted ? accountDeleted() : unauthorized()
 	}
 }

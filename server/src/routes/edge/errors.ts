@@ -2,7 +2,7 @@ import type { ErrorAnswer } from '@rhythm/core/contract/fields'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { isDeadlock, isOutage } from '#platform/database/errors'
 import type { Log } from '#platform/log'
-import { Refusal } from '#platform/refusal'
+import { Refusal, TooMany } from '#platform/refusal'
 
 /** Turns any failure into what its caller is told, and logs those that are our fault. */
 export function toRefusal(
@@ -32,6 +32,9 @@ export function toRefusal(
 }
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-	const { status, code, message, field } = toRefusal(error, request.log, request.routeOptions.url)
-	void reply.code(status).send({ code, message, field } satisfies ErrorAnswer)
+	const refusal = toRefusal(error, request.log, request.routeOptions.url)
+	const { status, code, message, field } = refusal
+	const retryAfter = refusal instanceof TooMany ? refusal.retryAfter : undefined
+	if (retryAfter) reply.header('retry-after', retryAfter)
+	void reply.code(status).send({ code, message, field, retryAfter } satisfies ErrorAnswer)
 }

@@ -1,17 +1,21 @@
 import type { Server } from 'node:http'
-import rateLimit from '@fastify/rate-limit'
+import rateLimit, { normalizeIP } from '@fastify/rate-limit'
 import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify'
 import { MINUTE } from '#platform/clock'
 import type { Platform } from '#platform/platform'
-import { invalidInput, notFound, Refusal } from '#platform/refusal'
+import { invalidInput, notFound, TooMany } from '#platform/refusal'
 import { createIdentify } from './callers'
 import { sendError } from './errors'
 
 const MAX_JSON_BYTES = 64_000
 const CALLS_PER_MINUTE = 1200
 
-/** No answer of the API is a page, so a browser may not run, frame or reinterpret one. */
+/**
+ * No answer of the API is a page, so a browser may not run, frame or reinterpret one. Nor may it be
+ * kept: a phone's HTTP cache is on disk, and outlives sign-out. Pictures and pages set their own.
+ */
 const SECURITY_HEADERS = {
+	'cache-control': 'no-store',
 	'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
 	'x-content-type-options': 'nosniff',
 }
@@ -22,9 +26,15 @@ function tokenOf(request: FastifyRequest): string | undefined {
 	return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
 }
 
-function rateKeyOf({ caller, ip }: FastifyRequest): string {
+/** Where a request comes from: an IPv4 address, or the IPv6 /64 that one subscriber holds whole. */
+export function networkOf({ ip }: FastifyRequest): string {
+	return normalizeIP(ip)
+}
+
+function rateKeyOf(request: FastifyRequest): string {
+	const { caller } = request
 	if (caller?.kind === 'session') return caller.playerId
-	return caller && 'deviceId' in caller ? caller.deviceId : ip
+	return caller && 'deviceId' in caller ? caller.deviceId : networkOf(request)
 }
 
 /** Clients label an empty body as they like, so only a body with content must be JSON. */
@@ -81,7 +91,7 @@ export async function guardRoutes(app: FastifyInstance, platform: Platform): Pro
 		cache: 50_000,
 		keyGenerator: rateKeyOf,
 		allowList: ({ caller }) => caller?.kind === 'operator',
-		errorResponseBuilder: (_, { after }) =>
-			new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+		errorResponseBuilder: (_, { ttl }) =>
+			new TooMany('too_many_requests', 'Too many requests.', ttl),
 	})
 }
