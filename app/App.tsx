@@ -3,9 +3,9 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ServerDataProvider } from '@/api/server-data-provider'
+import { SecondTapCover } from '@/components/common/second-tap'
 import { CrashNotice } from '@/components/Shell/crash-notice'
 import { ThemeProvider } from '@/components/Shell/theme-provider'
-import { Toasts } from '@/components/Shell/toasts'
 import '@/locales'
 import { AppNavigation } from '@/screens'
 import { reportCrash } from '@/services/crash-reports'
@@ -23,7 +23,7 @@ export function App(): ReactElement {
 							<AppNavigation />
 						</ServerDataProvider>
 					</ErrorBoundary>
-					<Toasts />
+					<SecondTapCover />
 				</ThemeProvider>
 			</SafeAreaProvider>
 		</GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import { format } from 'node:util'
 import { cleanup, configure } from '@testing-library/react-native'
 import { DEFAULT_SERVER } from '@/configs/default-server'
+import { hideToast } from '@/services/toast'
 import { useConnectionStore } from '@/stores/connection'
 import { setServer } from '@/stores/session'
 import { camera, WORKING_CAMERA } from './stand-ins/camera'
@@ -22,6 +23,7 @@ beforeEach(() => {
 afterEach(() => {
 	cleanup()
 	setServer(DEFAULT_SERVER)
+	hideToast()
 	useConnectionStore.setState({ reachable: true })
 	Object.assign(camera, WORKING_CAMERA)
 	choices.length = 0

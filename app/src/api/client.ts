@@ -10,6 +10,7 @@ import { ApiError, NO_ANSWER, SessionGone } from './errors'
 
 const SLOW_MS = 4000
 const TIMEOUT_MS = 20_000
+const TOO_LARGE = 413
 
 /** `baseURL` asks another server than the chosen one, and sends it no token. */
 type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'baseURL' | 'responseType'>
@@ -35,8 +36,10 @@ function refusalOf(route: Route, status: number, body: unknown): ApiError {
 		sessionWasEnded()
 		return new SessionGone()
 	}
-	const answer = errorAnswer.safeParse(body)
-	return new ApiError(status, answer.data ?? { code: 'bad_answer', message: `HTTP ${status}` })
+	// A proxy in front of the server refuses in its own words, and only its status can be read.
+	const code = status === TOO_LARGE ? 'too_large' : 'bad_answer'
+	const answer = errorAnswer.safeParse(body).data ?? { code, message: `HTTP ${status}` }
+	return new ApiError(status, answer)
 }
 
 /** The error for a request that got no answer. It also asks whether the server is still there. */

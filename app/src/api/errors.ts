@@ -1,7 +1,8 @@
 import { isFieldProblem } from '@rhythm/core/contract/field-problems'
 import type { ErrorAnswer } from '@rhythm/core/contract/fields'
 import { i18n } from '@/locales'
-import { showToast } from '@/services/toast'
+import { showToast, withdrawToast, type Toast } from '@/services/toast'
+import { useScreens } from '@/stores/screens'
 
 export const NO_ANSWER = 0
 
@@ -33,6 +34,11 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
 	return error instanceof ApiError && error.status === status
 }
 
+/** Whether the thing asked for has been removed or hidden, or may no longer be seen. */
+export function isGone(error: unknown): boolean {
+	return hasStatus(error, 404) || hasStatus(error, 403)
+}
+
 /** Whether the same request might work a moment later. */
 export function isTransient(error: unknown): boolean {
 	return error instanceof ApiError && (error.status === NO_ANSWER || error.status >= 500)
@@ -49,9 +55,30 @@ export function describeError(error: unknown): string {
 	return i18n.t(`errors.${error.code}`, { defaultValue: error.message })
 }
 
-/** Offers Retry only where it could help. */
-export function showError(error: unknown, retry?: () => void): void {
-	if (error instanceof SessionGone || error instanceof Cancelled) return
-	const action = retry && isTransient(error) && { label: i18n.t('common.retry'), onPress: retry }
-	showToast('error', describeError(error), action || undefined)
+interface FailedAction {
+	/** The action in a few words, such as the label of its button. */
+	label: string
+	retry?: () => void
+}
+
+let retryToast: Toast | undefined
+
+/** Takes back the Retry that is on offer, if there is one. */
+export function withdrawRetry(): void {
+	withdrawToast(retryToast)
+}
+
+// On another screen, the player would take a Retry to be about that screen.
+useScreens.subscribe((now, before) => {
+	if (now.front !== before.front) withdrawRetry()
+})
+
+/** Shows the error as a toast. It offers Retry only where that could help. */
+export function showError(error: unknown, action?: FailedAction): Toast | undefined {
+	if (error instanceof SessionGone || error instanceof Cancelled) return undefined
+	const onPress = isTransient(error) ? action?.retry : undefined
+	const button = onPress && { label: i18n.t('common.retry'), onPress }
+	const toast = showToast('error', describeError(error), button, action?.label)
+	if (button) retryToast = toast
+	return toast
 }

@@ -1,20 +1,24 @@
 import type { Answer, Route, RouteInput } from '@rhythm/core/contract/route'
 import {
 	useInfiniteQuery,
-	useMutation,
 	useQuery,
 	type QueryKey,
 	type UseInfiniteQueryResult,
-	type UseMutationOptions,
-	type UseMutationResult,
 	type UseQueryOptions,
 	type UseQueryResult,
 } from '@tanstack/react-query'
+import { useEffect, useEffectEvent, useRef } from 'react'
+import { useIsInView } from '@/stores/screens'
 import { call, type InputArgument } from './client'
 import { queryClient } from './query-client'
 
 /** For searches and other answers that are of no use later. */
 export const SHORT_LIVED = { gcTime: 60_000, meta: { unsaved: true } }
+
+/** For an answer that socket frames keep current, and that many components ask for. */
+export const KEPT_LIVE = { staleTime: 15_000 }
+
+const POLL_MS = 30_000
 
 type QueryOptions<R extends Route, Data> = Omit<
 	UseQueryOptions<Answer<R>, Error, Data>,
@@ -32,17 +36,6 @@ type PagedOptions = Pick<UseQueryOptions, 'gcTime' | 'meta'> & {
 interface Page<Row> {
 	rows: Row[]
 	next: string | null
-}
-
-type Variables<R extends Route> = keyof RouteInput<R> extends never ? void : RouteInput<R>
-export type RouteMutation<R extends Route> = UseMutationResult<Answer<R>, Error, Variables<R>>
-
-interface MutationOptions<R extends Route> extends Omit<
-	UseMutationOptions<Answer<R>, Error, Variables<R>>,
-	'mutationFn' | 'onSettled'
-> {
-	/** The reads that this write changes. They are fetched again even if its answer is lost. */
-	refreshes?: Route[]
 }
 
 function callWith<R extends Route>(
@@ -86,13 +79,39 @@ export function setAnswer<R extends Route>(
 	queryClient.setQueryData<Answer<R>>(keyOf(route, input), update)
 }
 
+/** Query options for data that changes while it is watched, with no socket frame to announce it. */
+export function usePolling(): { refetchInterval: number | false } {
+	return { refetchInterval: useIsInView() && POLL_MS }
+}
+
+/**
+ * Fetches a query again when its screen comes back into view, since a covered screen stays mounted.
+ * `useRouteQuery` and `usePagedQuery` call it already.
+ */
+export function useRefreshOnReturn(queryKey: QueryKey): void {
+	const inView = useIsInView()
+	const wasInView = useRef(inView)
+	const refetch = useEffectEvent(() =>
+		queryClient.refetchQueries(
+			{ queryKey, exact: true, type: 'active', stale: true },
+			{ cancelRefetch: false },
+		),
+	)
+	useEffect(() => {
+		if (inView && !wasInView.current) void refetch()
+		wasInView.current = inView
+	}, [inView])
+}
+
 export function useRouteQuery<R extends Route, Data = Answer<R>>(
 	route: R,
 	...rest: [...InputArgument<R>, options?: QueryOptions<R, Data>]
 ): UseQueryResult<Data> {
 	const [input, options] = rest as unknown as [RouteInput<R>?, QueryOptions<R, Data>?]
+	const queryKey = keyOf(route, input)
+	useRefreshOnReturn(queryKey)
 	return useQuery({
-		queryKey: keyOf(route, input),
+		queryKey,
 		queryFn: ({ signal }) => callWith(route, input, signal),
 		...options,
 	})
@@ -109,8 +128,10 @@ export function usePagedQuery<R extends PagedRoute>(
 	options?: PagedOptions,
 ): UseInfiniteQueryResult<RowOf<R>[]> {
 	const { query } = input as { query: object }
+	const queryKey = pagedKeyOf(route, input)
+	useRefreshOnReturn(queryKey)
 	return useInfiniteQuery({
-		queryKey: pagedKeyOf(route, input),
+		queryKey,
 		queryFn: ({ pageParam: cursor, signal }) =>
 			callWith(route, { ...input, query: { ...query, cursor } }, signal) as Promise<
 				Page<RowOf<R>>
@@ -118,18 +139,6 @@ export function usePagedQuery<R extends PagedRoute>(
 		initialPageParam: undefined as string | undefined,
 		getNextPageParam: (page) => page.next,
 		select: rowsOf,
-		...options,
-	})
-}
-
-/** A failure shows a toast, with Retry where it could help, unless `meta.quiet` is set. */
-export function useRouteMutation<R extends Route>(
-	route: R,
-	{ refreshes = [], ...options }: MutationOptions<R> = {},
-): RouteMutation<R> {
-	return useMutation({
-		mutationFn: (input) => callWith(route, input),
-		onSettled: () => void refresh(...refreshes),
 		...options,
 	})
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 import {
 	useForm,
 	useFormState,
@@ -9,13 +9,18 @@ import {
 	type UseFormReturn,
 } from 'react-hook-form'
 import type { z } from 'zod'
-import { ApiError, describeError, showError } from '@/api/errors'
+import { ApiError, describeError } from '@/api/errors'
+import { useIsWriting, type Write } from '@/api/write'
 
-interface ServerFormOptions<Typed extends FieldValues, Valid> {
+interface ServerFormOptions<Typed extends FieldValues, Valid, Input, Answer> {
 	schema: z.ZodType<Valid, Typed>
 	defaultValues: DefaultValues<Typed>
-	send: (values: Valid) => Promise<unknown>
-	onSent?: (values: Valid) => void
+	write: Write<Input, Answer>
+	/** Turns the form's values into the write's input. */
+	input: (values: Valid) => NoInfer<Input>
+	onSent?: (answer: Answer, values: Valid) => void
+	/** Returns true if it has dealt with the error, and then the form does not show it. */
+	onError?: (error: Error, values: Valid) => boolean | void
 }
 
 export interface ServerForm<Typed extends FieldValues, Valid> extends UseFormReturn<
@@ -30,36 +35,45 @@ export interface ServerForm<Typed extends FieldValues, Valid> extends UseFormRet
 }
 
 /** A refusal that names a field shows beside it. Any other shows as a toast, and the text stays. */
-export function useServerForm<Typed extends FieldValues, Valid extends FieldValues>({
+export function useServerForm<Typed extends FieldValues, Valid extends FieldValues, Input, Answer>({
 	schema,
 	defaultValues,
-	send,
+	write,
+	input,
 	onSent,
-}: ServerFormOptions<Typed, Valid>): ServerForm<Typed, Valid> {
+	onError,
+}: ServerFormOptions<Typed, Valid, Input, Answer>): ServerForm<Typed, Valid> {
 	const form = useForm<Typed, unknown, Valid>({ resolver: zodResolver(schema), defaultValues })
 	const { isDirty } = useFormState({ control: form.control })
-	const mutation = useMutation({ mutationFn: send, meta: { quiet: true } })
+	const sending = useIsWriting(write)
+	const [sent, setSent] = useState(false)
 
-	function showFailure(error: Error, retry: () => void): void {
+	function showBesideField(error: Error): boolean {
 		const field = error instanceof ApiError ? error.field : undefined
-		if (field === undefined || !(field in form.getValues())) return showError(error, retry)
+		if (field === undefined || !(field in form.getValues())) return false
 		form.setError(
 			field as Path<Typed>,
 			{ message: describeError(error) },
 			{ shouldFocus: true },
 		)
+		return true
 	}
 
 	const submit = (): void => {
-		if (mutation.isPending) return
-		void form.handleSubmit((values) =>
-			mutation.mutate(values, {
-				onSuccess: () => onSent?.(values),
-				onError: (error) => showFailure(error, submit),
-			}),
-		)()
+		if (sending) return
+		void form.handleSubmit((values) => {
+			setSent(false)
+			write(input(values), {
+				onDone(answer) {
+					setSent(true)
+					onSent?.(answer, values)
+				},
+				onError: (error) => onError?.(error, values) === true || showBesideField(error),
+				// The player may correct the text before they retry.
+				retry: submit,
+			})
+		})()
 	}
 
-	const sending = mutation.isPending
-	return { ...form, submit, sending, unsent: isDirty && !sending && !mutation.isSuccess }
+	return { ...form, submit, sending, unsent: isDirty && !sending && !sent }
 }

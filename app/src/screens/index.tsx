@@ -7,12 +7,13 @@ import { RootLayout } from '@/components/Shell/root-layout'
 import { navigationTheme } from '@/configs/styling/navigation-theme'
 import { useIsSignedIn, useIsSignedOut } from '@/stores/session'
 import { useThemeName } from '@/stores/theme'
-import { HEADER } from './options'
+import { HEADER, screenLayout } from './options'
 import { scanScreens } from './Scan'
 import { Tabs, type TabScreenParams } from './Tabs'
 import { welcomeScreens } from './Welcome'
 
 const RootStack = createNativeStackNavigator({
+	screenLayout,
 	screenOptions: HEADER,
 	layout: ({ children }) => <RootLayout>{children}</RootLayout>,
 	groups: {

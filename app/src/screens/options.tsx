@@ -1,7 +1,9 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ParseKeys } from 'i18next'
+import type { ReactElement, ReactNode } from 'react'
 import { HeaderButtons } from '@/components/Shell/header-buttons'
+import { ScreenFrame } from '@/components/Shell/screen-frame'
 import { TabIcon, type TabIconName } from '@/components/Shell/tab-icon'
 import { FONT_SIZE, fontFace } from '@/configs/styling/fonts'
 import { i18n } from '@/locales'
@@ -12,10 +14,14 @@ export const HEADER: NativeStackNavigationOptions = {
 	headerShadowVisible: false,
 }
 
-/** The `screenOptions` of each tab's stack. */
-export const TAB_STACK: NativeStackNavigationOptions = {
-	...HEADER,
-	headerRight: () => <HeaderButtons />,
+export function screenLayout({ children }: { children: ReactNode }): ReactElement {
+	return <ScreenFrame>{children}</ScreenFrame>
+}
+
+/** What the stacks of all tabs have in common. */
+export const TAB_STACK = {
+	screenLayout,
+	screenOptions: { ...HEADER, headerRight: (): ReactElement => <HeaderButtons /> },
 }
 
 /** A screen's `options`. A function, so that the title is read in the language of the moment. */

@@ -1,7 +1,8 @@
 import { useEffect } from 'react'
 import { sessionWasEnded } from '@/api/client'
-import { useIsDeletingAccount } from '@/api/mutations/account'
+import { deleteAccount } from '@/api/mutations/account'
 import { refreshMatching } from '@/api/route-hooks'
+import { useIsWriting } from '@/api/write'
 import { useIsForeground } from '@/services/foreground'
 import { recheckReachability } from '@/services/reachability'
 import { keepSocketOpen, useFrame } from '@/services/socket'
@@ -23,7 +24,7 @@ export function useSocket(): void {
 	const foreground = useIsForeground()
 	const reachable = useIsReachable()
 	// A deletion ends the socket before it is answered, which would read as being signed out.
-	const deleting = useIsDeletingAccount()
+	const deleting = useIsWriting(deleteAccount)
 
 	useEffect(() => {
 		if (foreground) recheckReachability()

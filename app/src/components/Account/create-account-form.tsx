@@ -30,13 +30,13 @@ export function CreateAccountForm({ proven }: CreateAccountFormProps): ReactElem
 	const form = useServerForm({
 		schema: SCHEMAS[proof],
 		defaultValues: { ...BLANK, ...proven },
-		send: (values) =>
-			createAccount({
-				...values,
-				password: undefined,
-				code: undefined,
-				[proof]: values[proof],
-			}),
+		write: createAccount,
+		input: (values) => ({
+			...values,
+			password: undefined,
+			code: undefined,
+			[proof]: values[proof],
+		}),
 	})
 	useLeaveGuard(form.unsent)
 

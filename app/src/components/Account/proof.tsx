@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import type { Path } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { sendOneTimeCode } from '@/api/mutations/account'
 import { useServerInfo } from '@/api/queries/account'
+import { useIsWriting } from '@/api/write'
 import { Button, FormField } from '@/components/common'
 import type { ServerForm } from '@/hooks/use-server-form'
-import { showToast } from '@/services/toast'
 import { CODE_FIELD } from './field-kinds'
 
 /** How a player shows that an account is theirs. */
@@ -43,17 +42,17 @@ export function CodeFields<Typed extends { email: string; code: string }, Valid>
 	const { t } = useTranslation()
 	const emailField = 'email' as Path<Typed>
 	const codeField = 'code' as Path<Typed>
-	const mailing = useMutation({
-		mutationFn: sendOneTimeCode,
-		onSuccess: (_, email) => {
-			showToast('success', t('auth.codeSent', { email }))
-			form.setFocus(codeField)
-		},
-	})
+	const mailing = useIsWriting(sendOneTimeCode)
+	const [mailed, setMailed] = useState(false)
+
+	function onDone(): void {
+		setMailed(true)
+		form.setFocus(codeField)
+	}
 
 	async function mail(): Promise<void> {
 		const valid = await form.trigger(emailField, { shouldFocus: true })
-		if (valid) mailing.mutate(form.getValues().email.trim())
+		if (valid) sendOneTimeCode(form.getValues().email.trim(), { onDone })
 	}
 
 	return (
@@ -61,8 +60,8 @@ export function CodeFields<Typed extends { email: string; code: string }, Valid>
 			<Button
 				testID='send-code'
 				icon='email-outline'
-				label={t(mailing.isSuccess ? 'auth.sendAgain' : 'auth.sendCode')}
-				busy={mailing.isPending}
+				label={t(mailed ? 'auth.sendAgain' : 'auth.sendCode')}
+				busy={mailing}
 				onPress={() => void mail()}
 			/>
 			<FormField

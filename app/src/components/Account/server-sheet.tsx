@@ -17,7 +17,8 @@ function ServerForm({ onDone }: { onDone: () => void }): ReactElement {
 	const form = useServerForm({
 		schema: z.object({ address }),
 		defaultValues: { address: useServer() },
-		send: (values) => changeServer(values.address),
+		write: changeServer,
+		input: (values) => values.address,
 		onSent: onDone,
 	})
 	return (

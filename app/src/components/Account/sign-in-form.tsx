@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { hasStatus } from '@/api/errors'
-import { signInWithCode, signInWithPassword } from '@/api/mutations/account'
+import { signIn } from '@/api/mutations/account'
 import { Button } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { CredentialFields } from './credential-fields'
@@ -22,20 +22,18 @@ export function SignInForm(): ReactElement {
 	const navigation = useNavigation()
 	const [proof, setProof] = useState<Proof>('password')
 
-	function signInOrRegister(proven: { email: string; code: string }): Promise<void> {
-		return signInWithCode(proven).catch((error: unknown) => {
-			if (!hasStatus(error, 404)) throw error
-			navigation.navigate('CreateAccount', proven)
-		})
-	}
-
 	const form = useServerForm({
 		schema: SCHEMAS[proof],
 		defaultValues: { email: '', password: '', code: '' },
-		send: ({ password, code, ...address }) =>
-			proof === 'code'
-				? signInOrRegister({ ...address, code })
-				: signInWithPassword({ ...address, password }),
+		write: signIn,
+		input: ({ email, password, code }) =>
+			proof === 'code' ? { email, code } : { email, password },
+		onError(error, { email, code }) {
+			// The code was right, and the address has no account yet.
+			if (proof !== 'code' || !hasStatus(error, 404)) return false
+			navigation.navigate('CreateAccount', { email, code })
+			return true
+		},
 	})
 
 	return (

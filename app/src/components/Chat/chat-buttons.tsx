@@ -3,9 +3,9 @@ import type { Conversation } from '@rhythm/core/contract/chat'
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useMessagePlayer } from '@/api/mutations/chat'
 import { useUnreadCount } from '@/api/queries/chat'
 import { IconButton } from '@/components/common'
+import { useMessagePlayer } from './use-message-player'
 
 export function ConversationsButton(): ReactElement {
 	const { t } = useTranslation()

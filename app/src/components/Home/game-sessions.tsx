@@ -1,13 +1,15 @@
 import type { GameSession } from '@rhythm/core/contract/game-sign-in'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useEndGameSession } from '@/api/mutations/games'
+import { signOutOfGame } from '@/api/mutations/games'
 import { useGameSessions } from '@/api/queries/games'
+import { useIsWriting } from '@/api/write'
 import { Button, Card, GAME_TYPE_ICONS, Icon, Text, XStack, YStack } from '@/components/common'
 
-export function GameCard({ game: { id, device } }: { game: GameSession }): ReactElement {
+export function GameCard({ game }: { game: GameSession }): ReactElement {
 	const { t } = useTranslation()
-	const signOut = useEndGameSession(device.name)
+	const { device } = game
+	const signingOut = useIsWriting(signOutOfGame, ({ id }) => id === game.id)
 	return (
 		<Card testID='game-session' borderColor='$success' padding='$md'>
 			<XStack gap='$md'>
@@ -30,8 +32,8 @@ export function GameCard({ game: { id, device } }: { game: GameSession }): React
 					tone='success'
 					label={t('home.signOut')}
 					aria-label={t('home.signOutOf', { device: device.name })}
-					busy={signOut.isPending}
-					onPress={() => signOut.mutate({ params: { id } })}
+					busy={signingOut}
+					onPress={() => signOutOfGame(game)}
 				/>
 			</XStack>
 		</Card>

@@ -1,15 +1,16 @@
 import type { OpenReport, Resolution } from '@rhythm/core/contract/reports'
 import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useResolveReport } from '@/api/mutations/reports'
+import { decideReport } from '@/api/mutations/reports'
+import { usePendingInputs } from '@/api/write'
 import { askToConfirm, Button, XStack, YStack } from '@/components/common'
 import { useMyId } from '@/stores/session'
 
 export function ReportActions({ report }: { report: OpenReport }): ReactElement {
 	const { t } = useTranslation()
 	const myId = useMyId()
-	const resolve = useResolveReport()
 	const { id, author, targetType } = report
+	const sending = usePendingInputs(decideReport).find((input) => input.id === id)?.action
 
 	/** With a question, the moderator is asked first. */
 	function buttonFor(
@@ -17,13 +18,13 @@ export function ReportActions({ report }: { report: OpenReport }): ReactElement 
 		question?: { title: string; message: string },
 	): ComponentProps<typeof Button> {
 		const label = t(`moderation.act.${action}`)
-		const onConfirm = (): void => resolve.mutate({ params: { id }, body: { action } })
+		const onConfirm = (): void => decideReport({ id, action })
 		return {
 			label,
 			compact: true,
 			writes: true,
 			testID: `report-${action}`,
-			busy: resolve.isPending && resolve.variables.body.action === action,
+			busy: sending === action,
 			onPress: question
 				? () =>
 						askToConfirm({

@@ -1,16 +1,17 @@
 import type { Suspension } from '@rhythm/core/contract/reports'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useEndSuspension } from '@/api/mutations/reports'
+import { liftSuspension } from '@/api/mutations/reports'
 import { useSuspensions } from '@/api/queries/reports'
+import { useIsWriting } from '@/api/write'
 import { askToConfirm, Avatar, Button, QueryList, Row } from '@/components/common'
 import { useByline } from './use-byline'
 
 function SuspendedRow({ suspension }: { suspension: Suspension }): ReactElement {
 	const { t } = useTranslation()
 	const byline = useByline('takenBy')
-	const lift = useEndSuspension()
 	const { player, hiddenName, moderator, takenAt } = suspension
+	const lifting = useIsWriting(liftSuspension, (id) => id === player.id)
 	const name = hiddenName ?? player.displayName
 
 	function askToLift(): void {
@@ -18,7 +19,7 @@ function SuspendedRow({ suspension }: { suspension: Suspension }): ReactElement 
 			title: t('moderation.liftTitle', { name }),
 			message: t('moderation.liftHint'),
 			confirmLabel: t('moderation.act.lift'),
-			onConfirm: () => lift.mutate({ params: { playerId: player.id } }),
+			onConfirm: () => liftSuspension(player.id),
 		})
 	}
 
@@ -36,7 +37,7 @@ function SuspendedRow({ suspension }: { suspension: Suspension }): ReactElement 
 					testID='lift-suspension'
 					label={t('moderation.act.lift')}
 					aria-label={t('moderation.liftLabel', { name })}
-					busy={lift.isPending}
+					busy={lifting}
 					onPress={askToLift}
 				/>
 			}

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import type { SharedPack } from '@rhythm/core/contract/pack-sharing'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWithdrawPack } from '@/api/mutations/packs'
+import { withdrawOwnPack } from '@/api/mutations/packs'
+import { useIsWriting } from '@/api/write'
 import { askToConfirm, Button, XStack } from '@/components/common'
-import { showToast } from '@/services/toast'
 
 export function AuthorActions({ pack }: { pack: SharedPack }): ReactElement | null {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const withdraw = useWithdrawPack()
+	const withdrawing = useIsWriting(withdrawOwnPack)
 	const { id, title, status } = pack
 	if (status === 'hidden') return null
 
@@ -19,11 +19,7 @@ export function AuthorActions({ pack }: { pack: SharedPack }): ReactElement | nu
 			message: t('songs.mine.withdrawHint'),
 			confirmLabel: t('songs.mine.withdraw'),
 			destructive: true,
-			onConfirm: () =>
-				withdraw.mutate(
-					{ params: { id } },
-					{ onSuccess: () => showToast('success', t('songs.mine.withdrawn')) },
-				),
+			onConfirm: () => withdrawOwnPack(id),
 		})
 	}
 
@@ -45,7 +41,7 @@ export function AuthorActions({ pack }: { pack: SharedPack }): ReactElement | nu
 					tone='danger'
 					icon='undo-variant'
 					label={t('songs.mine.withdraw')}
-					busy={withdraw.isPending}
+					busy={withdrawing}
 					onPress={askToWithdraw}
 				/>
 			)}

@@ -2,11 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { MAX_ARCHIVE_BYTES, type SharedPack } from '@rhythm/core/contract/pack-sharing'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { createPackSender, type PackDraft } from '@/api/mutations/packs'
+import { createPackSender, sendPack } from '@/api/mutations/packs'
 import { FormField, FormScreen, Icon, Text, useLeaveGuard } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { pickPicture, pickZip } from '@/services/files/pick'
-import { showToast } from '@/services/toast'
 import { CoverPreview } from './cover-preview'
 import { FileField } from './file-field'
 import { MEGABYTE, packSchema } from './pack-schema'
@@ -18,15 +17,9 @@ export function PackForm({ pack }: { pack?: SharedPack }): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const upload = useUpload()
-	const [sendPack] = useState(() => createPackSender(pack?.id))
+	const [sender] = useState(() => createPackSender(pack?.id))
 	const [sentId, setSentId] = useState<string>()
 	const isNew = pack === undefined
-
-	async function send(draft: PackDraft): Promise<void> {
-		const { id } = await upload.start((options) => sendPack(draft, options))
-		showToast('success', t('songs.share.sent'))
-		setSentId(id)
-	}
 
 	const form = useServerForm({
 		schema: packSchema(t, isNew),
@@ -36,7 +29,10 @@ export function PackForm({ pack }: { pack?: SharedPack }): ReactElement {
 			cover: null,
 			archive: null,
 		},
-		send,
+		write: sendPack,
+		input: (draft) => ({ sender, draft, options: upload.begin() }),
+		onSent: ({ id }) => setSentId(id),
+		onError: upload.noteFailure,
 	})
 	useLeaveGuard(sentId === undefined && (form.unsent || form.sending))
 

@@ -7,7 +7,9 @@ export interface Upload {
 	progress: number
 	/** The last try failed in a way that another might not. */
 	retryable: boolean
-	start: <Result>(send: (options: UploadOptions) => Promise<Result>) => Promise<Result>
+	/** Starts over, and gives the options to send with. */
+	begin: () => UploadOptions
+	noteFailure: (error: Error) => void
 	cancel: () => void
 }
 
@@ -22,18 +24,17 @@ export function useUpload(): Upload {
 		running.current?.abort()
 	}
 
-	function start<Result>(send: (options: UploadOptions) => Promise<Result>): Promise<Result> {
+	function begin(): UploadOptions {
 		cancel()
 		running.current = new AbortController()
 		setProgress(0)
 		setRetryable(false)
-		return send({ signal: running.current.signal, onProgress: setProgress }).catch(
-			(error: unknown) => {
-				setRetryable(isTransient(error))
-				throw error
-			},
-		)
+		return { signal: running.current.signal, onProgress: setProgress }
 	}
 
-	return { progress, retryable, start, cancel }
+	function noteFailure(error: Error): void {
+		setRetryable(isTransient(error))
+	}
+
+	return { progress, retryable, begin, noteFailure, cancel }
 }

@@ -2,28 +2,30 @@ import { useNavigation } from '@react-navigation/native'
 import { rejection, type SharedPack } from '@rhythm/core/contract/pack-sharing'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { sendRejection, usePublishPack } from '@/api/mutations/packs'
+import { sendApproval, sendRejection } from '@/api/mutations/packs'
+import { useIsWriting } from '@/api/write'
 import { Button, FormField, Sheet, XStack, YStack } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
-import { showToast } from '@/services/toast'
 import type { Meters } from './reviewed-song'
 
 export function VerdictBar({ pack, meters }: { pack: SharedPack; meters: Meters }): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const publish = usePublishPack()
+	const publishing = useIsWriting(sendApproval)
 	const [rejecting, setRejecting] = useState(false)
 
-	function finish(verdict: 'published' | 'rejected'): void {
-		showToast('success', t(`songs.review.${verdict}`))
+	const params = { id: pack.id }
+
+	function close(): void {
 		if (navigation.isFocused()) navigation.goBack()
 	}
 
-	// The verdict removes this bar, so it is awaited: a removed component hears of no success.
 	const form = useServerForm({
 		schema: rejection,
 		defaultValues: { reason: '' },
-		send: ({ reason }) => sendRejection(pack, reason).then(() => finish('rejected')),
+		write: sendRejection,
+		input: ({ reason }) => ({ params, body: { version: pack.version, reason } }),
+		onSent: close,
 	})
 
 	function approve(): void {
@@ -31,15 +33,10 @@ export function VerdictBar({ pack, meters }: { pack: SharedPack; meters: Meters 
 			chartId,
 			difficulty,
 		}))
-		publish
-			.mutateAsync({
-				params: { id: pack.id },
-				body: { version: pack.version, meters: corrections },
-			})
-			.then(
-				() => finish('published'),
-				() => undefined,
-			)
+		sendApproval(
+			{ params, body: { version: pack.version, meters: corrections } },
+			{ onDone: close },
+		)
 	}
 
 	return (
@@ -58,7 +55,7 @@ export function VerdictBar({ pack, meters }: { pack: SharedPack; meters: Meters 
 				testID='publish-pack'
 				variant='filled'
 				label={t('songs.review.publish')}
-				busy={publish.isPending}
+				busy={publishing}
 				onPress={approve}
 			/>
 			<Sheet

@@ -1,7 +1,8 @@
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useIsChanging, type RelationChange } from '@/api/mutations/friends'
+import { changeRelation, type RelationChange } from '@/api/mutations/friends'
+import { useIsWriting } from '@/api/write'
 import { Button, IconButton } from '@/components/common'
 import { CHANGE_ICONS, startChange } from './relation-changes'
 
@@ -19,7 +20,10 @@ export function ChangeButton({
 	...look
 }: ChangeButtonProps): ReactElement {
 	const { t } = useTranslation()
-	const busy = useIsChanging(change, player.id)
+	const busy = useIsWriting(
+		changeRelation,
+		(input) => input.change === change && input.player.id === player.id,
+	)
 	const action = t(`players.act.${change}`)
 	const spoken = t('players.actOn', { action, name: player.displayName })
 	const press = {

@@ -21,12 +21,12 @@ export function isDrastic(change: RelationChange): change is 'remove' | 'block' 
 }
 
 export function startChange(change: RelationChange, player: PlayerCard): void {
-	if (!isDrastic(change)) return changeRelation(change, player)
+	if (!isDrastic(change)) return changeRelation({ change, player })
 	askToConfirm({
 		title: i18n.t(`players.confirm.${change}.title`, { name: player.displayName }),
 		message: i18n.t(`players.confirm.${change}.message`),
 		confirmLabel: i18n.t(`players.act.${change}`),
 		destructive: true,
-		onConfirm: () => changeRelation(change, player),
+		onConfirm: () => changeRelation({ change, player }),
 	})
 }

@@ -1,7 +1,7 @@
 import type { Me } from '@rhythm/core/contract/accounts'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useUpdateMe } from '@/api/mutations/account'
+import { useSetting } from '@/api/mutations/account/settings'
 import { useIsPresenceLive } from '@/api/queries/friends/sync'
 import { useGameSessions } from '@/api/queries/games'
 import { Avatar, SwitchRow } from '@/components/common'
@@ -17,7 +17,7 @@ export function useSeenOnline(me: Me | undefined): boolean {
 
 export function AppearOfflineRow({ me }: { me: Me }): ReactElement {
 	const { t } = useTranslation()
-	const { mutate } = useUpdateMe()
+	const setting = useSetting(me, 'appearOffline', t('privacy.appearOffline'))
 	const online = useSeenOnline(me)
 	const inGame = Boolean(useGameSessions().data?.length)
 
@@ -33,10 +33,8 @@ export function AppearOfflineRow({ me }: { me: Me }): ReactElement {
 			writes
 			testID='appear-offline'
 			leading={<Avatar player={me} online={online} />}
-			title={t('privacy.appearOffline')}
 			subtitle={whatFriendsSee()}
-			value={me.appearOffline}
-			onChange={(appearOffline) => mutate({ body: { appearOffline } })}
+			{...setting}
 		/>
 	)
 }

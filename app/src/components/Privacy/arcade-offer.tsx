@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useUpdateMe } from '@/api/mutations/account'
+import { saveSetting } from '@/api/mutations/account/settings'
 import { useMe } from '@/api/queries/account'
 import { useGameSessions } from '@/api/queries/games'
 import { OfferCard } from '@/components/common'
@@ -15,11 +15,13 @@ export function ArcadeOffer(): ReactElement | null {
 	const unasked = useMe().data?.shareArcade === null
 	const atArcade = useGameSessions().data?.some((game) => game.device.locationType === 'arcade')
 	const { visited } = useArcadeVisit()
-	const { mutate } = useUpdateMe()
 
 	useEffect(() => {
 		if (atArcade) useArcadeVisit.setState({ visited: true })
 	}, [atArcade])
+
+	const answer = (shareArcade: boolean): void =>
+		saveSetting({ title: t('privacy.shareArcade'), change: { shareArcade } })
 
 	if (!unasked || !visited) return null
 	return (
@@ -30,8 +32,8 @@ export function ArcadeOffer(): ReactElement | null {
 			hint={t('privacy.arcadeOfferHint')}
 			acceptLabel={t('privacy.arcadeAccept')}
 			declineLabel={t('privacy.arcadeDecline')}
-			onAccept={() => mutate({ body: { shareArcade: true } })}
-			onDecline={() => mutate({ body: { shareArcade: false } })}
+			onAccept={() => answer(true)}
+			onDecline={() => answer(false)}
 		/>
 	)
 }

@@ -1,6 +1,7 @@
 import { VISIBILITIES, type Visibility } from '@rhythm/core/contract/fields'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { Setting } from '@/api/mutations/account/settings'
 import { Card, ChoiceRow, Icon, Text, YStack, type IconName } from '@/components/common'
 
 const ICONS: Record<Visibility, IconName> = {
@@ -9,13 +10,10 @@ const ICONS: Record<Visibility, IconName> = {
 	nobody: 'eye-off-outline',
 }
 
-interface AudiencePickerProps {
+interface AudiencePickerProps extends Setting<Visibility> {
 	/** Each choice gets `<testID>-<visibility>`. */
 	testID: string
-	title: string
 	hint: string
-	value: Visibility
-	onChoose: (value: Visibility) => void
 }
 
 export function AudiencePicker({
@@ -23,7 +21,8 @@ export function AudiencePicker({
 	title,
 	hint,
 	value,
-	onChoose,
+	saving,
+	onChange,
 }: AudiencePickerProps): ReactElement {
 	const { t } = useTranslation()
 	return (
@@ -45,7 +44,8 @@ export function AudiencePicker({
 							/>
 						}
 						selected={audience === value}
-						onPress={() => onChoose(audience)}
+						saving={saving && audience === value}
+						onPress={() => onChange(audience)}
 					/>
 				))}
 			</Card>

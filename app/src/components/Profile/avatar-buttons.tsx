@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { pickAvatar, useChangeAvatar } from '@/api/mutations/account/avatar'
+import { changeAvatar, pickAvatar } from '@/api/mutations/account/avatar'
+import { useIsWriting } from '@/api/write'
 import { Button, XStack } from '@/components/common'
 
 export function AvatarButtons({ hasPicture }: { hasPicture: boolean }): ReactElement {
 	const { t } = useTranslation()
-	const { mutate, isPending, variables } = useChangeAvatar()
+	const changing = useIsWriting(changeAvatar, (picture) => picture !== null)
+	const removing = useIsWriting(changeAvatar, (picture) => picture === null)
 
 	async function choose(): Promise<void> {
 		const picture = await pickAvatar()
-		if (picture) mutate(picture)
+		if (picture) changeAvatar(picture)
 	}
 
 	return (
@@ -20,7 +22,7 @@ export function AvatarButtons({ hasPicture }: { hasPicture: boolean }): ReactEle
 				testID='change-avatar'
 				icon='image-edit-outline'
 				label={t(hasPicture ? 'players.avatar.change' : 'players.avatar.add')}
-				busy={isPending && variables !== null}
+				busy={changing}
 				onPress={() => void choose()}
 			/>
 			{hasPicture && (
@@ -30,8 +32,8 @@ export function AvatarButtons({ hasPicture }: { hasPicture: boolean }): ReactEle
 					testID='remove-avatar'
 					tone='danger'
 					label={t('players.avatar.remove')}
-					busy={isPending && variables === null}
-					onPress={() => mutate(null)}
+					busy={removing}
+					onPress={() => changeAvatar(null)}
 				/>
 			)}
 		</XStack>

@@ -15,7 +15,6 @@ import { sendReport } from '@/api/mutations/reports'
 import { Button, ChoiceRow, FormField, Sheet, YStack, type SheetAction } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { i18n } from '@/locales'
-import { showToast } from '@/services/toast'
 import { onSessionEnd } from '@/stores/session'
 
 const LIKELIEST_REASON: Record<TargetType, Reason> = {
@@ -57,11 +56,11 @@ function ReportSheet({ target, open }: { target: ReportTarget; open: boolean }):
 	const form = useServerForm({
 		schema: complaint,
 		defaultValues: { reason: LIKELIEST_REASON[target.targetType], note: '' },
-		send: (values) => sendReport({ ...target, ...values }),
+		write: sendReport,
+		input: (values) => ({ ...target, ...values }),
 		onSent: () => {
 			close()
 			form.reset()
-			showToast('success', t('reports.sent'))
 		},
 	})
 	const { control } = form

@@ -1,8 +1,9 @@
 import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { describeError, isTransient, showError } from '@/api/errors'
-import { useLookUpCode } from '@/api/mutations/sign-in-codes'
+import { describeError, isTransient } from '@/api/errors'
+import { lookUpCode } from '@/api/mutations/sign-in-codes'
+import { useIsWriting } from '@/api/write'
 import { Button, EmptyState } from '@/components/common'
 import type { CameraProblem } from '@/services/qr-camera/props'
 import { hideToast } from '@/services/toast'
@@ -21,17 +22,21 @@ interface CodeEntryProps {
 export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement {
 	const { t } = useTranslation()
 	const reachable = useIsReachable()
-	const lookUp = useLookUpCode()
+	const busy = useIsWriting(lookUpCode)
+	const [refusal, setRefusal] = useState<{ code: string; text: string }>()
 	const [typing, setTyping] = useState(linkedCode !== undefined)
 	const [typed, setTyped] = useState(linkedCode ?? '')
 	const [cameraProblem, setCameraProblem] = useState<CameraProblem | null>(null)
 
 	const find = (code: string): void => {
 		hideToast()
-		lookUp.mutate(code, {
-			onSuccess: (pending) => onFound(pending),
-			onError: (error) => {
-				if (!typing || isTransient(error)) showError(error, () => find(code))
+		setRefusal(undefined)
+		lookUpCode(code, {
+			onDone: onFound,
+			onError(error) {
+				if (!typing || isTransient(error)) return false
+				setRefusal({ code, text: describeError(error) })
+				return true
 			},
 		})
 	}
@@ -62,7 +67,7 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 		return (
 			<>
 				<Viewfinder
-					busy={lookUp.isPending}
+					busy={busy}
 					onCode={find}
 					onProblem={(problem) => switchTo('keyboard', problem)}
 				/>
@@ -76,15 +81,14 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 		)
 	}
 
-	const refused = lookUp.isError && lookUp.variables === typed && !isTransient(lookUp.error)
 	return (
 		<>
 			<CodeForm
 				code={typed}
 				onChange={setTyped}
 				onSubmit={() => find(typed)}
-				busy={lookUp.isPending}
-				refusal={refused ? describeError(lookUp.error) : undefined}
+				busy={busy}
+				refusal={refusal?.code === typed ? refusal.text : undefined}
 			/>
 			{cameraProblem && <CameraNotice problem={cameraProblem} />}
 			<Button

@@ -32,7 +32,7 @@ export function Viewfinder({ busy, onCode, onProblem }: ViewfinderProps): ReactE
 		if (!isNew) return
 
 		const code = codeInUri(payload)
-		if (!code) return showToast('error', t('scan.notAGameCode'))
+		if (!code) return void showToast('error', t('scan.notAGameCode'))
 		playHaptic('selection')
 		onCode(code)
 	}

@@ -20,8 +20,9 @@ export function MoveForm({ me }: { me: Me }): ReactElement {
 	const form = useServerForm({
 		schema,
 		defaultValues: { country: me.country, region: me.region },
-		send: saveAccount,
-		onSent: (place) => {
+		write: saveAccount,
+		input: (place) => place,
+		onSent: (_, place) => {
 			const name = format.place(place.country, place.region)
 			showToast('success', t('rankings.move.done', { place: name }))
 			navigation.goBack()

@@ -18,7 +18,8 @@ export function NameForm({ me }: { me: Me }): ReactElement {
 	const form = useServerForm({
 		schema,
 		defaultValues: { displayName: me.displayName },
-		send: saveAccount,
+		write: saveAccount,
+		input: (values) => values,
 		onSent: () => {
 			showToast('success', t('settings.nameSaved'))
 			navigation.goBack()

@@ -9,7 +9,6 @@ import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/Account/field-k
 import { CodeFields, ProofSwitch, type Proof } from '@/components/Account/proof'
 import { Button, FormField, Text } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
-import { showToast } from '@/services/toast'
 
 const fields = z.object({ email: z.string(), password, oldPassword: z.string(), code: z.string() })
 const SCHEMAS = {
@@ -28,18 +27,15 @@ export function PasswordForm({ me }: { me: Me }): ReactElement {
 	const form = useServerForm({
 		schema: SCHEMAS[proof],
 		defaultValues: { email: me.email, password: '', oldPassword: '', code: '' },
-		send: (values) =>
-			savePassword({
-				password: values.password,
-				oldPassword: proof === 'password' ? values.oldPassword : undefined,
-				code: proof === 'code' ? values.code : undefined,
-			}).catch((error: unknown) => {
-				if (proof === 'recentCode' && hasStatus(error, 403)) setProof('code')
-				throw error
-			}),
-		onSent: () => {
-			showToast('success', t('settings.passwordSaved'))
-			navigation.goBack()
+		write: savePassword,
+		input: (values) => ({
+			password: values.password,
+			oldPassword: proof === 'password' ? values.oldPassword : undefined,
+			code: proof === 'code' ? values.code : undefined,
+		}),
+		onSent: () => navigation.goBack(),
+		onError(error) {
+			if (proof === 'recentCode' && hasStatus(error, 403)) setProof('code')
 		},
 	})
 

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, useWindowDimensions } from 'react-native'
 import { Button, IconButton, XStack } from '@/components/common'
+import { useIsReachable } from '@/stores/connection'
 
 /** In points of text at its normal size. */
 const ROOM_FOR_WORD = 320
@@ -20,9 +21,10 @@ export function HeaderButtons({
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const { width, fontScale } = useWindowDimensions()
+	const reachable = useIsReachable()
 	const label = t('common.scanLabel')
 	const scan = {
-		writes: true,
+		disabled: !reachable,
 		testID: 'open-scan',
 		icon: 'qrcode-scan',
 		onPress: () => navigation.navigate('Scan'),

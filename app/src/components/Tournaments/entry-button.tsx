@@ -1,16 +1,16 @@
 import { MAX_ENTRANTS, type Tournament } from '@rhythm/core/contract/tournaments'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useEnterTournament, useWithdrawFromTournament } from '@/api/mutations/tournaments'
+import { leaveTournament, registerForTournament } from '@/api/mutations/tournaments'
+import { useIsWriting } from '@/api/write'
 import { Button, Text } from '@/components/common'
 import { useMyId } from '@/stores/session'
 
 export function EntryButton({ tournament }: { tournament: Tournament }): ReactElement {
 	const { t } = useTranslation()
 	const myId = useMyId()
-	const enter = useEnterTournament()
-	const withdraw = useWithdrawFromTournament()
-	const input = { params: { id: tournament.id } }
+	const registering = useIsWriting(registerForTournament, (id) => id === tournament.id)
+	const leaving = useIsWriting(leaveTournament, (id) => id === tournament.id)
 
 	if (tournament.entries.some(({ player }) => player.id === myId)) {
 		return (
@@ -20,8 +20,8 @@ export function EntryButton({ tournament }: { tournament: Tournament }): ReactEl
 				icon='account-minus-outline'
 				tone='danger'
 				label={t('compete.tournaments.withdraw')}
-				busy={withdraw.isPending}
-				onPress={() => withdraw.mutate(input)}
+				busy={leaving}
+				onPress={() => leaveTournament(tournament.id)}
 			/>
 		)
 	}
@@ -34,8 +34,8 @@ export function EntryButton({ tournament }: { tournament: Tournament }): ReactEl
 			variant='filled'
 			icon='account-plus-outline'
 			label={t('compete.tournaments.register')}
-			busy={enter.isPending}
-			onPress={() => enter.mutate(input)}
+			busy={registering}
+			onPress={() => registerForTournament(tournament.id)}
 		/>
 	)
 }

@@ -6,6 +6,7 @@ import { create } from 'zustand'
 import { SPACE } from '@/configs/styling/tokens'
 import { onSessionEnd } from '@/stores/session'
 import { Button } from './button'
+import { coverLastTap, SecondTapCover } from './second-tap'
 import { Card, YStack } from './stacks'
 import { Text } from './text'
 
@@ -29,6 +30,7 @@ onSessionEnd(close)
 
 /** Asks before something that is hard to undo. */
 export function askToConfirm(question: Question): void {
+	coverLastTap()
 	useQuestion.setState({ question })
 }
 
@@ -39,6 +41,7 @@ export function ConfirmDialogHost(): ReactElement | null {
 	if (!question) return null
 
 	const answerWith = (act?: () => void) => (): void => {
+		coverLastTap()
 		close()
 		act?.()
 	}
@@ -91,6 +94,7 @@ export function ConfirmDialogHost(): ReactElement | null {
 					</Card>
 				</YStack>
 			</ScrollView>
+			<SecondTapCover />
 		</Modal>
 	)
 }

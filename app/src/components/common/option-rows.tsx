@@ -1,20 +1,40 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDebounced } from '@/hooks/use-debounced'
 import { playHaptic } from '@/services/haptics'
 import { Icon, type IconName } from './icon'
 import { Row, type RowProps } from './row'
 import { Card, XStack, YStack } from './stacks'
+import { Text } from './text'
 
-type OptionProps = Omit<RowProps, 'onPress'>
+/** A save that is quicker than this needs no word. */
+const PATIENCE_MS = 1000
+
+interface OptionProps extends RowProps {
+	/** The choice that it shows is on its way to the server. */
+	saving?: boolean
+}
+
+/** Says in its second line when a save hangs, so that the choice is not taken as made. */
+function OptionRow({ saving = false, subtitle, ...row }: OptionProps): ReactElement {
+	const { t } = useTranslation()
+	const hanging = useDebounced(saving, PATIENCE_MS) && saving
+	const warning = (
+		<Text testID='not-saved-yet' role='alert' variant='quiet' color='$warning'>
+			{t('common.notSavedYet')}
+		</Text>
+	)
+	return <Row wrap aria-busy={saving} subtitle={hanging ? warning : subtitle} {...row} />
+}
 
 /** One of several, of which one is chosen. */
 export function ChoiceRow({
 	selected,
 	trailing,
 	...row
-}: RowProps & { selected: boolean }): ReactElement {
+}: OptionProps & { selected: boolean }): ReactElement {
 	return (
-		<Row
-			wrap
+		<OptionRow
 			role='radio'
 			aria-checked={selected}
 			tone={selected ? 'primary' : 'color'}
@@ -32,7 +52,7 @@ export function ChoiceRow({
 	)
 }
 
-interface SwitchRowProps extends OptionProps {
+interface SwitchRowProps extends Omit<OptionProps, 'onPress'> {
 	value: boolean
 	onChange: (value: boolean) => void
 }
@@ -45,8 +65,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
 	}
 
 	return (
-		<Row
-			wrap
+		<OptionRow
 			role='switch'
 			aria-checked={value}
 			onPress={toggle}

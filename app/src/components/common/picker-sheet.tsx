@@ -3,6 +3,7 @@ import { foldForSearch } from '@rhythm/core/rules/text'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from './empty-state'
+import { KEYBOARD_HABITS } from './keyboard-habits'
 import { ChoiceRow } from './option-rows'
 import { SearchField } from './search-field'
 import { Sheet, type SheetProps } from './sheet'
@@ -55,7 +56,7 @@ function Options({ testID, options, value, onChoose }: OptionsProps): ReactEleme
 			<BottomSheetFlatList
 				data={matchOptions(options, search)}
 				keyExtractor={(option: PickerOption) => option.value}
-				keyboardShouldPersistTaps='handled'
+				{...KEYBOARD_HABITS}
 				initialNumToRender={14}
 				renderItem={({ item }: { item: PickerOption }) => (
 					<ChoiceRow

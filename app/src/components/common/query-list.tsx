@@ -6,6 +6,7 @@ import { SIZE } from '@/configs/styling/tokens'
 import { useShownDataTime } from '@/hooks/use-shown-data-time'
 import { Button } from './button'
 import { EmptyState, type EmptyStateProps } from './empty-state'
+import { KEYBOARD_HABITS } from './keyboard-habits'
 import { QueryState, type QueryStatus } from './query-state'
 import { Spinner } from './spinner'
 import { YStack } from './stacks'
@@ -85,7 +86,7 @@ export function QueryList<Item>({
 				extraData={renderRow}
 				estimatedItemSize={SIZE.row}
 				recycleItems={false}
-				keyboardShouldPersistTaps='handled'
+				{...KEYBOARD_HABITS}
 				refreshing={pulled && !query.isPaused}
 				onRefresh={pull}
 				onEndReached={loadMore}

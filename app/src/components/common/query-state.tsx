@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { describeError } from '@/api/errors'
+import { describeError, isGone } from '@/api/errors'
 import { EmptyState } from './empty-state'
 import { XStack, YStack } from './stacks'
 
@@ -55,7 +55,7 @@ interface QueryStateProps {
 	picture?: 'round' | 'square'
 }
 
-/** Stands in for a query that has no data: offline, failed with Retry, or loading. */
+/** Stands in for a query that has no data: offline, loading, gone, or failed with Retry. */
 export function QueryState({ query, picture }: QueryStateProps): ReactElement {
 	const { t } = useTranslation()
 	if (query.isPaused) {
@@ -70,6 +70,17 @@ export function QueryState({ query, picture }: QueryStateProps): ReactElement {
 		)
 	}
 	if (!query.error || query.isFetching) return <SkeletonRows picture={picture} />
+	if (isGone(query.error)) {
+		return (
+			<EmptyState
+				testID='gone-state'
+				icon='eye-off-outline'
+				tone='muted'
+				title={t('common.gone')}
+				hint={describeError(query.error)}
+			/>
+		)
+	}
 	return (
 		<EmptyState
 			testID='error-state'

@@ -4,6 +4,9 @@ import { Icon } from './icon'
 import { IconButton } from './icon-button'
 import { Input, type InputProps } from './input'
 
+/** Every search route takes this many characters. Give `maxLength` for one that takes more. */
+const MAX_LENGTH = 40
+
 interface SearchFieldProps extends InputProps {
 	value: string
 	onChangeText: (text: string) => void
@@ -14,6 +17,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
 	return (
 		<Input
 			placeholder={props.label}
+			maxLength={MAX_LENGTH}
 			autoCapitalize='none'
 			autoCorrect={false}
 			returnKeyType='search'

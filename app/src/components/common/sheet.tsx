@@ -14,8 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADIUS, SPACE } from '@/configs/styling/tokens'
 import { usePalette } from '@/stores/theme'
 import { IconButton } from './icon-button'
+import { KEYBOARD_HABITS } from './keyboard-habits'
 import { XStack, YStack } from './stacks'
 import { Text } from './text'
+import { ToastDock } from './toast-dock'
 
 const TALL = ['88%']
 /** The library's parts call themselves sliders, in English. A screen reader has the close button. */
@@ -114,6 +116,7 @@ export function Sheet({
 				/>
 			</XStack>
 			{children}
+			{open && <ToastDock />}
 		</YStack>
 	)
 
@@ -136,9 +139,7 @@ export function Sheet({
 			{tall ? (
 				content
 			) : (
-				<BottomSheetScrollView keyboardShouldPersistTaps='handled'>
-					{content}
-				</BottomSheetScrollView>
+				<BottomSheetScrollView {...KEYBOARD_HABITS}>{content}</BottomSheetScrollView>
 			)}
 		</BottomSheetModal>
 	)

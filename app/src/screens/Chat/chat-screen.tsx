@@ -12,7 +12,7 @@ import { PeopleButton } from '@/components/Chat/chat-buttons'
 import { chatTitle } from '@/components/Chat/chat-title'
 import { Composer } from '@/components/Chat/composer'
 import { MessageList } from '@/components/Chat/message-list'
-import { EmptyState, KeyboardSafe } from '@/components/common'
+import { EmptyState } from '@/components/common'
 import { HeaderButtons } from '@/components/Shell/header-buttons'
 
 export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactElement {
@@ -57,7 +57,7 @@ export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string
 	if (gone)
 		return <EmptyState testID='chat-gone' icon='message-off-outline' title={t('chat.gone')} />
 	return (
-		<KeyboardSafe>
+		<>
 			<MessageList
 				ref={list}
 				conversationId={conversationId}
@@ -65,6 +65,6 @@ export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string
 				query={messages}
 			/>
 			<Composer conversationId={conversationId} onSend={send} />
-		</KeyboardSafe>
+		</>
 	)
 }

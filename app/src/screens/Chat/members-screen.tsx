@@ -1,8 +1,9 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useLeaveGroup } from '@/api/mutations/chat'
+import { leaveConversation } from '@/api/mutations/chat'
 import { useConversation } from '@/api/queries/chat'
+import { useIsWriting } from '@/api/write'
 import { askToConfirm, Avatar, Button, QueryList, Row, YStack } from '@/components/common'
 import { usePlayerActions } from '@/components/Players/use-player-actions'
 
@@ -14,8 +15,7 @@ export function MembersScreen({ route }: MembersProps): ReactElement {
 	const navigation = useNavigation()
 	const showPlayerActions = usePlayerActions()
 	const query = useConversation(id)
-	// This screen, and the chat beneath it.
-	const leave = useLeaveGroup(() => navigation.dispatch(StackActions.pop(2)))
+	const leaving = useIsWriting(leaveConversation)
 
 	function askToLeave(): void {
 		askToConfirm({
@@ -23,7 +23,9 @@ export function MembersScreen({ route }: MembersProps): ReactElement {
 			message: t('chat.members.leaveWarning'),
 			confirmLabel: t('chat.members.leave'),
 			destructive: true,
-			onConfirm: () => leave.mutate({ params: { id } }),
+			// It closes this screen, and the chat beneath it.
+			onConfirm: () =>
+				leaveConversation(id, { onDone: () => navigation.dispatch(StackActions.pop(2)) }),
 		})
 	}
 
@@ -56,7 +58,7 @@ export function MembersScreen({ route }: MembersProps): ReactElement {
 					icon='exit-to-app'
 					tone='danger'
 					label={t('chat.members.leave')}
-					busy={leave.isPending}
+					busy={leaving}
 					onPress={askToLeave}
 				/>
 			</YStack>

@@ -3,13 +3,13 @@ import { MAX_GROUP_MEMBERS } from '@rhythm/core/contract/chat'
 import { foldNameForSearch } from '@rhythm/core/rules/text'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useStartConversation } from '@/api/mutations/chat'
+import { openConversation } from '@/api/mutations/chat'
 import { useFriendsQuery } from '@/api/queries/friends'
+import { useIsWriting } from '@/api/write'
 import {
 	Avatar,
 	Button,
 	Icon,
-	KeyboardSafe,
 	QueryList,
 	Row,
 	SearchField,
@@ -22,9 +22,7 @@ export function NewConversationScreen(): ReactElement {
 	const navigation = useNavigation()
 	const [search, setSearch] = useState('')
 	const [ticked, setTicked] = useState<string[]>([])
-	const start = useStartConversation((conversationId) =>
-		navigation.dispatch(StackActions.replace('Chat', { conversationId })),
-	)
+	const starting = useIsWriting(openConversation)
 	// By name, so that no row moves under a thumb when a friend comes online.
 	const query = useFriendsQuery(({ friends }) =>
 		friends
@@ -36,8 +34,18 @@ export function NewConversationScreen(): ReactElement {
 	const members = memberIds.length + 1
 	const full = members >= MAX_GROUP_MEMBERS
 
+	function start(): void {
+		openConversation(
+			{ memberIds },
+			{
+				onDone: ({ id }) =>
+					navigation.dispatch(StackActions.replace('Chat', { conversationId: id })),
+			},
+		)
+	}
+
 	return (
-		<KeyboardSafe>
+		<>
 			<YStack gap='$sm' paddingHorizontal='$lg' paddingVertical='$xs'>
 				<SearchField
 					testID='member-search'
@@ -90,10 +98,10 @@ export function NewConversationScreen(): ReactElement {
 						members > 2 ? t('chat.start.group', { members }) : t('chat.start.direct')
 					}
 					disabled={memberIds.length === 0}
-					busy={start.isPending}
-					onPress={() => start.mutate({ body: { memberIds } })}
+					busy={starting}
+					onPress={start}
 				/>
 			</YStack>
-		</KeyboardSafe>
+		</>
 	)
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ArcadeList } from '@/components/Arcades/arcade-list'
-import { KeyboardSafe, TopTabs } from '@/components/common'
+import { TopTabs } from '@/components/common'
 import { TournamentList } from '@/components/Tournaments/tournament-list'
 
 const TABS = ['tournaments', 'arcades'] as const
@@ -11,9 +11,9 @@ export function CompeteScreen(): ReactElement {
 	const [tab, setTab] = useState<(typeof TABS)[number]>('tournaments')
 	const tabs = TABS.map((value) => ({ value, label: t(`compete.tabs.${value}`) }))
 	return (
-		<KeyboardSafe>
+		<>
 			<TopTabs testID='compete-tab' tabs={tabs} value={tab} onChange={setTab} />
 			{tab === 'tournaments' ? <TournamentList /> : <ArcadeList />}
-		</KeyboardSafe>
+		</>
 	)
 }

@@ -8,7 +8,7 @@ import { TournamentScreen } from './tournament-screen'
 
 export const competeTab = {
 	screen: createNativeStackNavigator({
-		screenOptions: TAB_STACK,
+		...TAB_STACK,
 		screens: {
 			Compete: { screen: CompeteScreen, options: titled('compete.title') },
 			Tournament: { screen: TournamentScreen, options: titled('compete.tournaments.title') },

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePlayerSearch } from '@/api/queries/players'
-import { EmptyState, KeyboardSafe, QueryList, SearchField, YStack } from '@/components/common'
+import { EmptyState, QueryList, SearchField, YStack } from '@/components/common'
 import { FoundRow } from '@/components/Friends/found-row'
 import { useDebounced } from '@/hooks/use-debounced'
 
@@ -14,7 +14,7 @@ export function FindPlayersScreen({ route }: FindPlayersProps): ReactElement {
 	const search = useDebounced(name.trim())
 	const query = usePlayerSearch(search)
 	return (
-		<KeyboardSafe>
+		<>
 			<YStack paddingHorizontal='$lg' paddingVertical='$xs'>
 				<SearchField
 					autoFocus
@@ -44,6 +44,6 @@ export function FindPlayersScreen({ route }: FindPlayersProps): ReactElement {
 					}}
 				/>
 			)}
-		</KeyboardSafe>
+		</>
 	)
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFriends } from '@/api/queries/friends'
-import { KeyboardSafe, YStack, type EmptyStateProps } from '@/components/common'
+import { YStack, type EmptyStateProps } from '@/components/common'
 import { countByArcade } from '@/components/Friends/arcade-counts'
 import { ArcadeLine } from '@/components/Friends/arcade-line'
 import { FriendFilters } from '@/components/Friends/friend-filters'
@@ -39,7 +39,7 @@ export function FriendsScreen(): ReactElement {
 	}
 
 	return (
-		<KeyboardSafe>
+		<>
 			{(filtering || list?.friends.length !== 0) && (
 				<FriendFilters name={name} onChangeName={setName} />
 			)}
@@ -56,6 +56,6 @@ export function FriendsScreen(): ReactElement {
 					</YStack>
 				}
 			/>
-		</KeyboardSafe>
+		</>
 	)
 }

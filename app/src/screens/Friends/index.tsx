@@ -10,7 +10,7 @@ import { RequestsScreen } from './requests-screen'
 
 export const friendsTab = {
 	screen: createNativeStackNavigator({
-		screenOptions: TAB_STACK,
+		...TAB_STACK,
 		screens: {
 			Friends: {
 				screen: FriendsScreen,

@@ -6,7 +6,7 @@ import { HomeScreen } from './home-screen'
 
 export const homeTab = {
 	screen: createNativeStackNavigator({
-		screenOptions: TAB_STACK,
+		...TAB_STACK,
 		screens: {
 			Home: {
 				screen: HomeScreen,

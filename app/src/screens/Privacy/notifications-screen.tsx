@@ -1,7 +1,8 @@
-import { ALERT_SWITCHES } from '@rhythm/core/contract/alerts'
+import type { Me } from '@rhythm/core/contract/accounts'
+import { ALERT_SWITCHES, type AlertSwitch } from '@rhythm/core/contract/alerts'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useUpdateMe } from '@/api/mutations/account'
+import { useAlertSetting } from '@/api/mutations/account/settings'
 import { useMe } from '@/api/queries/account'
 import { SWITCH_ICONS } from '@/components/Alerts/alert-kinds'
 import {
@@ -16,10 +17,23 @@ import {
 } from '@/components/common'
 import { notifyLocally } from '@/services/push'
 
+function AlertRow({ me, kind }: { me: Me; kind: AlertSwitch }): ReactElement {
+	const { t } = useTranslation()
+	const setting = useAlertSetting(me, kind, t(`alerts.kinds.${kind}`))
+	return (
+		<SwitchRow
+			writes
+			testID={`alert-${kind}`}
+			leading={<Icon name={SWITCH_ICONS[kind]} tone='primary' />}
+			subtitle={t(`alerts.hints.${kind}`)}
+			{...setting}
+		/>
+	)
+}
+
 export function NotificationsScreen(): ReactElement {
 	const { t } = useTranslation()
 	const query = useMe()
-	const { mutate } = useUpdateMe()
 	const me = query.data
 	if (!me) return <QueryState query={query} />
 	return (
@@ -32,16 +46,7 @@ export function NotificationsScreen(): ReactElement {
 			</XStack>
 			<Card padding='$none' paddingVertical='$xs' gap='$none'>
 				{ALERT_SWITCHES.map((kind) => (
-					<SwitchRow
-						writes
-						key={kind}
-						testID={`alert-${kind}`}
-						leading={<Icon name={SWITCH_ICONS[kind]} tone='primary' />}
-						title={t(`alerts.kinds.${kind}`)}
-						subtitle={t(`alerts.hints.${kind}`)}
-						value={me.alerts[kind]}
-						onChange={(on) => mutate({ body: { alerts: { [kind]: on } } })}
-					/>
+					<AlertRow key={kind} me={me} kind={kind} />
 				))}
 			</Card>
 			<Button

@@ -1,6 +1,7 @@
+import type { Me } from '@rhythm/core/contract/accounts'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useUpdateMe } from '@/api/mutations/account'
+import { useSetting } from '@/api/mutations/account/settings'
 import { useMe } from '@/api/queries/account'
 import {
 	Card,
@@ -16,11 +17,15 @@ import { AppearOfflineRow } from '@/components/Privacy/appear-offline-row'
 import { AudiencePicker } from '@/components/Privacy/audience-picker'
 
 export function PrivacyScreen(): ReactElement {
-	const { t } = useTranslation()
 	const query = useMe()
-	const { mutate } = useUpdateMe()
-	const me = query.data
-	if (!me) return <QueryState query={query} />
+	return query.data ? <PrivacySettings me={query.data} /> : <QueryState query={query} />
+}
+
+function PrivacySettings({ me }: { me: Me }): ReactElement {
+	const { t } = useTranslation()
+	const arcade = useSetting(me, 'shareArcade', t('privacy.shareArcade'))
+	const profile = useSetting(me, 'profileVisibility', t('privacy.profile'))
+	const status = useSetting(me, 'onlineVisibility', t('privacy.status'))
 	return (
 		<FormScreen testID='privacy'>
 			<YStack gap='$sm'>
@@ -31,30 +36,25 @@ export function PrivacyScreen(): ReactElement {
 						writes
 						testID='share-arcade'
 						leading={<IconDisc icon='map-marker-outline' />}
-						title={t('privacy.shareArcade')}
-						value={me.shareArcade === true}
-						onChange={(shareArcade) => mutate({ body: { shareArcade } })}
+						{...arcade}
+						value={arcade.value === true}
 					/>
 				</Card>
 				<Text variant='quiet'>{t('privacy.shareArcadeHint')}</Text>
 			</YStack>
 			<AudiencePicker
 				testID='profile-visibility'
-				title={t('privacy.profile')}
 				hint={t('privacy.profileHint')}
-				value={me.profileVisibility}
-				onChoose={(profileVisibility) => mutate({ body: { profileVisibility } })}
+				{...profile}
 			/>
 			<AudiencePicker
 				testID='online-visibility'
-				title={t('privacy.status')}
 				hint={
 					me.profileVisibility === 'everyone' || me.onlineVisibility === 'nobody'
 						? t('privacy.statusHint')
 						: t(`privacy.statusLimited.${me.profileVisibility}`)
 				}
-				value={me.onlineVisibility}
-				onChoose={(onlineVisibility) => mutate({ body: { onlineVisibility } })}
+				{...status}
 			/>
 		</FormScreen>
 	)

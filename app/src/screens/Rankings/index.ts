@@ -5,7 +5,7 @@ import { RankingsScreen } from './rankings-screen'
 
 export const rankingsTab = {
 	screen: createNativeStackNavigator({
-		screenOptions: TAB_STACK,
+		...TAB_STACK,
 		screens: {
 			Rankings: { screen: RankingsScreen, options: titled('rankings.title') },
 			...sharedScreens,

@@ -2,7 +2,8 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { isDeadCode, useDecideCode, type Decision } from '@/api/mutations/sign-in-codes'
+import { decideCode, isDeadCode, type Decision } from '@/api/mutations/sign-in-codes'
+import { usePendingInputs } from '@/api/write'
 import { Button, FormScreen, Icon, Text, XStack, YStack } from '@/components/common'
 import { DeviceCard } from '@/components/Scan/device-card'
 import { useIsReachable } from '@/stores/connection'
@@ -12,16 +13,18 @@ export function ConfirmScreen({ route }: StaticScreenProps<SignInCode>): ReactEl
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const reachable = useIsReachable()
-	const { mutate, isPending, variables } = useDecideCode(code)
-	const sending = isPending ? variables : undefined
+	const sending = usePendingInputs(decideCode).at(-1)?.decision
 
 	function decide(decision: Decision): void {
-		mutate(decision, {
-			onSuccess: () => navigation.dispatch(StackActions.popToTop()),
-			onError: (error) => {
-				if (isDeadCode(error)) navigation.dispatch(StackActions.replace('Scan'))
+		decideCode(
+			{ code, decision },
+			{
+				onDone: () => navigation.dispatch(StackActions.popToTop()),
+				onError: (error) => {
+					if (isDeadCode(error)) navigation.dispatch(StackActions.replace('Scan'))
+				},
 			},
-		})
+		)
 	}
 
 	return (

@@ -1,13 +1,14 @@
 import { foldText } from '@rhythm/core/rules/text'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDeleteAccount } from '@/api/mutations/account'
+import { deleteAccount } from '@/api/mutations/account'
+import { useIsWriting } from '@/api/write'
 import { Button, Card, FieldFrame, FormScreen, Input, Text } from '@/components/common'
 
 export function DeleteAccountScreen(): ReactElement {
 	const { t } = useTranslation()
 	const [typed, setTyped] = useState('')
-	const deletion = useDeleteAccount()
+	const deleting = useIsWriting(deleteAccount)
 	const word = t('settings.deletion.word')
 	const prompt = t('settings.deletion.prompt', { word })
 	return (
@@ -37,8 +38,8 @@ export function DeleteAccountScreen(): ReactElement {
 				tone='danger'
 				label={t('settings.deletion.submit')}
 				disabled={foldText(typed).trim() !== foldText(word)}
-				busy={deletion.isPending}
-				onPress={() => deletion.mutate()}
+				busy={deleting}
+				onPress={() => deleteAccount()}
 			/>
 		</FormScreen>
 	)

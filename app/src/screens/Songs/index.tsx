@@ -11,7 +11,7 @@ const WITH_SHARE = { headerRight: (): ReactElement => <SongsButtons /> }
 
 export const songsTab = {
 	screen: createNativeStackNavigator({
-		screenOptions: TAB_STACK,
+		...TAB_STACK,
 		screens: {
 			Songs: { screen: SongsScreen, options: titled('songs.title', WITH_SHARE) },
 			MyPacks: { screen: MyPacksScreen, options: titled('songs.mine.title', WITH_SHARE) },

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardSafe, TopTabs } from '@/components/common'
+import { TopTabs } from '@/components/common'
 import { ChartFinder } from '@/components/Songs/chart-finder'
 import { PackBrowser } from '@/components/Songs/pack-browser'
 
@@ -10,7 +10,7 @@ export function SongsScreen(): ReactElement {
 	const { t } = useTranslation()
 	const [tab, setTab] = useState<(typeof TABS)[number]>('packs')
 	return (
-		<KeyboardSafe>
+		<>
 			<TopTabs
 				testID='songs-tab'
 				tabs={TABS.map((value) => ({ value, label: t(`songs.tabs.${value}`) }))}
@@ -18,6 +18,6 @@ export function SongsScreen(): ReactElement {
 				onChange={setTab}
 			/>
 			{tab === 'packs' ? <PackBrowser /> : <ChartFinder />}
-		</KeyboardSafe>
+		</>
 	)
 }

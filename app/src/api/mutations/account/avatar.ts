@@ -1,15 +1,15 @@
-import { getMe, type Me } from '@rhythm/core/contract/accounts'
 import { removeAvatar, setAvatar } from '@rhythm/core/contract/avatar'
 import { MAX_PICTURE_BYTES } from '@rhythm/core/contract/media'
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { call } from '@/api/client'
 import { showError } from '@/api/errors'
-import { refreshMatching, setAnswer } from '@/api/route-hooks'
+import { refreshMatching } from '@/api/route-hooks'
 import { upload } from '@/api/upload'
+import { defineWrite } from '@/api/write'
 import { i18n } from '@/locales'
 import { pickPicture } from '@/services/files/pick'
 import type { PickedFile } from '@/services/files/types'
 import { showToast } from '@/services/toast'
+import { keepMe } from '.'
 
 /** Null where there is nothing to send; any fault has been shown. */
 export async function pickAvatar(): Promise<PickedFile | null> {
@@ -20,15 +20,13 @@ export async function pickAvatar(): Promise<PickedFile | null> {
 }
 
 /** With null, removes the picture. */
-export function useChangeAvatar(): UseMutationResult<Me, Error, PickedFile | null> {
-	return useMutation({
-		mutationFn: (avatar: PickedFile | null) =>
-			avatar ? upload(setAvatar, { form: { avatar } }) : call(removeAvatar),
-		onSuccess: (me, avatar) => {
-			setAnswer(getMe, {}, () => me)
-			showToast('success', i18n.t(`players.avatar.${avatar ? 'changed' : 'removed'}`))
-		},
-		// The picture is in nearly every list.
-		onSettled: () => void refreshMatching(),
-	})
-}
+export const changeAvatar = defineWrite({
+	label: (avatar: PickedFile | null) => i18n.t(`players.avatar.${avatar ? 'change' : 'remove'}`),
+	send: (avatar) => (avatar ? upload(setAvatar, { form: { avatar } }) : call(removeAvatar)),
+	// The picture is in nearly every list.
+	refreshes: () => refreshMatching(),
+	onDone(me, avatar) {
+		keepMe(me)
+		showToast('success', i18n.t(`players.avatar.${avatar ? 'changed' : 'removed'}`))
+	},
+})

@@ -10,9 +10,9 @@ import {
 	type SignedIn,
 } from '@rhythm/core/contract/accounts'
 import type { RouteInput } from '@rhythm/core/contract/route'
-import { useIsMutating } from '@tanstack/react-query'
 import { call } from '@/api/client'
-import { keyOf, refresh, setAnswer, useRouteMutation, type RouteMutation } from '@/api/route-hooks'
+import { setAnswer } from '@/api/route-hooks'
+import { defineWrite } from '@/api/write'
 import { i18n } from '@/locales'
 import { showToast } from '@/services/toast'
 import { dismissPasswordOffer, usePasswordOffer } from '@/stores/password-offer'
@@ -21,7 +21,7 @@ import { endSession, startSession } from '@/stores/session'
 type BodyOf<R extends typeof register | typeof logIn | typeof updateMe | typeof setPassword> =
 	RouteInput<R>['body']
 
-function keepMe(me: Me): void {
+export function keepMe(me: Me): void {
 	setAnswer(getMe, {}, () => me)
 }
 
@@ -31,48 +31,50 @@ function enter({ token, user, passwordCleared = false }: SignedIn): void {
 	startSession({ token, playerId: user.id })
 }
 
-export async function createAccount(body: BodyOf<typeof register>): Promise<void> {
-	enter(await call(register, { body }))
-}
+export const createAccount = defineWrite({
+	label: () => i18n.t('auth.createAccount'),
+	send: (body: BodyOf<typeof register>) => call(register, { body }),
+	onDone: enter,
+})
 
-export async function signInWithPassword(body: BodyOf<typeof logIn>): Promise<void> {
-	enter(await call(logIn, { body }))
-}
+export const signIn = defineWrite({
+	label: () => i18n.t('auth.signIn'),
+	send: async (body: BodyOf<typeof logIn> | { email: string; code: string }) =>
+		'code' in body ? await call(oneTimeSignIn, { body }) : await call(logIn, { body }),
+	onDone(answer) {
+		if ('token' in answer) enter(answer)
+	},
+})
 
-export async function sendOneTimeCode(email: string): Promise<void> {
-	await call(oneTimeSignIn, { body: { email } })
-}
+export const sendOneTimeCode = defineWrite({
+	label: () => i18n.t('auth.sendCode'),
+	send: (email: string) => call(oneTimeSignIn, { body: { email } }),
+	onDone: (_, email) => showToast('success', i18n.t('auth.codeSent', { email })),
+})
 
-export async function signInWithCode(body: { email: string; code: string }): Promise<void> {
-	const answer = await call(oneTimeSignIn, { body })
-	if ('token' in answer) enter(answer)
-}
+/** For a form. A setting that saves on a tap uses `useSetting`. */
+export const saveAccount = defineWrite({
+	label: () => i18n.t('common.save'),
+	send: (body: BodyOf<typeof updateMe>) => call(updateMe, { body }),
+	refreshes: [getMe],
+	onDone: keepMe,
+})
 
-export async function saveAccount(body: BodyOf<typeof updateMe>): Promise<void> {
-	keepMe(await call(updateMe, { body }))
-}
+export const savePassword = defineWrite({
+	label: () => i18n.t('settings.newPassword'),
+	send: (body: BodyOf<typeof setPassword>) => call(setPassword, { body }),
+	refreshes: [getMe],
+	onDone() {
+		dismissPasswordOffer()
+		showToast('success', i18n.t('settings.passwordSaved'))
+	},
+})
 
-export async function savePassword(body: BodyOf<typeof setPassword>): Promise<void> {
-	await call(setPassword, { body })
-	dismissPasswordOffer()
-	void refresh(getMe)
-}
-
-/** For a setting that saves on a tap. A form uses `saveAccount`. */
-export function useUpdateMe(): RouteMutation<typeof updateMe> {
-	return useRouteMutation(updateMe, { onSuccess: keepMe })
-}
-
-export function useDeleteAccount(): RouteMutation<typeof deleteMe> {
-	return useRouteMutation(deleteMe, {
-		mutationKey: keyOf(deleteMe),
-		onSuccess: () => {
-			endSession()
-			showToast('success', i18n.t('settings.deletion.done'))
-		},
-	})
-}
-
-export function useIsDeletingAccount(): boolean {
-	return useIsMutating({ mutationKey: keyOf(deleteMe) }) > 0
-}
+export const deleteAccount = defineWrite({
+	label: () => i18n.t('settings.deletion.submit'),
+	send: () => call(deleteMe),
+	onDone() {
+		endSession()
+		showToast('success', i18n.t('settings.deletion.done'))
+	},
+})

@@ -1,42 +1,22 @@
-import { useNavigation } from '@react-navigation/native'
 import {
 	getUnread,
 	leaveGroup,
 	listConversations,
 	startConversation,
 } from '@rhythm/core/contract/chat'
+import type { RouteInput } from '@rhythm/core/contract/route'
 import { call } from '@/api/client'
-import { showError } from '@/api/errors'
-import { useRouteMutation, type RouteMutation } from '@/api/route-hooks'
+import { defineWrite } from '@/api/write'
+import { i18n } from '@/locales'
 
-function startDirectChat(playerId: string, onStarted: (conversationId: string) => void): void {
-	call(startConversation, { body: { memberIds: [playerId] } }).then(
-		({ id }) => onStarted(id),
-		(error: unknown) => showError(error, () => startDirectChat(playerId, onStarted)),
-	)
-}
+export const openConversation = defineWrite({
+	label: () => i18n.t('chat.start.title'),
+	send: (body: RouteInput<typeof startConversation>['body']) => call(startConversation, { body }),
+	refreshes: [listConversations],
+})
 
-/** For Message, wherever a player is shown. It holds no state, so every row of a list can have it. */
-export function useMessagePlayer(): (playerId: string) => void {
-	const navigation = useNavigation()
-	return (playerId) =>
-		startDirectChat(playerId, (conversationId) =>
-			navigation.navigate('Chat', { conversationId }),
-		)
-}
-
-export function useStartConversation(
-	onStarted: (conversationId: string) => void,
-): RouteMutation<typeof startConversation> {
-	return useRouteMutation(startConversation, {
-		refreshes: [listConversations],
-		onSuccess: ({ id }) => onStarted(id),
-	})
-}
-
-export function useLeaveGroup(onLeft: () => void): RouteMutation<typeof leaveGroup> {
-	return useRouteMutation(leaveGroup, {
-		refreshes: [listConversations, getUnread],
-		onSuccess: onLeft,
-	})
-}
+export const leaveConversation = defineWrite({
+	label: () => i18n.t('chat.members.leave'),
+	send: (id: string) => call(leaveGroup, { params: { id } }),
+	refreshes: [listConversations, getUnread],
+})

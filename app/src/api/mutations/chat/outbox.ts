@@ -1,4 +1,5 @@
 import { ApiError, showError } from '@/api/errors'
+import { i18n } from '@/locales'
 import { sendFrame, type FrameOf } from '@/services/socket'
 import { useOutbox } from '@/stores/chat'
 
@@ -33,5 +34,8 @@ export function receiveRefusal({ clientId, code, message }: FrameOf<'error'>): v
 	if (clientId === undefined) return
 	const fault = FAULTS.includes(code)
 	if (!fault) settle(clientId)
-	showError(new ApiError(fault ? 500 : 400, { code, message }), sendWaiting)
+	showError(new ApiError(fault ? 500 : 400, { code, message }), {
+		label: i18n.t('chat.send'),
+		retry: sendWaiting,
+	})
 }

@@ -10,15 +10,14 @@ import {
 	updateFriend,
 } from '@rhythm/core/contract/friends'
 import type { PlayerCard } from '@rhythm/core/contract/player'
-import { MutationObserver, useIsMutating } from '@tanstack/react-query'
 import { call } from '@/api/client'
 import { reloadPlayer } from '@/api/queries/players'
-import { queryClient } from '@/api/query-client'
 import { refresh } from '@/api/route-hooks'
+import { defineWrite } from '@/api/write'
 import { i18n } from '@/locales'
 import { showToast } from '@/services/toast'
 
-const WRITES = {
+const REQUESTS = {
 	request: (playerId) => call(requestFriend, { body: { playerId } }),
 	accept: (playerId) => call(acceptFriend, { params: { playerId } }),
 	decline: (playerId) => call(declineFriend, { params: { playerId } }),
@@ -32,31 +31,25 @@ const WRITES = {
 	unblock: (playerId) => call(unblockPlayer, { params: { playerId } }),
 } satisfies Record<string, (playerId: string) => Promise<unknown>>
 
-export type RelationChange = keyof typeof WRITES
+export type RelationChange = keyof typeof REQUESTS
 
-/**
- * Not a hook, because the row that asked is often gone before the answer comes. A failure shows
- * the usual toast with Retry.
- */
-export function changeRelation(
-	change: RelationChange,
-	{ id, displayName: name }: PlayerCard,
-): void {
-	new MutationObserver(queryClient, {
-		mutationKey: ['relation', id, change],
-		mutationFn: async () => await WRITES[change](id),
+interface RelationInput {
+	change: RelationChange
+	player: PlayerCard
+}
+
+export const changeRelation = defineWrite({
+	label: ({ change, player }: RelationInput) =>
+		i18n.t('players.actOn', {
+			action: i18n.t(`players.act.${change}`),
+			name: player.displayName,
+		}),
+	send: async ({ change, player }) => await REQUESTS[change](player.id),
+	refreshes: ({ player }) =>
+		Promise.all([refresh(listFriends, listBlocks), reloadPlayer(player.id)]),
+	onDone(answer, { change, player }) {
 		// A request that crosses theirs makes a friendship at once.
-		onSuccess: (answer) =>
-			showToast(
-				'success',
-				i18n.t(`players.done.${answer?.state === 'friend' ? 'accept' : change}`, { name }),
-			),
-		onSettled: () => Promise.all([refresh(listFriends, listBlocks), reloadPlayer(id)]),
-	})
-		.mutate()
-		.catch(() => undefined)
-}
-
-export function useIsChanging(change: RelationChange, playerId: string): boolean {
-	return useIsMutating({ mutationKey: ['relation', playerId, change] }) > 0
-}
+		const done = answer?.state === 'friend' ? 'accept' : change
+		showToast('success', i18n.t(`players.done.${done}`, { name: player.displayName }))
+	},
+})

@@ -1,41 +1,33 @@
 import {
 	createReport,
 	endSuspension,
-	listModeratorActions,
-	listReports,
-	listSuspensions,
 	resolveReport,
-	type ModeratorAction,
+	type Resolution,
 } from '@rhythm/core/contract/reports'
 import type { RouteInput } from '@rhythm/core/contract/route'
 import { call } from '@/api/client'
-import { refreshMatching, useRouteMutation, type RouteMutation } from '@/api/route-hooks'
+import { refreshMatching } from '@/api/route-hooks'
+import { defineWrite } from '@/api/write'
 import { i18n } from '@/locales'
 import { showToast } from '@/services/toast'
 
-/** Fetched again after a refusal too, which means that another moderator came first. */
-const MODERATION_LISTS = [listReports, listSuspensions, listModeratorActions]
+export const sendReport = defineWrite({
+	label: () => i18n.t('reports.send'),
+	send: (body: RouteInput<typeof createReport>['body']) => call(createReport, { body }),
+	onDone: () => showToast('success', i18n.t('reports.sent')),
+})
 
-export async function sendReport(body: RouteInput<typeof createReport>['body']): Promise<void> {
-	await call(createReport, { body })
-}
+export const decideReport = defineWrite({
+	label: ({ action }: { id: string; action: Resolution }) => i18n.t(`moderation.act.${action}`),
+	send: ({ id, action }) => call(resolveReport, { params: { id }, body: { action } }),
+	// Hidden content may be on any screen.
+	refreshes: () => refreshMatching(),
+	onDone: (_, { action }) => showToast('success', i18n.t(`moderation.done.${action}`)),
+})
 
-/** Hidden content may be on any screen. */
-function actionTaken(action: ModeratorAction['action']): void {
-	showToast('success', i18n.t(`moderation.done.${action}`))
-	void refreshMatching()
-}
-
-export function useResolveReport(): RouteMutation<typeof resolveReport> {
-	return useRouteMutation(resolveReport, {
-		refreshes: MODERATION_LISTS,
-		onSuccess: (_, { body }) => actionTaken(body.action),
-	})
-}
-
-export function useEndSuspension(): RouteMutation<typeof endSuspension> {
-	return useRouteMutation(endSuspension, {
-		refreshes: MODERATION_LISTS,
-		onSuccess: () => actionTaken('lift'),
-	})
-}
+export const liftSuspension = defineWrite({
+	label: () => i18n.t('moderation.act.lift'),
+	send: (playerId: string) => call(endSuspension, { params: { playerId } }),
+	refreshes: () => refreshMatching(),
+	onDone: () => showToast('success', i18n.t('moderation.done.lift')),
+})

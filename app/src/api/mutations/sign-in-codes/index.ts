@@ -5,10 +5,9 @@ import {
 	listGameSessions,
 	type SignInCode,
 } from '@rhythm/core/contract/game-sign-in'
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { call } from '@/api/client'
 import { ApiError, hasStatus, isTransient } from '@/api/errors'
-import { refresh } from '@/api/route-hooks'
+import { defineWrite } from '@/api/write'
 import { i18n } from '@/locales'
 import { showToast } from '@/services/toast'
 
@@ -18,10 +17,6 @@ export type Decision = 'approve' | 'deny'
 const CALL_OPTIONS = { timeout: 10_000 }
 const RETRIES = 2
 const GONE = 410
-
-function retry(failures: number, error: Error): boolean {
-	return failures < RETRIES && isTransient(error)
-}
 
 export function isDeadCode(error: unknown): boolean {
 	return hasStatus(error, GONE)
@@ -46,22 +41,23 @@ async function approve(code: string): Promise<SignInCode> {
 	}
 }
 
-/** A mutation, because each look-up spends one of the player's attempts and is never cached. */
-export function useLookUpCode(): UseMutationResult<SignInCode, Error, string> {
-	return useMutation({ mutationFn: lookUp, retry, meta: { quiet: true } })
-}
+/** A write, because each look-up spends one of the player's attempts and is never cached. */
+export const lookUpCode = defineWrite({
+	label: () => i18n.t('scan.title'),
+	send: lookUp,
+	retries: RETRIES,
+})
 
-export function useDecideCode(code: string): UseMutationResult<SignInCode, Error, Decision> {
-	return useMutation({
-		mutationFn: (decision) =>
-			decision === 'approve'
-				? approve(code)
-				: call(denySignInCode, { params: { code } }, CALL_OPTIONS),
-		retry,
-		onSuccess: ({ device }, decision) => {
-			if (decision === 'deny') return showToast('info', i18n.t('scan.denied'))
-			showToast('success', i18n.t('scan.approved', { device: device.name }))
-			void refresh(listGameSessions)
-		},
-	})
-}
+export const decideCode = defineWrite({
+	label: ({ decision }: { code: string; decision: Decision }) => i18n.t(`scan.${decision}`),
+	send: ({ code, decision }) =>
+		decision === 'approve'
+			? approve(code)
+			: call(denySignInCode, { params: { code } }, CALL_OPTIONS),
+	retries: RETRIES,
+	refreshes: [listGameSessions],
+	onDone({ device }, { decision }) {
+		if (decision === 'deny') showToast('info', i18n.t('scan.denied'))
+		else showToast('success', i18n.t('scan.approved', { device: device.name }))
+	},
+})

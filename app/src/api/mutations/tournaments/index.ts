@@ -4,24 +4,23 @@ import {
 	listTournaments,
 	withdrawFromTournament,
 } from '@rhythm/core/contract/tournaments'
-import { useTranslation } from 'react-i18next'
-import { useRouteMutation, type RouteMutation } from '@/api/route-hooks'
+import { call } from '@/api/client'
+import { defineWrite } from '@/api/write'
+import { i18n } from '@/locales'
 import { showToast } from '@/services/toast'
 
 const refreshes = [getTournament, listTournaments]
 
-export function useEnterTournament(): RouteMutation<typeof enterTournament> {
-	const { t } = useTranslation()
-	return useRouteMutation(enterTournament, {
-		refreshes,
-		onSuccess: () => showToast('success', t('compete.tournaments.entered')),
-	})
-}
+export const registerForTournament = defineWrite({
+	label: () => i18n.t('compete.tournaments.register'),
+	send: (id: string) => call(enterTournament, { params: { id } }),
+	refreshes,
+	onDone: () => showToast('success', i18n.t('compete.tournaments.entered')),
+})
 
-export function useWithdrawFromTournament(): RouteMutation<typeof withdrawFromTournament> {
-	const { t } = useTranslation()
-	return useRouteMutation(withdrawFromTournament, {
-		refreshes,
-		onSuccess: () => showToast('info', t('compete.tournaments.withdrawn')),
-	})
-}
+export const leaveTournament = defineWrite({
+	label: () => i18n.t('compete.tournaments.withdraw'),
+	send: (id: string) => call(withdrawFromTournament, { params: { id } }),
+	refreshes,
+	onDone: () => showToast('info', i18n.t('compete.tournaments.withdrawn')),
+})

@@ -9,8 +9,7 @@ import {
 } from '@rhythm/core/contract/arcades'
 import type { Answer, RouteInput } from '@rhythm/core/contract/route'
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query'
-import { SHORT_LIVED, usePagedQuery, useRouteQuery } from '@/api/route-hooks'
-import { usePolling } from '@/hooks/use-polling'
+import { SHORT_LIVED, usePagedQuery, usePolling, useRouteQuery } from '@/api/route-hooks'
 
 export function useArcades(
 	query: RouteInput<typeof listArcades>['query'],

@@ -8,14 +8,14 @@ import {
 	type Message,
 } from '@rhythm/core/contract/chat'
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query'
-import { usePagedQuery, useRouteQuery } from '@/api/route-hooks'
+import { KEPT_LIVE, usePagedQuery, useRouteQuery } from '@/api/route-hooks'
 
 export function useConversations(): UseInfiniteQueryResult<ListedConversation[]> {
 	return usePagedQuery(listConversations, { query: {} })
 }
 
 export function useUnreadCount(): number {
-	return useRouteQuery(getUnread).data?.unread ?? 0
+	return useRouteQuery(getUnread, {}, KEPT_LIVE).data?.unread ?? 0
 }
 
 export function useConversation(id: string): UseQueryResult<Conversation> {

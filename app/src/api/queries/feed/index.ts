@@ -2,7 +2,7 @@ import { listActivity, type FeedPlay, type FeedScope } from '@rhythm/core/contra
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { queryClient } from '@/api/query-client'
-import { pagedKeyOf, refreshMatching, usePagedQuery } from '@/api/route-hooks'
+import { KEPT_LIVE, pagedKeyOf, refreshMatching, usePagedQuery } from '@/api/route-hooks'
 import { sendFrame, useFrame } from '@/services/socket'
 import { joinPlays, type FeedPage } from './join-plays'
 
@@ -57,5 +57,5 @@ export function useFeed(scope: FeedScope, live: boolean): UseInfiniteQueryResult
 	useFrame('feed.plays', (frame) => {
 		if (live) void addPlays(frame.scope, frame.rows)
 	})
-	return usePagedQuery(listActivity, { query: { scope } })
+	return usePagedQuery(listActivity, { query: { scope } }, KEPT_LIVE)
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import {
 	listBlocks,
 	listFriends,
@@ -12,6 +11,7 @@ import { hashKey, notifyManager, useQuery, type UseQueryResult } from '@tanstack
 import { useSyncExternalStore } from 'react'
 import { queryClient } from '@/api/query-client'
 import { keyOf, useRouteQuery } from '@/api/route-hooks'
+import { useIsInView } from '@/stores/screens'
 import { useMyId, useSessionStore } from '@/stores/session'
 import { withNobodyOnline } from './changes'
 import { fetchFriends, useIsPresenceLive } from './sync'
@@ -42,7 +42,7 @@ interface ShownFriends {
 /** The list to draw. Unless it is live, nobody in it is online. */
 export function useFriends(): ShownFriends {
 	// A screen out of sight is not redrawn until it comes back.
-	const query = useFriendsQuery<FriendList>(undefined, useIsFocused())
+	const query = useFriendsQuery<FriendList>(undefined, useIsInView())
 	const live = useIsPresenceLive()
 	const { data, dataUpdatedAt } = query
 	return { query, live, list: data && !live ? withNobodyOnline(data, dataUpdatedAt) : data }

@@ -1,7 +1,7 @@
 import { listGameSessions, type GameSession } from '@rhythm/core/contract/game-sign-in'
 import type { UseQueryResult } from '@tanstack/react-query'
-import { useRouteQuery } from '@/api/route-hooks'
+import { KEPT_LIVE, useRouteQuery } from '@/api/route-hooks'
 
 export function useGameSessions(): UseQueryResult<GameSession[]> {
-	return useRouteQuery(listGameSessions, {}, { select: (answer) => answer.rows })
+	return useRouteQuery(listGameSessions, {}, { ...KEPT_LIVE, select: (answer) => answer.rows })
 }

@@ -7,5 +7,5 @@ export function useLeaderboard(
 	id: string,
 	padOnly: boolean,
 ): UseQueryResult<Answer<typeof getLeaderboard>> {
-	return useRouteQuery(getLeaderboard, { params: { id }, query: { padOnly } }, { staleTime: 0 })
+	return useRouteQuery(getLeaderboard, { params: { id }, query: { padOnly } })
 }

@@ -22,9 +22,6 @@ import { SHORT_LIVED, usePagedQuery, useRouteQuery } from '@/api/route-hooks'
 
 type ChartQuery = RouteInput<typeof listCharts>['query']
 
-/** For what another person decides at any moment. */
-const EVERY_VISIT = { staleTime: 0 }
-
 export function usePacks(search: string, source?: Source): UseInfiniteQueryResult<ListedPack[]> {
 	return usePagedQuery(listPacks, { query: { search, source } }, search ? SHORT_LIVED : undefined)
 }
@@ -42,13 +39,13 @@ export function useCharts(query: ChartQuery): UseInfiniteQueryResult<FoundChart[
 }
 
 export function useMyPacks(): UseInfiniteQueryResult<SharedPackSummary[]> {
-	return usePagedQuery(listMyPacks, { query: {} }, EVERY_VISIT)
+	return usePagedQuery(listMyPacks, { query: {} })
 }
 
 export function usePendingPacks(): UseInfiniteQueryResult<SharedPackSummary[]> {
-	return usePagedQuery(listPendingPacks, { query: {} }, { ...SHORT_LIVED, ...EVERY_VISIT })
+	return usePagedQuery(listPendingPacks, { query: {} }, SHORT_LIVED)
 }
 
 export function usePackReview(id: string): UseQueryResult<SharedPack> {
-	return useRouteQuery(getPackReview, { params: { id } }, { ...SHORT_LIVED, ...EVERY_VISIT })
+	return useRouteQuery(getPackReview, { params: { id } }, SHORT_LIVED)
 }

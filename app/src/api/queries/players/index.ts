@@ -16,13 +16,12 @@ import {
 } from '@tanstack/react-query'
 import { call } from '@/api/client'
 import { queryClient } from '@/api/query-client'
-import { keyOf, SHORT_LIVED, useRouteQuery } from '@/api/route-hooks'
+import { keyOf, SHORT_LIVED, useRefreshOnReturn, useRouteQuery } from '@/api/route-hooks'
 
 export type Comparison = Answer<typeof comparePlayer>
 
-/** Asked again at every visit, since its owner may have hidden it. */
 export function useProfile(playerId: string): UseQueryResult<Profile> {
-	return useRouteQuery(getPlayer, { params: { id: playerId } }, { staleTime: 0 })
+	return useRouteQuery(getPlayer, { params: { id: playerId } })
 }
 
 export function usePlayerSearch(search: string): UseQueryResult<ListedPlayer[]> {
@@ -44,14 +43,15 @@ function joinPages({ pages }: InfiniteData<Comparison>): Comparison | undefined 
 
 export function useComparison(playerId: string): UseInfiniteQueryResult<Comparison | undefined> {
 	const params = { id: playerId }
+	const queryKey = keyOf(comparePlayer, { params })
+	useRefreshOnReturn(queryKey)
 	return useInfiniteQuery({
-		queryKey: keyOf(comparePlayer, { params }),
+		queryKey,
 		queryFn: ({ pageParam: cursor, signal }) =>
 			call(comparePlayer, { params, query: { cursor } }, { signal }),
 		initialPageParam: undefined as string | undefined,
 		getNextPageParam: (page) => page.next,
 		select: joinPages,
-		staleTime: 0,
 	})
 }
 

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useId, useRef, useState } from 'react'
+import { useEffect, useId, useState } from 'react'
 import { useIsPresenceLive } from '@/api/queries/friends/sync'
 import { sendFrame, useFrame } from '@/services/socket'
+import { useIsInView } from '@/stores/screens'
 import { reloadPlayer } from '.'
 
 /** A socket watches one player. The screen that leaves must not undo the watch of the next. */
@@ -22,17 +22,14 @@ function unwatch(screen: string): void {
  */
 export function useWatchedOnline(playerId: string): boolean {
 	const screen = useId()
-	const focused = useIsFocused()
+	const focused = useIsInView()
 	const live = useIsPresenceLive()
 	const [online, setOnline] = useState(false)
-	const wasAway = useRef(false)
 
 	useEffect(() => {
 		if (!focused) return undefined
 		watch(screen, playerId)
-		if (wasAway.current) void reloadPlayer(playerId)
 		return () => {
-			wasAway.current = true
 			unwatch(screen)
 			setOnline(false)
 		}

@@ -5,8 +5,7 @@ import {
 	type Tournament,
 } from '@rhythm/core/contract/tournaments'
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query'
-import { usePagedQuery, useRouteQuery } from '@/api/route-hooks'
-import { usePolling } from '@/hooks/use-polling'
+import { usePagedQuery, usePolling, useRouteQuery } from '@/api/route-hooks'
 
 export function useTournaments(): UseInfiniteQueryResult<ListedTournament[]> {
 	return usePagedQuery(listTournaments, { query: {} }, usePolling())
