@@ -36,7 +36,7 @@ export type SkippedSong = z.input<typeof skippedSong>
 const guessedEncoding = z.object({
 	file: z.string(),
 	encoding: z.string(),
-	/** The song's title as it was read. */
+	/** The song's title and artist as they were read. */
 	title: z.string(),
 	/** Says all this in English. */
 	message: z.string(),

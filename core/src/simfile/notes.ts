@@ -5,6 +5,7 @@ export interface Notes {
 	count: number
 	/** The beat of the last such row or tail; undefined if there is none. */
 	lastBeat: number | undefined
+	measures: number
 }
 
 /**
@@ -14,6 +15,7 @@ export interface Notes {
 export function readNotes(text: string): Notes {
 	let count = 0
 	let lastBeat: number | undefined
+	let measures = 0
 	let measure = 0
 	let rowsInMeasure = 0
 	let lastPlayedRow = -1
@@ -33,6 +35,7 @@ export function readNotes(text: string): Notes {
 			const beat = (measure + lastPlayedRow / rowsInMeasure) * BEATS_PER_MEASURE
 			lastBeat = Math.max(lastBeat ?? 0, beat)
 		}
+		measures++
 		measure++
 		rowsInMeasure = 0
 		lastPlayedRow = -1
@@ -57,5 +60,5 @@ export function readNotes(text: string): Notes {
 		}
 	}
 	endMeasure()
-	return { count, lastBeat }
+	return { count, lastBeat, measures }
 }

@@ -5,6 +5,8 @@ import { limitChanges, readTiming, secondsAt, type Timing } from './timing'
 import { Unreadable } from './unreadable'
 
 const MAX_CHARTS = 200
+/** Far above any real file. It bounds the time that hashing takes. */
+const MAX_MEASURES = 100_000
 const SM_CHART_PARTS = ['STEPSTYPE', 'DESCRIPTION', 'DIFFICULTY', 'METER', 'RADARVALUES']
 const TRANSLITERATION_TAGS = ['TITLETRANSLIT', 'SUBTITLETRANSLIT', 'ARTISTTRANSLIT']
 const FIRST_VERSION_WITH_CHART_TIMING = 0.7
@@ -102,11 +104,13 @@ export function readSimfile(text: string): Simfile {
 		parseFloat(song.get('VERSION') ?? '') < FIRST_VERSION_WITH_CHART_TIMING
 	)
 	const ends: number[] = []
+	let measuresRead = 0
 
 	const charts = sections.map((section) => {
 		const style = (section.get('STEPSTYPE') ?? '').toLowerCase()
 		const notes = section.get('NOTES') ?? ''
-		const { count, lastBeat } = readNotes(notes)
+		const { count, lastBeat, measures } = readNotes(notes)
+		if ((measuresRead += measures) > MAX_MEASURES) throw new Unreadable('too_large')
 		const hasOwnTiming = allowsChartTiming && TIMING_TAGS.some((tag) => section.get(tag))
 		const timing = hasOwnTiming ? readTiming(section, songTiming) : songTiming
 		if (lastBeat !== undefined && !isLights(style)) ends.push(secondsAt(timing, lastBeat))

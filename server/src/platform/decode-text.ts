@@ -1,8 +1,14 @@
-import { isUtf8 } from 'node:buffer'
 import iconv from 'iconv-lite'
+import { detect } from 'jschardet'
 
-/** A text file as editors save one, without its BOM. A charset guesser would stall on a large one. */
-export function decodeText(bytes: Buffer): string {
-	const isUtf16 = /^(fffe|feff)/.test(bytes.toString('hex', 0, 2))
-	return iconv.decode(bytes, isUtf16 ? 'utf16' : isUtf8(bytes) ? 'utf8' : 'windows-1252')
+/** Given every encoding there is, the detector takes short Western titles for something else. */
+const ENCODINGS = ['utf-8', 'utf-16', 'cp1252', 'cp932', 'cp949', 'gb18030', 'big5hkscs']
+
+export function detectEncoding(bytes: Buffer): string {
+	return detect(bytes, { detectEncodings: ENCODINGS }).encoding ?? 'Windows-1252'
+}
+
+/** Text as editors save it, without its BOM. */
+export function decodeText(bytes: Buffer, encoding = detectEncoding(bytes)): string {
+	return iconv.decode(bytes, encoding)
 }

@@ -22,7 +22,7 @@ export async function disownPacks(tx: Tx, authorId: string): Promise<void> {
 		.for('no key update')
 	await tx.rows(sql`
 		update packs set author_id = null, cover_key = null, archive_key = null, archive_bytes = 0,
-			skipped = '[]', rejection_reason = null,
+			skipped = '[]', guessed_encodings = '[]', rejection_reason = null,
 			status = case when status in ('published', 'pending') then 'withdrawn' else status end
 		where author_id = ${authorId}`)
 	for (const { coverKey, archiveKey } of theirs) releaseFiles(tx, coverKey, archiveKey)

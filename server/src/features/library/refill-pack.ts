@@ -1,6 +1,6 @@
-import { asc, eq } from 'drizzle-orm'
+import { and, asc, eq, isNotNull } from 'drizzle-orm'
 import type { Tx } from '#platform/database/db'
-import { charts, songs } from '#schema/library'
+import { charts, packs, songs } from '#schema/library'
 import type { ArchiveContents } from './archive/read-archive'
 import type { ReadSong } from './archive/to-song'
 import { withSearchKey } from './search-key'
@@ -54,6 +54,12 @@ async function refillSong(tx: Tx, stored: StoredSong, read: ReadSong): Promise<v
  * hash, style and name. Ids and difficulties stay, and so does any song that the zip no longer gives.
  */
 export async function refillPack(tx: Tx, packId: string, contents: ArchiveContents): Promise<void> {
+	const { guessedEncodings, sourceDigest } = contents
+	// A deleted author's pack keeps nothing of its zip.
+	await tx
+		.update(packs)
+		.set({ guessedEncodings, sourceDigest })
+		.where(and(eq(packs.id, packId), isNotNull(packs.archiveKey)))
 	const unmatched = new Map<string, ReadSong[]>()
 	for (const song of contents.songs) {
 		const shape = shapeOf(song)

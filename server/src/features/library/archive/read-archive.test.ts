@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import fc from 'fast-check'
+import iconv from 'iconv-lite'
 import { afterAll, expect, test } from 'vitest'
 import { Refusal } from '#platform/refusal'
 import { smFile, zipOf } from '#test/pack-files'
@@ -172,4 +173,42 @@ test('a mangled zip gives songs or a refusal', async () => {
 		)
 	})
 	await fc.assert(property, { seed: 1, numRuns: 300 })
+})
+
+/** A chart file whose tags are each saved in an encoding of their own. */
+const mixed = (...tags) =>
+	Buffer.concat([
+		...tags.map(([tag, encoding]) => iconv.encode(tag, encoding)),
+		Buffer.from('#BPMS:0=120;#NOTES:dance-single::Hard:9::\n1000\n;'),
+	])
+
+test.each([
+	['夜空のダンス', 'shift_jis', 'CP932'],
+	['ラストダンスは私に ソ', 'shift_jis', 'CP932'],
+	['베토벤 바이러스', 'cp949', 'CP949'],
+	['夜空之舞', 'gbk', 'GB18030'],
+	['月亮代表我的心', 'big5', 'Big5'],
+	['Pokémon – Señor’s', 'windows-1252', 'Windows-1252'],
+])('reads the title %s in %s, and says that it guessed', async (title, saved, encoding) => {
+	const pack = await read(zipOf({ 'S/a.sm': mixed([`#TITLE:${title};`, saved]) }))
+	expect(pack).toMatchObject({
+		songs: [{ title }],
+		guessedEncodings: [{ file: 'S/a.sm', encoding, title }],
+	})
+})
+
+test.each([
+	['a credit', ['#CREDIT:Andr\u00e9;', 'windows-1252'], 0],
+	['a comment', [' // caf\u00e9\n', 'windows-1252'], 0],
+	['a credit that ends in a false backslash', ['#CREDIT:表;', 'shift_jis'], 0],
+	['the artist', ['#ARTIST:Björk;', 'windows-1252'], 1],
+])('a legacy encoding in %s spoils no other tag', async (_, tag, guesses) => {
+	const pack = await read(zipOf({ 'a.sm': mixed(['\ufeff#TITLE:夜空;', 'utf8'], tag) }))
+	expect(pack.songs).toMatchObject([{ title: '夜空', bpmMax: 120 }])
+	expect(pack.guessedEncodings).toHaveLength(guesses)
+})
+
+test("says so when a blank title falls back on a name in the zip's code page", async () => {
+	const zip = respelled(zipOf({ 'QQQQ/a.sm': titled('') }), 'QQQQ', '\x96\xe9\x8b\xf3')
+	expect((await read(zip)).guessedEncodings).toMatchObject([{ encoding: 'CP437' }])
 })

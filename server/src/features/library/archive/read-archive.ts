@@ -1,14 +1,25 @@
-import { MAX_CHARTS_IN_PACK, type SkippedSong } from '@rhythm/core/contract/pack-sharing'
+import { createHash } from 'node:crypto'
+import { createReadStream } from 'node:fs'
+import { pipeline } from 'node:stream/promises'
+import {
+	type GuessedEncoding,
+	MAX_CHARTS_IN_PACK,
+	type SkippedSong,
+} from '@rhythm/core/contract/pack-sharing'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import { readSimfile } from '@rhythm/core/simfile/simfile'
 import { Unreadable } from '@rhythm/core/simfile/unreadable'
-import { decodeText } from '#platform/decode-text'
 import type { Refusal } from '#platform/refusal'
+import { decodeSimfile } from './decode-simfile'
 import { type ReadSong, tidyText, toSong } from './to-song'
 import { badArchive, type ChartFile, requireAtMost, withChartFiles } from './zip'
 
 export interface ArchiveContents {
 	songs: ReadSong[]
 	skipped: SkippedSong[]
+	guessedEncodings: GuessedEncoding[]
+	/** Equal for zips that are the same byte for byte. */
+	sourceDigest: string
 }
 
 const { compare } = new Intl.Collator('en', { numeric: true, sensitivity: 'base' })
@@ -33,6 +44,25 @@ function noPlayableChart([first, ...others]: SkippedSong[]): Refusal {
 	return badArchive('no_playable_chart', `The zip has no playable chart. ${cause}`)
 }
 
+async function digestOf(path: string): Promise<string> {
+	const hash = createHash('sha256')
+	await pipeline(createReadStream(path), hash)
+	return hash.digest('base64url')
+}
+
+function readSong(file: ChartFile, bytes: Buffer): { song: ReadSong; guessed?: GuessedEncoding } {
+	const { text, guesses } = decodeSimfile(bytes)
+	const simfile = readSimfile(text)
+	const song = toSong(simfile, [file.folder.split('/').at(-1) ?? '', file.stem])
+	const isNamedByZip = tidyText(simfile.title) === '' && /\P{ASCII}/u.test(song.title)
+	if (isNamedByZip && !file.hasUnicodeName) guesses.push('CP437')
+	if (guesses.length === 0) return { song }
+	const encoding = guesses.join(', ')
+	const title = [songTitle(song), song.artist].filter(Boolean).join(' / ')
+	const message = `The song's name is not in UTF-8. Its encoding was guessed as ${encoding}, which gives "${title}". If that is wrong, put the name in the file and save it as UTF-8.`
+	return { song, guessed: { file: tidyText(file.name), encoding, title, message } }
+}
+
 /** Reads a pack's songs, in name order. It waits for the disk between files, so others get a turn. */
 export function readArchive(path: string): Promise<ArchiveContents> {
 	return withChartFiles(path, async (files, unpack) => {
@@ -41,18 +71,16 @@ export function readArchive(path: string): Promise<ArchiveContents> {
 		const read = new Map<ChartFile, ReadSong>()
 		const readFromSsc = new Set<string>()
 		const skipped: SkippedSong[] = []
+		const guessedEncodings: GuessedEncoding[] = []
 		let chartCount = 0
 
 		for (const file of files.toSorted((a, b) => Number(b.isSsc) - Number(a.isSsc))) {
 			if (!file.isSsc && readFromSsc.has(songKeyOf(file))) continue
 			try {
-				const folderName = file.folder.split('/').at(-1) ?? ''
-				const song = toSong(readSimfile(decodeText(await unpack(file))), [
-					folderName,
-					file.stem,
-				])
+				const { song, guessed } = readSong(file, await unpack(file))
 				requireAtMost((chartCount += song.charts.length), MAX_CHARTS_IN_PACK, 'charts')
 				read.set(file, song)
+				if (guessed) guessedEncodings.push(guessed)
 				if (file.isSsc) readFromSsc.add(songKeyOf(file))
 			} catch (error) {
 				if (!(error instanceof Unreadable)) throw error
@@ -64,6 +92,7 @@ export function readArchive(path: string): Promise<ArchiveContents> {
 			}
 		}
 		if (read.size === 0) throw noPlayableChart(skipped)
-		return { songs: files.flatMap((file) => read.get(file) ?? []), skipped }
+		const songs = files.flatMap((file) => read.get(file) ?? [])
+		return { songs, skipped, guessedEncodings, sourceDigest: await digestOf(path) }
 	})
 }

@@ -4,11 +4,11 @@ import { Unreadable } from '@rhythm/core/simfile/unreadable'
 import fc from 'fast-check'
 import iconv from 'iconv-lite'
 import { expect, test } from 'vitest'
-import { decodeText } from '#platform/decode-text'
 import { smFile } from '#test/pack-files'
+import { decodeSimfile } from './decode-simfile'
 import { toSong } from './to-song'
 
-const read = (text) => readSimfile(decodeText(Buffer.from(text)))
+const read = (text) => readSimfile(decodeSimfile(Buffer.from(text)).text)
 const sm = (notes, header = '') => `#BPMS:0=60;${header}#NOTES:dance-single::Hard:9::\n${notes};`
 const ssc = (chartTags, header = '#VERSION:0.83;') =>
 	`${header}#OFFSET:-1;#BPMS:0=60;#STOPS:1=10;#NOTEDATA:;#STEPSTYPE:pump-single;#METER:4;${chartTags}#NOTES:\n00000\n,10000\n;`
@@ -56,6 +56,7 @@ test.each([
 	['#DISPLAYBPM:200:100;', 100, 200],
 	['#DISPLAYBPM:*;#BPMS:0=90.4,1=-500,2=180;', 90, 180],
 	['#DISPLAYBPM:;', 60, 60],
+	['#BPMS:0=120,1=100000000,2=140;', 120, 140],
 ])('takes the BPM range from %s', (header, bpmMin, bpmMax) => {
 	expect(read(sm(BEAT_FOUR, header))).toMatchObject({ bpmMin, bpmMax })
 })
@@ -69,6 +70,27 @@ test.each([
 	expect(read(sm(BEAT_FOUR, header)).title).toBe(title)
 })
 
+test.each([
+	["its song's", '', 100, 100],
+	['its own tempos', '#BPMS:0=180,2=90;', 90, 180],
+	['its own displayed range', '#BPMS:0=180;#DISPLAYBPM:170:175;', 170, 175],
+	["its song's, with only stops of its own", '#STOPS:1=2;', 100, 100],
+	['its own, less a warp', '#BPMS:0=180,1=100000000,2=180;', 180, 180],
+])("a chart's BPM range is %s", (_, tags, bpmMin, bpmMax) => {
+	expect(read(ssc(tags, '#DISPLAYBPM:100;'))).toMatchObject({
+		bpmMax: 100,
+		charts: [{ bpmMin, bpmMax }],
+	})
+})
+
+test('edits that would share a name are told apart', () => {
+	const edit = (meter, description) =>
+		`#NOTES:dance-single:${description}:Edit:${meter}::\n1000\n;`
+	const edits = [edit(5, 'Left'), edit(5, 'Right'), edit(6, 'Alone'), edit(7, 'A'), edit(7, 'A')]
+	const { charts } = toSong(read(`#BPMS:0=60;${edits.join('')}`), [])
+	expect(charts.map(({ variant }) => variant)).toEqual(['Left', 'Right', null, '#1', '#2'])
+})
+
 const TEXT = smFile({ title: 'Déjà vu – Señor’s' })
 
 test.each([
@@ -79,11 +101,18 @@ test.each([
 	['UTF-16', iconv.encode(TEXT, 'utf16')],
 	['no semicolons', Buffer.from(TEXT.replaceAll(';', ''))],
 ])('a file with %s reads like a clean one', (_, bytes) => {
-	expect(readSimfile(decodeText(bytes))).toEqual({ ...read(TEXT), title: 'Déjà vu – Señor’s' })
+	expect(readSimfile(decodeSimfile(bytes).text)).toEqual({
+		...read(TEXT),
+		title: 'Déjà vu – Señor’s',
+	})
 })
 
 test.each([':', '#NOTEDATA:;', '\n#', '1=1,'])('a flood of %j is refused', (unit) => {
 	expect(() => read(`#BPMS:0=60;#STOPS:${unit.repeat(400_000)}`)).toThrow(Unreadable)
+})
+
+test('a flood of measures is refused', () => {
+	expect(() => read(sm(`1000${','.repeat(200_000)}`))).toThrow(Unreadable)
 })
 
 test('mangled input gives a song that the library can hold, or a clear refusal', () => {

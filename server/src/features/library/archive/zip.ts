@@ -12,6 +12,7 @@ const MAX_CHART_FILE_BYTES = 8_000_000
 const MAX_CHART_BYTES = 100_000_000
 
 const UTF8_FLAG = 0x800
+const UNICODE_NAME_FIELD = 0x7075
 const METHOD_NAMES: Record<number, string> = {
 	9: 'Deflate64',
 	12: 'BZip2',
@@ -28,6 +29,8 @@ export interface ChartFile {
 	folder: string
 	stem: string
 	isSsc: boolean
+	/** False where the zip gives the name in its maker's code page, which is read as CP437. */
+	hasUnicodeName: boolean
 	entry: Entry
 }
 
@@ -71,7 +74,9 @@ function toChartFile(entry: Entry): ChartFile | undefined {
 	if (!/\.(sm|ssc)$/i.test(name) || /(^|\/)(__MACOSX\/|\._)/i.test(name)) return undefined
 	const folders = name.split('/').filter((part) => part !== '' && part !== '.')
 	const stem = folders.pop()?.replace(/\.\w+$/, '') ?? ''
-	return { name, folder: folders.join('/'), stem, isSsc: /c$/i.test(name), entry }
+	const hasUnicodeName =
+		flags !== 0 || entry.extraFields.some(({ id }) => id === UNICODE_NAME_FIELD)
+	return { name, folder: folders.join('/'), stem, isSsc: /c$/i.test(name), hasUnicodeName, entry }
 }
 
 /** Checks every limit from the zip's index, so that a bomb is refused with nothing unpacked. */
