@@ -24,6 +24,8 @@ export const frameToApp = z.discriminatedUnion('type', [
 	z.object({ type: z.literal('me.changed') }),
 	/** `GET /me/games` would now answer differently. */
 	z.object({ type: z.literal('games.changed') }),
+	/** A song began or ended in one of your games: `GET /me/now-playing` would now answer differently. */
+	z.object({ type: z.literal('game.song') }),
 	/** One of your own plays was recorded. */
 	z.object({ type: z.literal('play.recorded'), chartId: z.string() }),
 	z.object({

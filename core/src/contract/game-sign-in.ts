@@ -18,7 +18,7 @@ const device = z.object({
 const signInCode = z.object({ code: z.string(), status: z.enum(CODE_STATUSES), device })
 export type SignInCode = z.input<typeof signInCode>
 
-const gameSession = z.object({ id, device, startedAt: instant })
+export const gameSession = z.object({ id, device, startedAt: instant })
 export type GameSession = z.input<typeof gameSession>
 
 export const registerDevice = route({

@@ -7,6 +7,7 @@ import { eraseFromModeration } from '#features/moderation/reports'
 import { anonymisePlays } from '#features/plays/amend-plays'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
+import { eraseSessionRanks } from '#features/results/session-ranks'
 import { reviewEntrants } from '#features/tournaments/review-entrants'
 import type { Platform } from '#platform/platform'
 import { endAllAccess } from './end-all-access'
@@ -23,6 +24,7 @@ export function deleteAccount({ transact, clock }: Platform, playerId: string): 
 		await disownPacks(tx, playerId)
 		await anonymisePlays(tx, playerId, await createDeletedPlayer(tx))
 		await eraseSocialData(tx, playerId)
+		await eraseSessionRanks(tx, playerId)
 		await eraseAccount(tx, playerId)
 		await expireCachedPages(tx)
 		await reviewEntrants(tx, [playerId])

@@ -6,6 +6,7 @@ import { scheduleMediaJobs } from './media'
 import { schedulePlayJobs } from './plays'
 import { schedulePresenceJobs } from './presence'
 import { scheduleRankHistoryJobs } from './rank-history'
+import { scheduleResultJobs } from './results'
 
 /** Starts the upkeep that no request waits for. */
 export function scheduleJobs(platform: Platform): void {
@@ -16,4 +17,5 @@ export function scheduleJobs(platform: Platform): void {
 	schedulePlayJobs(platform)
 	schedulePresenceJobs(platform)
 	scheduleRankHistoryJobs(platform)
+	scheduleResultJobs(platform)
 }

@@ -1,4 +1,4 @@
-import { gamesChanged } from '#features/game-sign-in/events'
+import { gamesChanged, playingChanged } from '#features/game-sign-in/events'
 import type { Platform } from '#platform/platform'
 
 export function relayGameSignInEvents(platform: Platform): void {
@@ -6,5 +6,9 @@ export function relayGameSignInEvents(platform: Platform): void {
 
 	bus.on(gamesChanged, (changes) => {
 		for (const { playerId } of changes) sockets.send(playerId, { type: 'games.changed' })
+	})
+
+	bus.on(playingChanged, (changes) => {
+		for (const { playerId } of changes) sockets.send(playerId, { type: 'game.song' })
 	})
 }

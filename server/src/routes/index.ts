@@ -19,6 +19,7 @@ import { rankHistoryRoutes } from './rank-history'
 import { rankingRoutes } from './rankings'
 import { rebuildRoutes } from './rebuild'
 import { reportRoutes } from './reports'
+import { resultRoutes } from './results'
 import { serverInfoRoutes } from './server-info'
 import { tournamentRoutes } from './tournaments'
 
@@ -42,6 +43,7 @@ export const TOPICS: ((edge: Edge, live: Live) => void | Promise<void>)[] = [
 	rankingRoutes,
 	rebuildRoutes,
 	reportRoutes,
+	resultRoutes,
 	serverInfoRoutes,
 	tournamentRoutes,
 ]

@@ -70,6 +70,8 @@ export async function furnish(world: World): Promise<Furnished> {
 			memberId: [friend.id, moderator.id],
 			charts: chartIds,
 			chartId: chartIds,
+			plays: playIds,
+			'play-sessions': playIds,
 			packs: packs.map(({ id }) => id),
 			songs: songs.map(({ id }) => id),
 			conversations,
