@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { feedPlay, feedScope } from './activity'
+import { id } from './fields'
 
 export const PLAYS_PER_FRAME = 10
 
@@ -16,4 +17,6 @@ export const feedFramesToApp = [
 	 * your friends' are sent before the rest; `GET /activity` has them all.
 	 */
 	z.object({ type: z.literal('feed.plays'), scope: feedScope, rows: z.array(feedPlay) }),
+	/** You may no longer see this player's plays: take them off the screen. */
+	z.object({ type: z.literal('feed.withdrawn'), playerId: id }),
 ] as const

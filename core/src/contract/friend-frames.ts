@@ -17,6 +17,7 @@ const friendshipChange = z.discriminatedUnion('state', [
 	z.object({ state: z.literal('none') }),
 ])
 export type FriendshipChange = z.input<typeof friendshipChange>
+export type ServedFriendshipChange = z.output<typeof friendshipChange>
 
 const friendAlert = z.object({
 	kind: z.enum(['online', 'playing', 'request']),
@@ -24,6 +25,8 @@ const friendAlert = z.object({
 })
 
 export const friendFramesToServer = [
+	/** The app has left the foreground. It ends `inApp` until the next ping, and changes nothing else. */
+	z.object({ type: z.literal('presence.away') }),
 	/**
 	 * Names the one profile that this socket has open, or none. Send it again after reconnecting.
 	 * The server answers with a `presence.update`.

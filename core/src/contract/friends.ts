@@ -14,6 +14,7 @@ export const friend = playerStatus.extend({
 	rating: z.number().nullable(),
 })
 export type Friend = z.input<typeof friend>
+export type ServedFriend = z.output<typeof friend>
 
 const playerRow = z.object({ player: playerCard })
 const playerIdBody = z.object({ playerId: id })
@@ -46,6 +47,7 @@ export const requestFriend = route({
 	answers: { 200: outcome },
 })
 
+/** Refusals: 404 `request_gone`, `not_available`; 409 `too_many_friends`. A repeat succeeds. */
 export const acceptFriend = route({
 	method: 'POST',
 	path: '/friends/:playerId/accept',
@@ -58,16 +60,22 @@ export const acceptFriend = route({
 export const declineFriend = route({
 	method: 'POST',
 	path: '/friends/:playerId/decline',
-	summary: 'Decline a request, if it is still open',
+	summary: 'Decline a request, if it is still open. The answer is how you then stand',
 	access: ['session'],
 	params: playerIdParams,
-	answers: { 204: nothing },
+	answers: { 200: outcome },
+})
+
+export const cancelRequest = route({
+	...declineFriend,
+	path: '/friends/:playerId/cancel',
+	summary: 'Take back your request, if it is still open. The answer is how you then stand',
 })
 
 export const removeFriend = route({
 	method: 'DELETE',
 	path: '/friends/:playerId',
-	summary: 'Remove a friend, or cancel a request',
+	summary: 'End a friendship or a request, whichever there is',
 	access: ['session'],
 	params: playerIdParams,
 	answers: { 204: nothing },

@@ -1,24 +1,12 @@
 import { loadProfile, type Profile, updateProfile } from '#features/accounts/profiles'
-import { cardChanged, privacyChanged } from '#features/presence/events'
-import { loadTraces } from '#features/presence/seen'
+import { cardChanged } from '#features/presence/events'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
 import type { Tx } from '#platform/database/db'
 import { releaseFiles } from '#platform/media/release'
-import { maySeeArcade, maySeeStatus } from '#visibility/rules'
 
-/** Friends hear only of what they can see. Decided any later, that could depend on hidden acts. */
-async function announcePrivacy(tx: Tx, former: Profile, profile: Profile): Promise<void> {
-	const { playerId } = profile
-	const flipped = (rule: typeof maySeeArcade): boolean =>
-		rule(former, 'friend') !== rule(profile, 'friend')
-	const { everSeen, atArcade } = await loadTraces(tx, playerId)
-	if ((everSeen && flipped(maySeeStatus)) || (atArcade && flipped(maySeeArcade))) {
-		tx.announce(privacyChanged({ playerId }))
-	}
-}
-
-/** The one way to change a locked player's profile: friends and rankings follow. */
+/** Changes a locked player's profile, and friends and rankings follow. After a change of privacy, also
+ * call `applyPrivacy`. */
 export async function changeProfile(
 	tx: Tx,
 	former: Profile,
@@ -32,7 +20,6 @@ export async function changeProfile(
 
 	if (changed('avatarKey')) releaseFiles(tx, former.avatarKey)
 	if (changed('displayName', 'avatarKey')) tx.announce(cardChanged({ playerId }))
-	await announcePrivacy(tx, former, profile)
 	if (
 		changed(
 			'displayName',

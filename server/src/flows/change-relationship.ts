@@ -1,4 +1,6 @@
 import { type AccountStatus, lockCaller } from '#features/accounts/lock'
+import { withdrawAcrossBlock } from '#features/activity/withdrawals'
+import { addBlock, isBlockedEitherWay } from '#features/friends/blocks'
 import type { Pair } from '#features/friends/friendships'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
@@ -16,4 +18,14 @@ export function changeRelationship<Result>(
 		const statuses = await lockCaller(tx, playerId, otherId)
 		return change(tx, { playerId, otherId }, statuses.get(otherId) ?? 'deleted')
 	})
+}
+
+export async function block(
+	tx: Tx,
+	pair: Pair,
+	limits: { now: Date; maxBlocks: number },
+): Promise<void> {
+	const wasBlocked = await isBlockedEitherWay(tx, pair)
+	await addBlock(tx, pair, limits)
+	if (!wasBlocked) await withdrawAcrossBlock(tx, pair.playerId, pair.otherId)
 }

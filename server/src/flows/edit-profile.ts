@@ -7,6 +7,7 @@ import { loadMe, type ServedMe } from '#features/accounts/me'
 import { withPlaceChosen } from '#features/accounts/moves'
 import { loadProfile } from '#features/accounts/profiles'
 import type { Platform } from '#platform/platform'
+import { applyPrivacy } from './apply-privacy'
 import { changeProfile } from './change-profile'
 
 export function editProfile(
@@ -28,6 +29,7 @@ export function editProfile(
 			...withPlaceChosen(profile, { country, region }, now),
 			mutedAlerts,
 		})
+		await applyPrivacy(tx, profile, now)
 		return loadMe(tx, playerId, now)
 	})
 }

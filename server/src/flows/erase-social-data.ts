@@ -1,3 +1,4 @@
+import { playerRemoved } from '#features/activity/events'
 import { eraseChats } from '#features/chat/membership'
 import { eraseBlocks } from '#features/friends/blocks'
 import { eraseFriendships } from '#features/friends/friendships'
@@ -14,4 +15,5 @@ export async function eraseSocialData(tx: Tx, playerId: string): Promise<void> {
 	await erasePresence(tx, playerId)
 	await eraseAlerts(tx, playerId)
 	tx.announce(cardChanged({ playerId }))
+	tx.announce(playerRemoved({ playerId }))
 }

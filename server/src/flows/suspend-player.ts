@@ -1,5 +1,6 @@
 import { lockPlayers } from '#features/accounts/lock'
 import { updateUser } from '#features/accounts/users'
+import { playerRemoved } from '#features/activity/events'
 import { setBestsListed } from '#features/plays/amend-plays'
 import { cardChanged } from '#features/presence/events'
 import { expireCachedPages } from '#features/rankings/shared-state'
@@ -20,6 +21,7 @@ async function setStatus(tx: Tx, playerId: string, status: 'active' | 'suspended
 	await reviewEntrants(tx, [playerId])
 	await writeRatings(tx, [playerId])
 	tx.announce(cardChanged({ playerId }))
+	if (status === 'suspended') tx.announce(playerRemoved({ playerId }))
 }
 
 /** Signs the player out everywhere, and takes them off rankings and leaderboards. */

@@ -1,15 +1,15 @@
 import type { RaisedAlert } from '@rhythm/core/contract/alerts'
-import type { FrameToApp } from '@rhythm/core/contract/frames'
+import type { ServedFrame } from '@rhythm/core/contract/frames'
 import { alertRaised } from '#notifications/notify'
 import type { Platform } from '#platform/platform'
 
 /** Arrivals, requests and passes also have frames of their own, for a client that wants only those. */
-function singleTopicFrames(rows: RaisedAlert[]): FrameToApp[] {
+function singleTopicFrames(rows: RaisedAlert[]): ServedFrame[] {
 	const all = rows.map(({ alert }) => alert)
 	const alerts = all.filter(
 		(alert) => alert.kind === 'online' || alert.kind === 'playing' || alert.kind === 'request',
 	)
-	const frames: FrameToApp[] = all
+	const frames: ServedFrame[] = all
 		.filter((alert) => alert.kind === 'passed')
 		.map(({ kind, ...pass }) => ({ type: 'ranking.passed', pass }))
 	return alerts.length > 0 ? [{ type: 'friends.alert', alerts }, ...frames] : frames

@@ -1,23 +1,35 @@
-import { accountChanged } from '#features/accounts/events'
-import { blockChanged, friendshipStarted, friendshipChanged } from '#features/friends/events'
+import { accountChanged, sessionsEnded } from '#features/accounts/events'
+import { blockChanged, friendshipChanged, friendshipStarted } from '#features/friends/events'
 import { playingChanged } from '#features/game-sign-in/events'
 import { Arrivals } from '#features/presence/arrivals'
+import { type ChangeBatch, ChangeQueue } from '#features/presence/change-queue'
 import {
 	cardChanged,
 	presenceChanged,
 	privacyChanged,
 	watchStarted,
 } from '#features/presence/events'
+import { OpenProfiles } from '#features/presence/open-profiles'
 import type { PlayerChanges } from '#features/presence/player-changes'
-import { ChangeQueue } from '#features/presence/change-queue'
-import { tellRows, tellStatuses } from '#features/presence/tell-friends'
-import { Watches } from '#features/presence/watches'
+import { markAppClosed } from '#features/presence/seen'
+import { sendRows, sendStatuses } from '#features/presence/tell-friends'
 import { SECOND } from '#platform/clock'
 import { type EventKind, eventsMissed } from '#platform/event-bus'
 import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
-import { loadPresences } from '#queries/presence'
+import { loadPresencesWithFriends } from '#queries/presence'
 import { maySeeStatus } from '#visibility/rules'
+
+/*
+ * How friends learn that a player has arrived:
+ * 1. A socket's connect (routes/presence.ts) or a game's sign-in writes the time to `presence`
+ *    (features/presence/seen.ts). If the player was offline, that publishes `presenceChanged`.
+ * 2. Every process gets the event here, and queues the player.
+ * 3. `sendBatch` reads their status, settings and friends, and sends `presence.update` to each friend
+ *    who has a socket on this process, unless the player is hidden.
+ * 4. Within two seconds, `Arrivals` alerts those who have the player as a favourite.
+ * Every other change of status or friendship takes steps 2 and 3 too.
+ */
 
 export interface LivePresence {
 	/** Sends this socket the status of one player from now on, or of none. */
@@ -26,61 +38,65 @@ export interface LivePresence {
 
 export function startLivePresence(platform: Platform): LivePresence {
 	const { db, clock, bus, jobs } = platform
-
-	const watches = new Watches(platform)
+	const openProfiles = new OpenProfiles(platform)
 	const arrivals = new Arrivals(platform)
-	const changeQueue = new ChangeQueue(async (batch) => {
-		const presences = await loadPresences(db, [...batch.keys()], clock.now(), {
-			withFriends: true,
-		})
-		await tellRows(platform, batch, presences)
-		await tellStatuses(platform, batch, presences)
-		await watches.tell(batch, presences)
+	const queue = new ChangeQueue(sendBatch)
+
+	async function sendBatch(batch: ChangeBatch): Promise<void> {
+		const presences = await loadPresencesWithFriends(db, [...batch.keys()], clock.now())
+		await sendRows(platform, batch, presences)
+		await sendStatuses(platform, batch, presences)
+		await openProfiles.sendChanges(batch, presences)
 		for (const [playerId, presence] of presences) {
 			if (batch.get(playerId)?.arrived && maySeeStatus(presence, 'friend'))
 				arrivals.add(playerId)
 		}
-	})
-
-	/** Watchers are compared with what they were last told, so they need no word of what changed. */
-	function recheckWatchers(playerIds: string[]): Promise<void> {
-		for (const playerId of playerIds) if (watches.has(playerId)) changeQueue.about(playerId)
-		return changeQueue.flush()
 	}
-	for (const kind of [watchStarted, accountChanged, blockChanged] as EventKind<{
-		playerId: string
-	}>[]) {
-		bus.on(kind, (changes) => recheckWatchers(changes.map(({ playerId }) => playerId)))
-	}
-	bus.on(eventsMissed, () => recheckWatchers(watches.watched()))
 
-	function report<Event extends { playerId: string }>(
+	function queueOn<Event extends { playerId: string }>(
 		kind: EventKind<Event>,
-		note: (changes: PlayerChanges, event: Event) => unknown,
+		fillIn: (changes: PlayerChanges, event: Event) => unknown,
 	): void {
 		bus.on(kind, (events) => {
-			for (const event of events) note(changeQueue.about(event.playerId), event)
-			return changeQueue.flush()
+			for (const event of events) fillIn(queue.about(event.playerId), event)
+			return queue.flush()
 		})
 	}
-	report(presenceChanged, (changes, { arrived }) => changes.noteStatus(arrived))
-	report(playingChanged, (changes, { started }) => changes.noteStatus(started))
-	report(privacyChanged, (changes) => (changes.privacy = true))
-	report(cardChanged, (changes) => (changes.card = true))
-	report(friendshipChanged, (changes, { viewerId }) => changes.staleViewers.add(viewerId))
-	report(friendshipStarted, (changes, { viewerId }) => {
+	queueOn(presenceChanged, (changes, { arrived }) => changes.addStatus(arrived))
+	queueOn(playingChanged, (changes, { started }) => changes.addStatus(started))
+	queueOn(privacyChanged, (changes) => (changes.privacy = true))
+	queueOn(cardChanged, (changes) => (changes.card = true))
+	queueOn(friendshipChanged, (changes, { viewerId }) => changes.staleViewers.add(viewerId))
+	queueOn(friendshipStarted, (changes, { viewerId }) => {
 		changes.staleViewers.add(viewerId)
 		changes.newFriends.add(viewerId)
 	})
 
-	jobs.every(SECOND, 'tell changes that a database fault held up', () => changeQueue.flush())
-	jobs.every(2 * SECOND, 'raise alerts', () => arrivals.alertFans())
+	/** An open profile is compared with what was last sent for it, so queueing its player is enough. */
+	function recheckOpenProfiles(players: { playerId: string }[]): Promise<void> {
+		for (const { playerId } of players) if (openProfiles.has(playerId)) queue.about(playerId)
+		return queue.flush()
+	}
+	bus.on(watchStarted, recheckOpenProfiles)
+	bus.on(accountChanged, recheckOpenProfiles)
+	bus.on(blockChanged, recheckOpenProfiles)
+	bus.on(eventsMissed, () =>
+		recheckOpenProfiles(openProfiles.watched().map((playerId) => ({ playerId }))),
+	)
+
+	// An app that has been signed out cannot say so itself. Another phone's next ping undoes this.
+	bus.on(sessionsEnded, (ended) =>
+		Promise.all(ended.map(({ playerId }) => markAppClosed(platform, playerId))),
+	)
+
+	jobs.every(SECOND, 'send changes that a database fault held up', () => queue.flush())
+	jobs.every(2 * SECOND, 'alert of favourites who arrived', () => arrivals.sendAlerts())
 
 	return {
 		watchProfile(connection, playerId) {
-			if (!playerId) return watches.stop(connection)
-			watches.start(connection, playerId)
-			// As an event, so that the socket's next frame does not wait for everyone's changes.
+			if (!playerId) return openProfiles.stop(connection)
+			openProfiles.start(connection, playerId)
+			// The answer goes by an event, so that this socket's next frame need not wait for the queue.
 			bus.deliver([watchStarted({ playerId })])
 		},
 	}

@@ -1,6 +1,6 @@
 import { type RaisedAlert, SWITCH_OF } from '@rhythm/core/contract/alerts'
 import { and, desc, eq, inArray, isNotNull, lt, or, sql } from 'drizzle-orm'
-import { after, before, MINUTE } from '#platform/clock'
+import { before, latestCredible } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
 import { records } from '#platform/database/records'
 import { sweepRows } from '#platform/database/sweep'
@@ -60,7 +60,7 @@ export async function keepWithinRates<Item extends Numbered>(
 		on conflict (recipient_id, topic) do update
 		set (id, sender_id, raised_at, unseen) =
 			(excluded.id, excluded.sender_id, excluded.raised_at, excluded.unseen)
-		where alerts.raised_at > ${after(now, MINUTE)} or not exists (
+		where alerts.raised_at > ${latestCredible(now)} or not exists (
 			select from new where new.id = excluded.id and alerts.raised_at > quiet_since)
 		returning id`)
 	const storedIds = new Set(stored.map(({ id }) => id))

@@ -14,6 +14,14 @@ export function after(start: Date, milliseconds: number): Date {
 	return new Date(start.getTime() + milliseconds)
 }
 
+/**
+ * A stored time after this one was written while the clock was wrong, and has to be ignored. The
+ * margin allows for processes whose clocks differ a little.
+ */
+export function latestCredible(now: Date): Date {
+	return after(now, MINUTE)
+}
+
 export function before(end: Date, milliseconds: number): Date {
 	return after(end, -milliseconds)
 }

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import type { FrameToApp, ServedFrame } from '@rhythm/core/contract/frames'
+import type { ServedFrame } from '@rhythm/core/contract/frames'
 import type { WebSocket } from 'ws'
+import { Json } from './json'
 
 /** A reader this far behind is dropped; it catches up over HTTP when it reconnects. */
 const MAX_UNSENT_BYTES = 1_000_000
@@ -22,14 +23,14 @@ export class Connection {
 		readonly sessionId: string,
 	) {}
 
-	send(frame: ServedFrame | FrameToApp): void {
-		this.sendJson(JSON.stringify(frame))
+	send(frame: ServedFrame): void {
+		this.sendJson(Json.of(frame))
 	}
 
 	/** For one frame that goes to many: serialise it once. */
-	sendJson(json: string): void {
+	sendJson(json: Json<ServedFrame>): void {
 		if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate()
-		else this.socket.send(json)
+		else this.socket.send(json.bytes, { binary: false })
 	}
 }
 
@@ -61,13 +62,13 @@ export class Sockets {
 		return [...this.byPlayer.values()].flat()
 	}
 
-	send(playerId: string, frame: ServedFrame | FrameToApp): void {
+	send(playerId: string, frame: ServedFrame): void {
 		for (const connection of this.of(playerId)) connection.send(frame)
 	}
 
 	/** Sends one frame to many players, letting other work run in between. */
-	async broadcast(playerIds: readonly string[], frame: ServedFrame | FrameToApp): Promise<void> {
-		const json = JSON.stringify(frame)
+	async broadcast(playerIds: readonly string[], frame: ServedFrame): Promise<void> {
+		const json = Json.of(frame)
 		const connections = playerIds.flatMap((playerId) => this.of(playerId))
 		await this.paced(connections, (connection) => connection.sendJson(json))
 	}

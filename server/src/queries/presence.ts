@@ -1,177 +1,162 @@
-import { ARCADE_WINDOW_MS, ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
-import { type SQL, sql } from 'drizzle-orm'
-import { before } from '#platform/clock'
-import type { Db } from '#platform/database/db'
-import { idList } from '#platform/database/id-list'
-import type { Visibility } from '@rhythm/core/contract/fields'
+import type { TitledChart } from '@rhythm/core/contract/chart'
+import type { GameType } from '@rhythm/core/contract/fields'
+import type { ServedFriend } from '@rhythm/core/contract/friends'
 import type { PlayerCard } from '@rhythm/core/contract/player'
-import type { PlayerStatus } from '@rhythm/core/contract/status'
+import type { ServedStatus } from '@rhythm/core/contract/status'
+import { ARCADE_WINDOW_MS, ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import { ratingOfSteps } from '@rhythm/core/rules/rating'
 import { gradeOf } from '@rhythm/core/rules/scoring'
+import { type SQL, sql } from 'drizzle-orm'
+import { before, latestCredible } from '#platform/clock'
+import type { Db } from '#platform/database/db'
+import { idList } from '#platform/database/id-list'
 import { statusFor, type StatusPrivacy } from '#visibility/rules'
-import { toCard } from './cards'
-import type { Friend } from '@rhythm/core/contract/friends'
+import { isSuspended } from '#visibility/suspension'
+import { CARD_COLUMNS, type CardRow, toCard } from './cards'
+import { loadTitledCharts } from './charts'
 
-/** A player with their whole presence. Pass it through `statusFor` before anyone sees it. */
+/** A player with their whole status. Pass it through `statusFor` before anyone sees it. */
 export interface PlayerPresence extends StatusPrivacy {
 	player: PlayerCard
 	rating: number | null
-	/** The country and region, joined. */
-	place: string
-	status: PlayerStatus
+	status: ServedStatus
 }
 
-type Playing = NonNullable<PlayerStatus['playing']>
-type LastPlay = NonNullable<Playing['lastPlay']>
-type StoredPlaying = Omit<Playing, 'lastPlay'> & { lastPlay?: Omit<LastPlay, 'grade'> }
+/** What it takes to tell everyone concerned of a change. */
+export interface PresenceWithFriends extends PlayerPresence {
+	country: string
+	region: string
+	friendIds: string[]
+}
+
+interface GameRow {
+	gameType: GameType
+	chartId: string | null
+	lastPlay: { chartId: string; score: number } | null
+}
+
+interface PresenceRow extends CardRow, StatusPrivacy {
+	ratingSteps: number | null
+	/** Milliseconds since 1970, which are much quicker to read than a date. */
+	lastSeenMs: number | null
+	online: boolean | null
+	inApp: boolean | null
+	game: GameRow | null
+	arcade: { id: string; name: string; playedAt: string } | null
+}
+
+type Charts = ReadonlyMap<string, TitledChart>
 
 /**
- * What `readPresences` selects, one a line, with null as an empty one. That takes the database half
- * the time of JSON. No name holds a line break, and the JSON parts escape theirs.
+ * One statement, so that a status and the settings that guard it are of the same moment. Suspended
+ * and deleted players are left out. A time in the future counts as none.
  */
-type Facts = [
-	avatarKey: string,
-	place: string,
-	profileVisibility: Visibility,
-	onlineVisibility: Visibility,
-	appearOffline: Flag,
-	shareArcade: Flag,
-	ratingSteps: string,
-	online: Flag,
-	lastSeenAt: string,
-	playingJson: string,
-	arcadeJson: string,
-	displayName: string,
-]
-type Flag = 't' | 'f' | ''
-
-function toPlaying(json: string): Playing {
-	const { lastPlay, ...game } = JSON.parse(json) as StoredPlaying
-	// A hidden pack's chart has no name to show.
-	return lastPlay?.chart
-		? { ...game, lastPlay: { ...lastPlay, grade: gradeOf(lastPlay.score) } }
-		: game
+function selectPresences(playerIds: readonly string[], now: Date, moreColumns?: SQL): SQL {
+	const latest = latestCredible(now)
+	const isWithin = (window: number, time: SQL): SQL =>
+		sql`(${time} > ${before(now, window)} and ${time} <= ${latest})`
+	const online = sql`(phase <> 'left' and ${isWithin(ONLINE_WINDOW_MS, sql`last_seen_at`)})`
+	return sql`
+		select ${CARD_COLUMNS},
+			profile_visibility as "profileVisibility", online_visibility as "onlineVisibility",
+			appear_offline as "appearOffline", share_arcade as "shareArcade",
+			(select rating from ratings where ratings.player_id = profiles.player_id and board = 0)
+				as "ratingSteps",
+			case when last_seen_at <= ${latest} then (date_part('epoch', last_seen_at) * 1000)::int8 end
+				as "lastSeenMs",
+			${online} as online,
+			${isWithin(ONLINE_WINDOW_MS, sql`app_seen_at`)} as "inApp",
+			case when ${online} then (
+				select json_build_object('gameType', game_type, 'chartId', game.chart_id, 'lastPlay', (
+					select json_build_object('chartId', plays.chart_id, 'score', score) from plays
+					where plays.id = last_play_id and (played_at < hidden_until) is not true))
+				from game_sessions game join devices on devices.id = game.device_id
+				where game.player_id = profiles.player_id and signed_in and idle_at > ${now}
+					and ${isWithin(ONLINE_WINDOW_MS, sql`game.last_heard_at`)}
+				order by game.chart_id is null, started_at desc, game.id limit 1
+			) end as game,
+			case when ${isWithin(ARCADE_WINDOW_MS, sql`arcade_played_at`)} then (
+				select json_build_object('id', id, 'name', name, 'playedAt', arcade_played_at)
+				from arcades where arcades.id = presence.arcade_id
+			) end as arcade
+			${moreColumns && sql`, ${moreColumns}`}
+		from profiles left join presence using (player_id)
+		where player_id = any(${idList(playerIds)}) and not ${isSuspended(sql`player_id`)}`
 }
 
-function toUtc(time: string): string {
-	return new Date(time).toISOString()
+async function loadChartsOf(db: Db, rows: PresenceRow[]): Promise<Charts> {
+	const ids = rows
+		.flatMap(({ game }) => (game ? [game.chartId, game.lastPlay?.chartId] : []))
+		.filter((id) => typeof id === 'string')
+	return ids.length > 0 ? loadTitledCharts(db, ids) : new Map()
 }
 
-function toArcade(json: string): PlayerStatus['arcade'] {
-	const arcade = JSON.parse(json) as NonNullable<PlayerStatus['arcade']>
-	return { ...arcade, playedAt: toUtc(arcade.playedAt) }
+/** A chart that has been hidden meanwhile is left out. */
+function toPlaying(
+	{ gameType, chartId, lastPlay }: GameRow,
+	charts: Charts,
+): ServedStatus['playing'] {
+	const chart = chartId ? charts.get(chartId) : undefined
+	const lastChart = lastPlay && charts.get(lastPlay.chartId)
+	if (!lastChart) return { gameType, chart }
+	const { score } = lastPlay
+	return { gameType, chart, lastPlay: { chart: lastChart, score, grade: gradeOf(score) } }
 }
 
-/** Depends on nothing but its arguments, so equal facts always mean an equal presence. */
-export function parsePresence(playerId: string, facts: string): PlayerPresence {
-	const [
-		avatarKey,
-		place,
+function toPresence(row: PresenceRow, charts: Charts): PlayerPresence {
+	const { profileVisibility, onlineVisibility, appearOffline, shareArcade } = row
+	const { ratingSteps, lastSeenMs, game, arcade } = row
+	return {
+		player: toCard(row),
+		rating: ratingSteps === null ? null : ratingOfSteps(ratingSteps),
 		profileVisibility,
 		onlineVisibility,
 		appearOffline,
 		shareArcade,
-		ratingSteps,
-		online,
-		lastSeenAt,
-		playingJson,
-		arcadeJson,
-		displayName,
-	] = facts.split('\n') as Facts
-	return {
-		player: toCard({ playerId, displayName, avatarKey: avatarKey || null }),
-		rating: ratingSteps ? ratingOfSteps(Number(ratingSteps)) : null,
-		place,
-		profileVisibility,
-		onlineVisibility,
-		appearOffline: appearOffline === 't',
-		shareArcade: shareArcade === 't',
 		status: {
-			online: online === 't',
-			lastSeenAt: lastSeenAt ? toUtc(lastSeenAt) : undefined,
-			playing: playingJson ? toPlaying(playingJson) : undefined,
-			arcade: arcadeJson ? toArcade(arcadeJson) : undefined,
+			online: row.online === true,
+			inApp: row.inApp || undefined,
+			lastSeenAt: lastSeenMs === null ? undefined : new Date(lastSeenMs),
+			playing: game ? toPlaying(game, charts) : undefined,
+			arcade: arcade ? { ...arcade, playedAt: new Date(arcade.playedAt) } : undefined,
 		},
 	}
 }
 
-export interface PresenceRow {
-	playerId: string
-	/** For `parsePresence`. */
-	facts: string
-	/** Joined by commas, when asked for. */
-	friendIds: string | null
-}
-
-function namedChart(chartId: string): SQL {
-	return sql.raw(`(
-		select json_build_object('id', charts.id, 'difficulty', difficulty, 'title', songs.title)
-		from charts join songs on songs.id = charts.song_id join packs on packs.id = songs.pack_id
-		where charts.id = ${chartId} and packs.status <> 'hidden')`)
-}
-
-const PLAYING = sql`
-	json_strip_nulls(json_build_object(
-		'gameType', devices.game_type,
-		'chart', ${namedChart('g.chart_id')},
-		'lastPlay', (
-			select json_build_object('chart', ${namedChart('plays.chart_id')}, 'score', score)
-			from plays where plays.id = g.last_play_id)))`
-
-const FRIEND_IDS = sql.raw(`(
-	select string_agg(other_id::text, ',') from friendships f
-	where f.player_id = profiles.player_id and f.status = 'accepted')`)
-
-/**
- * One statement, so that a status, the settings that guard it and the friends who may get it are
- * all of one moment. Suspended and deleted players are left out.
- */
-export function readPresences(
+export async function loadPresences(
 	db: Db,
 	playerIds: readonly string[],
 	now: Date,
-	{ withFriends = false } = {},
-): Promise<PresenceRow[]> {
-	const onlineSince = before(now, ONLINE_WINDOW_MS)
-	const playing = sql`case when last_seen_at > ${onlineSince} then (
-		select ${PLAYING} from game_sessions g join devices on devices.id = g.device_id
-		where g.player_id = profiles.player_id and g.last_heard_at > ${onlineSince}
-			and g.signed_in and g.idle_at > ${now}
-		order by g.chart_id is null, g.started_at desc, g.id limit 1
-	) end`
-	const arcade = sql`case when arcade_played_at > ${before(now, ARCADE_WINDOW_MS)} then (
-		select json_build_object('id', id, 'name', name, 'playedAt', arcade_played_at)
-		from arcades where arcades.id = presence.arcade_id
-	) end`
-	return db.rows(sql`
-		select player_id as "playerId", ${withFriends ? FRIEND_IDS : sql`null`} as "friendIds",
-			concat(
-				avatar_key, '\n', country, region, '\n', profile_visibility, '\n', online_visibility, '\n',
-				appear_offline, '\n', share_arcade, '\n',
-				(select rating from ratings where ratings.player_id = profiles.player_id and board = 0), '\n',
-				last_seen_at > ${onlineSince}, '\n', last_seen_at, '\n',
-				${playing}, '\n', ${arcade}, '\n', display_name
-			) as facts
-		from profiles left join presence using (player_id)
-		where player_id = any(${idList(playerIds)})
-			and not exists (select from users where id = player_id and status = 'suspended')`)
+): Promise<Map<string, PlayerPresence>> {
+	const rows = await db.rows<PresenceRow>(selectPresences(playerIds, now))
+	const charts = await loadChartsOf(db, rows)
+	return new Map(rows.map((row) => [row.playerId, toPresence(row, charts)]))
 }
 
-/** `friendIds` is empty unless it is asked for. */
-export async function loadPresences(
-	...wanted: Parameters<typeof readPresences>
-): Promise<Map<string, PlayerPresence & { friendIds: string[] }>> {
+const PLACE_AND_FRIENDS = sql.raw(`country, region, (
+	select coalesce(json_agg(other_id), '[]') from friendships
+	where friendships.player_id = profiles.player_id and status = 'accepted') as "friendIds"`)
+
+/** The friends come from the same statement, so none gets a status from after their friendship ended. */
+export async function loadPresencesWithFriends(
+	db: Db,
+	playerIds: readonly string[],
+	now: Date,
+): Promise<Map<string, PresenceWithFriends>> {
+	type Row = PresenceRow & Omit<PresenceWithFriends, keyof PlayerPresence>
+	const rows = await db.rows<Row>(selectPresences(playerIds, now, PLACE_AND_FRIENDS))
+	const charts = await loadChartsOf(db, rows)
 	return new Map(
-		(await readPresences(...wanted)).map(({ playerId, facts, friendIds }) => [
-			playerId,
-			{ ...parsePresence(playerId, facts), friendIds: friendIds?.split(',') ?? [] },
+		rows.map(({ country, region, friendIds, ...row }) => [
+			row.playerId,
+			{ ...toPresence(row, charts), country, region, friendIds },
 		]),
 	)
 }
 
 /** A friend as the list and its frames both show them. */
-export function toFriend(presence: PlayerPresence, favourite: boolean): Friend {
-	const { online, lastSeenAt, playing, arcade } = statusFor(presence, 'friend')
+export function toFriend(presence: PlayerPresence, favourite: boolean): ServedFriend {
+	const { online, inApp, lastSeenAt, playing, arcade } = statusFor(presence, 'friend')
 	const { player, rating } = presence
-	return { player, online, lastSeenAt, playing, arcade, favourite, rating }
+	return { player, online, inApp, lastSeenAt, playing, arcade, favourite, rating }
 }

@@ -4,9 +4,11 @@ import type { Live } from '#live/index'
 import type { Edge } from './edge/edge'
 
 export function activityRoutes(edge: Edge, { feed }: Live): void {
-	const { db } = edge.platform
+	const { db, clock } = edge.platform
 
-	edge.handle(listActivity, ({ caller, query }) => loadFeed(db, caller.playerId, query))
+	edge.handle(listActivity, ({ caller, query }) =>
+		loadFeed(db, caller.playerId, query, clock.now()),
+	)
 
 	edge.onFrame('feed.watch', (connection, { scope }) =>
 		scope ? feed.watch(connection, scope) : feed.stop(connection),

@@ -1,16 +1,17 @@
 import * as api from '@rhythm/core/contract/friends'
-import { addBlock, liftBlock, loadBlocked, requireNoBlock } from '#features/friends/blocks'
-import { FriendLists } from '#features/friends/friend-list'
+import { liftBlock, loadBlocked, requireNoBlock } from '#features/friends/blocks'
+import { loadFriendLists } from '#features/friends/friend-list'
 import {
 	acceptRequest,
 	endFriendship,
+	endRequest,
 	notAvailable,
+	requestGone,
 	sendRequest,
 	setFavourite,
-	statusOf,
 } from '#features/friends/friendships'
 import { keepPushToken } from '#features/friends/push-tokens'
-import { changeRelationship } from '#flows/change-relationship'
+import { block, changeRelationship } from '#flows/change-relationship'
 import { lockSession } from '#flows/lock-session'
 import { batched } from '#platform/batch'
 import { notFound } from '#platform/refusal'
@@ -24,8 +25,9 @@ export function friendRoutes(edge: Edge): void {
 	const { db, clock, transact, settings } = platform
 	const { maxPending, maxBlocks } = settings.FLOOD_LIMITS === 'off' ? NO_QUOTAS : QUOTAS
 
-	const lists = new FriendLists(db)
-	const listOf = batched((viewerIds: readonly string[]) => lists.load(viewerIds, clock.now()))
+	const listOf = batched((viewerIds: readonly string[]) =>
+		loadFriendLists(db, viewerIds, clock.now()),
+	)
 	edge.handle(api.listFriends, ({ caller }) => listOf(caller.playerId))
 
 	edge.handle(
@@ -41,16 +43,22 @@ export function friendRoutes(edge: Edge): void {
 
 	edge.handle(api.acceptFriend, ({ caller, params }) =>
 		changeRelationship(platform, caller, params.playerId, async (tx, pair, other) => {
-			if (other !== 'active') throw notFound('friend request')
+			if (other !== 'active') throw requestGone()
 			await acceptRequest(tx, pair)
 			return { state: 'friend' as const }
 		}),
 	)
 
 	edge.handle(api.declineFriend, ({ caller, params }) =>
-		changeRelationship(platform, caller, params.playerId, async (tx, pair) => {
-			if ((await statusOf(tx, pair)) === 'incoming') await endFriendship(tx, pair)
-		}),
+		changeRelationship(platform, caller, params.playerId, async (tx, pair) => ({
+			state: await endRequest(tx, pair, 'incoming'),
+		})),
+	)
+
+	edge.handle(api.cancelRequest, ({ caller, params }) =>
+		changeRelationship(platform, caller, params.playerId, async (tx, pair) => ({
+			state: await endRequest(tx, pair, 'outgoing'),
+		})),
 	)
 
 	edge.handle(api.removeFriend, ({ caller, params }) =>
@@ -66,7 +74,7 @@ export function friendRoutes(edge: Edge): void {
 	edge.handle(api.blockPlayer, ({ caller, body }) =>
 		changeRelationship(platform, caller, body.playerId, (tx, pair, other) => {
 			if (other === 'deleted') throw notFound('player')
-			return addBlock(tx, pair, { now: clock.now(), maxBlocks })
+			return block(tx, pair, { now: clock.now(), maxBlocks })
 		}),
 	)
 

@@ -16,8 +16,8 @@ export function playerRoutes(edge: Edge): void {
 		{ perMinute: 240 },
 	)
 
-	edge.handle(api.getPlayer, async ({ caller, params }) =>
-		JSON.stringify(await loadProfileFor(db, caller.playerId, params.id, clock.now())),
+	edge.handle(api.getPlayer, ({ caller, params }) =>
+		loadProfileFor(db, caller.playerId, params.id, clock.now()),
 	)
 
 	edge.handle(api.comparePlayer, ({ caller, params, query }) =>

@@ -1,11 +1,11 @@
-import { markSocketsSeen } from '#features/presence/seen'
+import { markAppClosed, markSeenInApp } from '#features/presence/seen'
 import type { Live } from '#live/index'
 import { batched } from '#platform/batch'
 import type { Edge } from './edge/edge'
 
 export function presenceRoutes(edge: Edge, { presence }: Live): void {
 	const see = batched(async (playerIds: readonly string[]) => {
-		await markSocketsSeen(edge.platform, playerIds)
+		await markSeenInApp(edge.platform, playerIds)
 		return [...playerIds]
 	})
 	edge.onConnect(({ playerId }) => see(playerId))
@@ -13,6 +13,7 @@ export function presenceRoutes(edge: Edge, { presence }: Live): void {
 		await see(connection.playerId)
 		if (echo) connection.send({ type: 'presence.pong' })
 	})
+	edge.onFrame('presence.away', ({ playerId }) => markAppClosed(edge.platform, playerId))
 
 	edge.onFrame('profile.watch', (connection, { playerId }) =>
 		presence.watchProfile(connection, playerId),

@@ -10,14 +10,19 @@ export const presence = pgTable(
 		playerId: uuid()
 			.primaryKey()
 			.references(() => users.id),
-		lastSeenAt: moment().notNull(),
+		/** Null if the player has not been seen since they last came out of hiding. */
+		lastSeenAt: moment(),
+		/** The last connect or ping, for as long as the app counts as open. */
+		appSeenAt: moment(),
 		/**
-		 * What the last write found, so that exactly one process announces each arrival and each
-		 * leaving. Whether a player is online depends on `lastSeenAt` alone.
+		 * What the last write found, so that exactly one process announces each change: the player
+		 * came online, opened the app while online, stayed as they were, or went offline.
 		 */
-		phase: text({ enum: ['arrived', 'stayed', 'left'] })
+		phase: text({ enum: ['arrived', 'opened_app', 'stayed', 'left'] })
 			.notNull()
 			.default('left'),
+		/** When the player last came out of hiding. Plays made before then stay out of their status. */
+		hiddenUntil: moment(),
 		/** Kept for an hour after a play there. */
 		arcadeId: uuid().references(() => arcades.id, { onDelete: 'set null' }),
 		arcadePlayedAt: moment(),
@@ -26,6 +31,9 @@ export const presence = pgTable(
 		index('presence_present')
 			.on(table.lastSeenAt)
 			.where(sql`phase <> 'left'`),
+		index('presence_in_app')
+			.on(table.appSeenAt)
+			.where(sql`app_seen_at is not null`),
 		index('presence_at_arcade')
 			.on(table.arcadePlayedAt)
 			.where(sql`arcade_played_at is not null`),

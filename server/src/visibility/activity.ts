@@ -1,24 +1,30 @@
 import { type SQL, sql } from 'drizzle-orm'
 import { AUDIENCE } from '#schema/plays'
 import { relationOf } from './relations'
-import type { Relation } from './rules'
+import { maySeeStatus, type Privacy, type Relation } from './rules'
 import { isSuspended } from './suspension'
 
 /*
  * A play shows in the feed only to viewers who could see its player's status when it was made, and
- * still can. Without the first half, coming out of hiding would show when one had been online.
+ * still can. If only the present counted, coming out of hiding would reveal the plays made meanwhile.
  */
 
 const { self, friends, everyone } = AUDIENCE
 
-/** `maySeeStatus` as the `AUDIENCE` of a `profiles` row. */
+/** The widest `AUDIENCE` that these settings show a status to. */
+export function audienceFor(privacy: Privacy): number {
+	if (maySeeStatus(privacy, 'stranger')) return everyone
+	return maySeeStatus(privacy, 'friend') ? friends : self
+}
+
+/** `audienceFor` of a `profiles` row. A test holds the two equal for all settings. */
 const STATUS_AUDIENCE = sql.raw(`case
 	when appear_offline or 'nobody' in (profile_visibility, online_visibility) then ${self}
 	when 'friends' in (profile_visibility, online_visibility) then ${friends}
 	else ${everyone}
 end`)
 
-/** What a viewer needs of a play's audience, by how they stand to its player. */
+/** The narrowest audience that includes a viewer, by their relation to the player. */
 const NEEDED: Record<Relation, number> = {
 	self,
 	friend: friends,
@@ -26,12 +32,20 @@ const NEEDED: Record<Relation, number> = {
 	blocked: everyone + 1,
 }
 
-/** Who may see a player's status now. A deleted player's was settled by `audienceOnceDeleted`. */
+/** Who may see a player's status now. A deleted player has no limit: see `audienceOnceDeleted`. */
 export function audienceOf(player: SQL): SQL {
 	return sql`case when ${isSuspended(player)} then ${sql.raw(`${self}`)} else coalesce(
 		(select ${STATUS_AUDIENCE} from profiles where profiles.player_id = ${player}),
 		${sql.raw(`${everyone}`)}
 	) end`
+}
+
+/** The audience to store with a new play. One that was made in hiding may arrive just after it. */
+export function audienceOfNewPlay(player: SQL, playedAt: SQL): SQL {
+	return sql`case
+		when exists (select from presence where presence.player_id = ${player} and ${playedAt} < hidden_until)
+		then ${sql.raw(`${self}`)} else ${audienceOf(player)}
+	end`
 }
 
 /** The audience of a `plays` row at present. */

@@ -78,7 +78,7 @@ test('a hidden friend looks like one who was never online, and does not move in 
 	expect(await viewer.call(listFriends)).toEqual(untouched)
 
 	await changeSettings(friend, { appearOffline: false })
-	expect(await statuses()).toEqual([{ online: true, lastSeenAt: now() }])
+	expect(await statuses()).toEqual([{ online: true, inApp: true, lastSeenAt: now() }])
 })
 
 test('"Appear offline" holds when a second device signs in and connects', async () => {

@@ -1,5 +1,5 @@
 import type { Visibility } from '@rhythm/core/contract/fields'
-import type { PlayerStatus } from '@rhythm/core/contract/status'
+import type { ServedStatus } from '@rhythm/core/contract/status'
 
 export interface Privacy {
 	profileVisibility: Visibility
@@ -18,7 +18,7 @@ function allows(setting: Visibility, relation: Relation): boolean {
 	return setting === 'everyone' || (setting === 'friends' && relation === 'friend')
 }
 
-/** A blocked player sees what a stranger does, or the profile would tell them of the block. */
+/** A blocked player sees what a stranger does, because a smaller profile would reveal the block. */
 export function maySeeProfile(
 	privacy: Pick<Privacy, 'profileVisibility'>,
 	relation: Relation,
@@ -45,9 +45,9 @@ export function maySeeArcade(privacy: StatusPrivacy, relation: Relation): boolea
 
 /** The part of a status that a viewer gets. Hidden is the same as never having been online. */
 export function statusFor(
-	presence: StatusPrivacy & { status: PlayerStatus },
+	presence: StatusPrivacy & { status: ServedStatus },
 	relation: Relation,
-): PlayerStatus {
+): ServedStatus {
 	const { status } = presence
 	if (!maySeeStatus(presence, relation)) return { online: false }
 	if (relation === 'stranger') return { online: status.online }

@@ -5,7 +5,7 @@ import { refreshMatching } from '@/api/route-hooks'
 import { useIsWriting } from '@/api/write'
 import { useIsForeground } from '@/services/foreground'
 import { recheckReachability } from '@/services/reachability'
-import { keepSocketOpen, useFrame } from '@/services/socket'
+import { keepSocketOpen, sendFrame, useFrame } from '@/services/socket'
 import { useConnectionStore, useIsReachable } from '@/stores/connection'
 import { useServer, useSessionStore } from '@/stores/session'
 
@@ -32,12 +32,16 @@ export function useSocket(): void {
 
 	useEffect(() => {
 		if (!token || !foreground || !reachable || deleting) return undefined
-		return keepSocketOpen({
+		const close = keepSocketOpen({
 			server,
 			token,
 			onDropped: recheckReachability,
 			onSessionEnded: sessionWasEnded,
 		})
+		return () => {
+			sendFrame({ type: 'presence.away' })
+			close()
+		}
 	}, [server, token, foreground, reachable, deleting])
 
 	useEffect(() => {

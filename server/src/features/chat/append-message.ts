@@ -1,8 +1,10 @@
+import { excerptOf } from '@rhythm/core/rules/excerpt'
 import { sql } from 'drizzle-orm'
+import { notify } from '#notifications/notify'
 import type { Clock } from '#platform/clock'
 import { only, type Tx } from '#platform/database/db'
 import type { messages } from '#schema/chat'
-import { unblocked } from '#visibility/chat'
+import { unblocked, welcomesMessages } from '#visibility/chat'
 import { messageSent } from './events'
 
 type NewMessage = Pick<
@@ -19,7 +21,7 @@ export async function appendMessage(tx: Tx, message: NewMessage, clock: Clock): 
 			returning last_seq as seq`),
 	)
 	// The clock is read under the conversation's lock, so that times follow the order.
-	const stored = await tx.rows<{ messageId: string }>(sql`
+	const stored = await tx.rows<{ messageId: string; welcomingIds: string[] }>(sql`
 		with counted as (
 			update conversation_members set sent_count = sent_count + 1
 			where conversation_id = ${conversationId} and player_id = ${senderId}
@@ -31,6 +33,18 @@ export async function appendMessage(tx: Tx, message: NewMessage, clock: Clock): 
 		)
 		insert into messages (conversation_id, seq, sender_id, client_id, kind, text, sent_at)
 		values (${conversationId}, ${seq}, ${senderId}, ${clientId}, ${kind}, ${text}, ${clock.now()})
-		returning id as "messageId"`)
-	tx.announce(messageSent(only(stored)))
+		returning id as "messageId", array(
+			select member.player_id::text from conversation_members member
+			where member.conversation_id = ${conversationId} and member.player_id <> ${senderId}
+				and ${welcomesMessages(sql`member.player_id`, sql`${senderId}`, sql`member.conversation_id`)}
+		) as "welcomingIds"`)
+	const { messageId, welcomingIds } = only(stored)
+	tx.announce(messageSent({ messageId }))
+	if (kind !== 'text') return
+	const alert = { kind: 'message' as const, senderId, conversationId, excerpt: excerptOf(text) }
+	await notify(
+		tx,
+		welcomingIds.map((recipientId) => ({ ...alert, recipientId })),
+		clock.now(),
+	)
 }

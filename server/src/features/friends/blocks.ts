@@ -13,6 +13,10 @@ async function hasBlocked(db: Db, blockerId: string, blockedId: string): Promise
 	return (await db.$count(blocks, match)) > 0
 }
 
+export async function isBlockedEitherWay(db: Db, { playerId, otherId }: Pair): Promise<boolean> {
+	return (await hasBlocked(db, playerId, otherId)) || hasBlocked(db, otherId, playerId)
+}
+
 export async function requireNoBlock(tx: Tx, { playerId, otherId }: Pair): Promise<void> {
 	if (await hasBlocked(tx, playerId, otherId)) {
 		throw new Refusal(409, 'you_blocked', 'You have blocked this player. Unblock them first.')

@@ -59,6 +59,30 @@ describe('requests', () => {
 		expect(await rowOf(ann, bo)).toBeDefined()
 	})
 
+	test('cancelling a request that has just been accepted keeps the friendship', async () => {
+		const [ann, bo] = await two()
+		await befriend(ann, bo)
+		expect((await act(ann, api.cancelRequest, bo)).body).toEqual({ state: 'friend' })
+		expect(await rowOf(bo, ann)).toBeDefined()
+	})
+
+	test('a repeated or overtaken answer says how the two now stand', async () => {
+		const [ann, bo] = await two()
+		const twice = async (...call) => [(await act(...call)).body, (await act(...call)).body]
+		const none = { state: 'none' }
+		await ask(ann, bo)
+		expect((await act(bo, api.cancelRequest, ann)).body).toEqual({ state: 'incoming' })
+		expect(await twice(ann, api.cancelRequest, bo)).toEqual([none, none])
+		expect((await act(bo, api.acceptFriend, ann)).body.code).toBe('request_gone')
+		await ask(ann, bo)
+		expect(await twice(bo, api.declineFriend, ann)).toEqual([none, none])
+		await befriend(ann, bo)
+		expect((await act(bo, api.declineFriend, ann)).body).toEqual({ state: 'friend' })
+		await block(ann, bo)
+		for (let tap = 0; tap < 2; tap++)
+			expect((await act(ann, api.unblockPlayer, bo)).status).toBe(204)
+	})
+
 	test('you cannot ask or block yourself', async () => {
 		const ann = await server.player()
 		expect(await ask(ann, ann)).toMatchObject({ status: 400, body: { field: 'playerId' } })

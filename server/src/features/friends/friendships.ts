@@ -1,10 +1,10 @@
 import type { FriendshipState } from '@rhythm/core/contract/friends'
 import { MAX_FRIENDS } from '@rhythm/core/rules/presence'
-import { sql } from 'drizzle-orm'
+import { and, eq, or, type SQL, sql } from 'drizzle-orm'
 import { notify } from '#notifications/notify'
 import { only, type Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
-import type { friendships } from '#schema/friends'
+import { friendships } from '#schema/friends'
 import { friendshipStarted, friendshipChanged } from './events'
 
 /** The caller and another player. Both are locked, so their counts hold until the commit. */
@@ -15,9 +15,13 @@ export interface Pair {
 
 type Status = typeof friendships.$inferSelect.status
 
-/** One answer for every cause on the other's side, so that it never tells of a block. */
+/** The same refusal for every cause on the other player's side, so that it never reveals a block. */
 export function notAvailable(): Refusal {
 	return new Refusal(404, 'not_available', 'This player cannot be added as a friend.')
+}
+
+export function requestGone(): Refusal {
+	return new Refusal(404, 'request_gone', 'This friend request is no longer waiting.')
 }
 
 export function announcePair(tx: Tx, { playerId, otherId }: Pair, kind = friendshipChanged): void {
@@ -25,10 +29,16 @@ export function announcePair(tx: Tx, { playerId, otherId }: Pair, kind = friends
 	tx.announce(kind({ viewerId: otherId, playerId }))
 }
 
-export async function statusOf(tx: Tx, { playerId, otherId }: Pair): Promise<Status | undefined> {
-	const [row] = await tx.rows<{ status: Status }>(
-		sql`select status from friendships where player_id = ${playerId} and other_id = ${otherId}`,
-	)
+function isRowOf({ playerId, otherId }: Pair): SQL | undefined {
+	return and(eq(friendships.playerId, playerId), eq(friendships.otherId, otherId))
+}
+
+function isEitherRowOf(pair: Pair): SQL | undefined {
+	return or(isRowOf(pair), isRowOf({ playerId: pair.otherId, otherId: pair.playerId }))
+}
+
+async function statusOf(tx: Tx, pair: Pair): Promise<Status | undefined> {
+	const [row] = await tx.select().from(friendships).where(isRowOf(pair))
 	return row?.status
 }
 
@@ -59,12 +69,9 @@ async function requireRoom(tx: Tx, { playerId, otherId }: Pair, maxPending: numb
 export async function acceptRequest(tx: Tx, pair: Pair): Promise<void> {
 	const status = await statusOf(tx, pair)
 	if (status === 'accepted') return
-	if (status !== 'incoming') throw notFound('friend request')
+	if (status !== 'incoming') throw requestGone()
 	await requireRoom(tx, pair, Infinity)
-	const { playerId, otherId } = pair
-	await tx.rows(sql`
-		update friendships set status = 'accepted'
-		where (player_id, other_id) in ((${playerId}, ${otherId}), (${otherId}, ${playerId}))`)
+	await tx.update(friendships).set({ status: 'accepted' }).where(isEitherRowOf(pair))
 	announcePair(tx, pair, friendshipStarted)
 }
 
@@ -81,9 +88,10 @@ export async function sendRequest(
 	}
 	await requireRoom(tx, pair, maxPending)
 	const { playerId, otherId } = pair
-	await tx.rows(sql`
-		insert into friendships (player_id, other_id, status, created_at)
-		values (${playerId}, ${otherId}, 'outgoing', ${now}), (${otherId}, ${playerId}, 'incoming', ${now})`)
+	await tx.insert(friendships).values([
+		{ playerId, otherId, status: 'outgoing', createdAt: now },
+		{ playerId: otherId, otherId: playerId, status: 'incoming', createdAt: now },
+	])
 	announcePair(tx, pair)
 	await notify(tx, [{ kind: 'request', recipientId: otherId, senderId: playerId }], now)
 	return 'outgoing'
@@ -91,19 +99,29 @@ export async function sendRequest(
 
 /** Ends a friendship or a request, whichever there is. */
 export async function endFriendship(tx: Tx, pair: Pair): Promise<void> {
-	const { playerId, otherId } = pair
-	const ended = await tx.rows(sql`
-		delete from friendships
-		where (player_id, other_id) in ((${playerId}, ${otherId}), (${otherId}, ${playerId}))
-		returning 1`)
+	const ended = await tx.delete(friendships).where(isEitherRowOf(pair)).returning()
 	if (ended.length > 0) announcePair(tx, pair)
+}
+
+/** Declines or cancels a request. One that has been accepted meanwhile stays a friendship. */
+export async function endRequest(
+	tx: Tx,
+	pair: Pair,
+	direction: 'incoming' | 'outgoing',
+): Promise<FriendshipState> {
+	const status = await statusOf(tx, pair)
+	if (status !== direction) return status === 'accepted' ? 'friend' : (status ?? 'none')
+	await endFriendship(tx, pair)
+	return 'none'
 }
 
 export async function setFavourite(tx: Tx, pair: Pair, favourite: boolean): Promise<void> {
 	const { playerId, otherId } = pair
-	const changed = await tx.rows(sql`
-		update friendships set favourite = ${favourite}
-		where player_id = ${playerId} and other_id = ${otherId} and status = 'accepted' returning 1`)
+	const changed = await tx
+		.update(friendships)
+		.set({ favourite })
+		.where(and(isRowOf(pair), eq(friendships.status, 'accepted')))
+		.returning()
 	if (changed.length === 0) throw notFound('friend')
 	tx.announce(friendshipChanged({ viewerId: playerId, playerId: otherId }))
 }

@@ -6,7 +6,7 @@ import { records } from '#platform/database/records'
 import { notFound, Refusal } from '#platform/refusal'
 import { loadTitledCharts, TITLED_CHARTS } from '#queries/charts'
 import { AUDIENCE, type Play, plays } from '#schema/plays'
-import { audienceOf } from '#visibility/activity'
+import { audienceOfNewPlay } from '#visibility/activity'
 import { ARRIVED_AT } from '#queries/counted-plays'
 import { CLEARED, grantAwards } from './awards'
 import { BEST_COLUMNS, JOIN_BEST_KINDS, POINTS, REPLACE_BEST, XP } from './counting-sql'
@@ -85,7 +85,7 @@ export async function storePlays<Sent extends NewPlay>(
 				id, player_id, chart_id, device_id, arcade_id, played_at, late_ms, score, on_pad, audience
 			)
 			select id, player_id, chart_id, device_id, arcade_id, played_at, late_ms, score, on_pad,
-				case when is_live then ${audienceOf(sql`sent.player_id`)} else ${AUDIENCE.nobody} end
+				case when is_live then ${audienceOfNewPlay(sql`sent.player_id`, sql`sent.played_at`)} else ${AUDIENCE.nobody} end
 			from ${records('sent', sent, PLAY_TYPES)}
 			where (select status from ${TITLED_CHARTS} where charts.id = sent.chart_id) = 'published'
 			on conflict do nothing returning *, ${ARRIVED_AT} as arrived_at

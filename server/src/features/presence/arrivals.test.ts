@@ -4,7 +4,7 @@ import { MINUTE } from '#platform/clock'
 import { befriend, changeSettings, comeOnline, makeFavourite, onlooker } from '#test/friends'
 import { TestSocket } from '#test/socket'
 import { useServer } from '#test/use-server'
-import { markSocketsSeen } from './seen'
+import { markSeenInApp } from './seen'
 
 const server = await useServer()
 
@@ -41,7 +41,7 @@ test('favourites who arrive together make one frame, and other friends none', as
 	const [second, plain] = await Promise.all([server.player(), server.player()])
 	await befriend(viewer, second, plain)
 	await makeFavourite(viewer, second)
-	await markSocketsSeen(server.platform, [friend.id, second.id, plain.id])
+	await markSeenInApp(server.platform, [friend.id, second.id, plain.id])
 	const { alerts } = await socket.next('friends.alert')
 	expect(alerts.map(({ player }) => player.id).sort()).toEqual([friend.id, second.id].sort())
 })

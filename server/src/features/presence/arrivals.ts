@@ -19,7 +19,7 @@ export class Arrivals {
 	 * Alerts those who have the arrived players as favourites. It leaves out anyone who has no socket
 	 * here, so that an alert which nobody gets does not hold back the next one.
 	 */
-	async alertFans(): Promise<void> {
+	async sendAlerts(): Promise<void> {
 		if (this.playerIds.size === 0) return
 		const { db, clock, sockets, transact } = this.platform
 		const arrivedIds = [...this.playerIds]

@@ -27,7 +27,7 @@ test('a batch that fails is told at the next flush', async () => {
 	changeQueue.about('a').staleViewers.add('viewer')
 	await expect(changeQueue.flush()).rejects.toThrow('down')
 	databaseUp = true
-	changeQueue.about('a').noteStatus(false)
+	changeQueue.about('a').addStatus(false)
 	await changeQueue.flush()
 	expect(told).toMatchObject([{ status: true, staleViewers: new Set(['viewer']) }])
 })

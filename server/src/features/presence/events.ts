@@ -1,6 +1,6 @@
 import { defineEvent } from '#platform/event-bus'
 
-/** The player came online (`arrived`), went offline, or stopped being at an arcade. */
+/** The player came online (`arrived`), went offline, opened or left the app, or left an arcade. */
 export const presenceChanged = defineEvent<{ playerId: string; arrived: boolean }>(
 	'presence-changed',
 )

@@ -1,23 +1,23 @@
-/** What has happened around one player since their viewers were last told. */
+/** What has happened to one player since those who follow them were last told. */
 export class PlayerChanges {
-	/** Their status changed, as it would look to a friend who may see it. */
+	/** They did something that shows in their status. */
 	status = false
 	/** They came online or started playing. */
 	arrived = false
-	/** Everyone who lists them needs their row again. */
+	/** Their name, picture or standing changed, so everyone who lists them needs their row again. */
 	card = false
 	/** Their settings show friends more, or less, than before. */
 	privacy = false
-	/** Viewers who need their row again. */
+	/** Viewers whose friendship with them, or request, began, changed or ended. */
 	readonly staleViewers = new Set<string>()
 	readonly newFriends = new Set<string>()
 
-	noteStatus(arrived: boolean): void {
+	addStatus(arrived: boolean): void {
 		this.status = true
 		this.arrived ||= arrived
 	}
 
-	absorb(other: PlayerChanges): void {
+	merge(other: PlayerChanges): void {
 		this.status ||= other.status
 		this.arrived ||= other.arrived
 		this.card ||= other.card

@@ -9,15 +9,15 @@ import { useServer } from '#test/use-server'
 const server = await useServer()
 server.clock.freeze()
 const [chart] = await server.charts(12)
-const named = { id: chart.id, difficulty: 12, title: 'Song 1' }
+const named = expect.objectContaining({ id: chart.id, difficulty: 12, title: 'Song 1' })
 const now = () => server.clock.now().toISOString()
 
-describe('on the phone', () => {
+describe('in the app', () => {
 	test('a friend whose network dies silently goes offline at the two-minute mark', async () => {
 		const { viewer, friend, statuses } = await onlooker(server)
 		await comeOnline(friend)
 		const lastSeenAt = now()
-		expect(await statuses()).toEqual([{ online: true, lastSeenAt }])
+		expect(await statuses()).toEqual([{ online: true, inApp: true, lastSeenAt }])
 		await server.passTime(2 * MINUTE - 1)
 		expect(await statuses()).toEqual([])
 		await server.passTime(1)
@@ -47,7 +47,7 @@ describe('on the phone', () => {
 		await statuses()
 		server.clock.advance(3 * MINUTE)
 		await ping(phone)
-		expect((await statuses()).at(-1)).toEqual({ online: true, lastSeenAt: now() })
+		expect((await statuses()).at(-1)).toEqual({ online: true, inApp: true, lastSeenAt: now() })
 	})
 
 	test('a friend accepted while online is filed under Online, in list and profile alike', async () => {
@@ -130,11 +130,32 @@ describe('in a game', () => {
 		const lastSeenAt = now()
 		await statuses()
 		await server.passTime(MINUTE)
-		expect(await statuses()).toEqual([{ online: true, lastSeenAt }])
+		expect(await statuses()).toEqual([{ online: true, inApp: true, lastSeenAt }])
 		await game.call(sendHeartbeat)
 		expect(await statuses()).toEqual([
-			{ online: true, lastSeenAt: now(), playing: { gameType: 'pad' } },
+			{ online: true, inApp: true, lastSeenAt: now(), playing: { gameType: 'pad' } },
 		])
+	})
+
+	test('"in the app" lasts while the app is in front, or two minutes if it goes silent', async () => {
+		const { friend, statuses } = await onlooker(server)
+		const inApp = async () => (await statuses()).map((status) => [status.online, status.inApp])
+		const game = await server.game(friend)
+		expect(await inApp()).toEqual([[true, undefined]])
+		const phone = await comeOnline(friend)
+		expect(await inApp()).toEqual([[true, true]])
+
+		phone.send({ type: 'presence.away' })
+		phone.send({ type: 'profile.watch', playerId: friend.id })
+		await phone.next('presence.update')
+		expect(await inApp()).toEqual([[true, undefined]])
+		await ping(phone)
+		expect(await inApp()).toEqual([[true, true]])
+
+		await server.passTime(MINUTE)
+		await game.call(sendHeartbeat)
+		await server.passTime(MINUTE)
+		expect(await inApp()).toEqual([[true, undefined]])
 	})
 
 	test('the arcade shows once shared, for an hour, online or not', async () => {

@@ -1,6 +1,7 @@
 import {
 	acceptFriend,
 	blockPlayer,
+	cancelRequest,
 	declineFriend,
 	listBlocks,
 	listFriends,
@@ -21,7 +22,7 @@ const REQUESTS = {
 	request: (playerId) => call(requestFriend, { body: { playerId } }),
 	accept: (playerId) => call(acceptFriend, { params: { playerId } }),
 	decline: (playerId) => call(declineFriend, { params: { playerId } }),
-	cancel: (playerId) => call(removeFriend, { params: { playerId } }),
+	cancel: (playerId) => call(cancelRequest, { params: { playerId } }),
 	remove: (playerId) => call(removeFriend, { params: { playerId } }),
 	favourite: (playerId) =>
 		call(updateFriend, { params: { playerId }, body: { favourite: true } }),
@@ -48,8 +49,11 @@ export const changeRelation = defineWrite({
 	refreshes: ({ player }) =>
 		Promise.all([refresh(listFriends, listBlocks), reloadPlayer(player.id)]),
 	onDone(answer, { change, player }) {
+		const name = player.displayName
+		const areFriends = answer?.state === 'friend'
+		if (areFriends && (change === 'cancel' || change === 'decline'))
+			return showToast('info', i18n.t('players.done.alreadyAccepted', { name }))
 		// A request that crosses theirs makes a friendship at once.
-		const done = answer?.state === 'friend' ? 'accept' : change
-		showToast('success', i18n.t(`players.done.${done}`, { name: player.displayName }))
+		showToast('success', i18n.t(`players.done.${areFriends ? 'accept' : change}`, { name }))
 	},
 })

@@ -1,10 +1,15 @@
-import { listActivity, type FeedPlay, type FeedScope } from '@rhythm/core/contract/activity'
+import {
+	FEED_SCOPES,
+	listActivity,
+	type FeedPlay,
+	type FeedScope,
+} from '@rhythm/core/contract/activity'
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { queryClient } from '@/api/query-client'
 import { KEPT_LIVE, pagedKeyOf, refreshMatching, usePagedQuery } from '@/api/route-hooks'
 import { sendFrame, useFrame } from '@/services/socket'
-import { joinPlays, type FeedPage } from './join-plays'
+import { joinPlays, withoutPlayer, type FeedPage } from './join-plays'
 
 /** A first page that live plays have grown past this is fetched afresh. */
 const MOST_LIVE_ROWS = 200
@@ -28,14 +33,14 @@ async function startOver(scope: FeedScope): Promise<void> {
 	await refreshMatching(queryKey)
 }
 
-async function addPlays(scope: FeedScope, plays: FeedPlay[]): Promise<void> {
+async function editFeed(scope: FeedScope, edit: (pages: FeedPage[]) => FeedPage[]): Promise<void> {
 	const queryKey = keyOfFeed(scope)
 	const query = queryClient.getQueryCache().find({ queryKey })
-	// An answer on its way may be older than these plays, and would overwrite them.
+	// An answer on its way may be older than this change, and would overwrite it.
 	if (query?.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined)
 	const feed = queryClient.setQueryData<Feed>(
 		queryKey,
-		(old) => old && { ...old, pages: joinPlays(old.pages, plays) },
+		(old) => old && { ...old, pages: edit(old.pages) },
 	)
 	if ((feed?.pages[0]?.rows.length ?? 0) > MOST_LIVE_ROWS) await startOver(scope)
 }
@@ -55,7 +60,11 @@ export function useFeed(scope: FeedScope, live: boolean): UseInfiniteQueryResult
 		if (live) void startOver(frame.scope)
 	})
 	useFrame('feed.plays', (frame) => {
-		if (live) void addPlays(frame.scope, frame.rows)
+		if (live) void editFeed(frame.scope, (pages) => joinPlays(pages, frame.rows))
+	})
+	useFrame('feed.withdrawn', ({ playerId }) => {
+		for (const each of FEED_SCOPES)
+			void editFeed(each, (pages) => withoutPlayer(pages, playerId))
 	})
 	return usePagedQuery(listActivity, { query: { scope } }, KEPT_LIVE)
 }

@@ -18,3 +18,10 @@ export function joinPlays(pages: FeedPage[], live: FeedPlay[]): FeedPage[] {
 	const added = live.filter((play) => !known.has(play.id) && (!end || newestFirst(play, end) < 0))
 	return [{ ...first, rows: [...added, ...first.rows].sort(newestFirst) }, ...later]
 }
+
+export function withoutPlayer(pages: FeedPage[], playerId: string): FeedPage[] {
+	return pages.map((page) => ({
+		...page,
+		rows: page.rows.filter(({ player }) => player.id !== playerId),
+	}))
+}

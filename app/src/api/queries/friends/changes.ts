@@ -37,7 +37,9 @@ export function applyFrame(list: FriendList, frame: FriendFrame): FriendList {
 export function withNobodyOnline(list: FriendList, knownAt: number): FriendList {
 	const lastSeenAt = new Date(knownAt).toISOString()
 	const friends = list.friends.map((friend) =>
-		friend.online ? { ...friend, online: false, playing: undefined, lastSeenAt } : friend,
+		friend.online
+			? { ...friend, online: false, inApp: undefined, playing: undefined, lastSeenAt }
+			: friend,
 	)
 	return { ...list, friends }
 }

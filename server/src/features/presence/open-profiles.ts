@@ -1,9 +1,10 @@
 import type { Platform } from '#platform/platform'
 import type { Connection } from '#platform/sockets'
-import type { PlayerPresence } from '#queries/presence'
+import type { PresenceWithFriends } from '#queries/presence'
 import { loadRelationships } from '#visibility/relations'
 import { maySeeProfile, type Relation } from '#visibility/rules'
-import { type ChangeBatch, statusFrame, type Presences } from './tell-friends'
+import type { ChangeBatch } from './change-queue'
+import { type Presences, statusFrame } from './tell-friends'
 
 /** A socket's open profile, with what it was last told, so that it hears only of changes. */
 interface Watch {
@@ -13,13 +14,18 @@ interface Watch {
 	toldProfile?: string
 }
 
-/** The level is left out: it moves with each play, hidden or not. */
-function profileShown(presence: PlayerPresence | undefined, relation: Relation): string {
+/** What the viewer sees of a profile. The level is left out, as a change in it could reveal a hidden play. */
+function profileShown(presence: PresenceWithFriends | undefined, relation: Relation): string {
 	if (!presence) return 'gone'
-	return JSON.stringify([presence.player, maySeeProfile(presence, relation) && presence.place])
+	const { player, country, region } = presence
+	return JSON.stringify([player, maySeeProfile(presence, relation) && [country, region]])
 }
 
-function tellWatcher(watch: Watch, presence: PlayerPresence | undefined, relation: Relation): void {
+function tellWatcher(
+	watch: Watch,
+	presence: PresenceWithFriends | undefined,
+	relation: Relation,
+): void {
 	const { connection, playerId } = watch
 	const profile = profileShown(presence, relation)
 	if (watch.toldProfile && watch.toldProfile !== profile) {
@@ -30,14 +36,14 @@ function tellWatcher(watch: Watch, presence: PlayerPresence | undefined, relatio
 	const frame = presence
 		? statusFrame(presence, relation)
 		: ({ type: 'presence.update', playerId, online: false } as const)
-	// After the first answer, a friend gets the frames that all friends do.
+	// A friend needs only the first answer here, because `sendStatuses` sends them each change.
 	const status = presence && relation === 'friend' ? 'as a friend' : JSON.stringify(frame)
 	if (watch.toldStatus !== status) connection.send(frame)
 	watch.toldStatus = status
 }
 
 /** The profiles that are open on this process's sockets. */
-export class Watches {
+export class OpenProfiles {
 	private readonly byConnection = new Map<Connection, Watch>()
 	private readonly byPlayer = new Map<string, Set<Watch>>()
 
@@ -45,7 +51,7 @@ export class Watches {
 
 	start(connection: Connection, playerId: string): void {
 		this.stop(connection)
-		// Its frames wait their turn, so the socket may have closed by now.
+		// Frames are handled in turn, so the socket may have closed since it asked.
 		if (connection.socket.readyState !== connection.socket.OPEN) return
 		const watch = { connection, playerId }
 		this.byConnection.set(connection, watch)
@@ -69,9 +75,9 @@ export class Watches {
 		return [...this.byPlayer.keys()]
 	}
 
-	async tell(batch: ChangeBatch, presences: Presences): Promise<void> {
+	async sendChanges(batch: ChangeBatch, presences: Presences): Promise<void> {
 		const watches = [...batch.keys()].flatMap((id) => [...(this.byPlayer.get(id) ?? [])])
-		const relations = await loadRelationships(
+		const relationships = await loadRelationships(
 			this.platform.db,
 			watches.map(({ connection, playerId }) => ({
 				viewerId: connection.playerId,
@@ -79,7 +85,7 @@ export class Watches {
 			})),
 		)
 		for (const [index, watch] of watches.entries()) {
-			const relationship = relations[index]
+			const relationship = relationships[index]
 			if (relationship && this.byConnection.get(watch.connection) === watch) {
 				tellWatcher(watch, presences.get(watch.playerId), relationship.relation)
 			}
