@@ -53,7 +53,6 @@ const FOR_GAMES_AND_OPERATORS = [
 	'match_not_ready',
 	'matches_undecided',
 	'not_in_match',
-	'pack_closed',
 	'pack_id_taken',
 	'play_id_taken',
 	'status_changed',

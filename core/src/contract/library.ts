@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { chart, chartHash, titledChart } from './chart'
-import { gameType, id, idParams, pageOf, pageQuery, requiredText, text } from './fields'
+import { difficulty, gameType, id, idParams, pageOf, pageQuery, requiredText, text } from './fields'
 import { playerCard } from './player'
 import { route } from './route'
 
@@ -130,13 +130,25 @@ export const getSong = route({
 export const listCharts = route({
 	method: 'GET',
 	path: '/charts',
-	summary: 'The published charts, easiest first. `bpm` matches a chart whose range overlaps it',
-	access: ['session', 'device', 'operator'],
+	summary:
+		'The published charts, easiest first. `bpm` matches a chart whose range overlaps it. `hash` finds each chart that takes plays, once',
+	access: ['session', 'device', 'play', 'operator'],
 	query: libraryQuery.extend({
+		hash: chartHash.optional(),
 		gameType: gameType.optional(),
 		difficulty: range.optional(),
 		length: range.optional(),
 		bpm: range.optional(),
 	}),
 	answers: { 200: pageOf(foundChart) },
+})
+
+export const correctChartDifficulty = route({
+	method: 'PUT',
+	path: '/charts/:id/difficulty',
+	summary: 'Correct a published chart, in every pack that holds it. XP and ratings are recounted',
+	access: ['moderator'],
+	params: idParams,
+	body: z.object({ difficulty }),
+	answers: { 200: z.object({ id, difficulty }) },
 })

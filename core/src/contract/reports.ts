@@ -22,7 +22,7 @@ export const REASONS = ['spam', 'abuse', 'cheating_score', 'inappropriate_pack',
 export type Reason = (typeof REASONS)[number]
 export const RESOLUTIONS = ['hide', 'dismiss', 'suspend'] as const
 export type Resolution = (typeof RESOLUTIONS)[number]
-export const MODERATOR_ACTIONS = [...RESOLUTIONS, 'lift', 'publish', 'reject'] as const
+export const MODERATOR_ACTIONS = [...RESOLUTIONS, 'lift', 'publish', 'reject', 'correct'] as const
 export const MAX_NOTE_LENGTH = 500
 
 const targetType = z.enum(TARGET_TYPES)

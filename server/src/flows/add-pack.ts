@@ -5,10 +5,12 @@ import { readArchive } from '#features/library/archive/read-archive'
 import { createPack } from '#features/library/create-pack'
 import { isSharedAlready, type PackRow } from '#features/library/pack-access'
 import { loadSharedPack, type SharedPack } from '#features/library/shared-packs'
+import { showPack } from '#features/library/show-pack'
 import { requireRoomForPack } from '#features/library/upload-quota'
 import type { StoredFile } from '#platform/media/media'
 import { releaseFiles } from '#platform/media/release'
 import type { Platform } from '#platform/platform'
+import { settlePack } from './settle-charts'
 
 export interface PackUpload {
 	id?: string
@@ -27,9 +29,16 @@ export function addCataloguePack(
 	{ songs, ...details }: ParsedInput<typeof createOfficialPack>['body'],
 ): Promise<Pack> {
 	const createdAt = clock.now()
-	return transact((tx) =>
-		createPack(tx, { ...details, ...officialFrom(createdAt), createdAt }, songs),
-	)
+	return transact(async (tx) => {
+		const pack = await createPack(
+			tx,
+			{ ...details, ...officialFrom(createdAt), createdAt },
+			songs,
+		)
+		await settlePack(tx, pack.id)
+		// A chart that was published before may have another difficulty than the one given.
+		return { ...pack, songs: (await showPack(tx, pack.id)).songs }
+	})
 }
 
 /** A player's pack waits for review. One with no author is official, and is published at once. */
@@ -54,6 +63,7 @@ export async function addPack(
 			: officialFrom(createdAt)
 		const file = { archiveKey: archive.key, archiveBytes: archive.bytes, skipped }
 		const { id } = await createPack(tx, { ...details, ...origin, ...file, createdAt }, songs)
+		if (!authorId) await settlePack(tx, id)
 		return { pack: await loadSharedPack(tx, id), isRepeat: false }
 	})
 }

@@ -4,12 +4,13 @@ import { getLeaderboard, listPlayerBests } from '@rhythm/core/contract/plays'
 import { getRankings } from '@rhythm/core/contract/rankings'
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
+import { RECOUNT_BATCH } from '#features/plays/recount'
 import { playerWithScore } from '#test/rankings'
 import { TestServer } from '#test/server'
 import { createStorage } from '#test/storage'
 import { useServer } from '#test/use-server'
 import { PASSWORD } from '#test/world'
-import { hidePack, hidePlay, RECOUNT_BATCH, runRecounts } from './hide-scores'
+import { hidePack, hidePlay, runRecounts } from './hide-scores'
 import { liftSuspension, suspendPlayer } from './suspend-player'
 
 const server = await useServer()
@@ -40,11 +41,15 @@ test("a hidden pack's recount carries on after a restart", async () => {
 	const first = await TestServer.start({ storage })
 	await first.platform.jobs.stop()
 	const [chart] = await first.charts(10)
-	const players = RECOUNT_BATCH * 2 + 1
+	const players = RECOUNT_BATCH.players * 2 + 1
 	await first.platform.db.rows(sql`
+		with played as (
+			insert into plays (id, player_id, chart_id, played_at, score, on_pad)
+			select gen_random_uuid(), gen_random_uuid(), ${chart.id}, ${first.clock.now()}, 1, false
+			from generate_series(1, ${players}::int) returning *
+		)
 		insert into bests (player_id, chart_id, play_id, arrived_at, score, points, game_type, pad_only)
-		select gen_random_uuid(), ${chart.id}, gen_random_uuid(), ${first.clock.now()}, 1, 10, 'pad', false
-		from generate_series(1, ${players}::int)`)
+		select player_id, chart_id, id, played_at, 1, 10, 'pad', false from played`)
 	await first.platform.transact((tx) => hidePack(tx, chart.packId))
 	let checks = 0
 	await runRecounts(first.platform, {
@@ -53,7 +58,7 @@ test("a hidden pack's recount carries on after a restart", async () => {
 		},
 	})
 	const left = async ({ platform }) => (await platform.db.rows(sql`select 1 from bests`)).length
-	expect(await left(first)).toBe(players - RECOUNT_BATCH)
+	expect(await left(first)).toBe(players - RECOUNT_BATCH.players)
 	await first.stop()
 
 	const second = await TestServer.start({ storage })

@@ -3,20 +3,13 @@ import { lockPlayers } from '#features/accounts/lock'
 import { forgetLastPlay } from '#features/game-sign-in/game-activity'
 import { markPackHidden } from '#features/library/pack-status'
 import { markPlayHidden, ownerOfPlay } from '#features/plays/amend-plays'
-import {
-	claimRecounts,
-	pendingRecountIds,
-	queuePackRecount,
-	recountPlays,
-} from '#features/plays/recount'
+import { claimRecounts, pendingRecountIds, recountPlays } from '#features/plays/recount'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
 import { reviewEntrants } from '#features/tournaments/review-entrants'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
-
-/** Small enough that a batch keeps its players' own plays waiting for only a moment. */
-export const RECOUNT_BATCH = 100
+import { settlePack } from './settle-charts'
 
 async function recount(tx: Tx, playerIds: string[]): Promise<void> {
 	await expireCachedPages(tx)
@@ -37,16 +30,16 @@ export async function hidePlay(tx: Tx, playId: string): Promise<void> {
 	await recount(tx, playerIds)
 }
 
-/** Hides a pack at once; `runRecounts` then takes its plays out. To suspend too, hide first. */
+/** Hides a pack at once. Jobs then recount the players of its charts. To suspend too, hide first. */
 export async function hidePack(tx: Tx, packId: string): Promise<void> {
 	await markPackHidden(tx, packId)
-	await queuePackRecount(tx, packId)
+	await settlePack(tx, packId)
 }
 
 /** Each batch leaves the queue in the transaction that recounts it, so a restart loses nothing. */
 export async function runRecounts({ db, transact }: Platform, stopped: AbortSignal): Promise<void> {
 	while (!stopped.aborted) {
-		const waiting = await pendingRecountIds(db, RECOUNT_BATCH)
+		const waiting = await pendingRecountIds(db)
 		if (waiting.length === 0) return
 		await transact(async (tx) => {
 			await lockPlayers(tx, waiting)

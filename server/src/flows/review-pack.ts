@@ -1,18 +1,19 @@
 import { lockCaller } from '#features/accounts/lock'
+import { type Meter, noteCorrections } from '#features/library/chart-copies'
 import { loadPackRow, type PackRow } from '#features/library/pack-access'
 import {
-	correctMeters,
 	lockForReview,
 	markPublished,
 	markRejected,
-	type Meter,
+	requireOwnCharts,
 } from '#features/library/review-pack'
 import { loadSharedPack, type SharedPack } from '#features/library/shared-packs'
 import { recordAction } from '#features/moderation/actions'
-import { queuePackRecount } from '#features/plays/recount'
+import { holdBackPlays } from '#features/plays/counting-lock'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { requireMayDecide } from '#visibility/moderators'
+import { settlePack } from './settle-charts'
 
 export interface Review {
 	moderatorId: string
@@ -39,14 +40,21 @@ function decide(
 	})
 }
 
-/** A pack that was published before may have plays, and a corrected meter changes their worth. */
+/** Each of `meters` is the moderator's correction of that chart, in whichever pack it is. */
 export function publish(
 	platform: Platform,
 	review: Review & { meters: Meter[] },
 ): Promise<SharedPack> {
 	return decide(platform, review, 'publish', async (tx, pack) => {
-		if (await correctMeters(tx, pack.id, review.meters)) await queuePackRecount(tx, pack.id)
+		await requireOwnCharts(
+			tx,
+			pack.id,
+			review.meters.map(({ chartId }) => chartId),
+		)
+		await holdBackPlays(tx)
 		await markPublished(tx, pack, platform.clock.now())
+		await noteCorrections(tx, review.meters)
+		await settlePack(tx, pack.id)
 	})
 }
 

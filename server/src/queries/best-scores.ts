@@ -18,9 +18,8 @@ export const BEST_SCORE_COLUMNS = sql.raw(`
 export const TITLED_BEST_COLUMNS = sql`${BEST_SCORE_COLUMNS}, bests.points,
 	(select to_json(chart) from (select ${TITLED_CHART_COLUMNS}) as chart) as chart`
 
-/** Leaves out a hidden pack's bests, which stay in the table until their recount. */
-export const TITLED_BESTS = sql`${TITLED_CHARTS}
-	join bests on bests.chart_id = charts.id and packs.status <> 'hidden'`
+/** Leaves out the bests on a chart with no live copy, which stay in the table until their recount. */
+export const TITLED_BESTS = sql`${TITLED_CHARTS} join bests on bests.chart_id = charts.id`
 
 export function toBestScore({ playId, score, playedAt }: BestScoreRow): Omit<PlayerBest, 'chart'> {
 	return { playId, score, grade: gradeOf(score), playedAt }

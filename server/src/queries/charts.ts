@@ -1,5 +1,5 @@
 import type { TitledChart } from '@rhythm/core/contract/chart'
-import { sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
 import { mediaUrl } from '#platform/media-url'
@@ -7,21 +7,41 @@ import { notFound } from '#platform/refusal'
 
 export type TitledChartRow = Omit<TitledChart, 'coverUrl'> & { coverKey: string | null }
 
+/** The condition that a `packs` row holds live copies: it has been published, and is not hidden. */
+export const IS_LIVE = sql.raw("(packs.published_at is not null and packs.status <> 'hidden')")
+
+/** Selects a `TitledChartRow` from `charts`, `songs`, `packs` and the copy that gives the names. */
+export function titledColumns(copy: 'charts' | 'shown'): SQL {
+	return sql.raw(`
+		charts.id, charts.game_type as "gameType", charts.difficulty, charts.note_count as "noteCount",
+		charts.hash, charts.style, ${copy}.name, ${copy}.variant,
+		songs.id as "songId", packs.id as "packId", songs.title, songs.subtitle, songs.artist,
+		case when packs.status = 'published' then packs.cover_key end as "coverKey"`)
+}
+
 /** Selects a `TitledChartRow` from `TITLED_CHARTS`. */
-export const TITLED_CHART_COLUMNS = sql.raw(`
-	charts.id, charts.game_type as "gameType", charts.difficulty, charts.note_count as "noteCount",
-	charts.hash, charts.style, charts.name, charts.variant,
-	songs.id as "songId", packs.id as "packId", songs.title, songs.subtitle, songs.artist,
-	case when packs.status = 'published' then packs.cover_key end as "coverKey"`)
+export const TITLED_CHART_COLUMNS = titledColumns('shown')
 
-export const TITLED_CHARTS = sql.raw(
-	'charts join songs on songs.id = charts.song_id join packs on packs.id = songs.pack_id',
-)
+/**
+ * Every copy whose id names a chart that takes plays. `songs` and `packs` are those of the live copy
+ * that is `shown` for it: a pack in the catalogue comes first, and then the copy itself.
+ */
+export const TITLED_CHARTS = sql`charts cross join lateral (
+		select charts.song_id, charts.name, charts.variant where charts.first_copy_id is null
+		union all (
+			select twin.song_id, twin.name, twin.variant from charts as twin
+			join songs on songs.id = twin.song_id join packs on packs.id = songs.pack_id
+			where twin.first_copy_id = charts.first_copy_id and ${IS_LIVE}
+			order by packs.status <> 'published', twin.id <> charts.id, packs.published_at, twin.id
+			limit 1
+		)
+	) as shown
+	join songs on songs.id = shown.song_id join packs on packs.id = songs.pack_id and ${IS_LIVE}`
 
-/** The packs whose charts scores may name: those that were published once and are not hidden. */
-export const NAMED_BY_SCORES = sql.raw(
-	"(packs.published_at is not null and packs.status <> 'hidden')",
-)
+/** The id under which scores are stored, for the id of any copy. */
+export function countsAs(copyId: string | SQL): SQL {
+	return sql`(select counts_as from charts as copy where copy.id = ${copyId})`
+}
 
 export function toTitledChart(row: TitledChartRow): TitledChart {
 	const { id, gameType, difficulty, noteCount, hash, style, name, variant } = row
@@ -45,14 +65,14 @@ export function toTitledChart(row: TitledChartRow): TitledChart {
 	}
 }
 
-/** Charts that scores may not name are absent from the map. */
+/** An id that names no chart with a live copy is absent from the map. */
 export async function loadTitledCharts(
 	db: Db,
 	ids: readonly string[],
 ): Promise<Map<string, TitledChart>> {
 	const rows = await db.rows<TitledChartRow>(sql`
 		select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
-		where charts.id = any(${idList(ids)}) and ${NAMED_BY_SCORES}`)
+		where charts.id = any(${idList(ids)})`)
 	return new Map(rows.map((row) => [row.id, toTitledChart(row)]))
 }
 

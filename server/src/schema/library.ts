@@ -37,6 +37,10 @@ export const packs = pgTable(
 		guessedEncodings: jsonb().$type<GuessedEncoding[]>().notNull().default([]),
 		/** When it was first published; null if it never was. */
 		publishedAt: moment(),
+		/** While its charts are being settled after a change to the pack, how many are done. */
+		settledCharts: integer(),
+		/** True for a pack stored by a release that took less from its zip. */
+		needsReading: boolean().notNull().default(false),
 		editedAt: moment(),
 		createdAt: moment().notNull(),
 	},
@@ -50,9 +54,12 @@ export const packs = pgTable(
 		index('packs_pending')
 			.on(sql`coalesce(edited_at, created_at)`, table.id)
 			.where(sql`status = 'pending'`),
-		index('packs_hidden')
+		index('packs_unsettled')
 			.on(table.id)
-			.where(sql`status = 'hidden'`),
+			.where(sql`settled_charts is not null`),
+		index('packs_to_read')
+			.on(table.publishedAt)
+			.where(sql`needs_reading`),
 		index('packs_author').on(table.authorId),
 		index('packs_cover').on(table.coverKey),
 		index('packs_archive').on(table.archiveKey),
@@ -83,6 +90,7 @@ export const songs = pgTable(
 	],
 )
 
+/** One pack's copy of a chart. `features/library/chart-copies.ts` joins the copies into charts. */
 export const charts = pgTable(
 	'charts',
 	{
@@ -92,7 +100,20 @@ export const charts = pgTable(
 			.references(() => songs.id),
 		position: integer().notNull(),
 		gameType: text({ enum: GAME_TYPES }).notNull(),
+		/** The chart's, so the same on all its copies that have been published. */
 		difficulty: smallint().notNull(),
+		/** What this copy's pack gave as the difficulty. Null while that is `difficulty`. */
+		meter: smallint(),
+		/** A moderator's, which overrules every meter. */
+		correction: smallint(),
+		/** Set on every copy of a chart that has more than one. */
+		firstCopyId: uuid(),
+		/** The id under which the chart's plays and best scores are stored. */
+		countsAs: uuid()
+			.notNull()
+			.generatedAlwaysAs(sql`coalesce(first_copy_id, id)`),
+		/** True while the chart has no live copy, and so its plays do not count. */
+		dormant: boolean().notNull().default(false),
 		noteCount: integer().notNull(),
 		/** These three come from the chart file, and a catalogue may leave them out. */
 		hash: text(),
@@ -111,6 +132,15 @@ export const charts = pgTable(
 	},
 	(table) => [
 		index('charts_song').on(table.songId, table.position),
+		index('charts_hash')
+			.on(table.hash)
+			.where(sql`hash is not null`),
+		index('charts_twins')
+			.on(table.firstCopyId)
+			.where(sql`first_copy_id is not null`),
+		index('charts_dormant')
+			.on(table.id)
+			.where(sql`dormant`),
 		index('charts_difficulty').on(
 			table.difficulty,
 			table.id,

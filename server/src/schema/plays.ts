@@ -20,13 +20,14 @@ import { moment } from './columns'
 /** Who may see a play in the feed. Each takes in the ones before it. */
 export const AUDIENCE = { nobody: -1, self: 0, friends: 1, everyone: 2 }
 
-/** A play counts unless it or its pack is hidden. */
+/** A play counts unless it is hidden or its chart is dormant. */
 export const plays = pgTable(
 	'plays',
 	{
 		id: uuid().primaryKey(),
 		/** After a deletion, a new and empty `users` row. */
 		playerId: uuid().notNull(),
+		/** The chart's `countsAs`, whichever copy was played. */
 		chartId: uuid().notNull(),
 		/** Null for a deleted player's plays at home. */
 		deviceId: uuid(),
@@ -53,6 +54,8 @@ export const plays = pgTable(
 			table.audience,
 			table.hidden,
 		),
+		// Finds the players to recount when a chart changes.
+		index('plays_chart').on(table.chartId),
 		index('plays_newest').on(table.playedAt, table.id),
 	],
 )
@@ -158,5 +161,5 @@ export const progress = pgTable(
 	(table) => [index('progress_listed').on(table.playerId, table.xp)],
 )
 
-/** Players whose bests, XP and ratings wait to be worked out again, after a change to a pack. */
+/** Players whose bests, XP and ratings wait to be worked out again, after a change to a chart. */
 export const pendingRecounts = pgTable('pending_recounts', { playerId: uuid().primaryKey() })

@@ -67,10 +67,9 @@ export function playReaches(viewerId: string): SQL {
 	return reachesSql(PLAY_AUDIENCE, relationOf(sql`${viewerId}`, sql`plays.player_id`))
 }
 
-/** The condition that moderators have hidden neither a `plays` row nor its pack. */
-export const PLAY_STANDS = sql.raw(`not plays.hidden and plays.chart_id not in (
-	select charts.id from packs join songs on songs.pack_id = packs.id
-	join charts on charts.song_id = songs.id where packs.status = 'hidden')`)
+/** The condition that moderators have hidden neither a `plays` row nor every copy of its chart. */
+export const PLAY_STANDS = sql.raw(`not plays.hidden
+	and not exists (select from charts where charts.id = plays.chart_id and dormant)`)
 
 /**
  * The widest audience for the plays of a player who is about to be deleted. Settings and blocks go

@@ -12,6 +12,7 @@ const ICONS: Record<ModeratorAction['action'], IconName> = {
 	lift: 'account-check-outline',
 	publish: 'publish',
 	reject: 'publish-off',
+	correct: 'speedometer',
 }
 
 export function ActionLog(): ReactElement {

@@ -8,7 +8,7 @@ import { decodeCursor, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { HIGHEST_ID } from '#platform/database/id-range'
 import { CARD_COLUMNS, type CardRow, DELETED_PLAYER, toCard } from '#queries/cards'
-import { loadTitledCharts, requireTitledChart } from '#queries/charts'
+import { countsAs, loadTitledCharts, requireTitledChart } from '#queries/charts'
 import { relationOf } from '#visibility/relations'
 import { maySeeProfile, type Privacy, type Relation } from '#visibility/rules'
 import { requireArcade } from './require-arcade'
@@ -84,7 +84,7 @@ export async function loadBoard(
 		viewerId,
 		sql`select * from arcade_bests
 			where arcade_id = ${arcadeId} and listed
-				and difficulty = ${chart.difficulty} and chart_id = ${chartId}
+				and difficulty = ${chart.difficulty} and chart_id = ${countsAs(chartId)}
 			order by ${BOARD_ORDER} limit ${TOP}`,
 	)
 	await requireArcade(db, arcadeId)

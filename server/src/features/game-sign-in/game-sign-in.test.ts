@@ -1,6 +1,6 @@
 import { getMe, logOut } from '@rhythm/core/contract/accounts'
 import * as api from '@rhythm/core/contract/game-sign-in'
-import { listCharts } from '@rhythm/core/contract/library'
+import { listPacks } from '@rhythm/core/contract/library'
 import { describe, expect, test } from 'vitest'
 import { DAY, MINUTE } from '#platform/clock'
 import { TestSocket } from '#test/socket'
@@ -115,7 +115,7 @@ describe('a play token', () => {
 	test('opens nothing but the game routes', async () => {
 		const game = await server.game(await server.player())
 		expect(await statusOf(game, api.sendHeartbeat)).toBe(204)
-		for (const route of [getMe, listCharts, api.createSignInCode])
+		for (const route of [getMe, listPacks, api.createSignInCode])
 			expect(await statusOf(game, route)).toBe(401)
 	})
 

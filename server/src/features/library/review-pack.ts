@@ -1,13 +1,8 @@
-import { eq, sql } from 'drizzle-orm'
-import { list, only, type Tx } from '#platform/database/db'
+import { and, eq, inArray } from 'drizzle-orm'
+import type { Tx } from '#platform/database/db'
 import { invalidInput, Refusal } from '#platform/refusal'
-import { packs } from '#schema/library'
+import { charts, packs, songs } from '#schema/library'
 import { lockPack, type PackRow } from './pack-access'
-
-export interface Meter {
-	chartId: string
-	difficulty: number
-}
 
 export async function lockForReview(
 	tx: Tx,
@@ -22,25 +17,14 @@ export async function lockForReview(
 	return pack
 }
 
-/** Says whether any difficulty changed. */
-export async function correctMeters(tx: Tx, packId: string, meters: Meter[]): Promise<boolean> {
-	const chartIds = list(meters.map(({ chartId }) => chartId))
-	const difficulties = list(meters.map(({ difficulty }) => difficulty))
-	const { known, changed } = only(
-		await tx.rows<{ known: number; changed: number }>(sql`
-			with given as (
-				select chart_id, meter from unnest(${chartIds}::uuid[], ${difficulties}::int[]) as meters (chart_id, meter)
-				join charts on charts.id = chart_id join songs on songs.id = song_id and pack_id = ${packId}
-			), changed as (
-				update charts set difficulty = meter from given
-				where id = chart_id and difficulty <> meter returning 1
-			)
-			select (select count(distinct chart_id)::int from given) as known,
-				(select count(*)::int from changed) as changed`),
-	)
-	if (known < meters.length)
+export async function requireOwnCharts(tx: Tx, packId: string, chartIds: string[]): Promise<void> {
+	const own = await tx
+		.select({ id: charts.id })
+		.from(charts)
+		.innerJoin(songs, eq(songs.id, charts.songId))
+		.where(and(eq(songs.packId, packId), inArray(charts.id, chartIds)))
+	if (own.length < chartIds.length)
 		throw invalidInput('meters', "Name only this pack's charts, each once.")
-	return changed > 0
 }
 
 export async function markPublished(tx: Tx, pack: PackRow, now: Date): Promise<void> {

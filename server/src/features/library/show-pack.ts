@@ -2,7 +2,7 @@ import type { Pack, PackDetail, Song, SongDetail } from '@rhythm/core/contract/l
 import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
-import { NAMED_BY_SCORES } from '#queries/charts'
+import { IS_LIVE } from '#queries/charts'
 import { coverUrlOf } from '#visibility/pictures'
 import { CREDITS_COLUMNS, type CreditsRow, toCredits } from './credits'
 import type { Viewer } from './pack-access'
@@ -40,7 +40,7 @@ export async function showSong(db: Db, songId: string, viewer?: Viewer): Promise
 	>(sql`
 		select ${SONG} as song, packs.title, ${CREDITS_COLUMNS}, ${visibleTo(viewer)} as visible
 		from songs join packs on packs.id = songs.pack_id
-		where songs.id = ${songId} and (${visibleTo(viewer)} or ${NAMED_BY_SCORES})`)
+		where songs.id = ${songId} and (${visibleTo(viewer)} or ${IS_LIVE})`)
 	if (!row) throw notFound('song')
 	const { song, id, title, visible } = row
 	return { ...song, pack: visible ? { id, title, coverUrl: coverUrlOf(row) } : null }

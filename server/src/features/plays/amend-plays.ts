@@ -3,7 +3,7 @@ import type { Db, Tx } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
 import { arcadeBests, awards, bests, pendingRecounts, plays, progress } from '#schema/plays'
 import { audienceOnceDeleted } from '#visibility/activity'
-import { OWNERS_LOCK } from './pack-lock'
+import { holdChartsSteady } from './counting-lock'
 import { countScores } from './score-counts'
 
 export async function ownerOfPlay(db: Db, playId: string): Promise<string> {
@@ -32,7 +32,7 @@ export async function setBestsListed(tx: Tx, playerId: string, listed: boolean):
  * while the player's settings and blocks are still there.
  */
 export async function anonymisePlays(tx: Tx, playerId: string, newId: string): Promise<void> {
-	await tx.rows(sql`select pg_advisory_xact_lock_shared(${OWNERS_LOCK})`)
+	await holdChartsSteady(tx)
 	await tx.rows(sql`
 		update plays
 		set player_id = ${newId}, device_id = case when arcade_id is not null then device_id end,

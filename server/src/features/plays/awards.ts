@@ -68,14 +68,14 @@ export function awardsOfPlays(condition: SQL): SQL {
 		where reached order by player_id, code, arrived_at, id`
 }
 
-/** A hidden pack's awards are left out at once; its recount then hands them on. */
+/** Those earned on a chart with no live copy are left out at once. A recount then hands them on. */
 export async function loadAwards(db: Db, playerId: string): Promise<Award[]> {
 	const rows = await db.rows<Omit<Award, 'chart'> & { chart: TitledChartRow }>(sql`
 		select code, date_trunc('day', earned_at) as "earnedAt", play_id as "playId", score,
 			to_json(chart) as chart
 		from awards join plays on plays.id = play_id, lateral (
 			select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}
-			where charts.id = plays.chart_id and packs.status <> 'hidden'
+			where charts.id = plays.chart_id
 		) as chart
 		where awards.player_id = ${playerId}
 		order by earned_at desc, array_position(${list(AWARD_CODES)}::text[], code) desc`)

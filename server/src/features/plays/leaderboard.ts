@@ -6,7 +6,7 @@ import { type Db, only } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { BEST_SCORE_COLUMNS, type BestScoreRow, toBestScore } from '#queries/best-scores'
 import { DELETED_PLAYER, LISTED_COLUMNS, type ListedRow, toListed } from '#queries/cards'
-import { requireTitledChart } from '#queries/charts'
+import { countsAs, requireTitledChart } from '#queries/charts'
 import { BUCKET } from './score-counts'
 
 const TOP = sql.raw('100')
@@ -38,7 +38,7 @@ function loadRows(db: Db, { viewerId, chartId, padOnly }: Ask, knownMark = ''): 
 	return db.rows(sql`
 		with entries as not materialized (
 			select player_id, play_id, score, arrived_at, late_ms from bests
-			where chart_id = ${chartId} and pad_only = ${padOnly} and listed
+			where chart_id = ${countsAs(chartId)} and pad_only = ${padOnly} and listed
 		), top as (
 			select *, row_number() over (order by score desc, arrived_at, play_id) as rank
 			from (select * from entries order by score desc, arrived_at, play_id limit ${TOP}) as first
@@ -48,7 +48,7 @@ function loadRows(db: Db, { viewerId, chartId, padOnly }: Ask, knownMark = ''): 
 		), own as (
 			select *, 1 + (
 				select coalesce(sum(players), 0) from score_counts
-				where chart_id = ${chartId} and pad_only = ${padOnly} and bucket > own.score / ${BUCKET}
+				where chart_id = ${countsAs(chartId)} and pad_only = ${padOnly} and bucket > own.score / ${BUCKET}
 			) + (
 				select count(*) from entries
 				where score > own.score and score < (own.score / ${BUCKET} + 1) * ${BUCKET}

@@ -42,10 +42,10 @@ test('repeats count once, even at the same moment, and an id fits one play', asy
 })
 
 test.each([
-	['withdrawn', 409],
-	['pending', 409],
+	['withdrawn', 201],
+	['pending', 201],
 	['hidden', 404],
-])('a %s pack takes no new plays, yet still answers a repeat', async (packStatus, status) => {
+])('a %s pack answers a new play with %i, and a repeat with 200', async (packStatus, status) => {
 	const [chart] = await server.charts(10)
 	const { game, playIds } = await playerWithScore(server, [chart], 900_000)
 	await db.rows(sql`update packs set status = ${packStatus} where id = ${chart.packId}`)

@@ -1,17 +1,16 @@
 import { type AwardCode, AWARDS, type Measures } from '@rhythm/core/rules/awards'
 import { eq, sql } from 'drizzle-orm'
 import { type Db, type Tx } from '#platform/database/db'
-import { idList } from '#platform/database/id-list'
 import { records } from '#platform/database/records'
 import { notFound, Refusal } from '#platform/refusal'
-import { loadTitledCharts, TITLED_CHARTS } from '#queries/charts'
+import { countsAs, TITLED_CHARTS } from '#queries/charts'
 import { AUDIENCE, type Play, plays } from '#schema/plays'
 import { audienceOfNewPlay } from '#visibility/activity'
 import { ARRIVED_AT } from '#queries/counted-plays'
 import { CLEARED, grantAwards } from './awards'
+import { holdChartsSteady } from './counting-lock'
 import { BEST_COLUMNS, JOIN_BEST_KINDS, POINTS, REPLACE_BEST, XP } from './counting-sql'
 import { playRecorded } from './events'
-import { packLock } from './pack-lock'
 import { countScores } from './score-counts'
 
 export type NewPlay = Omit<Play, 'hidden' | 'audience'> & {
@@ -34,6 +33,8 @@ const PLAY_TYPES = {
 
 interface Effects extends Measures {
 	id: string
+	/** The id under which the chart's scores are stored, in place of the one that was sent. */
+	chartId: string
 	/** A new best score, overall or on a pad: the only kind of play that can move a rating. */
 	isBest: boolean
 	gainedXp: number
@@ -55,12 +56,13 @@ const SCORE_MOVES = sql.raw(`
 
 /** Says why a play was not stored, unless it is one that was stored before. */
 async function requireRepeat(db: Db, play: NewPlay): Promise<void> {
-	const [stored] = await db.select().from(plays).where(eq(plays.id, play.id))
-	if (!stored) {
-		if (!(await loadTitledCharts(db, [play.chartId])).size) throw notFound('chart')
-		throw new Refusal(409, 'pack_closed', "This chart's pack takes no new plays.", 'chartId')
-	}
-	if ((['playerId', 'chartId', 'score'] as const).some((field) => stored[field] !== play[field]))
+	const isSameChart = sql<boolean>`${countsAs(sql`plays.chart_id`)} = ${countsAs(play.chartId)}`
+	const [stored] = await db
+		.select({ playerId: plays.playerId, score: plays.score, isSameChart })
+		.from(plays)
+		.where(eq(plays.id, play.id))
+	if (!stored) throw notFound('chart')
+	if (stored.playerId !== play.playerId || stored.score !== play.score || !stored.isSameChart)
 		throw new Refusal(409, 'play_id_taken', 'Another play has this id. Make a new one.', 'id')
 }
 
@@ -72,11 +74,7 @@ export async function storePlays<Sent extends NewPlay>(
 	tx: Tx,
 	sent: Sent[],
 ): Promise<(Sent & Effects)[]> {
-	await tx.rows(sql`
-		select pg_advisory_xact_lock_shared(${packLock(sql`pack_id`)}) from (
-			select distinct pack_id from charts join songs on songs.id = song_id
-			where charts.id = any(${idList(sent.map(({ chartId }) => chartId))}) order by pack_id
-		) as played`)
+	await holdChartsSteady(tx)
 
 	// A later statement than the lock, so that it sees any change that it had to wait for.
 	const effects = await tx.rows<Effects>(sql`
@@ -84,10 +82,12 @@ export async function storePlays<Sent extends NewPlay>(
 			insert into plays (
 				id, player_id, chart_id, device_id, arcade_id, played_at, late_ms, score, on_pad, audience
 			)
-			select id, player_id, chart_id, device_id, arcade_id, played_at, late_ms, score, on_pad,
-				case when is_live then ${audienceOfNewPlay(sql`sent.player_id`, sql`sent.played_at`)} else ${AUDIENCE.nobody} end
-			from ${records('sent', sent, PLAY_TYPES)}
-			where (select status from ${TITLED_CHARTS} where charts.id = sent.chart_id) = 'published'
+			select id, player_id, counts_as, device_id, arcade_id, played_at, late_ms, score, on_pad,
+				case when is_live then ${audienceOfNewPlay(sql`sent.player_id`, sql`sent.played_at`)}
+					else ${AUDIENCE.nobody} end
+			from ${records('sent', sent, PLAY_TYPES)}, lateral (
+				select counts_as from ${TITLED_CHARTS} where charts.id = sent.chart_id and not dormant limit 1
+			) as chart
 			on conflict do nothing returning *, ${ARRIVED_AT} as arrived_at
 		), play as (
 			select * from stored, lateral (
@@ -111,7 +111,8 @@ export async function storePlays<Sent extends NewPlay>(
 			${REPLACE_BEST} where excluded.score > bests.score
 			returning player_id, pad_only, chart_id, score
 		), counted as (${countScores(SCORE_MOVES)})
-		select id, player_id in (select player_id from improved) as "isBest", score, ${CLEARED} as cleared,
+		select id, chart_id as "chartId",
+			player_id in (select player_id from improved) as "isBest", score, ${CLEARED} as cleared,
 			xp, ${XP} as "gainedXp",
 			1 + (select count(*)::int from (
 				select from bests where player_id = play.player_id and not pad_only

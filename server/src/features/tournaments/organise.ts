@@ -18,11 +18,15 @@ import { seedEntries } from './qualifiers'
 type Summary = ServedAnswer<typeof createTournament>
 
 async function requirePlayable(db: Db, chartIds: string[]): Promise<void> {
-	const playable = await db.rows<{ id: string }>(sql`
-		select charts.id from ${TITLED_CHARTS}
-		where charts.id = any(${list(chartIds)}) and packs.status = 'published'`)
+	const playable = await db.rows<{ id: string; countsAs: string }>(sql`
+		select charts.id, counts_as as "countsAs" from ${TITLED_CHARTS}
+		where charts.id = any(${list(chartIds)})`)
 	const unknown = chartIds.find((id) => !playable.some((chart) => chart.id === id))
 	if (unknown) throw invalidInput('chartIds', `No published chart has the id ${unknown}.`)
+	const twin = playable.find((chart, index) =>
+		playable.slice(0, index).some(({ countsAs }) => countsAs === chart.countsAs),
+	)
+	if (twin) throw invalidInput('chartIds', `${twin.id} is a copy of another chart in the list.`)
 }
 
 async function save(tx: Tx, id: string, changes: Partial<TournamentRow>): Promise<Summary> {

@@ -28,7 +28,10 @@ export function loadQualifierScores(
 	playerId: string,
 ): Promise<{ chartId: string; score: number }[]> {
 	return db.rows(sql`
-		select chart_id as "chartId", score from entries, lateral ${BEST_PLAYS} as best
+		select chosen.id as "chartId", score
+		from entries join tournaments on tournaments.id = tournament_id
+		join charts as chosen on chosen.id = any(chart_ids)
+		join lateral ${BEST_PLAYS} as best on best.chart_id = chosen.counts_as
 		where tournament_id = ${tournamentId} and player_id = ${playerId}`)
 }
 
@@ -53,7 +56,8 @@ export async function countQualifierPlays(
 		select tournaments.id as "tournamentId", entries.id as "entryId", play.id as "playId"
 		from ${records('play', plays, PLAY_TYPES)}
 		join entries using (player_id) join tournaments on tournaments.id = tournament_id
-		where status = 'qualifiers' and chart_id = any(chart_ids) and (on_pad or not pad_only)
+		where status = 'qualifiers' and (on_pad or not pad_only)
+			and chart_id = any(array(select counts_as from charts where charts.id = any(chart_ids)))
 			and (late_ms = 0 or played_at >= qualifiers_opened_at)
 		order by tournaments.id for no key update of tournaments`)
 	if (counted.length === 0) return
