@@ -1,5 +1,4 @@
 import { z } from 'zod'
-import { titledChart } from './chart'
 import {
 	country,
 	flag,
@@ -11,7 +10,6 @@ import {
 	pageQuery,
 	region,
 	requiredText,
-	score,
 } from './fields'
 import { listedPlayer, playerCard } from './player'
 import { playerBest } from './plays'
@@ -32,12 +30,14 @@ export const boardQuery = z.object({
 })
 
 /** `country` and `region` default to the viewer's own. */
-const listQuery = boardQuery.extend({
+export const listQuery = boardQuery.extend({
 	scope: z.enum(SCOPES).default('world'),
 	country: country.optional(),
 	region: region.optional(),
 })
 export type ListQuery = z.output<typeof listQuery>
+
+export const askedRank = z.coerce.number<number>().int().min(1).max(1_000_000_000)
 
 /** Places gained in 7 days, negative if lost. Null for a newcomer, and among friends. */
 const movement = z.int().nullable()
@@ -46,9 +46,9 @@ const rankingRow = z.object({ rank: z.int(), player: listedPlayer, rating: z.num
 export type RankingRow = z.input<typeof rankingRow>
 
 /** The player one place above. `gap` is their rating less yours: 0 where they got there first. */
-const playerAhead = z.object({ player: playerCard, rating: z.number(), gap: z.number() })
+export const playerAhead = z.object({ player: playerCard, rating: z.number(), gap: z.number() })
 
-const ownStanding = z.object({
+export const ownStanding = z.object({
 	/** Null when you are not on this list. */
 	rank: z.int().nullable(),
 	/**
@@ -86,7 +86,7 @@ export const getRankings = route({
 		.extend({
 			...pageQuery.shape,
 			around: z.literal('me').optional(),
-			rank: z.coerce.number<number>().int().min(1).max(1_000_000_000).optional(),
+			rank: askedRank.optional(),
 		})
 		.refine(({ cursor, around, rank }) => [cursor, around, rank].filter(Boolean).length < 2, {
 			path: ['cursor'],
@@ -111,26 +111,6 @@ export const searchRankings = route({
 	access: ['session'],
 	query: listQuery.extend({ name: requiredText(40) }),
 	answers: { 200: z.object({ rows: z.array(rankingRow) }) },
-})
-
-const suggestion = z.object({
-	chart: titledChart,
-	/** The lowest score that passes the next player. */
-	score,
-	/** Your best on this board; null for a chart that is new to it. */
-	currentScore: score.nullable(),
-})
-export type Suggestion = z.input<typeof suggestion>
-
-export const getClimb = route({
-	method: 'GET',
-	path: '/rankings/climb',
-	summary:
-		'The smallest improvements that would each pass the next player. None if nobody is ' +
-		'ahead, or if no one play within your reach is enough',
-	access: ['session'],
-	query: listQuery,
-	answers: { 200: z.object({ ahead: playerAhead.nullable(), rows: z.array(suggestion) }) },
 })
 
 const placing = z.object({ rank: z.int(), total: z.int(), movement })

@@ -3,16 +3,25 @@ import { GRADE_FLOORS, MAX_SCORE } from './scoring'
 
 const MAX_SUGGESTIONS = 5
 
-export interface ChartScore {
+export interface RatedChart {
 	chartId: string
 	difficulty: number
+}
+
+export interface ChartScore extends RatedChart {
 	score: number
 }
 
-export interface Climb {
-	chartId: string
-	score: number
+/** A chart within the player's reach. */
+export interface Opening extends RatedChart {
+	/** Null for a chart that is new to the board. */
 	currentScore: number | null
+	/** What the player can already do there: their best, or what they score on charts like it. */
+	usualScore: number
+}
+
+export interface SuggestedPlay extends Opening {
+	score: number
 }
 
 /** The hardest difficulty that the player has passed, with a D or better; 0 if none. */
@@ -29,40 +38,52 @@ function expectedScore(bests: readonly ChartScore[], difficulty: number): number
 	const harder = bests.filter((best) => best.difficulty >= difficulty)
 	const nearest = Math.min(...harder.map((best) => best.difficulty))
 	const alike = harder.filter((best) => best.difficulty === nearest)
-	return alike.reduce((sum, { score }) => sum + score, 0) / alike.length
+	return Math.floor(alike.reduce((sum, { score }) => sum + score, 0) / alike.length)
 }
 
-/**
- * The plays that would each lift a rating to `targetSteps`, the smallest improvement first.
- * `bests` are all those on the board, and `charts` the ones that may be suggested.
- */
-export function suggestClimbs(
-	targetSteps: number,
-	bests: readonly ChartScore[],
-	charts: readonly Omit<ChartScore, 'score'>[],
-): Climb[] {
+/** Those of `charts` that the player has played, and the new ones no harder than their reach. */
+export function openingsOf(bests: readonly ChartScore[], charts: readonly RatedChart[]): Opening[] {
 	const reach = reachOf(bests)
 	const scores = new Map(bests.map(({ chartId, score }) => [chartId, score]))
-	const counted = bests
-		.map(({ chartId, score, difficulty }) => ({ chartId, points: pointsOf(score, difficulty) }))
-		.sort((a, b) => b.points - a.points)
-		.slice(0, COUNTED_BESTS)
+	return charts.flatMap(({ chartId, difficulty }) => {
+		const currentScore = scores.get(chartId) ?? null
+		if (currentScore === null && difficulty > reach) return []
+		const usualScore = currentScore ?? expectedScore(bests, difficulty)
+		return { chartId, difficulty, currentScore, usualScore }
+	})
+}
 
-	return charts
-		.filter(({ difficulty }) => difficulty <= reach)
-		.map(({ chartId, difficulty }) => {
-			const others = counted.filter((best) => best.chartId !== chartId)
-			const points = pointsToReach(
-				targetSteps,
-				others.map((best) => best.points),
-			)
-			const score = Math.ceil(points / difficulty)
-			const currentScore = scores.get(chartId) ?? null
-			const effort = score - (currentScore ?? expectedScore(bests, difficulty))
-			return { climb: { chartId, score, currentScore }, effort }
-		})
-		.filter(({ climb }) => climb.score <= MAX_SCORE && climb.score > (climb.currentScore ?? 0))
-		.sort((a, b) => a.effort - b.effort)
+/** The points of each chart that counts in a rating. */
+export type Counted = ReadonlyMap<string, number>
+
+/** What counts once these scores are made, each of which is a best. */
+export function countedAfter(scores: readonly ChartScore[], before: Counted = new Map()): Counted {
+	const points = new Map(before)
+	for (const { chartId, score, difficulty } of scores) {
+		points.set(chartId, pointsOf(score, difficulty))
+	}
+	return new Map([...points].sort(([, a], [, b]) => b - a).slice(0, COUNTED_BESTS))
+}
+
+/** The lowest score on a chart that lifts a rating to `targetSteps`. It may be over the maximum. */
+export function scoreToReach(targetSteps: number, counted: Counted, chart: RatedChart): number {
+	const others = [...counted].filter(([chartId]) => chartId !== chart.chartId)
+	const points = pointsToReach(
+		targetSteps,
+		others.map(([, each]) => each),
+	)
+	return Math.ceil(points / chart.difficulty)
+}
+
+/** The plays that would each lift a rating to `targetSteps`, the smallest improvement first. */
+export function suggestSinglePlays(
+	targetSteps: number,
+	counted: Counted,
+	openings: readonly Opening[],
+): SuggestedPlay[] {
+	return openings
+		.map((opening) => ({ ...opening, score: scoreToReach(targetSteps, counted, opening) }))
+		.filter(({ score }) => score <= MAX_SCORE)
+		.sort((a, b) => a.score - a.usualScore - (b.score - b.usualScore))
 		.slice(0, MAX_SUGGESTIONS)
-		.map(({ climb }) => climb)
 }

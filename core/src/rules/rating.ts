@@ -21,6 +21,10 @@ export function ratingOfSteps(steps: number): number {
 	return steps / STEPS_PER_RATING
 }
 
+export function stepsOfRating(rating: number): number {
+	return Math.round(rating * STEPS_PER_RATING)
+}
+
 function highest(points: readonly number[], count: number): number[] {
 	return [...points].sort((a, b) => b - a).slice(0, count)
 }

@@ -6,6 +6,7 @@ import { arcadeRoutes } from './arcades'
 import { avatarRoutes } from './avatar'
 import { backupRoutes } from './backup'
 import { chatRoutes } from './chat'
+import { climbRoutes } from './climb'
 import type { Edge } from './edge/edge'
 import { friendRoutes } from './friends'
 import { gameSignInRoutes } from './game-sign-in'
@@ -31,6 +32,7 @@ export const TOPICS: ((edge: Edge, live: Live) => void | Promise<void>)[] = [
 	avatarRoutes,
 	backupRoutes,
 	chatRoutes,
+	climbRoutes,
 	friendRoutes,
 	gameSignInRoutes,
 	libraryRoutes,

@@ -1,6 +1,5 @@
 import * as api from '@rhythm/core/contract/rankings'
 import { loadBreakdown } from '#features/rankings/breakdown'
-import { loadClimb } from '#features/rankings/climb'
 import { countPlayersByPlace } from '#features/rankings/places'
 import { loadPlayerRanks } from '#features/rankings/player-ranks'
 import { createRankingReader } from '#features/rankings/ranking-reader'
@@ -21,10 +20,6 @@ export async function rankingRoutes(edge: Edge): Promise<void> {
 	edge.handle(api.searchRankings, async ({ caller, query }) => ({
 		rows: await searchList(db, caller.playerId, query, clock.now()),
 	}))
-
-	edge.handle(api.getClimb, ({ caller, query }) =>
-		loadClimb(db, caller.playerId, query, clock.now()),
-	)
 
 	edge.handle(api.getPlayerRanks, async ({ caller, params }) => {
 		await requireVisibleProfile(db, caller.playerId, params.id)

@@ -1,4 +1,5 @@
-import type { ListQuery, Suggestion } from '@rhythm/core/contract/rankings'
+import type { Suggestion } from '@rhythm/core/contract/climb'
+import type { ListQuery } from '@rhythm/core/contract/rankings'
 import { gradeOf } from '@rhythm/core/rules/scoring'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'

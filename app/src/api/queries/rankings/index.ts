@@ -1,6 +1,6 @@
+import { getClimb } from '@rhythm/core/contract/climb'
 import { getRankHistory } from '@rhythm/core/contract/rank-history'
 import {
-	getClimb,
 	getPlayerRanks,
 	getRankings,
 	getRatingBreakdown,

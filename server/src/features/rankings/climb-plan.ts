@@ -1,0 +1,98 @@
+import type { Climb, ClimbQuery, Suggestion } from '@rhythm/core/contract/climb'
+import type { GameType } from '@rhythm/core/contract/fields'
+import {
+	type ChartScore,
+	type Counted,
+	countedAfter,
+	openingsOf,
+	type RatedChart,
+	reachOf,
+	type SuggestedPlay,
+	suggestSinglePlays,
+} from '@rhythm/core/rules/climb'
+import { MAX_PLAN_PLAYS, planClimb } from '@rhythm/core/rules/climb-plan'
+import { valueOfPoints } from '@rhythm/core/rules/rating'
+import { sql } from 'drizzle-orm'
+import { before, HOUR } from '#platform/clock'
+import { type Db, list } from '#platform/database/db'
+import { TITLED_BESTS } from '#queries/best-scores'
+import { loadTitledCharts, TITLED_CHARTS } from '#queries/charts'
+import { boardNumber } from './boards'
+import { bestsOnBoard } from './rating-sql'
+
+/** A chart raised longer ago than this may be asked for again. */
+const DONE_FOR = 12 * HOUR
+
+type Best = ChartScore & { gameType: GameType; playedAt: Date; playable: boolean }
+
+export type Plan = Pick<Climb, 'plan' | 'done' | 'rows'>
+
+function loadBests(db: Db, playerId: string, query: ClimbQuery): Promise<Best[]> {
+	return db.rows(sql`
+		select chart_id as "chartId", difficulty, score, bests.game_type as "gameType",
+			bests.played_at as "playedAt", packs.status = 'published' as playable
+		from ${TITLED_BESTS}
+		where player_id = ${playerId} and ${bestsOnBoard(sql`${boardNumber(query)}::int`)}
+		order by chart_id`)
+}
+
+/** At each difficulty that could help, enough unplayed charts for a plan, of the player's types. */
+function findNewCharts(db: Db, bests: Best[], counted: Counted): Promise<RatedChart[]> {
+	const easiest = Math.ceil(valueOfPoints(Math.min(...counted.values())))
+	return db.rows(sql`
+		select found.* from generate_series(${easiest}::int, ${reachOf(bests)}::int) as wanted, lateral (
+			select charts.id as "chartId", difficulty from ${TITLED_CHARTS}
+			where difficulty = wanted and packs.status = 'published'
+				and game_type = any(${list([...new Set(bests.map(({ gameType }) => gameType))])})
+				and charts.id <> all(${list(bests.map(({ chartId }) => chartId))})
+			order by charts.id limit ${MAX_PLAN_PLAYS}
+		) as found`)
+}
+
+/** The newest counted bests made since a time, oldest first. */
+function doneSince(since: Date, bests: Best[], counted: Counted, now: Date): Best[] {
+	const from = Math.max(since.getTime(), before(now, DONE_FOR).getTime())
+	return bests
+		.filter(({ chartId, playedAt }) => counted.has(chartId) && playedAt.getTime() >= from)
+		.sort((a, b) => a.playedAt.getTime() - b.playedAt.getTime())
+		.slice(-MAX_PLAN_PLAYS)
+}
+
+/** How a ranked player can reach a higher rating. It reads nobody's scores but their own. */
+export async function loadPlan(
+	db: Db,
+	playerId: string,
+	query: ClimbQuery,
+	targetSteps: number,
+	now: Date,
+): Promise<Plan> {
+	const bests = await loadBests(db, playerId, query)
+	if (bests.length === 0) return { plan: [], done: [], rows: [] }
+	const counted = countedAfter(bests)
+	const openings = openingsOf(bests, [
+		...bests.filter(({ playable }) => playable),
+		...(await findNewCharts(db, bests, counted)),
+	])
+	const raised = query.since ? doneSince(query.since, bests, counted, now) : []
+	const plan = planClimb(targetSteps, { counted, openings }, idsOf(raised))
+	const done = raised.filter(({ chartId }) => !idsOf(plan).includes(chartId))
+	const singles = suggestSinglePlays(targetSteps, counted, openings)
+
+	const charts = await loadTitledCharts(db, idsOf([...plan, ...done, ...singles]))
+	function toSuggestion({ chartId, score, currentScore }: SuggestedPlay): Suggestion[] {
+		const chart = charts.get(chartId)
+		return chart ? [{ chart, score, currentScore }] : []
+	}
+	return {
+		plan: plan.flatMap(toSuggestion),
+		done: done.flatMap(({ chartId, score }) => {
+			const chart = charts.get(chartId)
+			return chart ? [{ chart, score }] : []
+		}),
+		rows: singles.flatMap(toSuggestion),
+	}
+}
+
+function idsOf(charts: RatedChart[]): string[] {
+	return charts.map(({ chartId }) => chartId)
+}
