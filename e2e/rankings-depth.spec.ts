@@ -22,6 +22,14 @@ async function scrollTo(app, rank, step, onTheWay = async (_rank: number) => {})
 	return names
 }
 
+async function goToRank(app, rank) {
+	await app.getByTestId('open-find').click()
+	await app.getByTestId('find-input').fill(String(rank))
+	await app.getByTestId('go-rank').click()
+	await expectRankOnScreen(app, rank)
+	await expect(app.getByTestId('find-sheet')).toHaveCount(0)
+}
+
 async function everyName(player) {
 	const names = []
 	for (let cursor; cursor !== null;) {
@@ -52,24 +60,29 @@ test('scrolls to last place and back, showing everyone once while others play', 
 	expect(stoodStill(await scrollTo(app, 1, -400)).reverse()).toEqual(names)
 })
 
-test('a player who falls past the loaded rows is not met again', async ({ openApp, server }) => {
-	test.slow()
+test('every rank shown is one that the server gave, while the list moves', async ({
+	openApp,
+	server,
+}) => {
 	const [me] = await seedPlayers(server, { players: 350 })
 	const field = await Contenders.on(server)
-	const faller = await field.newcomer('Faller')
-	await field.play(faller, 1_000_000, await server.charts(22, 22, 22, 22, 22))
-	const rankOfFaller = async () => (await faller.call(getRankings, { query: {} })).me.rank
-	const before = await rankOfFaller()
-	const easy = await server.charts(...Array(25).fill(1))
+	const hardest = await server.charts(30, 30, 30, 30, 30)
 	const app = await openRankings(openApp(me))
-	await expectRankOnScreen(app, 1)
-
-	let fall
-	const names = await scrollTo(app, 350, 400, async (rank) => {
-		if (rank > before) fall ??= await field.play(faller, 1000, easy).then(rankOfFaller)
+	const given = new Set()
+	await app.route(/\/rankings\?/, async (route) => {
+		const response = await route.fetch()
+		for (const row of (await response.json()).rows)
+			given.add(`${row.rank} ${row.player.displayName}`)
+		await route.fulfill({ response })
 	})
-	expect(fall - before).toBeGreaterThan(200)
-	expect(names.filter((name) => name === 'Faller')).toHaveLength(1)
+	await goToRank(app, 200)
+	await field.play(await field.newcomer('Leader'), 1_000_000, hardest)
+
+	const shown = []
+	const look = async () => void shown.push(...(await rowsOnScreen(app)))
+	await scrollTo(app, 260, 400, look)
+	await scrollTo(app, 190, -400, look)
+	expect(shown.filter(({ rank, name }) => !given.has(`${rank} ${name}`))).toEqual([])
 })
 
 test('goes to you, a rank or a name in one request each', async ({ openApp, server }) => {
@@ -160,14 +173,36 @@ test('the rows on screen stay put when your play changes the ranks', async ({
 	const me = await field.ranked('Mel', 1000)
 	const hardest = await server.charts(30, 30, 30, 30, 30)
 	const app = await openRankings(openApp(me))
-	await app.getByTestId('open-find').click()
-	await app.getByTestId('find-input').fill('150')
-	await app.getByTestId('go-rank').click()
-	await expectRankOnScreen(app, 150)
-	await expect(app.getByTestId('find-sheet')).toHaveCount(0)
+	await goToRank(app, 150)
 	const before = await rowsOnScreen(app)
 
 	await field.play(me, 1_000_000, hardest)
 	const onePlaceDown = before.map((row) => ({ ...row, rank: row.rank + 1 }))
 	await expect.poll(() => rowsOnScreen(app)).toEqual(onePlaceDown)
+})
+
+test('the highlight follows you, unless you have scrolled away', async ({ openApp, server }) => {
+	await seedPlayers(server, { players: PLAYERS })
+	const field = await Contenders.on(server)
+	const me = await field.ranked('Mel', 1000)
+	const myRank = async () => (await me.call(getRankings, { query: {} })).me.rank
+	const app = await openRankings(openApp(me))
+	const sought = app.getByTestId('ranking-row').filter({ has: app.getByTestId('sought') })
+	await app.getByTestId('go-to-me').click()
+	await expectRankOnScreen(app, PLAYERS + 1)
+
+	for (const score of [500_000, 600_000]) {
+		await field.play(me, score)
+		await expect(sought.getByTestId('rank')).toHaveText(String(await myRank()))
+		await expectRankOnScreen(app, await myRank())
+		await expect(sought).toContainText('Mel')
+	}
+
+	const [rank, hardest] = [await myRank(), await server.charts(30, 30, 30, 30, 30)]
+	await scrollTo(app, rank + 60, 400)
+	const before = await rowsOnScreen(app)
+	await field.play(me, 1_000_000, hardest)
+	expect(rank - (await myRank())).toBeGreaterThan(100)
+	await expect(app.getByTestId('own-rank')).toHaveText(`#${await myRank()}`)
+	await expect.poll(() => rowsOnScreen(app)).toEqual(before)
 })

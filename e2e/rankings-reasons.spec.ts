@@ -1,5 +1,6 @@
 import { deleteMe } from '@rhythm/core/contract/accounts'
 import { Contenders } from '../server/test/contenders'
+import { hold } from './support/app'
 import { openRankings, rowOf } from './support/rankings'
 import { expect, test } from './support/test'
 
@@ -16,23 +17,34 @@ test("another player's rating shows the scores that make it", async ({ openApp, 
 	await expect(app.getByTestId('few-scores')).toContainText('an easy new chart can lower')
 	const scores = app.getByTestId('counted-score')
 	await expect(scores).toHaveCount(5)
-	await expect(scores.filter({ hasText: 'Song 3' })).toContainText('960,000 AA9.6000Arcade')
-	await expect(scores.filter({ hasText: 'Song 1' })).toContainText('9.1000Home')
-	await expect(app.getByTestId('how-to-climb')).toHaveCount(0)
+	await expect(scores.filter({ hasText: 'Song 3' })).toContainText('960,000 AA9.6000At an arcade')
+	await expect(scores.filter({ hasText: 'Song 1' })).toContainText('9.1000Played at home')
+	await expect(app.getByTestId('owner')).toContainText('Tex')
 })
 
-test('playing a suggestion passes the next player', async ({ openApp, server }) => {
+test('a target is kept across a restart, and its plan passes them', async ({ openApp, server }) => {
 	const field = await Contenders.on(server)
-	await field.ranked('Tex', 902_000)
+	await field.ranked('Tex', 910_000)
+	await field.ranked('Between', 902_000)
 	const me = await field.ranked('Mel', 900_000)
 	const app = await openRankings(openApp(me))
-	await app.getByTestId('open-climb').click()
-	await expect(app.getByTestId('how-to-climb')).toContainText('Any one of these passes Tex')
+	await hold(rowOf(app, 'Tex'))
+	await app.getByTestId('action-pass').click()
+	await expect(app.getByTestId('plan-step')).toHaveCount(3)
 
-	const suggestion = await app.getByTestId('suggestion').first().innerText()
-	const [, score, song] = /Score ([\d,]+) on Song (\d)/.exec(suggestion)
-	await me.game.play(field.charts[song - 1].id, Number(score.replaceAll(',', '')))
-	await expect(app.getByTestId('how-to-climb')).toContainText('Nobody is ahead of you')
+	await app.reload()
+	await app.getByTestId('tab-rankings').click()
+	await expect(app.getByTestId('own-gap')).toHaveText('0.1000 behind Tex')
+	await app.getByTestId('open-climb').click()
+	for (const left of [3, 2, 1]) {
+		await expect(app.getByTestId('plan-step')).toHaveCount(left)
+		await expect(app.getByTestId('plan-done')).toHaveCount(3 - left)
+		const step = await app.getByTestId('plan-step').first().innerText()
+		const [, score, song] = /Score ([\d,]+) on Song (\d)/.exec(step)
+		await me.game.play(field.charts[song - 1].id, Number(score.replaceAll(',', '')))
+	}
+	await expect(app.getByTestId('toast')).toContainText('You passed Tex (World · All charts)')
+	await expect(app.getByTestId('climb-gap')).toHaveText('You are ahead of Tex')
 })
 
 test('a leaderboard opened from a pad-only list stays pad-only', async ({ openApp, server }) => {
@@ -42,6 +54,7 @@ test('a leaderboard opened from a pad-only list stays pad-only', async ({ openAp
 	await app.getByTestId('pad-only').click()
 	await expect(app.getByTestId('own-rank')).toHaveText('#1')
 	await app.getByTestId('open-climb').click()
+	await app.getByTestId('climb-rating').click()
 	await app.getByTestId('counted-score').first().click()
 
 	const board = app.getByTestId('leaderboard')

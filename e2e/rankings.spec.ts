@@ -61,7 +61,7 @@ test('any place opens from a sheet with counts, your own first', async ({ openAp
 test('rows, the docked row and the profile agree', async ({ openApp, server }) => {
 	const app = await openRankings(openApp(await smallWorld(server)))
 	await expect(app.getByTestId('own-row')).toContainText('#4of 5')
-	await expect(app.getByTestId('own-row')).toContainText('9.0000 · Top 80%')
+	await expect(app.getByTestId('own-row')).toContainText('9.0000 · provisional, 5 of 30')
 	await expect(app.getByTestId('own-gap')).toHaveText('0.2000 behind Tex')
 	await expect(app.getByTestId('medal')).toHaveCount(3)
 	await expect(rowOf(app, 'Aiko')).toContainText('9.9000')

@@ -34,7 +34,10 @@ async function tourRankings(guide: Guide): Promise<void> {
 	await guide.sheet('action-sheet')
 	await holdAndChoose(leader, 'report-user')
 	await guide.sheet('report-sheet')
-	await guide.peek('Rating', 'open-climb', 'rating-summary')
+	await guide.visit('Climb', ['open-climb'], 'climb-goal')
+	await guide.sheet('target-sheet', 'change-target')
+	await guide.peek('Rating', 'climb-rating', 'rating-summary')
+	await guide.back()
 }
 
 async function tourFriends(guide: Guide, { friend }: TourWorld): Promise<void> {

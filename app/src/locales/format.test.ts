@@ -68,3 +68,11 @@ test.each([
 ])('shortens numbers in %s, never rounding up', (tag, written) => {
 	expect([999, 1299, 12_999, 1_000_000].map(formatOf(tag).short)).toEqual(written)
 })
+
+test("another player's day is never one that is still to come", () => {
+	jest.useFakeTimers({ now: new Date(2027, 0, 5, 19) })
+	const { utcDay } = formatOf('en')
+	const shown = ['2027-01-06T00:00:00.000Z', '2027-01-04T00:00:00.000Z'].map(utcDay)
+	jest.useRealTimers()
+	expect(shown).toEqual(['Jan 5, 2027', 'Jan 4, 2027'])
+})

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
+import { min } from 'date-fns/min'
 import { useSyncExternalStore } from 'react'
 import { getLocales } from 'react-native-localize'
 import { i18n } from '.'
@@ -24,7 +25,10 @@ export interface Format {
 	/** 14:05 */
 	time: (at: Instant) => string
 	date: (at: Instant) => string
-	/** For a day that the server gives as its UTC start: the same day in every time zone. */
+	/**
+	 * For a day that the server gives as its UTC start, as it does for other players' plays. West of
+	 * Greenwich that day may be still to come, and then it shows as today.
+	 */
 	utcDay: (at: string) => string
 	dateTime: (at: Instant) => string
 	/** "3 hours ago". Take `now` from `useNow`, so that it keeps ticking. */
@@ -66,7 +70,7 @@ function createFormat(language: LanguageTag): Format {
 			`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
 		time: (at) => format(at, 'HH:mm'),
 		date: (at) => format(at, 'PP', { locale }),
-		utcDay: (at) => format(`${at.slice(0, 10)}T12:00:00`, 'PP', { locale }),
+		utcDay: (at) => format(min([`${at.slice(0, 10)}T12:00:00`, Date.now()]), 'PP', { locale }),
 		dateTime: (at) => format(at, dateTime, { locale }),
 		relative: (at, now) =>
 			formatDistanceStrict(at, now, { addSuffix: true, roundingMethod: 'floor', locale }),

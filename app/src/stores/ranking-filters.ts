@@ -7,10 +7,19 @@ export interface Place {
 	region: string
 }
 
+/** It is forgotten when the player moves from `home`, where they lived when they chose it. */
+interface ChosenPlace extends Place {
+	home?: Place
+}
+
+export function isSamePlace(one: Place, other: Place): boolean {
+	return one.country === other.country && one.region === other.region
+}
+
 export interface RankingFilters extends Board {
 	scope: Scope
 	/** Null for the player's own, so that the lists follow a move. */
-	place: Place | null
+	place: ChosenPlace | null
 }
 
 export const useRankingFilters = createAccountStore<RankingFilters>('ranking-filters', {

@@ -1,10 +1,10 @@
 import type { NavigationProp } from '@react-navigation/native'
 import type { Alert, AlertKind, AlertSwitch } from '@rhythm/core/contract/alerts'
-import type { Board } from '@rhythm/core/contract/rankings'
 import { isOnScreen } from '@/api/queries/chat/reading'
 import type { IconName } from '@/components/common'
 import { i18n } from '@/locales'
 import { setRankingFilters } from '@/stores/ranking-filters'
+import { boardName } from '@/utils/board-name'
 
 export type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>
 
@@ -32,18 +32,13 @@ const aboutPlayers = (
 	open: openFriends,
 })
 
-function nameBoard({ type, padOnly }: Board): string {
-	const board = i18n.t(`rankings.board.${type}`)
-	return padOnly ? i18n.t('alerts.padOnlyBoard', { board }) : board
-}
-
 const LOOKS: { [Kind in AlertKind]: AlertLook<Extract<Alert, { kind: Kind }>> } = {
 	online: aboutPlayers('arrivals'),
 	playing: aboutPlayers('arrivals'),
 	request: aboutPlayers('requests'),
 	passed: {
 		text: (pass, others) => {
-			const names = { name: pass.player.displayName, board: nameBoard(pass) }
+			const names = { name: pass.player.displayName, board: boardName(i18n.t, pass) }
 			if (others.length === 0) return i18n.t('alerts.passed', names)
 			return i18n.t('alerts.passedBySeveral', { ...names, count: others.length })
 		},

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import type { PlayerCard } from '@rhythm/core/contract/player'
+import type { ListQuery } from '@rhythm/core/contract/rankings'
 import type { RelationChange } from '@/api/mutations/friends'
 import { readRelation, type Relation } from '@/api/queries/friends'
 import { useMessagePlayer } from '@/components/Chat/use-message-player'
+import { usePassPlayer } from '@/components/Climb/use-pass-player'
 import { showActions, type SheetAction } from '@/components/common'
 import { reportAction } from '@/components/Reports/report-sheet'
 import { i18n } from '@/locales'
@@ -31,13 +33,20 @@ function actionOf(change: RelationChange, player: PlayerCard): SheetAction {
 	}
 }
 
+interface PlayerActionOptions {
+	onProfile?: boolean
+	/** The ranking that holds both the viewer and these players. */
+	list?: ListQuery
+}
+
 /** Opens the one sheet of what can be done with a player, wherever they are long-pressed. */
-export function usePlayerActions({ onProfile = false } = {}): (
+export function usePlayerActions({ onProfile = false, list }: PlayerActionOptions = {}): (
 	player: PlayerCard,
 	...more: SheetAction[]
 ) => void {
 	const navigation = useNavigation()
 	const messagePlayer = useMessagePlayer()
+	const passPlayer = usePassPlayer()
 	return (player, ...more) => {
 		const playerId = player.id
 		const { relation, favourite } = readRelation(playerId)
@@ -53,6 +62,12 @@ export function usePlayerActions({ onProfile = false } = {}): (
 			icon: 'compare-horizontal',
 			onPress: () => navigation.navigate('Compare', { playerId }),
 		}
+		const pass: SheetAction = {
+			testID: 'action-pass',
+			label: i18n.t('climb.pass'),
+			icon: 'stairs-up',
+			onPress: () => passPlayer(player, list),
+		}
 		const message: SheetAction = {
 			testID: 'action-message',
 			label: i18n.t('chat.message'),
@@ -64,7 +79,7 @@ export function usePlayerActions({ onProfile = false } = {}): (
 			title: player.displayName,
 			actions: [
 				...(onProfile ? [] : [profile]),
-				...(relation === 'self' || relation === 'blocked' ? [] : [message, compare]),
+				...(relation === 'self' || relation === 'blocked' ? [] : [pass, message, compare]),
 				...changesFor(relation, favourite).map((change) => actionOf(change, player)),
 				...(relation === 'self'
 					? []

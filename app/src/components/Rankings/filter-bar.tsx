@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next'
 import { useMe } from '@/api/queries/account'
 import { FilterButton, IconButton, XStack, YStack } from '@/components/common'
 import { SIZE } from '@/configs/styling/tokens'
-import { setRankingFilters, useRankingFilters } from '@/stores/ranking-filters'
+import { setRankingFilters } from '@/stores/ranking-filters'
 import { GameTypeTabs } from './game-type-tabs'
 import { PadOnlyButton, PadOnlyHint } from './pad-only-button'
 import { PlaceSheet } from './place-sheet'
 import { SCOPE_ICONS, ScopeSheet } from './scope-sheet'
-import { useListName } from './use-ranking-list'
+import { useListName, useRankingPlace } from './use-ranking-list'
 
 export function FilterBar({ list, onFind }: { list: ListQuery; onFind: () => void }): ReactElement {
 	const { t } = useTranslation()
 	const [sheet, setSheet] = useState<'scope' | 'country' | 'region' | null>(null)
 	const name = useListName(list)
 	const home = useMe().data
-	const place = useRankingFilters((filters) => filters.place) ?? home
+	const place = useRankingPlace()
 	const { type, padOnly, scope } = list
 	// A sheet that gave way to the next one reports its closing late.
 	const closing = (which: typeof sheet) => (): void =>
@@ -59,6 +59,7 @@ export function FilterBar({ list, onFind }: { list: ListQuery; onFind: () => voi
 				<ScopeSheet
 					scope={scope}
 					place={place}
+					onChoose={(chosen) => setRankingFilters({ scope: chosen })}
 					onPick={setSheet}
 					onClose={closing(sheet)}
 				/>

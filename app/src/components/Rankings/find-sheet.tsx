@@ -1,50 +1,63 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import type { ListQuery } from '@rhythm/core/contract/rankings'
+import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { Icon, Row, SearchField, Sheet, Text, YStack, type IconName } from '@/components/common'
 import { useDebounced } from '@/hooks/use-debounced'
 import { useFormat } from '@/locales/format'
-import { useMyId } from '@/stores/session'
 import { FoundPlayers } from './found-players'
-import { typedRank, type Target } from './jump'
+import { typedRank } from './jump'
 import { useListName } from './use-ranking-list'
 
-const LONGEST_SEARCH = 40
+export interface Shortcut {
+	testID: string
+	icon: IconName
+	title: string
+	rank?: number
+	onChoose: () => void
+}
 
 interface FinderProps {
 	list: ListQuery
 	total: number
-	myRank: number | null
-	onChoose: (target: Target) => void
+	/** Offered while nothing is typed. */
+	shortcuts: Shortcut[]
+	/** Offered for a typed rank, or for last place if the list is shorter than that. */
+	shortcutTo: (rank: number) => Shortcut
+	onChooseRow: (row: RankingRow) => void
+	onClose: () => void
 }
 
-function Finder({ list, total, myRank, onChoose }: FinderProps): ReactElement {
+function Finder({ list, total, shortcuts, shortcutTo, ...on }: FinderProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const playerId = useMyId()
 	const [text, setText] = useState('')
 	const name = useDebounced(text.trim())
-	const typed = typedRank(text)
-	const rank = typed !== null && total > 0 ? Math.min(typed, total) : null
+	const rank = typedRank(text)
+	const typed = rank !== null && total > 0 ? shortcutTo(Math.min(rank, total)) : undefined
 	const blank = text.trim() === ''
 
-	const shortcut = (
-		kind: 'rank' | 'top' | 'me' | 'last',
-		icon: IconName,
-		target: Target,
-	): ReactElement => (
+	function closeAnd(choose: () => void): void {
+		Keyboard.dismiss()
+		on.onClose()
+		choose()
+	}
+
+	const toRow = (shortcut: Shortcut): ReactElement => (
 		<Row
-			testID={`go-${kind}`}
-			leading={<Icon name={icon} tone='primary' />}
-			title={t(`rankings.find.${kind}`)}
+			key={shortcut.testID}
+			testID={shortcut.testID}
+			leading={<Icon name={shortcut.icon} tone='primary' />}
+			title={shortcut.title}
 			trailing={
-				<Text variant='strong'>
-					{t('rankings.rank', { rank: format.number(target.rank) })}
-				</Text>
+				shortcut.rank !== undefined && (
+					<Text variant='strong'>
+						{t('rankings.rank', { rank: format.number(shortcut.rank) })}
+					</Text>
+				)
 			}
-			onPress={() => onChoose(target)}
+			onPress={() => closeAnd(shortcut.onChoose)}
 		/>
 	)
 
@@ -54,28 +67,20 @@ function Finder({ list, total, myRank, onChoose }: FinderProps): ReactElement {
 				<SearchField
 					testID='find-input'
 					label={t('rankings.find.field')}
-					maxLength={LONGEST_SEARCH}
 					value={text}
 					onChangeText={setText}
-					onSubmitEditing={() => rank !== null && onChoose({ rank })}
+					onSubmitEditing={() => typed && closeAnd(typed.onChoose)}
 				/>
 			</YStack>
 			<BottomSheetScrollView keyboardShouldPersistTaps='handled'>
-				{blank && total > 0 && (
-					<>
-						{shortcut('top', 'arrow-collapse-up', { rank: 1 })}
-						{myRank !== null &&
-							shortcut('me', 'crosshairs-gps', { rank: myRank, playerId })}
-						{shortcut('last', 'arrow-collapse-down', { rank: total })}
-					</>
-				)}
-				{rank !== null && shortcut(rank === typed ? 'rank' : 'last', 'pound', { rank })}
+				{blank && shortcuts.map(toRow)}
+				{typed && toRow(typed)}
 				{!blank && name !== '' && (
 					<FoundPlayers
 						list={list}
 						name={name}
-						quiet={rank !== null}
-						onChoose={onChoose}
+						quiet={typed !== undefined}
+						onChoose={(row) => closeAnd(() => on.onChooseRow(row))}
 					/>
 				)}
 			</BottomSheetScrollView>
@@ -83,33 +88,26 @@ function Finder({ list, total, myRank, onChoose }: FinderProps): ReactElement {
 	)
 }
 
-/** One field for both ways in: a name finds players, a number goes to that rank. */
+/** Picks a place in a list with one field: a name finds players, and a number is a rank. */
 export function FindSheet({
-	onClose,
-	onChoose,
+	testID,
+	title,
 	...finder
-}: FinderProps & { onClose: () => void }): ReactElement {
+}: FinderProps & { testID: string; title: string }): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const { list, total } = finder
+	const { list, total, onClose } = finder
 	const players = t('rankings.players', { count: total, number: format.number(total) })
-
-	function choose(target: Target): void {
-		Keyboard.dismiss()
-		onClose()
-		onChoose(target)
-	}
-
 	return (
 		<Sheet
 			open
 			tall
-			testID='find-sheet'
-			title={t('rankings.find.title')}
+			testID={testID}
+			title={title}
 			subtitle={`${useListName(list)} · ${players}`}
 			onClose={onClose}
 		>
-			<Finder {...finder} onChoose={choose} />
+			<Finder {...finder} />
 		</Sheet>
 	)
 }

@@ -1,9 +1,8 @@
-import type { ListQuery } from '@rhythm/core/contract/rankings'
+import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRankingSearch } from '@/api/queries/rankings'
 import { EmptyState, QueryState } from '@/components/common'
-import type { Target } from './jump'
 import { RatingRow } from './rating-row'
 import { useRowLayout } from './use-row-layout'
 
@@ -12,7 +11,7 @@ interface FoundPlayersProps {
 	name: string
 	/** A number is most likely a rank, so finding no such name is no news. */
 	quiet: boolean
-	onChoose: (target: Target) => void
+	onChoose: (row: RankingRow) => void
 }
 
 export function FoundPlayers({
@@ -45,7 +44,7 @@ export function FoundPlayers({
 					testID='found-row'
 					row={row}
 					layout={layout}
-					onPress={() => onChoose({ rank: row.rank, playerId: row.player.id })}
+					onPress={() => onChoose(row)}
 				/>
 			))}
 		</>

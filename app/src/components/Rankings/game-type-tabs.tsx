@@ -11,6 +11,10 @@ interface GameTypeTabsProps {
 
 export function GameTypeTabs(props: GameTypeTabsProps): ReactElement {
 	const { t } = useTranslation()
-	const tabs = BOARD_TYPES.map((value) => ({ value, label: t(`common.gameType.${value}`) }))
+	// The first says "All charts", which shows that the others are kinds of chart too.
+	const tabs = BOARD_TYPES.map((value) => ({
+		value,
+		label: t(value === 'all' ? 'rankings.allCharts' : `common.gameType.${value}`),
+	}))
 	return <TopTabs tabs={tabs} {...props} />
 }

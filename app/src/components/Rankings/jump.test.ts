@@ -4,9 +4,12 @@ test.each(['1200', ' #1,200 ', '1 200', '1.200', '＃１２００'])('%s is rank
 	expect(typedRank(text)).toBe(1200)
 })
 
-test.each(['', '#', 'dj 1200', '-3', '1e3'])('"%s" is no rank', (text) => {
-	expect(typedRank(text)).toBeNull()
-})
+test.each(['', '#', 'dj 1200', '-3', '1e3', '0', '1.5', '1,5', '12.34', '20.6999', '1,200.500'])(
+	'"%s" is no rank',
+	(text) => {
+		expect(typedRank(text)).toBeNull()
+	},
+)
 
 test('a jump starts half a page above its target, or at the top', () => {
 	expect(startFor({ rank: 500 }, 'me')).toEqual({ rank: 475 })

@@ -21,8 +21,12 @@ export function indexOfTarget(rows: readonly RankingRow[], { rank, playerId }: T
 	return index >= 0 ? index : rows.findIndex((row) => row.rank === rank)
 }
 
+/** Plain digits, or groups of them such as 1,200 and 1,00,000. A decimal such as 1.5 is neither. */
+const WHOLE_NUMBER = /^(\d+|\d{1,3}([\s,.'’])(\d{2,3}\2)*\d{3})$/
+
 /** The rank in "1200", "#1,200" or "1 200"; null for anything else. */
 export function typedRank(text: string): number | null {
-	const digits = text.normalize('NFKC').replace(/^\s*#|[\s,.']/g, '')
-	return /^\d+$/.test(digits) ? Math.max(Number(digits), 1) : null
+	const typed = text.normalize('NFKC').trim().replace(/^#\s*/, '')
+	const rank = WHOLE_NUMBER.test(typed) ? Number(typed.replace(/\D/g, '')) : 0
+	return rank > 0 ? rank : null
 }

@@ -10,6 +10,7 @@ import { setRankingFilters } from '@/stores/ranking-filters'
 import { useMyId } from '@/stores/session'
 import { Dock } from './dock'
 import type { Target } from './jump'
+import { ListMeSwitch } from './list-me-switch'
 import { Standing } from './own-standing'
 
 const FILL = { flex: 1 }
@@ -43,6 +44,13 @@ export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
 		else navigation.navigate('Tabs', { screen: 'SongsTab' })
 	}
 
+	if (account && me.leftOffAsPrivate && me.rating !== null) {
+		return (
+			<Dock testID='own-row'>
+				<ListMeSwitch account={account} />
+			</Dock>
+		)
+	}
 	return (
 		<Dock testID='own-row' share={shareOf(me, total)}>
 			<XStack>
@@ -55,7 +63,7 @@ export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
 					<XStack minHeight='$row' gap='$sm' paddingLeft='$md' paddingVertical='$xs'>
 						{account && roomy && <Avatar player={account} />}
 						<YStack flex={1} aria-live='polite'>
-							<Standing me={me} total={total} />
+							<Standing list={list} me={me} total={total} />
 						</YStack>
 					</XStack>
 				</Touchable>
@@ -63,8 +71,8 @@ export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
 					<Touchable
 						testID='open-climb'
 						feedback='shrink'
-						aria-label={t('rankings.climb.title')}
-						onPress={() => navigation.navigate('Rating', { playerId, list })}
+						aria-label={t('climb.title')}
+						onPress={() => navigation.navigate('Climb', { list })}
 					>
 						<YStack
 							minWidth='$row'
@@ -74,7 +82,7 @@ export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
 						>
 							<Icon name='stairs-up' tone='primary' />
 							<Text variant='tag' color='$primary'>
-								{t('rankings.climb.short')}
+								{t('climb.title')}
 							</Text>
 						</YStack>
 					</Touchable>

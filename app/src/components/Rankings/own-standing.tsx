@@ -1,30 +1,25 @@
-import type { OwnStanding } from '@rhythm/core/contract/rankings'
-import { BESTS_TO_RANK } from '@rhythm/core/rules/rating'
+import type { ListQuery, OwnStanding } from '@rhythm/core/contract/rankings'
+import { BESTS_TO_RANK, COUNTED_BESTS } from '@rhythm/core/rules/rating'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RowText, XStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { Movement } from './movement'
+import { OwnGap } from './own-gap'
+
+/** "Top 13%" says nothing of a short list, nor of its leader, and "Top 80%" is no praise. */
+const SHARE_SHOWN = { fromPlayers: 100, upToPercent: 50 }
 
 interface StandingProps {
+	list: ListQuery
 	me: OwnStanding
 	total: number
 }
 
-function useGapText({ ahead }: OwnStanding): string {
-	const { t } = useTranslation()
-	const format = useFormat()
-	if (!ahead) return t('rankings.own.first')
-	const name = ahead.player.displayName
-	if (ahead.gap === 0) return t('rankings.own.level', { name })
-	return t('rankings.own.behind', { name, gap: format.rating(ahead.gap) })
-}
-
 /** The words of the docked row: your place, or why you have none. */
-export function Standing({ me, total }: StandingProps): ReactElement {
+export function Standing({ list, me, total }: StandingProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const gap = useGapText(me)
 
 	if (me.rating === null) {
 		const counts = { done: me.bestCount, needed: BESTS_TO_RANK }
@@ -35,8 +30,11 @@ export function Standing({ me, total }: StandingProps): ReactElement {
 			</>
 		)
 	}
-	const rating = format.rating(me.rating)
+	const provisional =
+		me.bestCount < COUNTED_BESTS &&
+		t('rankings.provisional', { done: me.bestCount, most: COUNTED_BESTS })
 	if (me.rank === null || me.topPercent === null) {
+		const rating = format.rating(me.rating) + (provisional ? ` (${provisional})` : '')
 		return (
 			<>
 				<RowText variant='strong'>{t('rankings.own.elsewhere')}</RowText>
@@ -44,6 +42,12 @@ export function Standing({ me, total }: StandingProps): ReactElement {
 			</>
 		)
 	}
+	const share =
+		me.rank > 1 &&
+		total >= SHARE_SHOWN.fromPlayers &&
+		me.topPercent <= SHARE_SHOWN.upToPercent &&
+		t('rankings.own.top', { percent: format.percent(me.topPercent / 100) })
+
 	return (
 		<>
 			<XStack columnGap='$xs' flexWrap='wrap' alignItems='baseline'>
@@ -55,12 +59,13 @@ export function Standing({ me, total }: StandingProps): ReactElement {
 				</RowText>
 				<Movement places={me.movement} />
 			</XStack>
-			<RowText variant='label'>
-				{rating} · {t('rankings.own.top', { percent: format.percent(me.topPercent / 100) })}
+			<RowText testID='own-rating' variant='label'>
+				{format.rating(me.rating)}
+				<RowText variant='caption'>
+					{[share, provisional].map((fact) => (fact ? ` · ${fact}` : '')).join('')}
+				</RowText>
 			</RowText>
-			<RowText testID='own-gap' variant='caption'>
-				{gap}
-			</RowText>
+			<OwnGap list={list} me={me} />
 		</>
 	)
 }

@@ -1,24 +1,52 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FilterButton, Text } from '@/components/common'
+import { Icon, Text, Touchable, XStack } from '@/components/common'
+import { SIZE } from '@/configs/styling/tokens'
+import { playHaptic } from '@/services/haptics'
+
+const TARGET = { minHeight: SIZE.touch, justifyContent: 'center', flexShrink: 1 } as const
 
 interface PadOnlyButtonProps {
 	value: boolean
 	onChange: (padOnly: boolean) => void
 }
 
+/** It filters by the device, where the tabs filter by the chart. On, it is filled and ticked. */
 export function PadOnlyButton({ value, onChange }: PadOnlyButtonProps): ReactElement {
 	const { t } = useTranslation()
+	const ink = value ? 'onPrimary' : 'muted'
+
+	function toggle(): void {
+		playHaptic('selection')
+		onChange(!value)
+	}
+
 	return (
-		<FilterButton
+		<Touchable
 			testID='pad-only'
-			icon={value ? 'gamepad' : 'gamepad-outline'}
-			label={t('rankings.padOnly')}
+			feedback='shrink'
+			role='switch'
+			aria-checked={value}
 			aria-label={t('rankings.padOnly')}
 			accessibilityHint={t('rankings.padOnlyHint')}
-			active={value}
-			onPress={() => onChange(!value)}
-		/>
+			style={TARGET}
+			onPress={toggle}
+		>
+			<XStack
+				gap='$xs'
+				paddingHorizontal='$sm'
+				paddingVertical='$xs'
+				borderRadius='$full'
+				borderWidth={SIZE.hairline}
+				borderColor={value ? '$primary' : '$borderColor'}
+				backgroundColor={value ? '$primary' : 'transparent'}
+			>
+				<Icon name={value ? 'check-circle' : 'circle-outline'} size='sm' tone={ink} />
+				<Text variant='label' color={`$${ink}`} numberOfLines={1} flexShrink={1}>
+					{t('rankings.padOnly')}
+				</Text>
+			</XStack>
+		</Touchable>
 	)
 }
 

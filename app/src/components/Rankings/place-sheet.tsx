@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { usePlaceCounts } from '@/api/queries/rankings'
 import { CountryPicker, RegionPicker } from '@/components/Places/place-pickers'
 import { useFormat } from '@/locales/format'
-import { setRankingFilters, type Place } from '@/stores/ranking-filters'
+import { isSamePlace, setRankingFilters, type Place } from '@/stores/ranking-filters'
 
 interface PlaceSheetProps {
 	kind: 'country' | 'region'
@@ -26,8 +26,8 @@ export function PlaceSheet({ kind, board, place, home, onClose }: PlaceSheetProp
 	}
 
 	function open({ country, region }: Place): void {
-		const isHome = country === home.country && region === home.region
-		setRankingFilters({ scope: kind, place: isHome ? null : { country, region } })
+		const chosen = { country, region, home: { country: home.country, region: home.region } }
+		setRankingFilters({ scope: kind, place: isSamePlace(chosen, home) ? null : chosen })
 	}
 
 	const picker = {

@@ -94,10 +94,7 @@ export function PlayerRanks({ playerId }: { playerId: string }): ReactElement {
 						</XStack>
 					}
 					onPress={() =>
-						navigation.navigate('Rating', {
-							playerId,
-							list: { type, padOnly, scope: 'world' },
-						})
+						navigation.navigate('Rating', { playerId, board: { type, padOnly } })
 					}
 				/>
 				<Divider />
@@ -105,7 +102,9 @@ export function PlayerRanks({ playerId }: { playerId: string }): ReactElement {
 					testID='open-rank-history'
 					title={t('rankings.history.title')}
 					trailing={<Icon name='chevron-right' tone='muted' />}
-					onPress={() => navigation.navigate('RankHistory', { playerId, padOnly })}
+					onPress={() =>
+						navigation.navigate('RankHistory', { playerId, board: { type, padOnly } })
+					}
 				/>
 			</Card>
 		</YStack>

@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native'
 import { useNavigation } from '@react-navigation/native'
-import type { RankingRow } from '@rhythm/core/contract/rankings'
+import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
 import { useLayoutEffect, useState, type ReactElement, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,6 +14,7 @@ import { indexOfTarget } from './jump'
 import { RankStrip, STRIP_WIDTH } from './rank-strip'
 import { RatingRow } from './rating-row'
 import { useEdgePaging } from './use-edge-paging'
+import { useFollowOwnRow } from './use-follow-own-row'
 import { useHeldRows } from './use-held-rows'
 import { MIDDLE, type Jumps } from './use-jumps'
 import { useRowLayout } from './use-row-layout'
@@ -23,24 +24,26 @@ const DRAWN_AHEAD = 2 * SIZE.row
 
 interface RankingListProps {
 	jumps: Jumps
-	amongFriends: boolean
+	list: ListQuery
 	view: RefObject<LegendListRef | null>
 }
 
-export function RankingList({ jumps, amongFriends, view }: RankingListProps): ReactElement {
+export function RankingList({ jumps, list, view }: RankingListProps): ReactElement {
 	const { query, windowKey, origin, sought, summary, goTo } = jumps
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const myId = useMyId()
-	const showPlayerActions = usePlayerActions()
+	const showPlayerActions = usePlayerActions({ list: summary?.me.rank ? list : undefined })
 	const [shownRank] = useState(() => createStore(() => 1))
-	const { rows, touchHandlers, dragHandlers } = useHeldRows(query.data?.rows, windowKey)
+	const { shown, touchHandlers, dragHandlers } = useHeldRows(query.data, windowKey)
+	const rows = shown?.rows
+	useFollowOwnRow(shown, jumps, view)
 	const loadNear = useEdgePaging(query)
 
 	const hasStrip = summary !== undefined && summary.total > PAGE_ROWS
 	const layout = useRowLayout(rows?.at(-1)?.rank ?? 1, hasStrip ? STRIP_WIDTH : undefined)
 	const originIndex = rows && origin ? indexOfTarget(rows, origin) : -1
-	const soughtId = rows && sought ? rows[indexOfTarget(rows, sought)]?.player.id : undefined
+	const soughtId = sought?.playerId ?? rows?.find(({ rank }) => rank === sought?.rank)?.player.id
 
 	// An initial index of 0 would do this too, at the price of laying out every new list twice.
 	const opensAtTop = origin === null || origin.rank === 1
@@ -81,7 +84,11 @@ export function RankingList({ jumps, amongFriends, view }: RankingListProps): Re
 					empty={{
 						icon: 'trophy-outline',
 						title: t('rankings.empty'),
-						hint: t(amongFriends ? 'rankings.emptyFriendsHint' : 'rankings.emptyHint'),
+						hint: t(
+							list.scope === 'friends'
+								? 'rankings.emptyFriendsHint'
+								: 'rankings.emptyHint',
+						),
 					}}
 					recycleItems
 					drawDistance={DRAWN_AHEAD}

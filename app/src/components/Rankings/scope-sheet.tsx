@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Icon, Row, Sheet, type IconName } from '@/components/common'
 import { useFormat } from '@/locales/format'
-import { setRankingFilters, type Place } from '@/stores/ranking-filters'
+import type { Place } from '@/stores/ranking-filters'
 
 export const SCOPE_ICONS: Record<Scope, IconName> = {
 	world: 'earth',
@@ -16,17 +16,25 @@ export const SCOPE_ICONS: Record<Scope, IconName> = {
 interface ScopeSheetProps {
 	scope: Scope
 	place: Place
-	onPick: (kind: 'country' | 'region') => void
+	onChoose: (scope: Scope) => void
+	/** Opens a picker of other places. Without it, only `place` is on offer. */
+	onPick?: (kind: 'country' | 'region') => void
 	onClose: () => void
 }
 
-export function ScopeSheet({ scope, place, onPick, onClose }: ScopeSheetProps): ReactElement {
+export function ScopeSheet({
+	scope,
+	place,
+	onChoose,
+	onPick,
+	onClose,
+}: ScopeSheetProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
 
 	function choose(chosen: Scope): void {
-		if (chosen === 'region' && place.region === '') return onPick('region')
-		setRankingFilters({ scope: chosen })
+		if (chosen === 'region' && place.region === '' && onPick) return onPick('region')
+		onChoose(chosen)
 		onClose()
 	}
 
@@ -43,6 +51,7 @@ export function ScopeSheet({ scope, place, onPick, onClose }: ScopeSheetProps): 
 				subtitle={subtitle}
 				onPress={() => choose(value)}
 				actions={
+					onPick &&
 					(value === 'country' || value === 'region') && (
 						<Button
 							compact

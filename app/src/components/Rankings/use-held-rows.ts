@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ScrollViewProps } from 'react-native'
 
 interface HeldRows<Rows> {
-	rows: Rows
+	shown: Rows
 	touchHandlers: Pick<ScrollViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'>
 	/** A phone cancels the touch when it becomes a scroll, so the drag holds the rows from there. */
 	dragHandlers: Pick<ScrollViewProps, 'onScrollBeginDrag' | 'onScrollEndDrag'>
@@ -11,11 +11,11 @@ interface HeldRows<Rows> {
 /** Keeps the rows as they were while a finger is on them, so that a tap hits whom it aimed at. */
 export function useHeldRows<Rows>(latest: Rows, windowKey: string): HeldRows<Rows> {
 	const [held, setHeld] = useState<{ rows: Rows; windowKey: string } | null>(null)
-	const rows = held?.windowKey === windowKey ? (held.rows ?? latest) : latest
-	const hold = (): void => setHeld({ rows, windowKey })
+	const shown = held?.windowKey === windowKey ? (held.rows ?? latest) : latest
+	const hold = (): void => setHeld({ rows: shown, windowKey })
 	const release = (): void => setHeld(null)
 	return {
-		rows,
+		shown,
 		touchHandlers: { onTouchStart: hold, onTouchEnd: release, onTouchCancel: release },
 		dragHandlers: { onScrollBeginDrag: hold, onScrollEndDrag: release },
 	}

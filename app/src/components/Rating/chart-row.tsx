@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { TitledChart } from '@rhythm/core/contract/chart'
-import type { ReactElement } from 'react'
-import { ChartName, Cover, Row, Text, YStack } from '@/components/common'
+import type { ReactElement, ReactNode } from 'react'
+import { ChartName, Cover, Row, YStack } from '@/components/common'
 
 interface ChartRowProps {
 	testID: string
@@ -10,32 +10,29 @@ interface ChartRowProps {
 	title: string
 	/** Follows the chart's type and difficulty on the second line. */
 	detail: string
-	figure: string
-	caption: string
+	/** Before the cover: a step's number, or its tick. */
+	mark?: ReactNode
+	trailing?: ReactNode
 	onLongPress?: () => void
 }
 
 /** A chart with what it means for a rating. It opens the leaderboard of the same board. */
-export function ChartRow({
-	chart,
-	padOnly,
-	detail,
-	figure,
-	caption,
-	...row
-}: ChartRowProps): ReactElement {
+export function ChartRow({ chart, padOnly, detail, mark, ...row }: ChartRowProps): ReactElement {
 	const navigation = useNavigation()
 	return (
 		<Row
 			wrap
-			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
-			subtitle={<ChartName wrap chart={chart} detail={detail} />}
-			trailing={
-				<YStack alignItems='flex-end'>
-					<Text variant='strong'>{figure}</Text>
-					<Text variant='caption'>{caption}</Text>
-				</YStack>
+			leading={
+				<>
+					{mark && (
+						<YStack minWidth='$badge' alignItems='center'>
+							{mark}
+						</YStack>
+					)}
+					<Cover id={chart.songId} url={chart.coverUrl} />
+				</>
 			}
+			subtitle={<ChartName wrap chart={chart} detail={detail} />}
 			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id, padOnly })}
 			{...row}
 		/>

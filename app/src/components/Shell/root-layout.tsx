@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { Live } from '@/api/live'
 import { AlertHost } from '@/components/Alerts/alert-host'
+import { TargetWatchers } from '@/components/Climb/target-watchers'
 import { ActionSheetHost } from '@/components/common/action-sheet'
 import { ConfirmDialogHost } from '@/components/common/confirm-dialog'
 import { ReportSheetHost } from '@/components/Reports/report-sheet'
@@ -15,6 +16,7 @@ export function RootLayout({ children }: PropsWithChildren): ReactElement {
 			{children}
 			{signedIn && <Live />}
 			{signedIn && <AlertHost />}
+			{signedIn && <TargetWatchers />}
 			<ActionSheetHost />
 			<ReportSheetHost />
 			<ConfirmDialogHost />

@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native'
 import { useRef, useState, type ReactElement } from 'react'
 import { YStack } from '@/components/common'
 import { FilterBar } from '@/components/Rankings/filter-bar'
-import { FindSheet } from '@/components/Rankings/find-sheet'
+import { GoToSheet } from '@/components/Rankings/go-to-sheet'
 import { OwnRow } from '@/components/Rankings/own-row'
 import { RankingList } from '@/components/Rankings/ranking-list'
 import { useJumps } from '@/components/Rankings/use-jumps'
@@ -18,14 +18,14 @@ export function RankingsScreen(): ReactElement {
 	return (
 		<YStack testID='rankings' flex={1}>
 			<FilterBar list={list} onFind={() => setFinding(true)} />
-			<RankingList view={view} jumps={jumps} amongFriends={list.scope === 'friends'} />
+			<RankingList view={view} jumps={jumps} list={list} />
 			{summary && <OwnRow list={list} me={summary.me} total={summary.total} onGoTo={goTo} />}
 			{summary && finding && (
-				<FindSheet
+				<GoToSheet
 					list={list}
 					total={summary.total}
 					myRank={summary.me.rank}
-					onChoose={goTo}
+					onGoTo={goTo}
 					onClose={() => setFinding(false)}
 				/>
 			)}

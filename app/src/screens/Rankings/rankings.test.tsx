@@ -1,8 +1,9 @@
+import { updateMe } from '@rhythm/core/contract/accounts'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { setRankingFilters } from '@/stores/ranking-filters'
 import { Contenders } from '../../../../server/test/contenders'
 import { expectText, fill, tap } from '../../../jest/gestures'
-import { openApp, world } from '../../../jest/open-app'
+import { openApp, socketOpened, world } from '../../../jest/open-app'
 
 async function openRankings(player) {
 	openApp(player)
@@ -35,7 +36,7 @@ test('the docked row counts the charts left, then gives a rank', async () => {
 	await openRankings(me)
 	await expectText('own-row', /Play 5 charts to rank4 of 5 played/)
 	await field.play(me, 900_000)
-	await expectText('own-row', /#\d+of \d+9\.0000 · Top/)
+	await expectText('own-row', /#\d+of \d+9\.0000.* · provisional, 5 of 30/)
 })
 
 test('a drag holds the rows until it ends', async () => {
@@ -56,12 +57,47 @@ test('a search gives the rank in this list', async () => {
 	await expectText('found-row', /^2.*Me FO.*9\.0000/)
 })
 
-test('Climb leads to a suggestion, and that to its leaderboard', async () => {
-	await rivalsIn('JE')
-	await tap('open-climb')
-	await expectText('how-to-climb', /passes Rival JE \(Jersey\).*Score 910,\d{3} on Song/)
-	fireEvent.press(screen.getAllByTestId('counted-score')[0])
-	await expectText('own-best', /Your best: #2.*900,000A/)
+test('a decimal in Find is no rank', async () => {
+	await rivalsIn('IM')
+	await tap('open-find')
+	await fill('find-input', '1')
+	await screen.findByTestId('go-rank')
+	await fill('find-input', '1.5')
+	await expectText('empty-state', /Nobody by that name/)
+	expect(screen.queryByTestId(/^go-(rank|last)$/)).toBeNull()
+})
+
+test('a short list gives no percentage, and its leader sees their lead', async () => {
+	const { field, me } = await rivalsIn('SJ')
+	await expectText('own-rating', '9.0000 · provisional, 5 of 30')
+	await field.play(me, 950_000)
+	await expectText('own-gap', '0.4800 ahead of Rival SJ')
+	await expectText('own-rating', '9.5000 · provisional, 5 of 30')
+})
+
+test('the tabs name the charts and the toggle names the device', async () => {
+	await openRankings(await world.player())
+	await expectText('game-type-all', 'All charts')
+	expect(screen.getByRole('switch', { name: 'Played on a pad' })).not.toBeChecked()
+	await tap('pad-only')
+	await expectText('pad-only-hint', /whatever the kind of chart/)
+	expect(screen.getByRole('switch', { name: 'Played on a pad' })).toBeChecked()
+})
+
+test('after browsing another region, the country list follows a move', async () => {
+	const me = await world.player({ country: 'US', region: 'US-CA' })
+	await openRankings(me)
+	await socketOpened()
+	await tap('scope')
+	await tap('change-region')
+	await fill('region-picker-search', 'Texas')
+	await tap('region-picker-US-TX')
+	await expectText('scope', /Texas/)
+	await tap('scope')
+	await tap('scope-country')
+	await expectText('scope', /United States/)
+	await me.call(updateMe, { body: { country: 'JP', region: 'JP-13' } })
+	await expectText('scope', /Japan/)
 })
 
 test('a profile leads to the history, drawn once it has a width', async () => {

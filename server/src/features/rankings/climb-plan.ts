@@ -23,14 +23,14 @@ import { bestsOnBoard } from './rating-sql'
 /** A chart raised longer ago than this may be asked for again. */
 const DONE_FOR = 12 * HOUR
 
-type Best = ChartScore & { gameType: GameType; playedAt: Date; playable: boolean }
+type Best = ChartScore & { gameType: GameType; arrivedAt: Date; playable: boolean }
 
 export type Plan = Pick<Climb, 'plan' | 'done' | 'rows'>
 
 function loadBests(db: Db, playerId: string, query: ClimbQuery): Promise<Best[]> {
 	return db.rows(sql`
 		select chart_id as "chartId", difficulty, score, bests.game_type as "gameType",
-			bests.played_at as "playedAt", packs.status = 'published' as playable
+			bests.arrived_at as "arrivedAt", packs.status = 'published' as playable
 		from ${TITLED_BESTS}
 		where player_id = ${playerId} and ${bestsOnBoard(sql`${boardNumber(query)}::int`)}
 		order by chart_id`)
@@ -53,8 +53,8 @@ function findNewCharts(db: Db, bests: Best[], counted: Counted): Promise<RatedCh
 function doneSince(since: Date, bests: Best[], counted: Counted, now: Date): Best[] {
 	const from = Math.max(since.getTime(), before(now, DONE_FOR).getTime())
 	return bests
-		.filter(({ chartId, playedAt }) => counted.has(chartId) && playedAt.getTime() >= from)
-		.sort((a, b) => a.playedAt.getTime() - b.playedAt.getTime())
+		.filter(({ chartId, arrivedAt }) => counted.has(chartId) && arrivedAt.getTime() >= from)
+		.sort((a, b) => a.arrivedAt.getTime() - b.arrivedAt.getTime())
 		.slice(-MAX_PLAN_PLAYS)
 }
 

@@ -13,7 +13,7 @@ import {
 } from '@rhythm/core/contract/rankings'
 import type { Answer } from '@rhythm/core/contract/route'
 import type { UseQueryResult } from '@tanstack/react-query'
-import { refresh, SHORT_LIVED, useRouteQuery } from '@/api/route-hooks'
+import { refresh, SHORT_LIVED, usePolling, useRouteQuery } from '@/api/route-hooks'
 
 export function refreshRankings(): void {
 	void refresh(
@@ -43,32 +43,34 @@ export function useRankingSearch(list: ListQuery, name: string): UseQueryResult<
 	return useRouteQuery(
 		searchRankings,
 		{ query: { ...list, name } },
-		{ ...SHORT_LIVED, staleTime: 0, select: ({ rows }) => rows },
+		{ ...SHORT_LIVED, select: ({ rows }) => rows },
 	)
 }
 
 export function usePlayerRanks(id: string): UseQueryResult<BoardRanks[]> {
-	return useRouteQuery(
-		getPlayerRanks,
-		{ params: { id } },
-		{ staleTime: 0, select: ({ rows }) => rows },
-	)
+	return useRouteQuery(getPlayerRanks, { params: { id } }, { select: ({ rows }) => rows })
 }
 
 export function useRatingBreakdown(
 	id: string,
 	board: Board,
 ): UseQueryResult<Answer<typeof getRatingBreakdown>> {
-	return useRouteQuery(getRatingBreakdown, { params: { id }, query: board }, { staleTime: 0 })
-}
-
-export function useClimb(list: ListQuery): UseQueryResult<Answer<typeof getClimb>> {
-	return useRouteQuery(getClimb, { query: list }, { staleTime: 0 })
+	return useRouteQuery(getRatingBreakdown, { params: { id }, query: board })
 }
 
 export function useRankHistory(
 	id: string,
-	padOnly: boolean,
+	board: Board,
 ): UseQueryResult<Answer<typeof getRankHistory>> {
-	return useRouteQuery(getRankHistory, { params: { id }, query: { padOnly } }, { staleTime: 0 })
+	const query = { ...board, utcOffset: -new Date().getTimezoneOffset() }
+	return useRouteQuery(getRankHistory, { params: { id }, query })
+}
+
+/** The second player of a list, for its leader, who has nobody ahead to be measured against. */
+export function useRunnerUp(list: ListQuery): UseQueryResult<RankingRow | undefined> {
+	return useRouteQuery(
+		getRankings,
+		{ query: { ...list, rank: 2, limit: 1 } },
+		{ ...usePolling(), select: ({ rows }) => rows[0] },
+	)
 }

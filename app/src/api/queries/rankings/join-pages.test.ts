@@ -12,23 +12,16 @@ const shown = (...pages) =>
 		.join(' ')
 
 test('a player who fell into the next page stays where they were first shown', () => {
-	expect(shown(page(1, 1, 'abc'), page(2, 3, 'dbe'))).not.toMatch(/b.*b/)
-	expect(shown(page(1, 11, 'abc'), page(2, 13, 'dbe'))).toBe('10a 11b 12c 13d 14e')
+	expect(shown(page(1, 11, 'abc'), page(2, 14, 'dbe'))).toBe('11a 12b 13c 14d 16e')
 })
 
 test('a player who rose into the page above is not shown again', () => {
-	expect(shown(page(2, 11, 'aeb'), page(1, 13, 'cde'))).toBe('11a 12b 13c 14d 15e')
+	expect(shown(page(2, 10, 'aeb'), page(1, 13, 'cde'))).toBe('10a 12b 13c 14d 15e')
 })
 
-test('older pages are counted on from the newest, in either direction', () => {
-	expect(shown(page(1, 501, 'ab'), page(2, 510, 'cd'))).toBe('508a 509b 510c 511d')
-	expect(shown(page(2, 509, 'ab'), page(1, 503, 'cd'))).toBe('509a 510b 511c 512d')
-})
-
-test('counting never moves first place, nor goes beyond either end', () => {
-	expect(shown(page(1, 1, 'ab'), page(2, 4, 'cd'))).toBe('1a 2b 4c 5d')
-	expect(shown(page(1, 2, 'ab'), page(2, 2, 'cd'))).not.toContain('0a')
-	expect(shown(page(2, 8, 'ab', 10), page(1, 9, 'cd', 10))).not.toContain('11d')
+test('ranks stay as the server gave them, although the list moved between two pages', () => {
+	expect(shown(page(1, 501, 'ab'), page(2, 510, 'cd'))).toBe('501a 502b 510c 511d')
+	expect(shown(page(2, 509, 'ab'), page(1, 503, 'cd'))).toBe('509a 510b 503c 504d')
 })
 
 test('the total and your standing come from the newest page', () => {

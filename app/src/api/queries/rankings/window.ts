@@ -7,16 +7,13 @@ import {
 } from '@tanstack/react-query'
 import { call } from '@/api/client'
 import { queryClient } from '@/api/query-client'
-import { keyOf } from '@/api/route-hooks'
+import { keyOf, usePolling } from '@/api/route-hooks'
 import { useIsOffline } from '@/stores/connection'
-import { joinPages, newestOf, type FetchedPage, type RankingWindow } from './join-pages'
-import { trailAfter, type Trail } from './trail'
+import { joinPages, type FetchedPage, type RankingWindow } from './join-pages'
 
 export const PAGE_ROWS = 50
 /** Scrolling on drops the page at the far end, so memory stays the same down to last place. */
 const MAX_PAGES = 4
-/** Other players' plays send no frame. */
-const POLL_MS = 30_000
 
 /** Where a page starts. With nothing set, at the top. */
 export interface PageStart {
@@ -53,11 +50,11 @@ async function fetchPage(
 	return page
 }
 
-function trailOf(windowKey: QueryKey, { cursor }: PageStart): Trail | undefined {
-	const pages = queryClient.getQueryData<InfiniteData<FetchedPage>>(windowKey)?.pages ?? []
-	if (pages.length < MAX_PAGES) return undefined
-	const { trail } = newestOf(pages)
-	return cursor ? trailAfter(trail, pages, cursor) : trail
+/** A page that opened around the player is fetched again where it is, even after they have moved. */
+function heldInPlace(windowKey: QueryKey, start: PageStart): PageStart {
+	const pages = queryClient.getQueryData<InfiniteData<FetchedPage>>(windowKey)?.pages
+	const rank = pages?.[0]?.rows[0]?.rank
+	return start.around && rank ? { rank } : start
 }
 
 /** A few pages of a list, which grow in either direction from `start`. */
@@ -71,10 +68,8 @@ export function useRankingWindow(
 
 	return useInfiniteQuery({
 		queryKey: [...savedKey(list, start), 'window', jump],
-		queryFn: async ({ queryKey, pageParam, signal }): Promise<FetchedPage> => ({
-			...(await fetchPage(list, pageParam, signal)),
-			trail: trailOf(queryKey, pageParam),
-		}),
+		queryFn: ({ queryKey, pageParam, signal }) =>
+			fetchPage(list, heldInPlace(queryKey, pageParam), signal),
 		initialPageParam: start,
 		getNextPageParam: ({ next }): PageStart | null => (next ? { cursor: next } : null),
 		getPreviousPageParam: ({ prev }): PageStart | null => (prev ? { cursor: prev } : null),
@@ -87,8 +82,7 @@ export function useRankingWindow(
 		select: joinPages,
 		// Coming back to the screen enables it again, which brings it up to date.
 		enabled: onScreen,
-		refetchInterval: POLL_MS,
-		staleTime: 0,
+		...usePolling(),
 		gcTime: 0,
 		meta: { unsaved: true },
 	})

@@ -2,6 +2,7 @@ import alerts from './alerts.json'
 import auth from './auth.json'
 import awards from './awards.json'
 import chat from './chat.json'
+import climb from './climb.json'
 import common from './common.json'
 import compete from './compete.json'
 import { errors } from './errors'
@@ -23,6 +24,7 @@ export const text = {
 	auth,
 	awards,
 	chat,
+	climb,
 	common,
 	compete,
 	errors,
