@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { titledChart } from './chart'
-import { grade, idParams, pageOf, pageQuery, score, text } from './fields'
+import { flag, grade, idParams, pageOf, pageQuery, score, text } from './fields'
 import { listedPlayer, playerCard } from './player'
+import { boardQuery } from './rankings'
 import { route } from './route'
 import { playerStatus } from './status'
 
@@ -18,7 +19,7 @@ export type ComparedChart = z.input<typeof comparedChart>
 
 const comparedPlayer = z.object({
 	player: playerCard,
-	/** On the board for all game types; null while unranked. */
+	/** On the board that was asked for; null while unranked. */
 	rating: z.number().nullable(),
 	/** On how many of the shared charts this player has the higher score. */
 	leads: z.int(),
@@ -48,10 +49,14 @@ export const comparePlayer = route({
 	method: 'GET',
 	path: '/players/:id/compare',
 	summary:
-		'Both ratings, and the charts that you have both played, hardest first. 404 if the profile is hidden',
+		'Both ratings on a board, and its charts that you have both played, hardest first. 404 if the profile is hidden',
 	access: ['session'],
 	params: idParams,
-	query: pageQuery,
+	query: boardQuery.extend({
+		...pageQuery.shape,
+		/** Lists only the charts on which the other player is ahead. The counts stay the board's. */
+		theyLead: flag.default(false),
+	}),
 	answers: {
 		200: pageOf(comparedChart).extend({
 			me: comparedPlayer,

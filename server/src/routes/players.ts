@@ -1,7 +1,7 @@
 import * as api from '@rhythm/core/contract/players'
-import { compare } from '#features/friends/compare'
 import { loadProfileFor } from '#features/friends/profile'
 import { findPlayers } from '#features/friends/search'
+import { comparePlayers } from '#flows/compare-players'
 import type { Edge } from './edge/edge'
 
 export function playerRoutes(edge: Edge): void {
@@ -21,6 +21,6 @@ export function playerRoutes(edge: Edge): void {
 	)
 
 	edge.handle(api.comparePlayer, ({ caller, params, query }) =>
-		compare(platform, { playerId: caller.playerId, otherId: params.id }, query),
+		comparePlayers(platform, { playerId: caller.playerId, otherId: params.id }, query),
 	)
 }

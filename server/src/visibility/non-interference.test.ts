@@ -2,6 +2,7 @@ import { VISIBILITIES } from '@rhythm/core/contract/fields'
 import * as friends from '@rhythm/core/contract/friends'
 import { sendHeartbeat, signOutOfGame } from '@rhythm/core/contract/game-sign-in'
 import { comparePlayer, getPlayer, searchPlayers } from '@rhythm/core/contract/players'
+import { getNowPlaying, listOwnPlays, listPlaySessions } from '@rhythm/core/contract/results'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { MINUTE } from '#platform/clock'
@@ -110,6 +111,9 @@ async function createCopy() {
 			viewer.send(friends.listFriends),
 			viewer.send(getPlayer, { params }),
 			viewer.send(comparePlayer, { params }),
+			viewer.send(getNowPlaying),
+			viewer.send(listOwnPlays),
+			viewer.send(listPlaySessions),
 			viewer.send(searchPlayers, { query: { search: player.displayName } }),
 		])
 		const anonymous = Object.entries({ viewer, player }).reduce(
