@@ -6,6 +6,7 @@ import { expect, test } from 'vitest'
 import { HOUR } from '#platform/clock'
 import { befriend } from '#test/friends'
 import { playerWithScore } from '#test/rankings'
+import { copyOf, newHash, publishCopies } from '#test/twins'
 import { useServer } from '#test/use-server'
 
 const server = await useServer()
@@ -61,6 +62,18 @@ test('five F grades, just behind: a little more on a chart already played is eno
 		{ chart: { difficulty: 12 }, currentScore: 400_000, score: 400_146 },
 	])
 	expect(rows).toHaveLength(5)
+})
+
+test('a copy of a chart in another pack is not a second chart to play', async () => {
+	const hashes = Array.from({ length: 6 }, newHash)
+	const copies = () => hashes.map((hash) => copyOf(hash, 25, { gameType: 'touch' }))
+	const originals = await publishCopies(server, copies())
+	await publishCopies(server, copies())
+	await livingIn('MS', 740_000, originals.slice(0, 5))
+	const me = await livingIn('MS', 700_000, originals.slice(0, 5))
+	const { plan } = await me.call(getClimb, { query: { scope: 'country' } })
+	expect(plan.length).toBeGreaterThanOrEqual(5)
+	expect(new Set(plan.map(({ chart }) => chart.hash)).size).toBe(plan.length)
 })
 
 test('with `since`, a played step is done and the plan is the rest', async () => {

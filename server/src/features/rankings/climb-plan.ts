@@ -23,14 +23,14 @@ import { bestsOnBoard } from './rating-sql'
 /** A chart raised longer ago than this may be asked for again. */
 const DONE_FOR = 12 * HOUR
 
-type Best = ChartScore & { gameType: GameType; arrivedAt: Date; playable: boolean }
+type Best = ChartScore & { gameType: GameType; arrivedAt: Date }
 
 export type Plan = Pick<Climb, 'plan' | 'done' | 'rows'>
 
 function loadBests(db: Db, playerId: string, query: ClimbQuery): Promise<Best[]> {
 	return db.rows(sql`
 		select chart_id as "chartId", difficulty, score, bests.game_type as "gameType",
-			bests.arrived_at as "arrivedAt", packs.status = 'published' as playable
+			bests.arrived_at as "arrivedAt"
 		from ${TITLED_BESTS}
 		where player_id = ${playerId} and ${bestsOnBoard(sql`${boardNumber(query)}::int`)}
 		order by chart_id`)
@@ -42,7 +42,7 @@ function findNewCharts(db: Db, bests: Best[], counted: Counted): Promise<RatedCh
 	return db.rows(sql`
 		select found.* from generate_series(${easiest}::int, ${reachOf(bests)}::int) as wanted, lateral (
 			select charts.id as "chartId", difficulty from ${TITLED_CHARTS}
-			where difficulty = wanted and packs.status = 'published'
+			where difficulty = wanted and charts.id = charts.counts_as and packs.status = 'published'
 				and game_type = any(${list([...new Set(bests.map(({ gameType }) => gameType))])})
 				and charts.id <> all(${list(bests.map(({ chartId }) => chartId))})
 			order by charts.id limit ${MAX_PLAN_PLAYS}
@@ -69,10 +69,7 @@ export async function loadPlan(
 	const bests = await loadBests(db, playerId, query)
 	if (bests.length === 0) return { plan: [], done: [], rows: [] }
 	const counted = countedAfter(bests)
-	const openings = openingsOf(bests, [
-		...bests.filter(({ playable }) => playable),
-		...(await findNewCharts(db, bests, counted)),
-	])
+	const openings = openingsOf(bests, [...bests, ...(await findNewCharts(db, bests, counted))])
 	const raised = query.since ? doneSince(query.since, bests, counted, now) : []
 	const plan = planClimb(targetSteps, { counted, openings }, idsOf(raised))
 	const done = raised.filter(({ chartId }) => !idsOf(plan).includes(chartId))
