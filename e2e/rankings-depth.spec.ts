@@ -1,5 +1,6 @@
 import { getRankings } from '@rhythm/core/contract/rankings'
 import { Contenders } from '../server/test/contenders'
+import { isApi } from './support/app'
 import { rowsOnScreen, scrollRankings } from './support/ranking-rows'
 import { expectRankOnScreen, openRankings, seedPlayers } from './support/rankings'
 import { expect, test } from './support/test'
@@ -205,4 +206,21 @@ test('the highlight follows you, unless you have scrolled away', async ({ openAp
 	expect(rank - (await myRank())).toBeGreaterThan(100)
 	await expect(app.getByTestId('own-rank')).toHaveText(`#${await myRank()}`)
 	await expect.poll(() => rowsOnScreen(app)).toEqual(before)
+})
+
+test('offline, the list ends in a line that says so, and goes on once back', async ({
+	openApp,
+	server,
+}) => {
+	const [me] = await seedPlayers(server, { players: 200 })
+	const app = await openRankings(openApp(me))
+	await expectRankOnScreen(app, 1)
+	await app.route(isApi, (route) => route.abort())
+	await scrollTo(app, 50, 400)
+	await scrollRankings(app, 400)
+	await expect(app.getByTestId('offline-list-end')).toBeInViewport()
+
+	await app.unroute(isApi)
+	await expect(app.getByTestId('offline-list-end')).toHaveCount(0)
+	await scrollTo(app, 60, 400)
 })

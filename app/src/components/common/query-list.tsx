@@ -4,12 +4,14 @@ import { useState, type ReactElement, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SIZE } from '@/configs/styling/tokens'
 import { useShownDataTime } from '@/hooks/use-shown-data-time'
+import { useIsReachable } from '@/stores/connection'
 import { Button } from './button'
 import { EmptyState, type EmptyStateProps } from './empty-state'
 import { KEYBOARD_HABITS } from './keyboard-habits'
 import { QueryState, type QueryStatus } from './query-state'
 import { Spinner } from './spinner'
 import { YStack } from './stacks'
+import { Text } from './text'
 
 type Paging = Pick<
 	UseInfiniteQueryResult,
@@ -35,6 +37,14 @@ interface QueryListProps<Item> extends Omit<
 
 export function NextPage({ query }: { query: ListQuery }): ReactElement | null {
 	const { t } = useTranslation()
+	const reachable = useIsReachable()
+	if (query.hasNextPage && !reachable) {
+		return (
+			<Text testID='offline-list-end' variant='quiet' padding='$lg' textAlign='center'>
+				{t('common.offlineListEnd')}
+			</Text>
+		)
+	}
 	if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null
 	return (
 		<YStack minHeight='$row' alignItems='center' justifyContent='center'>
