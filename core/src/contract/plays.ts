@@ -4,6 +4,7 @@ import { titledChart } from './chart'
 import { flag, grade, id, idParams, instant, pageOf, pageQuery, score } from './fields'
 import { listedOrDeletedPlayer } from './player'
 import { route } from './route'
+import { scopeQuery } from './scope'
 
 const secondsAgo = z
 	.number()
@@ -35,15 +36,19 @@ export const submitPlay = route({
 export const getLeaderboard = route({
 	method: 'GET',
 	path: '/charts/:id/leaderboard',
-	summary: "A chart's top 100, and your own best with its rank",
-	access: ['session'],
+	summary: "A chart's top 100, and your own best with its rank. A game may read only `world`",
+	access: ['session', 'device', 'play'],
 	params: idParams,
-	query: z.object({ padOnly: flag.default(false) }),
+	query: scopeQuery.extend({ padOnly: flag.default(false) }),
 	answers: {
 		200: z.object({
 			chart: titledChart,
+			total: z.int(),
 			rows: z.array(leaderboardRow),
+			/** Null when you are not on this board. */
 			me: leaderboardRow.nullable(),
+			/** True on your own country's or region's board when your private profile keeps you off it. */
+			leftOffAsPrivate: z.boolean(),
 		}),
 	},
 })

@@ -1,4 +1,5 @@
 import { loadProfile, type Profile, updateProfile } from '#features/accounts/profiles'
+import { moveBests } from '#features/plays/amend-plays'
 import { cardChanged } from '#features/presence/events'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
@@ -31,6 +32,7 @@ export async function changeProfile(
 		)
 	) {
 		await expireCachedPages(tx)
+		await moveBests(tx, playerId)
 		await writeRatings(tx, [playerId])
 	}
 }

@@ -4,7 +4,7 @@ import { lockCaller } from '#features/accounts/lock'
 import { eraseGameSessions } from '#features/game-sign-in/end-game-sessions'
 import { disownPacks } from '#features/library/pack-status'
 import { eraseFromModeration } from '#features/moderation/reports'
-import { anonymisePlays } from '#features/plays/amend-plays'
+import { anonymisePlays, moveBests } from '#features/plays/amend-plays'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { writeRatings } from '#features/rankings/write-ratings'
 import { eraseSessionRanks } from '#features/results/session-ranks'
@@ -22,11 +22,13 @@ export function deleteAccount({ transact, clock }: Platform, playerId: string): 
 		await eraseGameSessions(tx, playerId)
 		await eraseFromModeration(tx, playerId)
 		await disownPacks(tx, playerId)
-		await anonymisePlays(tx, playerId, await createDeletedPlayer(tx))
+		const anonymousId = await createDeletedPlayer(tx)
+		await anonymisePlays(tx, playerId, anonymousId)
 		await eraseSocialData(tx, playerId)
 		await eraseSessionRanks(tx, playerId)
 		await eraseAccount(tx, playerId)
 		await expireCachedPages(tx)
+		await moveBests(tx, anonymousId)
 		await reviewEntrants(tx, [playerId])
 		await writeRatings(tx, [playerId])
 	})

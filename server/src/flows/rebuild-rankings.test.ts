@@ -19,7 +19,7 @@ const DERIVED = {
 	bests: 'select * from bests order by player_id, pad_only, chart_id',
 	xp: 'select * from progress where xp > 0 order by player_id',
 	awards: 'select * from awards order by player_id, code',
-	scores: 'select * from score_counts where players <> 0 order by chart_id, pad_only, bucket',
+	scores: 'select * from score_counts where players <> 0 order by chart_id, pad_only, place, bucket',
 	ratings: `select player_id, board, rating, best_count, listed, country, region
 		from ratings order by 1, 2`,
 	counters: 'select * from rank_counts where players <> 0 order by board, width, place, bucket',

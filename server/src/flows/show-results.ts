@@ -2,7 +2,7 @@ import type { getNowPlaying, getPlay, getPlaySession } from '@rhythm/core/contra
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { SESSION_BREAK_MS } from '@rhythm/core/rules/play-session'
 import { loadGameSessions } from '#features/game-sign-in/game-sessions'
-import { loadChartPlace } from '#features/plays/chart-place'
+import { loadChartPlace } from '#features/plays/leaderboard-rows'
 import { loadRankChanges, loadWorldRankChange } from '#features/rankings/rank-changes'
 import { findGameInUse } from '#features/results/games-in-use'
 import { ratePlays } from '#features/results/history'

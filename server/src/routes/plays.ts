@@ -20,9 +20,10 @@ export function playRoutes(edge: Edge): void {
 		return { id: body.id, grade: gradeOf(body.score) }
 	})
 
-	edge.handle(api.getLeaderboard, ({ caller, params, query }) =>
-		readLeaderboard({ viewerId: caller.playerId, chartId: params.id, ...query }),
-	)
+	edge.handle(api.getLeaderboard, ({ caller, params, query }) => {
+		const playerId = caller.kind === 'device' ? null : caller.playerId
+		return readLeaderboard({ playerId, isGame: caller.kind !== 'session' }, { params, query })
+	})
 
 	edge.handle(api.listPlayerBests, async ({ caller, params, query }) => {
 		await requireVisibleProfile(db, caller.playerId, params.id)

@@ -13,7 +13,7 @@ import {
 	uuid,
 } from 'drizzle-orm/pg-core'
 import { users } from './accounts'
-import { moment } from './columns'
+import { moment, sortKey } from './columns'
 
 // Plays and bests have no foreign keys: checking millions would triple the time of a bulk load.
 
@@ -79,9 +79,24 @@ export const bests = pgTable(
 		padOnly: boolean().notNull(),
 		/** False while the player is suspended. */
 		listed: boolean().notNull().default(true),
+		/** The player's. Both are null unless they may be on local lists. */
+		country: sortKey(),
+		region: sortKey(),
 	},
 	(table) => [
 		primaryKey({ columns: [table.playerId, table.padOnly, table.chartId] }),
+		// A region's board is picked out of its country's, which spares each play a third index.
+		index('bests_local_leaderboard')
+			.on(
+				table.chartId,
+				table.padOnly,
+				table.country,
+				table.score.desc().nullsFirst(),
+				table.arrivedAt,
+				table.playId,
+				table.region,
+			)
+			.where(sql`listed and country is not null`),
 		index('bests_leaderboard').on(
 			table.chartId,
 			table.padOnly,
@@ -132,8 +147,10 @@ export const scoreCounts = pgTable(
 		players: integer().notNull(),
 		bucket: smallint().notNull(),
 		padOnly: boolean().notNull(),
+		/** `''` for the world, `US` for a country, `US:US-CA` for a region. */
+		place: sortKey().notNull().default(''),
 	},
-	(table) => [primaryKey({ columns: [table.chartId, table.padOnly, table.bucket] })],
+	(table) => [primaryKey({ columns: [table.chartId, table.padOnly, table.place, table.bucket] })],
 )
 
 /** Each names the first play that reached its mark, of those that count. */

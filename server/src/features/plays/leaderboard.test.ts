@@ -6,7 +6,8 @@ import { sweepRankings } from '#cli/operator/rankings'
 import { hidePlay } from '#flows/hide-scores'
 import { liftSuspension, suspendPlayer } from '#flows/suspend-player'
 import { SECOND } from '#platform/clock'
-import { playerWithScore } from '#test/rankings'
+import { befriend } from '#test/friends'
+import { idsOf, playerWithScore } from '#test/rankings'
 import { useServer } from '#test/use-server'
 
 const server = await useServer()
@@ -63,4 +64,102 @@ test('a top 100 that was just read shows each change at once, and a new level wi
 	expect((await top())[0].player).not.toHaveProperty('country')
 	await rival.call(deleteMe)
 	expect(await top()).toMatchObject([{ player: { id: null } }])
+})
+
+const TOKYO = { country: 'JP', region: 'JP-13' }
+
+async function boardOf(viewer, chart, query) {
+	const board = await viewer.call(getLeaderboard, { params: chart, query })
+	expect(board.rows.map(({ rank }) => rank)).toEqual(board.rows.map((_, index) => index + 1))
+	return { ids: idsOf(board), total: board.total, rank: board.me?.rank ?? null }
+}
+
+test('each scope has its own players, total and rank, with or without pad-only', async () => {
+	const [chart] = await server.charts(10)
+	const join = (score, place) => playerWithScore(server, [chart], score, place)
+	const [abroad, neighbour, viewer, compatriot, islander] = [
+		await join(990_000, TOKYO),
+		await join(980_000),
+		await join(970_000),
+		await join(970_000, { region: 'US-NY' }),
+		await join(1, { country: 'HK', region: '' }),
+	]
+	await befriend(viewer, abroad, await server.player())
+	const keyboard = await server.game(compatriot, await server.device({ gameType: 'keyboard' }))
+	await keyboard.play(chart.id, 1_000_000)
+
+	for (const [query, players] of [
+		[{}, [compatriot, abroad, neighbour, viewer, islander]],
+		[{ scope: 'country' }, [compatriot, neighbour, viewer]],
+		[{ scope: 'country', padOnly: true }, [neighbour, viewer, compatriot]],
+		[{ scope: 'country', country: 'JP' }, [abroad]],
+		[{ scope: 'region' }, [neighbour, viewer]],
+		[{ scope: 'region', region: 'JP-13' }, [abroad]],
+		[{ scope: 'region', region: 'US-TX' }, []],
+		[{ scope: 'region', country: 'HK' }, [islander]],
+		[{ scope: 'friends' }, [abroad, viewer]],
+	]) {
+		expect(await boardOf(viewer, chart, query), JSON.stringify(query)).toEqual({
+			ids: players.map(({ id }) => id),
+			total: players.length,
+			rank: players.indexOf(viewer) + 1 || null,
+		})
+	}
+	const query = { scope: 'region', country: 'JP' }
+	expect((await viewer.send(getLeaderboard, { params: chart, query })).body.field).toBe('region')
+})
+
+test('a local board follows privacy, a move, a suspension and a deletion at once', async () => {
+	const [chart, later] = await server.charts(10, 10)
+	const rival = await playerWithScore(server, [chart], 900_000)
+	const viewer = await playerWithScore(server, [chart], 800_000)
+	const expectListed = async (isListed) => {
+		const ids = isListed ? [rival.id, viewer.id] : [viewer.id]
+		for (const scope of ['country', 'region'])
+			expect(await boardOf(viewer, chart, { scope })).toEqual({
+				ids,
+				total: ids.length,
+				rank: ids.length,
+			})
+	}
+	const ownView = (on, query) => rival.call(getLeaderboard, { params: on, query })
+
+	await expectListed(true)
+	await rival.call(updateMe, { body: { profileVisibility: 'friends' } })
+	await expectListed(false)
+	await rival.game.play(later.id, 900_000)
+	expect(await ownView(later, { scope: 'region' })).toMatchObject({
+		total: 0,
+		me: null,
+		leftOffAsPrivate: true,
+	})
+	expect((await ownView(later, { scope: 'country', country: 'JP' })).leftOffAsPrivate).toBe(false)
+	await rival.call(updateMe, { body: { listedLocally: true } })
+	await expectListed(true)
+	await rival.call(updateMe, { body: TOKYO })
+	await expectListed(false)
+	expect((await ownView(chart, { scope: 'region' })).me.rank).toBe(1)
+
+	const leaver = await playerWithScore(server, [chart], 950_000)
+	await leaver.call(deleteMe)
+	await expectListed(false)
+	const cheat = await playerWithScore(server, [chart], 1_000_000)
+	await befriend(viewer, cheat)
+	await transact((tx) => suspendPlayer(tx, cheat.id))
+	await expectListed(false)
+	expect((await boardOf(viewer, chart, { scope: 'friends' })).total).toBe(1)
+})
+
+test("a game reads the world's board and its player's row, and no other scope", async () => {
+	const [chart] = await server.charts(10)
+	const player = await playerWithScore(server, [chart], 900_000)
+	const device = await server.device()
+	expect(await boardOf(player.game, chart)).toEqual({ ids: [player.id], total: 1, rank: 1 })
+	expect(await boardOf(device, chart)).toEqual({ ids: [player.id], total: 1, rank: null })
+	for (const game of [player.game, device]) {
+		for (const scope of ['friends', 'country', 'region'])
+			expect(
+				(await game.send(getLeaderboard, { params: chart, query: { scope } })).status,
+			).toBe(403)
+	}
 })

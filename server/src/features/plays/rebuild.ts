@@ -4,7 +4,7 @@ import { type Derived, mendWrongRows } from '#platform/database/reconcile'
 import { ARRIVED_AT, COUNTED_PLAYS } from '#queries/counted-plays'
 import { awardsOfPlays } from './awards'
 import { bestsOfPlays, xpOfPlays } from './counting-sql'
-import { countScores } from './score-counts'
+import { COUNTED_COLUMNS, countScores } from './score-counts'
 
 /** A condition on the player id in the named column. */
 type Players = (column: string) => SQL
@@ -13,7 +13,17 @@ export function derivedBests(players: Players): Derived {
 	return {
 		table: 'bests',
 		key: ['player_id', 'pad_only', 'chart_id'],
-		values: ['play_id', 'arrived_at', 'late_ms', 'score', 'points', 'game_type', 'listed'],
+		values: [
+			'play_id',
+			'arrived_at',
+			'late_ms',
+			'score',
+			'points',
+			'game_type',
+			'listed',
+			'country',
+			'region',
+		],
 		part: players('player_id'),
 		wanted: bestsOfPlays(players('plays.player_id')),
 	}
@@ -38,9 +48,9 @@ export function derivedArcadeBests(players: Players): Derived {
 /** Moves the leaderboards' counters with the bests, so that ranks stay exact throughout. */
 export function mendBests(tx: Tx, players: Players): Promise<number> {
 	const moves = sql`
-		select chart_id, pad_only, score, 1 from wrong where listed
+		select ${COUNTED_COLUMNS}, 1 from wrong where listed
 		union all
-		select chart_id, pad_only, score, -1 from bests where listed and ${players('player_id')}
+		select ${COUNTED_COLUMNS}, -1 from bests where listed and ${players('player_id')}
 			and (player_id, pad_only, chart_id) in (select player_id, pad_only, chart_id from wrong)`
 	return mendWrongRows(tx, derivedBests(players), countScores(moves))
 }

@@ -9,9 +9,16 @@ import { audienceOfNewPlay } from '#visibility/activity'
 import { ARRIVED_AT } from '#queries/counted-plays'
 import { CLEARED, grantAwards } from './awards'
 import { holdChartsSteady } from './counting-lock'
-import { BEST_COLUMNS, JOIN_BEST_KINDS, POINTS, REPLACE_BEST, XP } from './counting-sql'
+import {
+	BEST_COLUMNS,
+	JOIN_BEST_KINDS,
+	LOCAL_PLACES,
+	POINTS,
+	REPLACE_BEST,
+	XP,
+} from './counting-sql'
 import { playRecorded } from './events'
-import { countScores } from './score-counts'
+import { COUNTED_COLUMNS, countScores } from './score-counts'
 
 export type NewPlay = Omit<Play, 'hidden' | 'audience'> & {
 	/** False for a play that came too late to be shown in any feed. */
@@ -31,12 +38,13 @@ const PLAY_TYPES = {
 	isLive: 'boolean',
 }
 
-interface Effects extends Measures {
+export interface Effects extends Measures {
 	id: string
 	/** The id under which the chart's scores are stored, in place of the one that was sent. */
 	chartId: string
 	/** A new best score, overall or on a pad: the only kind of play that can move a rating. */
 	isBest: boolean
+	previousBest: number | null
 	gainedXp: number
 	held: AwardCode[]
 }
@@ -45,14 +53,14 @@ interface Effects extends Measures {
 const MOST_CHARTS = sql.raw(`${AWARDS.fullRating.mark}`)
 
 /** Beside its own writes, a statement still sees the bests as they were. */
-const SCORE_MOVES = sql.raw(`
-	select chart_id, pad_only, score, 1 from improved
+const SCORE_MOVES = sql`
+	select ${COUNTED_COLUMNS}, 1 from improved
 	union all
-	select chart_id, pad_only, beaten.score, -1 from improved, lateral (
-		select score from bests
+	select beaten.*, -1 from improved, lateral (
+		select ${COUNTED_COLUMNS} from bests
 		where (player_id, pad_only, chart_id) = (improved.player_id, improved.pad_only, improved.chart_id)
 		limit 1
-	) as beaten`)
+	) as beaten`
 
 /** Says why a play was not stored, unless it is one that was stored before. */
 async function requireRepeat(db: Db, play: NewPlay): Promise<void> {
@@ -90,9 +98,11 @@ export async function storePlays<Sent extends NewPlay>(
 			) as chart
 			on conflict do nothing returning *, ${ARRIVED_AT} as arrived_at
 		), play as (
-			select * from stored, lateral (
+			select * from stored cross join lateral (
 				select difficulty, game_type from charts where charts.id = chart_id limit 1
-			) as chart
+			) as chart left join lateral (
+				select country, region from ${LOCAL_PLACES} where player_id = stored.player_id limit 1
+			) as home on true
 		), earned as (
 			insert into progress (player_id, xp) select player_id, ${XP} from play
 			on conflict (player_id) do update set xp = progress.xp + excluded.xp
@@ -106,14 +116,17 @@ export async function storePlays<Sent extends NewPlay>(
 			where excluded.score > arcade_bests.score
 		), improved as (
 			insert into bests (${BEST_COLUMNS})
-			select player_id, pad_only, chart_id, id, arrived_at, late_ms, score, ${POINTS}, game_type, true
+			select player_id, pad_only, chart_id, id, arrived_at, late_ms, score, ${POINTS}, game_type, true,
+				country, region
 			from play ${JOIN_BEST_KINDS}
 			${REPLACE_BEST} where excluded.score > bests.score
-			returning player_id, pad_only, chart_id, score
+			returning player_id, ${COUNTED_COLUMNS}
 		), counted as (${countScores(SCORE_MOVES)})
 		select id, chart_id as "chartId",
 			player_id in (select player_id from improved) as "isBest", score, ${CLEARED} as cleared,
 			xp, ${XP} as "gainedXp",
+			(select score from bests where player_id = play.player_id and not pad_only
+				and chart_id = play.chart_id) as "previousBest",
 			1 + (select count(*)::int from (
 				select from bests where player_id = play.player_id and not pad_only
 				and chart_id <> play.chart_id limit ${MOST_CHARTS}
