@@ -44,7 +44,7 @@ export default defineConfig(
 	{
 		files: [
 			'{core,server,app,game}/src/**/*.{ts,tsx}',
-			'{scripts,bench}/**/*.ts',
+			'{scripts,bench,server/programs}/**/*.ts',
 			'app/App.tsx',
 		],
 		ignores: TESTS,

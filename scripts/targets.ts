@@ -12,12 +12,16 @@ export interface Target {
 
 export const TARGETS: Record<string, Target> = {
 	server: {
-		inputs: ['server/{src,migrations}/**'],
+		inputs: ['server/{src,migrations,programs}/**', 'server/*.ts'],
 		output: 'dist/cli.js',
 		async build() {
 			await build({
-				entryPoints: ['server/src/cli/main.ts'],
-				outfile: 'dist/cli.js',
+				entryPoints: {
+					cli: 'server/src/cli/main.ts',
+					'programs/create-database': 'server/programs/create-database.ts',
+					'programs/read-database': 'server/programs/read-database.ts',
+				},
+				outdir: 'dist',
 				bundle: true,
 				platform: 'node',
 				format: 'esm',

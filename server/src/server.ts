@@ -11,6 +11,7 @@ import { drain } from '#routes/edge/drain'
 import { Edge } from '#routes/edge/edge'
 import { createHttp, guardRoutes } from '#routes/edge/http'
 import { collectOpenApi } from '#routes/edge/openapi'
+import { cutOffSlowBodies } from '#routes/edge/slow-bodies'
 import { serveSocket, SOCKET_OPTIONS } from '#routes/edge/socket'
 import { TOPICS } from '#routes/index'
 
@@ -33,6 +34,7 @@ export async function startServer(
 	const platform = await openPlatform(settings, options)
 	await fillNameKeys(platform)
 	const app = createHttp(platform)
+	cutOffSlowBodies(app)
 	await app.register(websocket, SOCKET_OPTIONS)
 	await app.register(multipart)
 	await guardRoutes(app, platform)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { and, desc, eq, gt, lte, or, sql } from 'drizzle-orm'
 import { attempts } from '#schema/attempts'
-import { after } from './clock'
+import { after, MINUTE } from './clock'
 import type { Db } from './database/db'
 import { lockKeys } from './database/lock-keys'
 import { sweepRows } from './database/sweep'
@@ -56,7 +56,14 @@ async function refusalBy(
 	const [oldest] = await db
 		.select({ lapsesAt: attempts.lapsesAt })
 		.from(attempts)
-		.where(and(eq(attempts.key, key), gt(attempts.lapsesAt, now)))
+		.where(
+			and(
+				eq(attempts.key, key),
+				gt(attempts.lapsesAt, now),
+				// A later one was counted while the clock was wrong.
+				lte(attempts.lapsesAt, after(now, limit.window + MINUTE)),
+			),
+		)
 		.orderBy(desc(attempts.lapsesAt))
 		.offset(limit.max - 1)
 		.limit(1)

@@ -10,6 +10,11 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() }
 
+/** How many minutes the system's clock has been moved since this process started. */
+export function clockShift(): number {
+	return Math.round((Date.now() - performance.timeOrigin - performance.now()) / MINUTE)
+}
+
 export function after(start: Date, milliseconds: number): Date {
 	return new Date(start.getTime() + milliseconds)
 }

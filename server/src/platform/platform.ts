@@ -1,6 +1,6 @@
 import type { DestinationStream } from 'pino'
 import { type Clock, systemClock } from './clock'
-import type { Db, Tx } from './database/db'
+import type { Db, Engine, Tx } from './database/db'
 import { openEmbedded } from './database/embedded'
 import { isDeadlock } from './database/errors'
 import { openPostgres } from './database/postgres'
@@ -23,6 +23,7 @@ export interface Platform {
 	db: Db
 	/** The loser of a deadlock runs again, so `work` must change nothing but through `tx`. */
 	transact: <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>
+	readSnapshot: Engine['readSnapshot']
 	bus: EventBus
 	jobs: Jobs
 	sockets: Sockets
@@ -78,6 +79,7 @@ export async function openPlatform(
 		bus,
 		jobs,
 		db: engine.db,
+		readSnapshot: engine.readSnapshot,
 		sockets: new Sockets(),
 		media: new Media(settings.DATA_DIR, log),
 		sendMail: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : sendMail,

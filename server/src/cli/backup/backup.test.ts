@@ -182,3 +182,13 @@ test('a file that the disk has lost does not stop a backup', async () => {
 	const { files } = await restoreBackup((await blankTarget()).settings, await backUp(server))
 	expect(files.sort()).toEqual(originalFiles.slice(1))
 })
+
+test('a restore clears away what a killed one had unpacked', async () => {
+	const target = await blankTarget()
+	const scratch = join(target.env.DATA_DIR, 'media', 'scratch')
+	await mkdir(join(scratch, 'restore'), { recursive: true })
+	await writeFile(join(scratch, 'restore', 'plays.tsv'), 'half a tab')
+	await startCli(['restore', backup], target.env).ended
+	expect(await readdir(scratch)).toEqual([])
+	expect(await contentsAt(target)).toEqual(original)
+})

@@ -6,7 +6,8 @@ import type { Manifest } from '#features/backup/manifest'
 import { tableNames } from '#platform/database/copy'
 import type { Tx } from '#platform/database/db'
 import { rootCause } from '#platform/database/errors'
-import { flush, type Media } from '#platform/media/media'
+import { flush } from '#platform/flush'
+import type { Media } from '#platform/media/media'
 import { openPlatform, type Platform } from '#platform/platform'
 import { OperatorError } from '#platform/refusal'
 import { SECRET_FILES, type Settings } from '#platform/settings'
@@ -59,7 +60,7 @@ async function restoreInto(
 ): Promise<Manifest> {
 	return transact(async (tx) => {
 		await refuseUnlessEmpty(tx)
-		const folder = await media.scratch()
+		const folder = await media.scratch('restore')
 		let added: string[] = []
 		try {
 			const manifest = await unpack(file, folder)

@@ -1,10 +1,11 @@
+import { existsSync } from 'node:fs'
 import { link, mkdir, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { Readable } from 'node:stream'
 import { sql } from 'drizzle-orm'
 import { create } from 'tar'
-import { copyTableOut, countRows, tableNames } from '#platform/database/copy'
-import type { Tx } from '#platform/database/db'
+import { countRows, tableNames } from '#platform/database/copy'
+import type { Snapshot } from '#platform/database/db'
 import type { Media } from '#platform/media/media'
 import { NAMED_KEYS } from '#platform/media/named-keys'
 import type { Platform } from '#platform/platform'
@@ -15,42 +16,39 @@ const TRIES = 3
 
 /** Hard links cost no space, and keep a file that is released while the archive is being sent. */
 async function pinFiles(
-	tx: Tx,
+	snapshot: Snapshot,
 	media: Media,
 	folder: string,
 ): Promise<{ files: string[]; missing: string[] }> {
 	const files: string[] = []
 	const missing: string[] = []
-	for (const { key } of await tx.rows<{ key: string }>(NAMED_KEYS)) {
-		await mkdir(dirname(join(folder, key)), { recursive: true })
+	for (const { key } of await snapshot.rows<{ key: string }>(NAMED_KEYS)) {
+		const pinned = join(folder, key)
+		await mkdir(dirname(pinned), { recursive: true })
 		try {
-			await link(join(media.folder, key), join(folder, key))
+			if (!existsSync(pinned)) await link(join(media.folder, key), pinned)
 			files.push(key)
 		} catch (error) {
-			const { code } = error as NodeJS.ErrnoException
-			if (code === 'ENOENT') missing.push(key)
-			// An earlier try pinned it.
-			else if (code === 'EEXIST') files.push(key)
-			else throw error
+			if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error
+			missing.push(key)
 		}
 	}
 	return { files, missing }
 }
 
 async function copyTables(
-	tx: Tx,
-	names: string[],
+	snapshot: Snapshot,
 	folder: string,
 ): Promise<Pick<Manifest, 'tables' | 'sequences' | 'migrations'>> {
 	const tables: Manifest['tables'] = {}
-	for (const name of names) {
-		await copyTableOut(tx, name, join(folder, tableFile(name)))
-		tables[name] = await countRows(tx, name)
+	for (const name of await tableNames(snapshot)) {
+		await snapshot.copyTableOut(name, join(folder, tableFile(name)))
+		tables[name] = await countRows(snapshot, name)
 	}
-	const sequences = await tx.rows<{ name: string; value: number }>(sql`
+	const sequences = await snapshot.rows<{ name: string; value: number }>(sql`
 		select sequencename::text as name, last_value::float8 as value from pg_sequences
 		where schemaname = 'public' and last_value is not null`)
-	const migrations = await tx.rows<{ time: number }>(
+	const migrations = await snapshot.rows<{ time: number }>(
 		sql`select created_at::float8 as time from drizzle.__drizzle_migrations order by 1`,
 	)
 	return {
@@ -60,21 +58,17 @@ async function copyTables(
 	}
 }
 
-async function snapshot(platform: Platform, folder: string, triesLeft: number): Promise<Manifest> {
-	const { db, transact, media, clock, settings, log } = platform
-	const names = await tableNames(db)
-	const manifest = await transact(async (tx): Promise<Manifest | undefined> => {
-		await tx.execute('set transaction isolation level repeatable read, read only')
-		// Before the first read, since a TRUNCATE would empty a table even for an older snapshot.
-		const tables = sql.join(
-			names.map((name) => sql.identifier(name)),
-			sql`, `,
-		)
-		await tx.execute(sql`lock ${tables} in access share mode`)
-		const takenAt = clock.now().toISOString()
-		const { files, missing } = await pinFiles(tx, media, folder)
+async function saveSnapshot(
+	platform: Platform,
+	folder: string,
+	triesLeft: number,
+): Promise<Manifest> {
+	const { readSnapshot, media, clock, settings, log } = platform
+	const takenAt = clock.now().toISOString()
+	const manifest = await readSnapshot(folder, async (snapshot): Promise<Manifest | undefined> => {
+		const { files, missing } = await pinFiles(snapshot, media, folder)
 		if (missing.length > 0) {
-			// A file that was released just after the snapshot is not named by the next one.
+			// Another process may have released it just after the snapshot. The next one will not name it.
 			if (triesLeft > 1) return undefined
 			log.warn({ missing }, 'stored files are missing, and so are not in the backup')
 		}
@@ -82,12 +76,12 @@ async function snapshot(platform: Platform, folder: string, triesLeft: number): 
 			product: 'rhythm-companion',
 			version: product.version,
 			takenAt,
-			...(await copyTables(tx, names, folder)),
+			...(await copyTables(snapshot, folder)),
 			files,
 			gameKey: settings.GAME_KEY,
 		}
 	})
-	return manifest ?? snapshot(platform, folder, triesLeft - 1)
+	return manifest ?? saveSnapshot(platform, folder, triesLeft - 1)
 }
 
 /** The snapshot goes to disk first, so that a slow reader keeps no transaction open. */
@@ -98,7 +92,9 @@ export async function streamBackup(platform: Platform): Promise<Readable> {
 			platform.log.warn({ err }, 'scratch folder not removed'),
 		)
 	try {
-		const manifest = await snapshot(platform, folder, TRIES)
+		const manifest = await platform.media.keepingFiles(() =>
+			saveSnapshot(platform, folder, TRIES),
+		)
 		await writeFile(join(folder, MANIFEST_FILE), JSON.stringify(manifest), { mode: 0o600 })
 		const entries = [
 			MANIFEST_FILE,

@@ -17,25 +17,37 @@ export type Tx = Db & {
 	announce: (event: BusEvent) => void
 }
 
+/** The whole database as it was at one moment. Reading it holds up no other work. */
+export interface Snapshot extends Pick<Db, 'rows'> {
+	/** Writes a table in COPY's text format, which is the same on both engines. */
+	copyTableOut: (table: string, file: string) => Promise<void>
+}
+
 export interface Engine {
 	db: Db
 	transaction: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>
+	/** `scratch` is a private folder with room for a copy of the database. */
+	readSnapshot: <Result>(
+		scratch: string,
+		work: (snapshot: Snapshot) => Promise<Result>,
+	) => Promise<Result>
 	close: () => Promise<void>
 }
 
 export const CASING = 'snake_case'
 const dialect = new PgDialect({ casing: CASING })
 
-export function withRows(
-	orm: Orm,
-	run: (text: string, values: unknown[]) => Promise<{ rows: unknown[] }>,
-): Db {
-	return Object.assign(orm, {
-		async rows<Row>(query: SQL): Promise<Row[]> {
-			const { sql: text, params } = dialect.sqlToQuery(query)
-			return (await run(text, params)).rows as Row[]
-		},
-	})
+export type RunQuery = (text: string, values: unknown[]) => Promise<{ rows: unknown[] }>
+
+export function rowsFrom(run: RunQuery): Db['rows'] {
+	return async <Row>(query: SQL): Promise<Row[]> => {
+		const { sql: text, params } = dialect.sqlToQuery(query)
+		return (await run(text, params)).rows as Row[]
+	}
+}
+
+export function withRows(orm: Orm, run: RunQuery): Db {
+	return Object.assign(orm, { rows: rowsFrom(run) })
 }
 
 /** An array as one parameter, as in `id = any(${list(ids)})`. */

@@ -16,6 +16,11 @@ export function isDeadlock(error: unknown): boolean {
 	return rootCause(error).code === '40P01'
 }
 
+/** From PostgreSQL, or from the system about one of our own files. */
+export function isDiskFull(error: unknown): boolean {
+	return ['53100', 'ENOSPC', 'EDQUOT'].includes(rootCause(error).code ?? '')
+}
+
 // Classes 08, 53 and 57: connection faults, exhausted resources and shutdowns.
 const OUTAGE_CODE =
 	/^(08|53|57)\w{3}$|^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/

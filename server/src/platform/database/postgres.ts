@@ -6,9 +6,11 @@ import { SECOND } from '../clock'
 import type { EventBus } from '../event-bus'
 import type { Log } from '../log'
 import { OperatorError } from '../refusal'
+import { beginSnapshot, tableNames } from './copy'
 import { CASING, type Db, type Engine, withRows } from './db'
 import { rootCause } from './errors'
 import { PostgresRelay } from './postgres-relay'
+import { PostgresWatchdog } from './postgres-watchdog'
 
 const POOL_SIZE = 10
 
@@ -49,13 +51,15 @@ export async function openPostgres(
 	log: Log,
 	migrated: boolean,
 ): Promise<Engine> {
-	const connection: pg.ClientConfig = {
+	const target: pg.ClientConfig = {
 		connectionString: url,
 		connectionTimeoutMillis: 10 * SECOND,
 		keepAlive: true,
 		// Compiling a short query takes longer than running it.
 		options: '-c timezone=UTC -c jit=off',
 	}
+	const watchdog = new PostgresWatchdog(target)
+	const connection = { ...target, stream: watchdog.createSocket }
 	const pool = new pg.Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 0 })
 	pool.on('error', (err) => log.warn({ err }, 'idle database connection lost'))
 	// A borrowed connection reports its loss through its query; unheard, the event would crash us.
@@ -68,7 +72,7 @@ export async function openPostgres(
 	})
 	const handles = new WeakMap<pg.PoolClient, Db>()
 
-	return {
+	const engine: Engine = {
 		db: handleOf(pool),
 		async transaction(work) {
 			const client = await pool.connect()
@@ -87,11 +91,17 @@ export async function openPostgres(
 				client.release(broken)
 			}
 		},
+		async readSnapshot(_scratch, work) {
+			const tables = await tableNames(engine.db)
+			return engine.transaction(async (db) => work(await beginSnapshot(db, tables)))
+		},
 		async close() {
 			await relay.close()
 			// Other processes' events came in until now, and their listeners need the pool.
 			await bus.settled()
 			await pool.end()
+			await watchdog.close()
 		},
 	}
+	return engine
 }

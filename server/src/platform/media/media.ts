@@ -1,8 +1,9 @@
-import { randomBytes } from 'node:crypto'
+import { randomBytes, randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, mkdtemp, open, readdir, rm } from 'node:fs/promises'
+import { mkdir, open, readdir, rm } from 'node:fs/promises'
 import { dirname, join, resolve } from 'node:path'
-import { isOutage } from '../database/errors'
+import { isDiskFull, isOutage } from '../database/errors'
+import { flush } from '../flush'
 import type { Log } from '../log'
 import { Refusal } from '../refusal'
 import { type PictureKind, toPicture } from './pictures'
@@ -30,6 +31,7 @@ export interface MediaDraft {
 /** The stored files. A key, such as `covers/3f9c….jpg`, is random and is never given twice. */
 export class Media {
 	readonly folder: string
+	private readonly postponedRemovals = new Set<string[]>()
 
 	constructor(
 		dataFolder: string,
@@ -62,10 +64,24 @@ export class Media {
 
 	/** Never fails: the sweep tries again. */
 	async remove(keys: readonly string[]): Promise<void> {
+		const [postponed] = this.postponedRemovals
+		if (postponed) return void postponed.push(...keys)
 		for (const key of keys) {
 			await rm(join(this.folder, key), { force: true }).catch((err: unknown) =>
 				this.log.warn({ err, key }, 'file not removed'),
 			)
+		}
+	}
+
+	/** This process removes no file until `work` has ended. */
+	async keepingFiles<Result>(work: () => Promise<Result>): Promise<Result> {
+		const postponed: string[] = []
+		this.postponedRemovals.add(postponed)
+		try {
+			return await work()
+		} finally {
+			this.postponedRemovals.delete(postponed)
+			await this.remove(postponed)
 		}
 	}
 
@@ -76,9 +92,12 @@ export class Media {
 	}
 
 	/** A new private folder on the same disk as the files. One that is left for a day is swept. */
-	async scratch(): Promise<string> {
-		await mkdir(join(this.folder, SCRATCH), { recursive: true, mode: 0o700 })
-		return mkdtemp(join(this.folder, SCRATCH, 'work-'))
+	async scratch(name = `work-${randomUUID()}`): Promise<string> {
+		const folder = join(this.folder, SCRATCH, name)
+		// Work that was killed may have left a folder of the same name.
+		await rm(folder, { recursive: true, force: true })
+		await mkdir(folder, { recursive: true, mode: 0o700 })
+		return folder
 	}
 
 	scratchKeys(): Promise<string[]> {
@@ -97,7 +116,9 @@ export class Media {
 				throw new Refusal(
 					507,
 					'storage_failed',
-					'The server could not store the file. Try again later.',
+					isDiskFull(err)
+						? "The server's disk is full, so the file was not stored."
+						: 'The server could not store the file. Try again later.',
 				)
 			})
 		await onDisk(mkdir(dirname(path), { recursive: true, mode: 0o700 }))
@@ -115,11 +136,4 @@ export class Media {
 		await onDisk(flush(dirname(path)))
 		return bytes
 	}
-}
-
-/** A new file's name survives a power cut only once its folder is flushed. Windows needs none. */
-export async function flush(path: string): Promise<void> {
-	if (process.platform === 'win32') return
-	const handle = await open(path)
-	await handle.sync().finally(() => handle.close())
 }

@@ -1,8 +1,12 @@
 import type { ErrorAnswer } from '@rhythm/core/contract/fields'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
-import { isDeadlock, isOutage } from '#platform/database/errors'
+import { isDeadlock, isDiskFull, isOutage } from '#platform/database/errors'
 import type { Log } from '#platform/log'
 import { Refusal, TooMany } from '#platform/refusal'
+
+export function diskFull(): Refusal {
+	return new Refusal(503, 'disk_full', "The server's disk is full, so it can store nothing new.")
+}
 
 /** Turns any failure into what its caller is told, and logs those that are our fault. */
 export function toRefusal(
@@ -15,6 +19,10 @@ export function toRefusal(
 	if (statusCode === 413) return new Refusal(413, 'too_large', 'The request is too large.')
 	if (statusCode === 404) return new Refusal(404, 'not_found', 'No such route.')
 	if (statusCode < 500) return new Refusal(400, 'invalid_input', message)
+	if (isDiskFull(error)) {
+		log.error({ err: error, route }, 'disk full')
+		return diskFull()
+	}
 	if (isOutage(error)) {
 		log.warn({ err: error, route }, 'database unavailable')
 		return new Refusal(

@@ -1,7 +1,7 @@
 import type { Server } from 'node:http'
 import rateLimit, { normalizeIP } from '@fastify/rate-limit'
 import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify'
-import { MINUTE } from '#platform/clock'
+import { clockShift, MINUTE } from '#platform/clock'
 import type { Platform } from '#platform/platform'
 import { invalidInput, notFound, TooMany } from '#platform/refusal'
 import { createIdentify } from './callers'
@@ -89,7 +89,8 @@ export async function guardRoutes(app: FastifyInstance, platform: Platform): Pro
 		max: CALLS_PER_MINUTE,
 		timeWindow: MINUTE,
 		cache: 50_000,
-		keyGenerator: rateKeyOf,
+		// The plugin's window would last until a clock that was set back had caught up.
+		keyGenerator: (request) => `${clockShift()} ${rateKeyOf(request)}`,
 		allowList: ({ caller }) => caller?.kind === 'operator',
 		errorResponseBuilder: (_, { ttl }) =>
 			new TooMany('too_many_requests', 'Too many requests.', ttl),

@@ -16,7 +16,8 @@ export function limitSockets(sockets: Sockets, playerId: string): void {
 
 /** Counts a frame, and closes the socket if it is one too many. */
 export function admitFrame(connection: Connection, now: Date): boolean {
-	if (now.getTime() - connection.countingSince >= FRAME_WINDOW) {
+	// The clock may have been set back.
+	if (Math.abs(now.getTime() - connection.countingSince) >= FRAME_WINDOW) {
 		connection.countingSince = now.getTime()
 		connection.framesCounted = 0
 	}
