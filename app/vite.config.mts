@@ -40,6 +40,7 @@ export default defineConfig({
 		reportCompressedSize: false,
 		chunkSizeWarningLimit: 4000,
 		rolldownOptions: {
+			input: [pathOf('web/index.html'), pathOf('web/invite/index.html')],
 			checks: { pluginTimings: false },
 			output: {
 				codeSplitting: {

@@ -52,7 +52,7 @@ test('a note survives closing the sheet and going offline, and has a limit', asy
 	await holdAndChoose(row, 'report-user')
 	await app.getByTestId('report-note').fill('x'.repeat(501))
 	await app.getByTestId('report-submit').click()
-	await expect(app.getByTestId('report-note-error')).toBeVisible()
+	await expect(app.getByTestId('report-note-error')).toContainText('at most 500 characters')
 	await app.getByTestId('report-note').fill('Rude name')
 	await app.getByTestId('report-sheet-close').click()
 	await expect(app.getByTestId('report-sheet')).toBeHidden()

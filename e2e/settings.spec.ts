@@ -1,7 +1,8 @@
 import { getMe } from '@rhythm/core/contract/accounts'
 import { submitPlay } from '@rhythm/core/contract/plays'
+import { coverPng } from '../server/test/pack-files'
 import { queuedOn } from '../server/test/reports'
-import { holdAndChoose, openSetting, shown } from './support/app'
+import { chooseFile, holdAndChoose, openSetting, shown } from './support/app'
 import { expect, test } from './support/test'
 
 test.use({ serverEnv: { CONTACT: 'operator@example.com' } })
@@ -43,6 +44,15 @@ test('acceptance 12, account deletion: deleting the account needs the typed word
 	expect(await queuedOn(await server.moderator(), playId)).toMatchObject([
 		{ reason: 'cheating_score', author: null },
 	])
+})
+
+test('Settings changes the picture', async ({ openApp, server }) => {
+	const player = await server.player()
+	const app = await openApp(player)
+	await app.getByTestId('open-settings').click()
+	await chooseFile(app, 'change-avatar', await coverPng(), 'me.png')
+	await expect(app.getByTestId('settings-account').getByTestId('remove-avatar')).toBeVisible()
+	expect((await player.call(getMe)).avatarUrl).not.toBeNull()
 })
 
 test('each signed-in game has its own Sign out', async ({ openApp, server }) => {

@@ -30,16 +30,21 @@ export function sessionWasEnded(): void {
 	showToast('info', i18n.t('errors.session_ended'))
 }
 
+export function accountWasDeleted(): void {
+	endSession()
+	showToast('success', i18n.t('errors.account_deleted'))
+}
+
 /** The error that a refusal stands for. A 401 to a session also ends it. */
 function refusalOf(route: Route, status: number, body: unknown): ApiError {
-	if (status === 401 && route.access !== 'none') {
-		sessionWasEnded()
-		return new SessionGone()
-	}
 	// A proxy in front of the server refuses in its own words, and only its status can be read.
 	const code = status === TOO_LARGE ? 'too_large' : 'bad_answer'
 	const answer = errorAnswer.safeParse(body).data ?? { code, message: `HTTP ${status}` }
-	return new ApiError(status, answer)
+	if (status !== 401 || route.access === 'none') return new ApiError(status, answer)
+	// A deletion whose answer was lost is learned here, from whichever request comes next.
+	if (answer.code === 'account_deleted') accountWasDeleted()
+	else sessionWasEnded()
+	return new SessionGone()
 }
 
 /** The error for a request that got no answer. It also asks whether the server is still there. */

@@ -1,6 +1,8 @@
-import { isFieldProblem } from '@rhythm/core/contract/field-problems'
+import { readProblem } from '@rhythm/core/contract/field-problems'
 import type { ErrorAnswer } from '@rhythm/core/contract/fields'
+import { roundWaitUp } from '@rhythm/core/rules/wait'
 import { i18n } from '@/locales'
+import { currentFormat } from '@/locales/format'
 import { showToast, withdrawToast, type Toast } from '@/services/toast'
 import { useScreens } from '@/stores/screens'
 
@@ -11,12 +13,15 @@ export class ApiError extends Error {
 	readonly status: number
 	readonly code: string
 	readonly field: string | undefined
+	/** The seconds until a limit lifts. */
+	readonly retryAfter: number | undefined
 
-	constructor(status: number, { code, message, field }: ErrorAnswer) {
+	constructor(status: number, { code, message, field, retryAfter }: ErrorAnswer) {
 		super(message)
 		this.status = status
 		this.code = code
 		this.field = field
+		this.retryAfter = retryAfter
 	}
 }
 
@@ -34,6 +39,10 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
 	return error instanceof ApiError && error.status === status
 }
 
+export function hasCode(error: unknown, code: string): boolean {
+	return error instanceof ApiError && error.code === code
+}
+
 /** Whether the thing asked for has been removed or hidden, or may no longer be seen. */
 export function isGone(error: unknown): boolean {
 	return hasStatus(error, 404) || hasStatus(error, 403)
@@ -45,14 +54,18 @@ export function isTransient(error: unknown): boolean {
 }
 
 /** Translates a key of `FIELD_PROBLEMS`; any other text stays as it is. */
-export function describeProblem(problem: string): string {
-	if (isFieldProblem(problem)) return i18n.t(`fieldProblems.${problem}`)
-	return problem
+export function describeProblem(message: string): string {
+	const problem = readProblem(message)
+	if (!problem) return message
+	return i18n.t(`fieldProblems.${problem.key}`, { limit: currentFormat().number(problem.limit) })
 }
 
 export function describeError(error: unknown): string {
 	if (!(error instanceof ApiError)) return i18n.t('errors.unexpected')
-	return i18n.t(`errors.${error.code}`, { defaultValue: error.message })
+	const cause = i18n.t(`errors.${error.code}`, { defaultValue: error.message })
+	if (error.retryAfter === undefined) return cause
+	const { amount, unit } = roundWaitUp(error.retryAfter)
+	return i18n.t(`errors.wait.${unit}`, { cause, count: amount })
 }
 
 interface FailedAction {

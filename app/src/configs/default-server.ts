@@ -1,2 +1,4 @@
-/** Set when the bundle is built. Without it, Welcome asks for an address. */
-export const DEFAULT_SERVER = process.env.SERVER_URL ?? ''
+import { readServerAddress } from '@/utils/server-address'
+
+/** Set when the bundle is built. Without a usable one, Welcome asks for an address. */
+export const DEFAULT_SERVER = readServerAddress(process.env.SERVER_URL ?? '').origin ?? ''

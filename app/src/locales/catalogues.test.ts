@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { RESERVED_NAMES } from '@rhythm/core/rules/display-name'
 import { catalogue as en } from './en'
 import { LANGUAGE_TAGS, LANGUAGES } from './languages'
 
@@ -35,6 +36,12 @@ describe.each(LANGUAGE_TAGS)('%s', (tag) => {
 	test('has exactly the keys, plural forms and placeholders that it needs', () => {
 		expect(shapeOf(entries)).toEqual(shapeOf(neededIn(tag)))
 		expect(entries.filter(([, text]) => text === '')).toEqual([])
+	})
+
+	test("shows no name in place of a player's that a player could take", () => {
+		const standIns = entries.filter(([key]) => /\.(deleted|private)Player$/.test(key))
+		expect(standIns).not.toEqual([])
+		expect(RESERVED_NAMES).toEqual(expect.arrayContaining(standIns.map(([, text]) => text)))
 	})
 
 	test('is declared to both phones, with every permission text', () => {

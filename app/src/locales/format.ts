@@ -97,7 +97,7 @@ function onLanguageChange(listener: () => void): () => void {
 	return () => i18n.off('languageChanged', listener)
 }
 
-function currentFormat(): Format {
+export function currentFormat(): Format {
 	return formatOf(i18n.resolvedLanguage as LanguageTag)
 }
 

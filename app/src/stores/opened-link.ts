@@ -1,11 +1,19 @@
+import { invitationIn } from '@rhythm/core/rules/invitation'
 import { Linking } from 'react-native'
 import { create } from 'zustand'
+import { useInvitation } from './invitation'
 
-/** The link that opened the app. It waits here until someone is signed in. */
+/** The game's link that opened the app. It waits here until someone is signed in. */
 export const useOpenedLink = create<{ url: string | null }>(() => ({ url: null }))
+
+function takeLink(url: string): void {
+	const invitation = invitationIn(url)
+	if (invitation) useInvitation.setState({ invitation })
+	else useOpenedLink.setState({ url })
+}
 
 /** Call once: the phone repeats the initial link to every caller. */
 export function watchLinks(): void {
-	void Linking.getInitialURL().then((url) => url && useOpenedLink.setState({ url }))
-	Linking.addEventListener('url', ({ url }) => useOpenedLink.setState({ url }))
+	void Linking.getInitialURL().then((url) => url && takeLink(url))
+	Linking.addEventListener('url', ({ url }) => takeLink(url))
 }

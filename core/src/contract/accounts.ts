@@ -19,6 +19,9 @@ import { route } from './route'
 export const password = z.string().min(8, 'password_length').max(200, 'password_length')
 export const passwordAttempt = z.string().min(1, 'required').max(200, 'password_length')
 
+/** Also how long a session that began with a code needs no other proof. */
+export const ONE_TIME_CODE_LIFETIME_MS = 10 * 60_000
+
 /** 8 digits, or 16 for an address that is being flooded with requests. */
 export const oneTimeCode = z
 	.string()

@@ -3,7 +3,7 @@
  */
 export const FIELD_PROBLEMS = {
 	required: 'Fill this in.',
-	too_long: 'This is too long.',
+	too_long: 'This is too long. Use at most {{limit}} characters.',
 	text_characters: 'This has a character that cannot be stored.',
 	email_invalid: 'Enter an e-mail address, like name@example.com.',
 	password_length: 'Use 8 to 200 characters.',
@@ -17,6 +17,23 @@ export const FIELD_PROBLEMS = {
 
 export type FieldProblem = keyof typeof FIELD_PROBLEMS
 
-export function isFieldProblem(message: string): message is FieldProblem {
-	return Object.keys(FIELD_PROBLEMS).includes(message)
+function isFieldProblem(key: string): key is FieldProblem {
+	return Object.keys(FIELD_PROBLEMS).includes(key)
+}
+
+/** A schema's issue has only its message, so the limit follows the key there. */
+export function tooLong(limit: number): string {
+	return `too_long:${limit}`
+}
+
+/** Undefined for a message that is ready text. */
+export function readProblem(message: string): { key: FieldProblem; limit: number } | undefined {
+	const [key = '', limit] = message.split(':')
+	return isFieldProblem(key) ? { key, limit: Number(limit) } : undefined
+}
+
+export function explainProblem(message: string): string {
+	const problem = readProblem(message)
+	if (!problem) return message
+	return FIELD_PROBLEMS[problem.key].replace('{{limit}}', String(problem.limit))
 }

@@ -3,6 +3,7 @@ import { nameProblem, tidyName } from '../rules/display-name'
 import { isCountry, isRegionOf } from '../rules/places'
 import { GRADES, MAX_DIFFICULTY, MAX_SCORE, MIN_DIFFICULTY } from '../rules/scoring'
 import { characterCount, isBlank } from '../rules/text'
+import { tooLong } from './field-problems'
 
 export const GAME_TYPES = ['pad', 'keyboard', 'touch'] as const
 export type GameType = (typeof GAME_TYPES)[number]
@@ -45,9 +46,9 @@ export function text(max: number): z.ZodString {
 	return z
 		.string()
 		.trim()
-		.max(max * UNITS_PER_CHARACTER, { error: 'too_long', abort: true })
+		.max(max * UNITS_PER_CHARACTER, { error: tooLong(max), abort: true })
 		.refine((value) => !UNSTORABLE.test(value), 'text_characters')
-		.refine((value) => value.length <= max || characterCount(value) <= max, 'too_long')
+		.refine((value) => value.length <= max || characterCount(value) <= max, tooLong(max))
 		.meta({ description: `At most ${max} characters` })
 }
 

@@ -52,7 +52,8 @@ export const createSignInCode = route({
 export const getSignInCode = route({
 	method: 'GET',
 	path: '/signin-codes/:code',
-	summary: 'Look up a pending code. Its approver can keep reading it, to learn the outcome',
+	summary:
+		'Look up a pending code. Whoever approved or denied it can keep reading it, to learn the outcome',
 	access: ['session'],
 	params: codeParams,
 	answers: { 200: signInCode },
@@ -71,6 +72,16 @@ export const denySignInCode = route({
 	method: 'POST',
 	path: '/signin-codes/:code/deny',
 	summary: 'Refuse a pending code',
+	access: ['session'],
+	params: codeParams,
+	answers: { 200: signInCode },
+})
+
+export const withdrawApproval = route({
+	method: 'POST',
+	path: '/signin-codes/:code/withdraw',
+	summary:
+		'Take back your approval, if the game has not claimed it. The code is then `expired`, or else `consumed`',
 	access: ['session'],
 	params: codeParams,
 	answers: { 200: signInCode },

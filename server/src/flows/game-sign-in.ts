@@ -3,7 +3,13 @@ import type { PlayerCard } from '@rhythm/core/contract/player'
 import { lockCaller, lockPlayers } from '#features/accounts/lock'
 import { loadProfile } from '#features/accounts/profiles'
 import type { Session } from '#features/accounts/sessions'
-import { advanceCode, CODE_ATTEMPTS, deadCode, loadCode } from '#features/game-sign-in/codes'
+import {
+	advanceCode,
+	CODE_ATTEMPTS,
+	deadCode,
+	expireApproval,
+	loadCode,
+} from '#features/game-sign-in/codes'
 import type { Device } from '#features/game-sign-in/devices'
 import { markGamesHeard } from '#features/game-sign-in/game-activity'
 import { type GameSession, startGameSession } from '#features/game-sign-in/game-sessions'
@@ -21,8 +27,8 @@ export async function lookUpCode(
 	code: string,
 ): Promise<SignInCode> {
 	await spendAttempt(platform, CODE_ATTEMPTS, playerId, code)
-	const { shown, approverId } = await loadCode(platform.db, code, platform.clock.now())
-	if (shown.status !== 'pending' && approverId !== playerId) throw deadCode()
+	const { shown, deciderId } = await loadCode(platform.db, code, platform.clock.now())
+	if (shown.status !== 'pending' && deciderId !== playerId) throw deadCode()
 	return shown
 }
 
@@ -33,17 +39,28 @@ export async function decideCode(
 	status: 'approved' | 'denied',
 ): Promise<SignInCode> {
 	const shown = await lookUpCode(platform, session.playerId, code)
-	const approverId = status === 'approved' ? session.playerId : undefined
 	await platform.transact(async (tx) => {
 		await lockSession(tx, session)
 		await advanceCode(
 			tx,
 			code,
-			{ from: 'pending', to: status, approverId },
+			{ from: 'pending', to: status, deciderId: session.playerId },
 			platform.clock.now(),
 		)
 	})
 	return { ...shown, status }
+}
+
+/** A game that wakes up later must not sign in a player who was told that it did not respond. */
+export async function withdrawApproval(
+	platform: Platform,
+	playerId: string,
+	code: string,
+): Promise<SignInCode> {
+	const { status } = await lookUpCode(platform, playerId, code)
+	if (status === 'pending') throw deadCode()
+	await expireApproval(platform.db, code)
+	return (await loadCode(platform.db, code, platform.clock.now())).shown
 }
 
 export async function claimCode(
@@ -52,17 +69,17 @@ export async function claimCode(
 	code: string,
 ): Promise<{ token: string; player: PlayerCard } | 'pending'> {
 	const now = clock.now()
-	const { shown, deviceId, approverId } = await loadCode(db, code, now)
+	const { shown, deviceId, deciderId } = await loadCode(db, code, now)
 	if (deviceId !== device.deviceId) throw deadCode()
 	if (shown.status === 'pending') return 'pending'
-	if (!approverId) throw deadCode()
+	if (!deciderId) throw deadCode()
 
 	return transact(async (tx) => {
-		await lockPlayers(tx, [approverId])
+		await lockPlayers(tx, [deciderId])
 		await advanceCode(tx, code, { from: 'approved', to: 'consumed' }, now)
-		const token = await startGameSession(tx, device, approverId, now)
-		await markSeen(tx, [approverId], now)
-		return { token, player: toCard(await loadProfile(tx, approverId)) }
+		const token = await startGameSession(tx, device, deciderId, now)
+		await markSeen(tx, [deciderId], now)
+		return { token, player: toCard(await loadProfile(tx, deciderId)) }
 	})
 }
 

@@ -1,4 +1,5 @@
-import { CODE_LIFETIME, isRightCode, spendCode, wrongCode } from '#features/accounts/one-time-codes'
+import { ONE_TIME_CODE_LIFETIME_MS } from '@rhythm/core/contract/accounts'
+import { isRightCode, spendCode, wrongCode } from '#features/accounts/one-time-codes'
 import { isRightPassword } from '#features/accounts/passwords'
 import { loadSession, type Session } from '#features/accounts/sessions'
 import { loadUser } from '#features/accounts/users'
@@ -37,7 +38,10 @@ export async function proveOwner(
 		}
 	} else {
 		const stored = await loadSession(db, session.sessionId)
-		if (!stored?.openedByCode || stored.createdAt <= before(clock.now(), CODE_LIFETIME)) {
+		if (
+			!stored?.openedByCode ||
+			stored.createdAt <= before(clock.now(), ONE_TIME_CODE_LIFETIME_MS)
+		) {
 			throw new Refusal(403, 'proof_needed', 'Give your current password or a one-time code.')
 		}
 	}

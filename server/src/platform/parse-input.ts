@@ -1,4 +1,4 @@
-import { FIELD_PROBLEMS, isFieldProblem } from '@rhythm/core/contract/field-problems'
+import { explainProblem } from '@rhythm/core/contract/field-problems'
 import type { z } from 'zod'
 import { invalidInput } from './refusal'
 
@@ -11,8 +11,5 @@ export function parseInput<Schema extends z.ZodType>(
 	const result = schema.safeParse(input)
 	if (result.success) return result.data
 	const { path = [], message = '' } = result.error.issues[0] ?? {}
-	throw invalidInput(
-		path.join('.') || part,
-		isFieldProblem(message) ? FIELD_PROBLEMS[message] : message,
-	)
+	throw invalidInput(path.join('.') || part, explainProblem(message))
 }

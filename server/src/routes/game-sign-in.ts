@@ -4,7 +4,13 @@ import { createCode } from '#features/game-sign-in/codes'
 import { createDevice, markDeviceHeard } from '#features/game-sign-in/devices'
 import { endOwnGameSession, revokeOwnGameSession } from '#features/game-sign-in/end-game-sessions'
 import { loadGameSessions } from '#features/game-sign-in/game-sessions'
-import { claimCode, decideCode, lookUpCode, recordHeartbeat } from '#flows/game-sign-in'
+import {
+	claimCode,
+	decideCode,
+	lookUpCode,
+	recordHeartbeat,
+	withdrawApproval,
+} from '#flows/game-sign-in'
 import { Refusal } from '#platform/refusal'
 import type { Edge } from './edge/edge'
 
@@ -47,6 +53,10 @@ export function gameSignInRoutes(edge: Edge): void {
 
 	edge.handle(api.denySignInCode, ({ caller, params }) =>
 		decideCode(platform, caller, params.code, 'denied'),
+	)
+
+	edge.handle(api.withdrawApproval, ({ caller, params }) =>
+		withdrawApproval(platform, caller.playerId, params.code),
 	)
 
 	edge.handle(api.claimSignInCode, async ({ caller, params, reply }) => {

@@ -30,7 +30,7 @@ export const signInCodes = pgTable('sign_in_codes', {
 		.notNull()
 		.references(() => devices.id),
 	status: text({ enum: CODE_STATUSES }).notNull().default('pending'),
-	/** Who approved it. */
+	/** Who approved or denied it. */
 	playerId: uuid().references(() => users.id),
 	expiresAt: moment().notNull(),
 })

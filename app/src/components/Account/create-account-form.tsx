@@ -1,5 +1,11 @@
 import { oneTimeCode, password } from '@rhythm/core/contract/accounts'
-import { country, displayName, email, region, regionInCountry } from '@rhythm/core/contract/fields'
+import {
+	country,
+	displayName,
+	newEmail,
+	region,
+	regionInCountry,
+} from '@rhythm/core/contract/fields'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -12,7 +18,7 @@ import { NAME_FIELD, NEW_PASSWORD_FIELD } from './field-kinds'
 import { ProofSwitch, type Proof } from './proof'
 import { RulesLink } from './rules-link'
 
-const profile = z.object({ email, displayName, country, region })
+const profile = z.object({ email: newEmail, displayName, country, region })
 const SCHEMAS = {
 	password: profile.extend({ password, code: z.string() }).check(regionInCountry),
 	code: profile.extend({ password: z.string(), code: oneTimeCode }).check(regionInCountry),

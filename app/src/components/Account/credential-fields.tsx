@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next'
 import type { TextInputProps } from 'react-native'
 import { FormField } from '@/components/common'
 import type { ServerForm } from '@/hooks/use-server-form'
+import { CodeFields } from './code-fields'
 import { EMAIL_FIELD, PASSWORD_FIELD } from './field-kinds'
-import { CodeFields, type Proof } from './proof'
+import type { Proof } from './proof'
 
 type Credentials = Record<'email' | Proof, string>
 

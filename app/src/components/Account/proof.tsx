@@ -1,12 +1,7 @@
-import { useState, type ReactElement } from 'react'
-import type { Path } from 'react-hook-form'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { sendOneTimeCode } from '@/api/mutations/account'
 import { useServerInfo } from '@/api/queries/account'
-import { useIsWriting } from '@/api/write'
-import { Button, FormField } from '@/components/common'
-import type { ServerForm } from '@/hooks/use-server-form'
-import { CODE_FIELD } from './field-kinds'
+import { Button } from '@/components/common'
 
 /** How a player shows that an account is theirs. */
 export type Proof = 'password' | 'code'
@@ -28,51 +23,5 @@ export function ProofSwitch({ proof, onChange }: ProofSwitchProps): ReactElement
 			label={t(proof === 'code' ? 'auth.usePassword' : 'auth.useCode')}
 			onPress={() => onChange(proof === 'code' ? 'password' : 'code')}
 		/>
-	)
-}
-
-interface CodeFieldsProps<Typed extends { email: string; code: string }, Valid> {
-	form: ServerForm<Typed, Valid>
-}
-
-/** Mails a code to the form's `email`, and takes it back as its `code`. */
-export function CodeFields<Typed extends { email: string; code: string }, Valid>({
-	form,
-}: CodeFieldsProps<Typed, Valid>): ReactElement {
-	const { t } = useTranslation()
-	const emailField = 'email' as Path<Typed>
-	const codeField = 'code' as Path<Typed>
-	const mailing = useIsWriting(sendOneTimeCode)
-	const [mailed, setMailed] = useState(false)
-
-	function onDone(): void {
-		setMailed(true)
-		form.setFocus(codeField)
-	}
-
-	async function mail(): Promise<void> {
-		const valid = await form.trigger(emailField, { shouldFocus: true })
-		if (valid) sendOneTimeCode(form.getValues().email.trim(), { onDone })
-	}
-
-	return (
-		<>
-			<Button
-				testID='send-code'
-				icon='email-outline'
-				label={t(mailed ? 'auth.sendAgain' : 'auth.sendCode')}
-				busy={mailing}
-				onPress={() => void mail()}
-			/>
-			<FormField
-				{...CODE_FIELD}
-				control={form.control}
-				name={codeField}
-				testID='one-time-code'
-				label={t('auth.code')}
-				hint={t('auth.codeHint')}
-				onSubmitEditing={form.submit}
-			/>
-		</>
 	)
 }

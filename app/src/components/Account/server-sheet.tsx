@@ -5,15 +5,16 @@ import { changeServer } from '@/api/mutations/account/server'
 import { Button, FormField, Sheet, Text, YStack } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { useIsSignedIn, useServer } from '@/stores/session'
-import { serverOrigin } from '@/utils/server-address'
+import { readServerAddress } from '@/utils/server-address'
 
 function ServerForm({ onDone }: { onDone: () => void }): ReactElement {
 	const { t } = useTranslation()
 	const signedIn = useIsSignedIn()
-	const address = z
-		.string()
-		.transform(serverOrigin)
-		.pipe(z.string(t('auth.serverInvalid')))
+	const address = z.string().transform((typed, context) => {
+		const { origin, problem } = readServerAddress(typed)
+		if (problem) context.addIssue(t(`auth.${problem}`))
+		return origin ?? z.NEVER
+	})
 	const form = useServerForm({
 		schema: z.object({ address }),
 		defaultValues: { address: useServer() },

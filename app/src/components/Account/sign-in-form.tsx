@@ -4,9 +4,9 @@ import { email } from '@rhythm/core/contract/fields'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { hasStatus } from '@/api/errors'
+import { describeError, hasCode } from '@/api/errors'
 import { signIn } from '@/api/mutations/account'
-import { Button } from '@/components/common'
+import { askToConfirm, Button } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
 import { CredentialFields } from './credential-fields'
 import { ProofSwitch, type Proof } from './proof'
@@ -27,11 +27,20 @@ export function SignInForm(): ReactElement {
 		defaultValues: { email: '', password: '', code: '' },
 		write: signIn,
 		input: ({ email, password, code }) =>
-			proof === 'code' ? { email, code } : { email, password },
+			proof === 'code' ? { email, code, askFirst: true } : { email, password },
 		onError(error, { email, code }) {
-			// The code was right, and the address has no account yet.
-			if (proof !== 'code' || !hasStatus(error, 404)) return false
-			navigation.navigate('CreateAccount', { email, code })
+			if (hasCode(error, 'no_account')) {
+				// The code is still good for making one.
+				navigation.navigate('CreateAccount', { email, code })
+				return true
+			}
+			if (!hasCode(error, 'would_clear_password')) return false
+			askToConfirm({
+				title: t('auth.clearPasswordTitle'),
+				message: describeError(error),
+				confirmLabel: t('auth.signIn'),
+				onConfirm: () => signIn({ email, code }),
+			})
 			return true
 		},
 	})
@@ -50,6 +59,17 @@ export function SignInForm(): ReactElement {
 				busy={form.sending}
 				onPress={form.submit}
 			/>
+			{proof === 'password' && (
+				<Button
+					compact
+					testID='forgot-password'
+					variant='plain'
+					label={t('auth.forgotPassword')}
+					onPress={() =>
+						navigation.navigate('ResetPassword', { email: form.getValues('email') })
+					}
+				/>
+			)}
 			<ProofSwitch proof={proof} onChange={setProof} />
 			<RulesLink />
 		</>

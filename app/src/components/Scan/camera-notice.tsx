@@ -4,14 +4,20 @@ import { Linking, Platform } from 'react-native'
 import { Button, Card, Icon, Text, XStack } from '@/components/common'
 import type { CameraProblem } from '@/services/qr-camera/props'
 
-export function CameraNotice({ problem }: { problem: CameraProblem }): ReactElement {
+interface CameraNoticeProps {
+	problem: CameraProblem
+	/** The problem in words, with what to do instead. */
+	text: string
+}
+
+export function CameraNotice({ problem, text }: CameraNoticeProps): ReactElement {
 	const { t } = useTranslation()
 	return (
 		<Card testID='camera-notice'>
 			<XStack gap='$md'>
 				<Icon name='camera-off-outline' tone='muted' />
 				<Text variant='quiet' flex={1}>
-					{t(`scan.camera.${problem}`)}
+					{text}
 				</Text>
 			</XStack>
 			{problem === 'denied' && Platform.OS !== 'web' && (

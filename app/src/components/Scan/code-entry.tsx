@@ -1,15 +1,20 @@
 import type { SignInCode } from '@rhythm/core/contract/game-sign-in'
+import { invitationIn } from '@rhythm/core/rules/invitation'
+import { codeInUri } from '@rhythm/core/rules/sign-in-code'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { describeError, isTransient } from '@/api/errors'
 import { lookUpCode } from '@/api/mutations/sign-in-codes'
 import { useIsWriting } from '@/api/write'
-import { Button, EmptyState } from '@/components/common'
+import { Button } from '@/components/common'
+import { useOpenInviter } from '@/components/FriendCode/use-open-inviter'
+import { playHaptic } from '@/services/haptics'
 import type { CameraProblem } from '@/services/qr-camera/props'
-import { hideToast } from '@/services/toast'
+import { hideToast, showToast } from '@/services/toast'
 import { useIsReachable } from '@/stores/connection'
 import { CameraNotice } from './camera-notice'
 import { CodeForm } from './code-form'
+import { ScanOffline } from './scan-offline'
 import { Viewfinder } from './viewfinder'
 
 interface CodeEntryProps {
@@ -22,6 +27,7 @@ interface CodeEntryProps {
 export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement {
 	const { t } = useTranslation()
 	const reachable = useIsReachable()
+	const openInviter = useOpenInviter()
 	const busy = useIsWriting(lookUpCode)
 	const [refusal, setRefusal] = useState<{ code: string; text: string }>()
 	const [typing, setTyping] = useState(linkedCode !== undefined)
@@ -51,24 +57,30 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 		setCameraProblem(problem)
 	}
 
-	if (!reachable) {
-		return (
-			<EmptyState
-				testID='offline-state'
-				icon='cloud-off-outline'
-				tone='warning'
-				title={t('common.offlineTitle')}
-				hint={t('scan.offline')}
-			/>
-		)
+	function read(payload: string): void {
+		const code = codeInUri(payload)
+		if (code) {
+			playHaptic('selection')
+			find(code)
+			return
+		}
+		const invitation = invitationIn(payload)
+		const openPlayer = invitation && {
+			label: t('friendCode.openPlayer'),
+			onPress: () => openInviter(invitation),
+		}
+		showToast('error', t('scan.notAGameCode'), openPlayer ?? undefined)
 	}
+
+	if (!reachable) return <ScanOffline hint={t('scan.offline')} />
 
 	if (!typing) {
 		return (
 			<>
 				<Viewfinder
 					busy={busy}
-					onCode={find}
+					hint={t('scan.aim')}
+					onRead={read}
 					onProblem={(problem) => switchTo('keyboard', problem)}
 				/>
 				<Button
@@ -90,7 +102,9 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 				busy={busy}
 				refusal={refusal?.code === typed ? refusal.text : undefined}
 			/>
-			{cameraProblem && <CameraNotice problem={cameraProblem} />}
+			{cameraProblem && (
+				<CameraNotice problem={cameraProblem} text={t(`scan.camera.${cameraProblem}`)} />
+			)}
 			<Button
 				testID='use-camera'
 				variant='plain'

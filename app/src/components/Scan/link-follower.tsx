@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { codeInUri } from '@rhythm/core/rules/sign-in-code'
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react'
+import { useOpenInviter } from '@/components/FriendCode/use-open-inviter'
 import { i18n } from '@/locales'
 import { showToast } from '@/services/toast'
+import { dropInvitation, useInvitation } from '@/stores/invitation'
 import { useOpenedLink } from '@/stores/opened-link'
 
-/** Wraps the signed-in screens, and takes a `rhythmgame://` link through Scan to Confirm. */
+/** Wraps the signed-in screens, and takes a game's link to Confirm and an invitation to its sender. */
 export function LinkFollower({ children }: PropsWithChildren): ReactNode {
 	const navigation = useNavigation()
 	const url = useOpenedLink((link) => link.url)
@@ -17,6 +19,14 @@ export function LinkFollower({ children }: PropsWithChildren): ReactNode {
 		if (code) navigation.navigate('Scan', { code })
 		else showToast('error', i18n.t('scan.notAGameCode'))
 	}, [navigation, url])
+
+	const invitation = useInvitation((state) => state.invitation)
+	const openInviter = useEffectEvent(useOpenInviter())
+	useEffect(() => {
+		if (invitation === null) return
+		dropInvitation()
+		openInviter(invitation)
+	}, [invitation])
 
 	return children
 }

@@ -1,25 +1,29 @@
 import { useIsFocused } from '@react-navigation/native'
-import { codeInUri } from '@rhythm/core/rules/sign-in-code'
 import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Spinner, Text, XStack, YStack } from '@/components/common'
 import { SIZE } from '@/configs/styling/tokens'
 import { useIsForeground } from '@/services/foreground'
-import { playHaptic } from '@/services/haptics'
 import { QrCamera } from '@/services/qr-camera'
 import type { CameraProblem } from '@/services/qr-camera/props'
-import { showToast } from '@/services/toast'
 
 /** A QR code counts once, and again only after it has been out of view for this long. */
 const OUT_OF_VIEW_MS = 3000
 
 interface ViewfinderProps {
-	busy: boolean
-	onCode: (code: string) => void
+	/** What to point the camera at. */
+	hint: string
+	busy?: boolean
+	onRead: (payload: string) => void
 	onProblem: (problem: CameraProblem) => void
 }
 
-export function Viewfinder({ busy, onCode, onProblem }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+	hint,
+	busy = false,
+	onRead,
+	onProblem,
+}: ViewfinderProps): ReactElement {
 	const { t } = useTranslation()
 	const focused = useIsFocused()
 	const foreground = useIsForeground()
@@ -29,12 +33,7 @@ export function Viewfinder({ busy, onCode, onProblem }: ViewfinderProps): ReactE
 		const isNew = Date.now() - (lastSeenAt.current.get(payload) ?? 0) > OUT_OF_VIEW_MS
 		if (isNew && busy) return
 		lastSeenAt.current.set(payload, Date.now())
-		if (!isNew) return
-
-		const code = codeInUri(payload)
-		if (!code) return void showToast('error', t('scan.notAGameCode'))
-		playHaptic('selection')
-		onCode(code)
+		if (isNew) onRead(payload)
 	}
 
 	return (
@@ -62,7 +61,7 @@ export function Viewfinder({ busy, onCode, onProblem }: ViewfinderProps): ReactE
 			<XStack justifyContent='center' gap='$sm' minHeight='$touch' aria-live='polite'>
 				{busy && <Spinner />}
 				<Text color='$muted' textAlign='center' flexShrink={1}>
-					{t(busy ? 'scan.checking' : 'scan.aim')}
+					{busy ? t('scan.checking') : hint}
 				</Text>
 			</XStack>
 		</>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useMe } from '@/api/queries/account'
 import { Avatar, Card, SettingsCard, Text, XStack, YStack } from '@/components/common'
+import { AvatarButtons } from '@/components/Profile/avatar-buttons'
 import { useFormat } from '@/locales/format'
 
 export function AccountCards(): ReactElement | null {
@@ -22,6 +23,7 @@ export function AccountCards(): ReactElement | null {
 						<Text variant='quiet'>{format.place(me.country, me.region)}</Text>
 					</YStack>
 				</XStack>
+				<AvatarButtons hasPicture={me.avatarUrl !== null} />
 			</Card>
 			<SettingsCard
 				testID='open-change-name'
@@ -34,6 +36,12 @@ export function AccountCards(): ReactElement | null {
 				icon='map-marker-outline'
 				title={t('rankings.move.title')}
 				onPress={() => navigation.navigate('ChangePlace')}
+			/>
+			<SettingsCard
+				testID='open-change-email'
+				icon='email-edit-outline'
+				title={t('settings.changeEmail')}
+				onPress={() => navigation.navigate('ChangeEmail')}
 			/>
 			<SettingsCard
 				testID='open-change-password'

@@ -2,7 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePlayerSearch } from '@/api/queries/players'
-import { EmptyState, QueryList, SearchField, YStack } from '@/components/common'
+import { FormScreen, QueryList, SearchField, YStack } from '@/components/common'
+import { FriendCode } from '@/components/FriendCode/friend-code'
+import { FriendCodeButtons } from '@/components/FriendCode/friend-code-buttons'
 import { FoundRow } from '@/components/Friends/found-row'
 import { useDebounced } from '@/hooks/use-debounced'
 
@@ -17,7 +19,6 @@ export function FindPlayersScreen({ route }: FindPlayersProps): ReactElement {
 		<>
 			<YStack paddingHorizontal='$lg' paddingVertical='$xs'>
 				<SearchField
-					autoFocus
 					testID='player-search'
 					label={t('friends.find.field')}
 					value={name}
@@ -25,11 +26,10 @@ export function FindPlayersScreen({ route }: FindPlayersProps): ReactElement {
 				/>
 			</YStack>
 			{search === '' ? (
-				<EmptyState
-					icon='account-search-outline'
-					title={t('friends.find.prompt')}
-					hint={t('friends.find.promptHint')}
-				/>
+				<FormScreen testID='find-players'>
+					<FriendCode />
+					<FriendCodeButtons codeShown />
+				</FormScreen>
 			) : (
 				<QueryList
 					testID='found-players'

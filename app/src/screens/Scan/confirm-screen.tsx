@@ -41,6 +41,11 @@ export function ConfirmScreen({ route }: StaticScreenProps<SignInCode>): ReactEl
 					</Text>
 				</XStack>
 			</YStack>
+			{sending === 'approve' && (
+				<Text testID='waiting-for-game' role='status' variant='quiet' textAlign='center'>
+					{t('scan.waiting')}
+				</Text>
+			)}
 			{!reachable && (
 				<Text role='alert' variant='label' color='$warning' textAlign='center'>
 					{t('common.offlineTitle')}

@@ -17,6 +17,13 @@ async function waitingGame() {
 	return { code, uri, claim: () => device.call(claimSignInCode, { params: { code } }) }
 }
 
+async function claimOnceApproved(game) {
+	let answer
+	do answer = await game.claim()
+	while (answer.status === 'pending')
+	return answer
+}
+
 async function openScan() {
 	const player = await world.player()
 	openApp(player)
@@ -44,8 +51,8 @@ describe('the camera', () => {
 		expect(screen.getByTestId('confirm-place')).toHaveTextContent('Arcade · Neon Steps')
 		await tap('approve')
 
+		expect(await claimOnceApproved(game)).toMatchObject({ player: { id: player.id } })
 		expect(await screen.findByText('Signed in to Cabinet 2')).toBeOnTheScreen()
-		expect(await game.claim()).toMatchObject({ player: { id: player.id } })
 	})
 
 	test('keeps scanning after a wrong QR code and a dead one', async () => {
@@ -133,6 +140,7 @@ describe('a typed code', () => {
 		await openScan()
 		await typeCode(game.code)
 		await tap('approve')
+		await claimOnceApproved(game)
 		await tap('open-scan')
 		await typeCode(game.code)
 		await expectText('code-field-error', 'This code is no longer valid')
@@ -145,7 +153,7 @@ describe('a typed code', () => {
 			await screen.findByText('This code is no longer valid')
 		}
 		await typeCode((await waitingGame()).code)
-		await expectText('code-field-error', /Too many/)
+		await expectText('code-field-error', 'Too many tries. Try again in 10 minutes.')
 	})
 })
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
+import { AuthScreen } from '@/components/Account/auth-screen'
 import { SignInForm } from '@/components/Account/sign-in-form'
-import { FormScreen } from '@/components/common'
 
 export function SignInScreen(): ReactElement {
 	return (
-		<FormScreen testID='sign-in'>
+		<AuthScreen testID='sign-in'>
 			<SignInForm />
-		</FormScreen>
+		</AuthScreen>
 	)
 }

@@ -6,6 +6,7 @@ import { useServerInfo } from '@/api/queries/account'
 import { Logo } from '@/components/Account/logo'
 import { ServerSheet } from '@/components/Account/server-sheet'
 import { Button, FormScreen, Text, YStack } from '@/components/common'
+import { useInvitedSignUp } from '@/components/FriendCode/use-invited-sign-up'
 import { useServer } from '@/stores/session'
 import { serverLabel } from '@/utils/server-address'
 
@@ -17,6 +18,7 @@ export function WelcomeScreen(): ReactElement {
 	const [choosingServer, setChoosingServer] = useState(false)
 	// Asked here, so that the next screen already knows whether to offer codes.
 	useServerInfo()
+	useInvitedSignUp()
 
 	function open(screen: 'SignIn' | 'CreateAccount'): void {
 		if (server === '') setChoosingServer(true)

@@ -1,4 +1,4 @@
-import { getMe } from '@rhythm/core/contract/accounts'
+import { getMe, issueOneTimeCode } from '@rhythm/core/contract/accounts'
 import { screen, waitFor } from '@testing-library/react-native'
 import { useSessionStore } from '@/stores/session'
 import { PASSWORD } from '../../../../server/test/world'
@@ -31,6 +31,21 @@ test('signs in by password, with no offer of a code on a server that sends no ma
 	await fill('password', PASSWORD)
 	await tap('sign-in-submit')
 	await expectText('home-name', player.displayName)
+})
+
+test("with no mail, a forgotten password is replaced by the operator's code", async () => {
+	const { email, displayName } = await world.player()
+	openApp()
+	await tap('open-sign-in')
+	await fill('email', email)
+	await tap('forgot-password')
+	await expectText('ask-operator', /Ask whoever runs it/)
+
+	const { code } = await world.operator.call(issueOneTimeCode, { body: { email } })
+	await fill('one-time-code', code)
+	await fill('new-password', 'remembered now')
+	await tap('reset-password-submit')
+	await expectText('home-name', displayName)
 })
 
 test('changing the server signs out first', async () => {

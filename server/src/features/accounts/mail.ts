@@ -1,9 +1,10 @@
+import { ONE_TIME_CODE_LIFETIME_MS } from '@rhythm/core/contract/accounts'
 import { type AttemptLimit, spendAttemptsOrReserve } from '#platform/attempts'
 import { after, DAY, HOUR } from '#platform/clock'
 import type { Mail } from '#platform/mail'
 import type { Platform } from '#platform/platform'
 import { Refusal } from '#platform/refusal'
-import { CODE_LIFETIME, hasLongCodeUntil, randomCode, storeCode } from './one-time-codes'
+import { hasLongCodeUntil, randomCode, storeCode } from './one-time-codes'
 
 const TOO_MANY_CODES = 'Too many codes were asked for.'
 
@@ -57,7 +58,7 @@ export async function mailOneTimeCode(
 		reserve: fromNetwork,
 	})
 	// The newest mail in a flooded inbox serves whoever asks, while it has half its time left.
-	const halfLife = after(platform.clock.now(), CODE_LIFETIME / 2)
+	const halfLife = after(platform.clock.now(), ONE_TIME_CODE_LIFETIME_MS / 2)
 	if (flooded && (await hasLongCodeUntil(platform.db, email, halfLife))) return
 
 	const kind = flooded ? 'long' : 'mailed'

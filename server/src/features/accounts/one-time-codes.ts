@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto'
+import { ONE_TIME_CODE_LIFETIME_MS } from '@rhythm/core/contract/accounts'
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm'
-import { after, MINUTE } from '#platform/clock'
+import { after } from '#platform/clock'
 import type { Db, Tx } from '#platform/database/db'
 import { lockKeys } from '#platform/database/lock-keys'
 import { sweepRows } from '#platform/database/sweep'
@@ -12,7 +13,6 @@ import { oneTimeCodes } from '#schema/accounts'
 type StoredCode = typeof oneTimeCodes.$inferSelect
 export type CodeKind = StoredCode['kind']
 
-export const CODE_LIFETIME = 10 * MINUTE
 const TRIES_PER_NETWORK = 5
 
 /**
@@ -68,7 +68,7 @@ export async function storeCode(
 		codeHash: hashFor(email, code),
 		kind,
 		askedFrom: network && hashFor(email, network),
-		expiresAt: after(clock.now(), CODE_LIFETIME),
+		expiresAt: after(clock.now(), ONE_TIME_CODE_LIFETIME_MS),
 	}
 	await transact(async (tx) => {
 		await lockCodesOf(tx, email)

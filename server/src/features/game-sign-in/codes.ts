@@ -27,7 +27,8 @@ type CodeStatus = SignInCode['status']
 export interface StoredCode {
 	shown: SignInCode
 	deviceId: string
-	approverId: string | null
+	/** Who approved or denied it. */
+	deciderId: string | null
 }
 
 /** Also the answer for a code that never existed, so that guessing learns nothing. */
@@ -66,7 +67,7 @@ export async function loadCode(db: Db, code: string, now: Date): Promise<StoredC
 	return {
 		shown: { code, status: lapsed ? 'expired' : status, device: toDeviceLabel(row) },
 		deviceId,
-		approverId: playerId,
+		deciderId: playerId,
 	}
 }
 
@@ -74,12 +75,12 @@ export async function loadCode(db: Db, code: string, now: Date): Promise<StoredC
 export async function advanceCode(
 	tx: Tx,
 	code: string,
-	step: { from: CodeStatus; to: CodeStatus; approverId?: string },
+	step: { from: CodeStatus; to: CodeStatus; deciderId?: string },
 	now: Date,
 ): Promise<void> {
 	const moved = await tx
 		.update(signInCodes)
-		.set({ status: step.to, playerId: step.approverId })
+		.set({ status: step.to, playerId: step.deciderId })
 		.where(
 			and(
 				eq(signInCodes.code, code),
@@ -91,7 +92,15 @@ export async function advanceCode(
 	if (moved.length === 0) throw deadCode()
 }
 
-export async function dropCodesApprovedBy(tx: Tx, playerId: string): Promise<void> {
+/** Does nothing to a code that the game has claimed meanwhile. */
+export async function expireApproval(db: Db, code: string): Promise<void> {
+	await db
+		.update(signInCodes)
+		.set({ status: 'expired' })
+		.where(and(eq(signInCodes.code, code), eq(signInCodes.status, 'approved')))
+}
+
+export async function dropCodesDecidedBy(tx: Tx, playerId: string): Promise<void> {
 	await tx.delete(signInCodes).where(eq(signInCodes.playerId, playerId))
 }
 

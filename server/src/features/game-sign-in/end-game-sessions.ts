@@ -6,7 +6,7 @@ import { type Db, list, type Tx } from '#platform/database/db'
 import { batchOf, sweepRows } from '#platform/database/sweep'
 import { notFound } from '#platform/refusal'
 import { gameSessions } from '#schema/games'
-import { dropCodesApprovedBy } from './codes'
+import { dropCodesDecidedBy } from './codes'
 import { gamesChanged, playingChanged } from './events'
 
 /*
@@ -83,7 +83,7 @@ export async function revokeGameSessionsOn(tx: Tx, deviceId: string): Promise<vo
 
 /** Revokes all of the player's play tokens, and the approvals that could still become one. */
 export async function endGameSessionsOf(tx: Tx, playerId: string): Promise<void> {
-	await dropCodesApprovedBy(tx, playerId)
+	await dropCodesDecidedBy(tx, playerId)
 	await revokeWhere(
 		tx,
 		and(eq(gameSessions.playerId, playerId), isNotNull(gameSessions.tokenHash)),

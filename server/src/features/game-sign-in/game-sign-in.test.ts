@@ -77,6 +77,27 @@ describe('a code', () => {
 		}
 	})
 
+	test('that was denied can still be read by the player who denied it, and by nobody else', async () => {
+		const { player, params } = await pendingCode()
+		await player.call(api.denySignInCode, { params })
+		expect((await player.call(api.getSignInCode, { params })).status).toBe('denied')
+		expect(await statusOf(await server.player(), api.getSignInCode, { params })).toBe(410)
+	})
+
+	test('can be withdrawn by its approver until the game has claimed it', async () => {
+		const { player, device, params } = await pendingCode()
+		expect(await statusOf(player, api.withdrawApproval, { params })).toBe(410)
+		await player.call(api.approveSignInCode, { params })
+		expect(await statusOf(await server.player(), api.withdrawApproval, { params })).toBe(410)
+		expect((await player.call(api.withdrawApproval, { params })).status).toBe('expired')
+		expect(await statusOf(device, api.claimSignInCode, { params })).toBe(410)
+
+		const claimed = { params: await device.call(api.createSignInCode) }
+		await player.call(api.approveSignInCode, claimed)
+		await device.call(api.claimSignInCode, claimed)
+		expect((await player.call(api.withdrawApproval, claimed)).status).toBe('consumed')
+	})
+
 	test('counts once among the 10 that a player may try in 10 minutes', async () => {
 		const { player, params } = await pendingCode()
 		await player.call(api.getSignInCode, { params })

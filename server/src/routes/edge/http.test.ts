@@ -1,5 +1,5 @@
 import { logIn, oneTimeSignIn } from '@rhythm/core/contract/accounts'
-import { createSignInCode, getSignInCode } from '@rhythm/core/contract/game-sign-in'
+import { createSignInCode, getSignInCode, registerDevice } from '@rhythm/core/contract/game-sign-in'
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { TestSocket } from '#test/socket'
@@ -36,6 +36,13 @@ test.each([
 	expect(await post(path, body)).toEqual([status, expect.stringContaining(cause)])
 })
 
+test('a text that is too long is told its limit', async () => {
+	const body = { name: 'x'.repeat(61), gameType: 'pad', locationType: 'home' }
+	expect((await server.gameKey.send(registerDevice, { body })).body.message).toBe(
+		'name: This is too long. Use at most 60 characters.',
+	)
+})
+
 test('JSON is read with a byte-order mark or under another label, and an empty body is none', async () => {
 	const { email } = await server.player()
 	const body = JSON.stringify({ email, password: PASSWORD })
@@ -60,6 +67,7 @@ test('a flood from one caller is refused, and others are still served', async ()
 	expect(answers.filter(({ status }) => status === 429).map(({ body }) => body.code)).toEqual([
 		'too_many_requests',
 	])
+	expect(answers.find(({ status }) => status === 429).body.retryAfter).toBeLessThanOrEqual(60)
 	expect((await neighbour.send(createSignInCode)).status).toBe(201)
 })
 

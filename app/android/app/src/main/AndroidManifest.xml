@@ -19,6 +19,7 @@
     <!-- NetInfo reads the Wi-Fi network's details if it may. The app needs only online or offline. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
 
+    <!-- Android cannot allow plain HTTP for a range of addresses. The app keeps it to local ones. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -27,7 +28,7 @@
         android:label="@string/app_name"
         android:localeConfig="@xml/locales_config"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="true">
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
@@ -43,6 +44,7 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="rhythmgame" android:host="signin" />
+                <data android:scheme="rhythmgame" android:host="invite" />
             </intent-filter>
         </activity>
 

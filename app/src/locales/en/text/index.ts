@@ -7,8 +7,10 @@ import common from './common.json'
 import compete from './compete.json'
 import { errors } from './errors'
 import feed from './feed.json'
+import friendCode from './friend-code.json'
 import friends from './friends.json'
 import home from './home.json'
+import invitationPage from './invitation-page.json'
 import moderation from './moderation.json'
 import players from './players.json'
 import privacy from './privacy.json'
@@ -28,8 +30,10 @@ export const text = {
 	compete,
 	errors,
 	feed,
+	friendCode,
 	friends,
 	home,
+	invitationPage,
 	moderation,
 	players,
 	privacy,

@@ -8,8 +8,10 @@ import compete from './compete.json'
 import { errors } from './errors'
 import feed from './feed.json'
 import fieldProblems from './field-problems.json'
+import friendCode from './friend-code.json'
 import friends from './friends.json'
 import home from './home.json'
+import invitationPage from './invitation-page.json'
 import moderation from './moderation.json'
 import players from './players.json'
 import privacy from './privacy.json'
@@ -30,8 +32,10 @@ export const text = {
 	errors,
 	feed,
 	fieldProblems,
+	friendCode,
 	friends,
 	home,
+	invitationPage,
 	moderation,
 	players,
 	privacy,
