@@ -1,5 +1,6 @@
-import type { NewSong, Pack } from '@rhythm/core/contract/library'
-import { createPack } from '#features/library/create-pack'
+import type { NewSong, Pack, Song } from '@rhythm/core/contract/library'
+import { insertPack, insertSongs } from '#features/library/create-pack'
+import { createSongReader } from '#features/library/pack-songs'
 import type { TestServer } from './server'
 
 /** A song with a pad chart of each difficulty. */
@@ -25,14 +26,30 @@ export function songOf(
 }
 
 /** Stores a pack in any state, with no archive. By default it is official and published. */
-export function addPack(
+export async function addPack(
 	{ platform, clock }: TestServer,
-	details: Partial<Parameters<typeof createPack>[1]> = {},
+	details: Partial<Parameters<typeof insertPack>[1]> = {},
 	songs = [songOf('Test Song')],
 ): Promise<Pack> {
 	const now = clock.now()
 	const defaults = { title: 'Test Pack', official: true, status: 'published' } as const
-	return platform.transact((tx) =>
-		createPack(tx, { ...defaults, createdAt: now, publishedAt: now, ...details }, songs),
-	)
+	const { id, title, description, status, official } = await platform.transact(async (tx) => {
+		const pack = await insertPack(tx, {
+			...defaults,
+			createdAt: now,
+			publishedAt: now,
+			...details,
+		})
+		await insertSongs(tx, pack, songs)
+		return pack
+	})
+	const stored = await createSongReader(platform.db).songsOf(id)
+	return {
+		id,
+		title,
+		description,
+		status,
+		official,
+		songs: JSON.parse(stored.bytes.toString()) as Song[],
+	}
 }

@@ -46,6 +46,19 @@ export function packZip(...songs: SongSketch[]): Promise<Buffer> {
 	return zipOf(Object.fromEntries(files))
 }
 
+/** Many short songs, in which no two charts are the same. */
+export function largeZip(songCount: number, chartsEach: number): Promise<Buffer> {
+	const charts = Array.from(
+		{ length: chartsEach },
+		(_, index) => `#NOTES:dance-single::Edit:${index + 1}::\n${'1000\n'.repeat(index + 1)};\n`,
+	).join('')
+	const files = Array.from({ length: songCount }, (_, index) => {
+		const header = `#TITLE:Song ${index};\n#ARTIST:Artist ${index};\n#BPMS:0=${100 + index / 10};\n`
+		return [`Pack/Song ${index}/song.sm`, header + charts] as const
+	})
+	return zipOf(Object.fromEntries(files))
+}
+
 export function coverPng(background = 'rebeccapurple'): Promise<Buffer> {
 	return sharp({ create: { width: 96, height: 64, channels: 3, background } })
 		.png()

@@ -1,3 +1,4 @@
+import type { GameType } from '@rhythm/core/contract/fields'
 import { MAX_BPM, MAX_LENGTH_SEC, type Source } from '@rhythm/core/contract/library'
 import { MAX_DIFFICULTY, MIN_DIFFICULTY } from '@rhythm/core/rules/scoring'
 import { createAccountStore } from './account-store'
@@ -15,12 +16,16 @@ export const FULL_RANGES = {
 }
 export type RangeKind = keyof typeof FULL_RANGES
 
-type ChartFilters = Partial<Record<RangeKind, Range>> & { source?: Source }
+type ChartFilters = Partial<Record<RangeKind, Range>> & { source?: Source; gameType?: GameType }
 
 export const useChartFilters = createAccountStore<ChartFilters>('chart-filters', {})
 
 export function setSource(source: Source | undefined): void {
 	useChartFilters.setState({ source })
+}
+
+export function setGameType(gameType: GameType | undefined): void {
+	useChartFilters.setState({ gameType })
 }
 
 export function setRange(kind: RangeKind, range: Range): void {

@@ -5,7 +5,13 @@ import { pass } from './rankings'
 import { route } from './route'
 
 /** The switches in Settings, by which a player mutes alerts. */
-export const ALERT_SWITCHES = ['favourites', 'friendRequests', 'friendPassed', 'messages'] as const
+export const ALERT_SWITCHES = [
+	'favourites',
+	'friendRequests',
+	'friendPassed',
+	'messages',
+	'packs',
+] as const
 export type AlertSwitch = (typeof ALERT_SWITCHES)[number]
 
 /** One thing that a player is told. `player` is who did it. */
@@ -20,6 +26,12 @@ const alert = z.discriminatedUnion('kind', [
 		conversationId: id,
 		excerpt: z.string(),
 	}),
+	z.object({
+		kind: z.literal('packReviewed'),
+		packId: id,
+		title: z.string(),
+		outcome: z.enum(['published', 'rejected']),
+	}),
 ])
 export type Alert = z.input<typeof alert>
 export type AlertKind = Alert['kind']
@@ -30,6 +42,7 @@ export const SWITCH_OF: Record<AlertKind, AlertSwitch> = {
 	request: 'friendRequests',
 	passed: 'friendPassed',
 	message: 'messages',
+	packReviewed: 'packs',
 }
 
 /** An alert with an `id` waits in `GET /me/alerts` until it is marked seen. */

@@ -1,6 +1,17 @@
 import { z } from 'zod'
 import { chart, chartHash, titledChart } from './chart'
-import { difficulty, gameType, id, idParams, pageOf, pageQuery, requiredText, text } from './fields'
+import {
+	difficulty,
+	gameType,
+	grade,
+	id,
+	idParams,
+	pageOf,
+	pageQuery,
+	requiredText,
+	score,
+	text,
+} from './fields'
 import { playerCard } from './player'
 import { route } from './route'
 
@@ -85,10 +96,19 @@ const listedPack = pack.omit({ songs: true, description: true }).extend({
 })
 export type ListedPack = z.input<typeof listedPack>
 
-const packDetail = pack.extend(packCredits)
+const packDetail = pack.extend({
+	...packCredits,
+	/** False for a pack from a catalogue, which has nothing to download. */
+	hasZip: z.boolean(),
+})
 export type PackDetail = z.input<typeof packDetail>
 
 const songDetail = song.extend({
+	packId: id,
+	/** True once its pack has been published, unless it is hidden. Its charts then take plays. */
+	isLive: z.boolean(),
+	/** Your best score on each of its charts that you have played. Empty for a game. */
+	myBests: z.array(z.object({ chartId: id, score, grade })),
 	/** Null while the pack is withdrawn or back in review. Old scores still name its songs. */
 	pack: z.object({ id, title: z.string(), coverUrl: z.string().nullable() }).nullable(),
 })
@@ -104,7 +124,7 @@ export const listPacks = route({
 	path: '/packs',
 	summary:
 		"The published packs, newest first. `search` looks in titles, songs' titles and artists",
-	access: ['session', 'device'],
+	access: ['session', 'device', 'operator'],
 	query: libraryQuery.extend({ search: text(MAX_SEARCH_LENGTH).default('') }),
 	answers: { 200: pageOf(listedPack) },
 })

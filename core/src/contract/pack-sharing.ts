@@ -20,6 +20,8 @@ export const packDetails = z.object({
 })
 
 const packUpload = packDetails.extend({
+	/** For the new pack. The server makes one if it is left out. */
+	id: id.optional(),
 	cover: pictureFile.optional(),
 	archive: z.file('required').max(MAX_ARCHIVE_BYTES),
 })
@@ -58,6 +60,8 @@ const sharedPackSummary = z.object({
 	/** When it was shared, or last edited. */
 	submittedAt: instant,
 	rejectionReason: z.string().nullable(),
+	/** Why it was rejected before its author sent it again. Null once it is published. */
+	earlierRejection: z.string().nullable(),
 })
 export type SharedPackSummary = z.input<typeof sharedPackSummary>
 
@@ -71,6 +75,10 @@ export type ReviewedChart = z.input<typeof reviewedChart>
 const sharedPack = sharedPackSummary.extend({
 	songs: z.array(song.extend({ charts: z.array(reviewedChart) })),
 	skipped: z.array(skippedSong),
+	guessedEncodings: z.array(guessedEncoding),
+	/** Once it is true, the zip cannot be replaced. */
+	wasPublished: z.boolean(),
+	hasZip: z.boolean(),
 })
 export type SharedPack = z.input<typeof sharedPack>
 
@@ -78,19 +86,29 @@ export const sharePack = route({
 	method: 'POST',
 	path: '/packs',
 	summary:
-		'Share a pack. It waits for review. A repeat with the same `id` gets 200 and adds none',
+		'Share a pack. It waits for review. A repeat with the same `id` gets 200 and adds none. Until the review, it corrects the first',
 	access: ['session'],
-	form: packUpload.extend({ id: id.optional() }),
+	form: packUpload,
 	answers: { 201: sharedPack, 200: sharedPack },
 })
 
 export const importOfficialPack = route({
 	method: 'POST',
 	path: '/operator/packs/import',
-	summary: 'Publish an official pack from a zip',
+	summary:
+		'Publish an official pack from a zip. If the library holds one from the same zip, the answer is 200 and that pack',
 	access: ['operator'],
 	form: packUpload,
-	answers: { 201: sharedPack },
+	answers: { 201: sharedPack, 200: sharedPack },
+})
+
+export const withdrawOfficialPack = route({
+	method: 'POST',
+	path: '/operator/packs/:id/withdraw',
+	summary: 'Take an official pack out of the library. Its charts still take plays',
+	access: ['operator'],
+	params: idParams,
+	answers: { 200: z.object({ id, title: z.string() }) },
 })
 
 export const listMyPacks = route({
@@ -114,7 +132,8 @@ export const getPackReview = route({
 export const editPack = route({
 	method: 'PATCH',
 	path: '/packs/:id',
-	summary: 'Edit your pack, which sends it back to review. A part left out stays as it is',
+	summary:
+		'Edit your pack, which sends it back to review. A part left out stays as it is, and an edit that changes nothing does nothing. The zip can be replaced until the pack is first published',
 	access: ['session'],
 	params: idParams,
 	form: z
@@ -122,6 +141,7 @@ export const editPack = route({
 			title: packDetails.shape.title,
 			description: packDetails.shape.description.unwrap(),
 			cover: pictureFile,
+			archive: packUpload.shape.archive,
 		})
 		.partial(),
 	answers: { 200: sharedPack },
@@ -130,7 +150,16 @@ export const editPack = route({
 export const withdrawPack = route({
 	method: 'POST',
 	path: '/packs/:id/withdraw',
-	summary: 'Withdraw your pack. It takes no new plays, and its old ones keep counting',
+	summary: 'Withdraw your pack. It leaves the library, and its charts still take plays',
+	access: ['session'],
+	params: idParams,
+	answers: { 200: sharedPack },
+})
+
+export const resubmitPack = route({
+	method: 'POST',
+	path: '/packs/:id/resubmit',
+	summary: 'Send your withdrawn pack to review again, as it is',
 	access: ['session'],
 	params: idParams,
 	answers: { 200: sharedPack },
@@ -142,10 +171,43 @@ export const listPendingPacks = route({
 	summary: 'The packs that wait for review, longest wait first',
 	access: ['moderator'],
 	query: pageQuery,
-	answers: { 200: pageOf(sharedPackSummary) },
+	answers: { 200: pageOf(sharedPackSummary).extend({ total: z.int() }) },
 })
 
-/** The `version` that the moderator saw. If the pack was edited since, the answer is 409. */
+const reviewBlocker = z.enum(['own_case', 'author_suspended'])
+export type ReviewBlocker = z.input<typeof reviewBlocker>
+
+/** A chart of the pack that another pack has published. */
+const publishedTwin = chart.pick({ hash: true, style: true, difficulty: true }).extend({
+	/** Whether `difficulty` holds in place of this pack's meter, unless the moderator corrects it. */
+	keepsDifficulty: z.boolean(),
+	/** Up to three packs that hold it. Empty if all of them are hidden. */
+	packs: z.array(z.object({ id, title: z.string() })),
+	/** Its plays stopped counting when its packs were hidden, and publishing makes them count again. */
+	bringsBackPlays: z.boolean(),
+})
+export type PublishedTwin = z.input<typeof publishedTwin>
+
+const reviewNotes = z.object({
+	/** Why you cannot publish or reject it. */
+	blockedBy: reviewBlocker.nullable(),
+	twins: z.array(publishedTwin),
+})
+export type ReviewNotes = z.input<typeof reviewNotes>
+
+export const getReviewNotes = route({
+	method: 'GET',
+	path: '/moderation/packs/:id',
+	summary: 'What only a moderator is told of a pack before deciding on it',
+	access: ['moderator'],
+	params: idParams,
+	answers: { 200: reviewNotes },
+})
+
+/**
+ * The `version` that the moderator saw. If the pack was edited since, the answer is 409. With it, a
+ * repeat of your own decision gets 200.
+ */
 const seenVersion = z.int().optional()
 
 export const publishPack = route({
@@ -184,6 +246,29 @@ export const downloadPack = route({
 	summary: "A published pack's zip. Its author and the moderators can also fetch it unpublished",
 	access: ['device', 'session'],
 	params: idParams,
+	answers: { 200: z.file().mime('application/zip') },
+})
+
+const downloadLink = z.object({ url: z.string(), expiresAt: instant })
+export type DownloadLink = z.input<typeof downloadLink>
+
+export const makeDownloadLink = route({
+	method: 'POST',
+	path: '/packs/:id/download-links',
+	summary:
+		"A link to a pack's zip that needs no sign-in. It lasts 30 minutes, or until you sign out",
+	access: ['session'],
+	params: idParams,
+	answers: { 201: downloadLink },
+})
+
+export const followDownloadLink = route({
+	method: 'GET',
+	path: '/packs/:id/download',
+	summary: 'The zip behind a download link. 410 once the link has expired',
+	access: 'none',
+	params: idParams,
+	query: z.object({ token: text(100) }),
 	answers: { 200: z.file().mime('application/zip') },
 })
 

@@ -37,21 +37,28 @@ export const complaint = z.object({
 export const createReport = route({
 	method: 'POST',
 	path: '/reports',
-	summary: 'Report something that you can see. 409 while your earlier report on it is open',
+	summary:
+		'Report something that you can see. 409 while your earlier report on it is open, unless it has the same `id`',
 	access: ['session'],
-	body: target.extend(complaint.shape),
+	body: target.extend({ ...complaint.shape, id: id.optional() }),
 	answers: { 201: z.object({ id }) },
 })
 
-/** What was reported, as it is now. For a player, that is the report's `author`. */
 export const reportedContent = z.discriminatedUnion('type', [
-	z.object({ type: z.literal('user') }),
+	z.object({
+		type: z.literal('user'),
+		displayName: z.string(),
+		avatarUrl: z.string().nullable(),
+	}),
 	z.object({ type: z.literal('message'), text: z.string(), sentAt: instant }),
 	z.object({
 		type: z.literal('pack'),
 		title: z.string(),
 		description: z.string(),
 		coverUrl: z.string().nullable(),
+		official: z.boolean(),
+		/** The names of the unfinished tournaments that use one of its charts. */
+		tournaments: z.array(z.string()),
 	}),
 	z.object({
 		type: z.literal('play'),
@@ -62,6 +69,7 @@ export const reportedContent = z.discriminatedUnion('type', [
 		chart: titledChart.nullable(),
 	}),
 ])
+export type ReportedContent = z.input<typeof reportedContent>
 
 const openReport = target.extend({
 	id,
@@ -72,8 +80,10 @@ const openReport = target.extend({
 	reporter: playerCard.nullable(),
 	/** Whose content it is. Null for an official pack or a deleted account. */
 	author: playerCard.nullable(),
-	/** Null when it no longer exists. */
+	/** As it was when it was reported. Null when it no longer exists. */
 	content: reportedContent.nullable(),
+	/** Whether its author has changed it since. */
+	editedSince: z.boolean(),
 	/** Open reports on the same target, with this one. Resolving one resolves them all. */
 	openCount: z.int(),
 })
@@ -86,6 +96,15 @@ export const listReports = route({
 	access: ['moderator'],
 	query: pageQuery,
 	answers: { 200: pageOf(openReport) },
+})
+
+export const getReportedPicture = route({
+	method: 'GET',
+	path: '/reports/:id/picture',
+	summary: 'The avatar or cover as it was when it was reported, while the report is open',
+	access: ['moderator'],
+	params: idParams,
+	answers: { 200: z.file().mime('image/jpeg') },
 })
 
 export const resolveReport = route({
@@ -107,6 +126,10 @@ const moderatorAction = z.object({
 	moderator: playerCard.nullable(),
 	/** Whose content or account it was. */
 	player: playerCard.nullable(),
+	/** Null once its author's account is deleted. */
+	targetId: id.nullable(),
+	/** That content as it is now. */
+	content: reportedContent.nullable(),
 })
 export type ModeratorAction = z.input<typeof moderatorAction>
 

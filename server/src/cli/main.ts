@@ -6,7 +6,7 @@ import { demoCommand } from './demo/demo'
 import { arcadeCommand } from './operator/arcades'
 import { grantModeratorCommand, revokeModeratorCommand } from './operator/moderators'
 import { issueCodeCommand } from './operator/one-time-codes'
-import { importPackCommand } from './operator/packs'
+import { importPackCommand, listPacksCommand, withdrawPackCommand } from './operator/packs'
 import { checkRankingsCommand } from './operator/rankings'
 import { tournamentCommand } from './operator/tournaments'
 import { seedCommand } from './seed/command'
@@ -24,6 +24,8 @@ const program = new Command('rhythm-companion')
 	.addCommand(checkRankingsCommand)
 	.addCommand(grantModeratorCommand)
 	.addCommand(importPackCommand)
+	.addCommand(listPacksCommand)
+	.addCommand(withdrawPackCommand)
 	.addCommand(issueCodeCommand)
 	.addCommand(revokeModeratorCommand)
 	.addCommand(tournamentCommand)

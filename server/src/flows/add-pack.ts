@@ -1,15 +1,15 @@
-import type { createOfficialPack, Pack } from '@rhythm/core/contract/library'
+import type { createOfficialPack } from '@rhythm/core/contract/library'
 import type { ParsedInput } from '@rhythm/core/contract/route'
 import { lockCaller } from '#features/accounts/lock'
-import { readArchive } from '#features/library/archive/read-archive'
-import { createPack } from '#features/library/create-pack'
-import { isSharedAlready, type PackRow } from '#features/library/pack-access'
-import { loadSharedPack, type SharedPack } from '#features/library/shared-packs'
-import { showPack } from '#features/library/show-pack'
+import { insertPack } from '#features/library/create-pack'
+import { storeDraft, takeDraft } from '#features/library/drafts'
+import { findImported, findShared, lockImports, type PackRow } from '#features/library/pack-access'
+import type { ReadZip } from '#features/library/read-zip'
 import { requireRoomForPack } from '#features/library/upload-quota'
-import type { StoredFile } from '#platform/media/media'
+import type { Tx } from '#platform/database/db'
 import { releaseFiles } from '#platform/media/release'
 import type { Platform } from '#platform/platform'
+import { editSharedPack } from './edit-shared-pack'
 import { settlePack } from './settle-charts'
 
 export interface PackUpload {
@@ -17,53 +17,95 @@ export interface PackUpload {
 	title: string
 	description: string
 	coverKey?: string
-	archive: StoredFile
+	zip: ReadZip
 }
 
-function officialFrom(publishedAt: Date): Pick<PackRow, 'official' | 'status' | 'publishedAt'> {
-	return { official: true, status: 'published', publishedAt }
+export interface AddedPack {
+	packId: string
+	isRepeat: boolean
 }
 
-export function addCataloguePack(
-	{ transact, clock }: Platform,
-	{ songs, ...details }: ParsedInput<typeof createOfficialPack>['body'],
-): Promise<Pack> {
-	const createdAt = clock.now()
-	return transact(async (tx) => {
-		const pack = await createPack(
-			tx,
-			{ ...details, ...officialFrom(createdAt), createdAt },
-			songs,
-		)
-		await settlePack(tx, pack.id)
-		// A chart that was published before may have another difficulty than the one given.
-		return { ...pack, songs: (await showPack(tx, pack.id)).songs }
-	})
+async function publishOfficial(
+	tx: Tx,
+	details: Pick<PackRow, 'title' | 'description'>,
+	draftId: string,
+	now: Date,
+): Promise<PackRow> {
+	const origin = {
+		official: true,
+		status: 'published',
+		publishedAt: now,
+		createdAt: now,
+	} as const
+	const pack = await insertPack(tx, { ...details, ...origin })
+	await takeDraft(tx, pack.id, draftId)
+	await settlePack(tx, pack.id)
+	return pack
 }
 
-/** A player's pack waits for review. One with no author is official, and is published at once. */
-export async function addPack(
+export async function addCataloguePack(
 	platform: Platform,
-	{ archive, ...details }: PackUpload,
-	authorId?: string,
-): Promise<{ pack: SharedPack; isRepeat: boolean }> {
-	const { songs, skipped } = await readArchive(archive.path)
+	{ songs, ...details }: ParsedInput<typeof createOfficialPack>['body'],
+): Promise<PackRow> {
+	const draftId = await storeDraft(platform, songs, true)
+	return platform.transact((tx) => publishOfficial(tx, details, draftId, platform.clock.now()))
+}
+
+/** Publishes at once, unless the library holds an official pack from the same zip. */
+export async function importPack(
+	platform: Platform,
+	{ zip, ...details }: PackUpload,
+): Promise<AddedPack> {
+	const draftId = await storeDraft(platform, zip.songs, true)
 	return platform.transact(async (tx) => {
-		if (authorId) {
-			await lockCaller(tx, authorId)
-			if (details.id && (await isSharedAlready(tx, details.id, authorId))) {
-				releaseFiles(tx, details.coverKey, archive.key)
-				return { pack: await loadSharedPack(tx, details.id), isRepeat: true }
-			}
-			await requireRoomForPack(platform, tx, authorId, archive.bytes)
-		}
-		const createdAt = platform.clock.now()
-		const origin = authorId
-			? ({ authorId, official: false, status: 'pending' } as const)
-			: officialFrom(createdAt)
-		const file = { archiveKey: archive.key, archiveBytes: archive.bytes, skipped }
-		const { id } = await createPack(tx, { ...details, ...origin, ...file, createdAt }, songs)
-		if (!authorId) await settlePack(tx, id)
-		return { pack: await loadSharedPack(tx, id), isRepeat: false }
+		await lockImports(tx)
+		const earlier = await findImported(tx, zip.columns.sourceDigest)
+		if (earlier) releaseFiles(tx, details.coverKey, zip.columns.archiveKey)
+		const columns = { ...details, ...zip.columns }
+		const { id } =
+			earlier ?? (await publishOfficial(tx, columns, draftId, platform.clock.now()))
+		return { packId: id, isRepeat: earlier !== undefined }
 	})
+}
+
+/**
+ * An earlier try got through, but its author may not know and may have corrected something since. So
+ * the repeat counts as an edit, until a moderator has decided on the pack.
+ */
+async function takeRepeat(
+	platform: Platform,
+	pack: PackRow,
+	authorId: string,
+	upload: PackUpload,
+): Promise<AddedPack> {
+	if (pack.status === 'pending' && pack.publishedAt === null)
+		await editSharedPack(platform, authorId, pack.id, upload)
+	else await platform.media.remove([upload.coverKey ?? [], upload.zip.columns.archiveKey].flat())
+	return { packId: pack.id, isRepeat: true }
+}
+
+/** A player's pack waits for review. */
+export async function addSharedPack(
+	platform: Platform,
+	authorId: string,
+	upload: PackUpload,
+): Promise<AddedPack> {
+	const { zip, ...details } = upload
+	const earlier = await findShared(platform.db, details.id, authorId)
+	if (earlier) return takeRepeat(platform, earlier, authorId, upload)
+
+	const draftId = await storeDraft(platform, zip.songs, false)
+	const { pack, isRepeat } = await platform.transact(async (tx) => {
+		await lockCaller(tx, authorId)
+		// Another try may have overtaken this one.
+		const overtaker = await findShared(tx, details.id, authorId)
+		if (overtaker) return { pack: overtaker, isRepeat: true }
+		await requireRoomForPack(platform, tx, authorId, { bytes: zip.columns.archiveBytes })
+		const origin = { authorId, official: false, status: 'pending' } as const
+		const createdAt = platform.clock.now()
+		const added = await insertPack(tx, { ...details, ...zip.columns, ...origin, createdAt })
+		await takeDraft(tx, added.id, draftId)
+		return { pack: added, isRepeat: false }
+	})
+	return isRepeat ? takeRepeat(platform, pack, authorId, upload) : { packId: pack.id, isRepeat }
 }

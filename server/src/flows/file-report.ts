@@ -2,7 +2,7 @@ import type { createReport } from '@rhythm/core/contract/reports'
 import type { ParsedInput } from '@rhythm/core/contract/route'
 import { lockCaller } from '#features/accounts/lock'
 import { requireVisibleTarget } from '#features/moderation/report-targets'
-import { addReport, lockTarget } from '#features/moderation/reports'
+import { addReport, isFiledBy, lockTarget } from '#features/moderation/reports'
 import type { Platform } from '#platform/platform'
 import { invalidInput } from '#platform/refusal'
 
@@ -14,6 +14,8 @@ export function fileReport(
 	if (report.targetType === 'user' && report.targetId === reporterId)
 		throw invalidInput('targetId', 'You cannot report yourself.')
 	return transact(async (tx) => {
+		// Checked first, since what was reported may be hidden by now.
+		if (report.id && (await isFiledBy(tx, report.id, reporterId))) return report.id
 		await lockCaller(tx, reporterId, await requireVisibleTarget(tx, reporterId, report))
 		await lockTarget(tx, report)
 		// It may have been hidden, or its author deleted, while this waited.

@@ -13,7 +13,7 @@ import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
 import { notFound, Refusal } from '#platform/refusal'
 import { requireMayDecide } from '#visibility/moderators'
-import { hidePlayer } from './hide-player'
+import { barNames, hidePlayer } from './hide-player'
 import { hidePack, hidePlay } from './hide-scores'
 import { liftSuspension, suspendPlayer } from './suspend-player'
 
@@ -58,6 +58,7 @@ export function resolveReports(
 			moderatorId,
 			action,
 			targetType,
+			targetId,
 			playerId,
 			takenAt,
 		})
@@ -65,7 +66,13 @@ export function resolveReports(
 		const closed = await closeReportsOn(tx, report, { status, actionId })
 		if (action === 'hide') await HIDE[targetType](tx, targetId)
 		if (action === 'suspend') await hideAndSuspend(tx, report, moderatorId)
-		return closed
+		if (action !== 'dismiss' && targetType === 'user')
+			await barNames(
+				tx,
+				targetId,
+				closed.flatMap(({ seenName }) => seenName ?? []),
+			)
+		return closed.length
 	})
 }
 
@@ -83,6 +90,7 @@ export function readmitPlayer(
 			moderatorId,
 			action: 'lift',
 			targetType: 'user',
+			targetId: playerId,
 			playerId,
 			takenAt,
 		})

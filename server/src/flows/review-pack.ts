@@ -1,18 +1,17 @@
 import { lockCaller } from '#features/accounts/lock'
 import { type Meter, noteCorrections } from '#features/library/chart-copies'
-import { loadPackRow, type PackRow } from '#features/library/pack-access'
+import { loadPackRow, lockPack, type PackRow } from '#features/library/pack-access'
 import {
-	lockForReview,
 	markPublished,
 	markRejected,
+	requireDecidable,
 	requireOwnCharts,
 } from '#features/library/review-pack'
-import { loadSharedPack, type SharedPack } from '#features/library/shared-packs'
-import { recordAction } from '#features/moderation/actions'
+import { lastActionOn, recordAction } from '#features/moderation/actions'
 import { holdBackPlays } from '#features/plays/counting-lock'
+import { notify } from '#notifications/notify'
 import type { Tx } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
-import { requireMayDecide } from '#visibility/moderators'
 import { settlePack } from './settle-charts'
 
 export interface Review {
@@ -22,29 +21,45 @@ export interface Review {
 	version?: number
 }
 
+const OUTCOMES = { publish: 'published', reject: 'rejected' } as const
+type Action = keyof typeof OUTCOMES
+
+/** Whether this moderator has made this very decision, and only its answer was lost. */
+async function isRepeat(tx: Tx, pack: PackRow, review: Review, action: Action): Promise<boolean> {
+	if (pack.status !== OUTCOMES[action] || pack.version !== review.version) return false
+	const last = await lastActionOn(tx, pack.id)
+	return last?.action === action && last.moderatorId === review.moderatorId
+}
+
 function decide(
 	{ transact, clock }: Platform,
-	{ moderatorId, packId, version }: Review,
-	action: 'publish' | 'reject',
+	review: Review,
+	action: Action,
 	carryOut: (tx: Tx, pack: PackRow) => Promise<void>,
-): Promise<SharedPack> {
+): Promise<void> {
+	const { moderatorId, packId, version } = review
 	return transact(async (tx) => {
 		await lockCaller(tx, moderatorId, (await loadPackRow(tx, packId)).authorId)
-		const pack = await lockForReview(tx, packId, version)
-		const { authorId: playerId } = pack
-		await requireMayDecide(tx, moderatorId, playerId)
+		const pack = await lockPack(tx, packId)
+		if (await isRepeat(tx, pack, review, action)) return
+		await requireDecidable(tx, pack, moderatorId, version)
+		const { authorId: playerId, title } = pack
 		const takenAt = clock.now()
-		await recordAction(tx, { moderatorId, action, targetType: 'pack', playerId, takenAt })
+		const target = { targetType: 'pack', targetId: packId } as const
+		await recordAction(tx, { moderatorId, action, ...target, playerId, takenAt })
 		await carryOut(tx, pack)
-		return loadSharedPack(tx, packId)
+		if (!playerId) return
+		const outcome = OUTCOMES[action]
+		await notify(
+			tx,
+			[{ kind: 'packReviewed', recipientId: playerId, packId, title, outcome }],
+			takenAt,
+		)
 	})
 }
 
 /** Each of `meters` is the moderator's correction of that chart, in whichever pack it is. */
-export function publish(
-	platform: Platform,
-	review: Review & { meters: Meter[] },
-): Promise<SharedPack> {
+export function publish(platform: Platform, review: Review & { meters: Meter[] }): Promise<void> {
 	return decide(platform, review, 'publish', async (tx, pack) => {
 		await requireOwnCharts(
 			tx,
@@ -58,9 +73,6 @@ export function publish(
 	})
 }
 
-export function reject(
-	platform: Platform,
-	review: Review & { reason: string },
-): Promise<SharedPack> {
+export function reject(platform: Platform, review: Review & { reason: string }): Promise<void> {
 	return decide(platform, review, 'reject', (tx, { id }) => markRejected(tx, id, review.reason))
 }

@@ -78,6 +78,7 @@ export function correctDifficulty(
 			moderatorId,
 			action: 'correct',
 			targetType: 'pack',
+			targetId: named.packId,
 			playerId: isDeleted ? null : named.authorId,
 			takenAt: clock.now(),
 		})

@@ -2,6 +2,7 @@ import type { Platform } from '#platform/platform'
 import { scheduleAccountJobs } from './accounts'
 import { scheduleAlertJobs } from './alerts'
 import { scheduleGameSignInJobs } from './game-sign-in'
+import { scheduleLibraryJobs } from './library'
 import { scheduleMediaJobs } from './media'
 import { schedulePlayJobs } from './plays'
 import { schedulePresenceJobs } from './presence'
@@ -13,6 +14,7 @@ export function scheduleJobs(platform: Platform): void {
 	scheduleAccountJobs(platform)
 	scheduleAlertJobs(platform)
 	scheduleGameSignInJobs(platform)
+	scheduleLibraryJobs(platform)
 	scheduleMediaJobs(platform)
 	schedulePlayJobs(platform)
 	schedulePresenceJobs(platform)

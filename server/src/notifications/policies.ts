@@ -42,6 +42,7 @@ const POLICIES: { [Kind in AlertKind]: Policy<Extract<Notice, { kind: Kind }>> }
 	playing: ARRIVAL,
 	request: { atMostEvery: 30 * DAY },
 	passed: { mayTell: isVisibleFriend, waits: true },
+	packReviewed: { about: ({ packId }) => packId, waits: true },
 	message: {},
 }
 

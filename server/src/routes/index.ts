@@ -12,6 +12,7 @@ import { friendRoutes } from './friends'
 import { gameSignInRoutes } from './game-sign-in'
 import { libraryRoutes } from './library'
 import { mediaRoutes } from './media'
+import { packFileRoutes } from './pack-files'
 import { packSharingRoutes } from './pack-sharing'
 import { playerRoutes } from './players'
 import { playRoutes } from './plays'
@@ -37,6 +38,7 @@ export const TOPICS: ((edge: Edge, live: Live) => void | Promise<void>)[] = [
 	gameSignInRoutes,
 	libraryRoutes,
 	mediaRoutes,
+	packFileRoutes,
 	packSharingRoutes,
 	playerRoutes,
 	playRoutes,

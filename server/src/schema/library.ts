@@ -3,7 +3,7 @@ import { PACK_STATUSES } from '@rhythm/core/contract/library'
 import type { GuessedEncoding, SkippedSong } from '@rhythm/core/contract/pack-sharing'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { sessions, users } from './accounts'
 import { moment, sortKey } from './columns'
 
 /**
@@ -24,7 +24,7 @@ export const packs = pgTable(
 		description: text().notNull().default(''),
 		coverKey: text(),
 		archiveKey: text(),
-		/** Of the zip or the catalogue that an official pack came from, so that a second import adds none. */
+		/** Of its zip, so that the same zip sent again changes nothing. */
 		sourceDigest: text(),
 		archiveBytes: integer().notNull().default(0),
 		authorId: uuid().references(() => users.id),
@@ -32,7 +32,10 @@ export const packs = pgTable(
 		status: text({ enum: PACK_STATUSES }).notNull(),
 		/** Rises with each edit, so that a moderator decides only on what they saw. */
 		version: integer().notNull().default(1),
+		/** The latest, kept until the pack is published so that its next reviewer sees it. */
 		rejectionReason: text(),
+		/** A draft only holds songs while they are stored or swept. See `features/library/drafts.ts`. */
+		isDraft: boolean().notNull().default(false),
 		skipped: jsonb().$type<SkippedSong[]>().notNull().default([]),
 		guessedEncodings: jsonb().$type<GuessedEncoding[]>().notNull().default([]),
 		/** When it was first published; null if it never was. */
@@ -60,6 +63,9 @@ export const packs = pgTable(
 		index('packs_to_read')
 			.on(table.publishedAt)
 			.where(sql`needs_reading`),
+		index('packs_drafts')
+			.on(table.createdAt)
+			.where(sql`is_draft`),
 		index('packs_author').on(table.authorId),
 		index('packs_cover').on(table.coverKey),
 		index('packs_archive').on(table.archiveKey),
@@ -162,4 +168,19 @@ export const charts = pgTable(
 		index('charts_bpm_min').on(table.bpmMin),
 		index('charts_bpm_max').on(table.bpmMax),
 	],
+)
+
+export const downloadLinks = pgTable(
+	'download_links',
+	{
+		tokenHash: text().primaryKey(),
+		packId: uuid()
+			.notNull()
+			.references(() => packs.id),
+		sessionId: uuid()
+			.notNull()
+			.references(() => sessions.id, { onDelete: 'cascade' }),
+		expiresAt: moment().notNull(),
+	},
+	(table) => [index('download_links_session').on(table.sessionId)],
 )

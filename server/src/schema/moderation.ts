@@ -14,6 +14,8 @@ export const moderatorActions = pgTable(
 		moderatorId: uuid().references(() => users.id),
 		action: text({ enum: MODERATOR_ACTIONS }).notNull(),
 		targetType: text({ enum: TARGET_TYPES }).notNull(),
+		/** Null once its author's account is deleted. */
+		targetId: uuid(),
 		/** Whose content or account it was. */
 		playerId: uuid().references(() => users.id),
 		takenAt: moment().notNull(),
@@ -21,6 +23,7 @@ export const moderatorActions = pgTable(
 	(table) => [
 		index('moderator_actions_moderator').on(table.moderatorId),
 		index('moderator_actions_player').on(table.playerId, table.seq),
+		index('moderator_actions_target').on(table.targetId, table.seq),
 		index('moderator_actions_suspensions')
 			.on(table.seq)
 			.where(sql`action = 'suspend'`),
@@ -39,6 +42,10 @@ export const reports = pgTable(
 		authorId: uuid().references(() => users.id),
 		reason: text({ enum: REASONS }).notNull(),
 		note: text(),
+		/** The name or title, the description and the picture as reported. Kept while the report is open. */
+		seenName: text(),
+		seenText: text(),
+		seenPictureKey: text(),
 		status: text({ enum: ['open', 'actioned', 'dismissed'] })
 			.notNull()
 			.default('open'),
@@ -53,6 +60,9 @@ export const reports = pgTable(
 			.on(table.seq)
 			.where(sql`status = 'open'`),
 		index('reports_reporter').on(table.reporterId),
+		index('reports_picture')
+			.on(table.seenPictureKey)
+			.where(sql`seen_picture_key is not null`),
 		index('reports_author').on(table.authorId),
 	],
 )

@@ -3,6 +3,7 @@ import { useChatLive } from './chat'
 import { useCompeteLive } from './compete'
 import { useFeedLive } from './feed'
 import { useFriendsLive } from './friends'
+import { usePacksLive } from './packs'
 import { useRankingsLive } from './rankings'
 import { useSocket } from './socket'
 
@@ -14,6 +15,7 @@ export function Live(): null {
 	useCompeteLive()
 	useFeedLive()
 	useFriendsLive()
+	usePacksLive()
 	useRankingsLive()
 	return null
 }

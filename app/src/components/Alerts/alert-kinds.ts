@@ -48,6 +48,16 @@ const LOOKS: { [Kind in AlertKind]: AlertLook<Extract<Alert, { kind: Kind }>> } 
 			navigation.navigate('Tabs', { screen: 'RankingsTab', params }, { pop: true })
 		},
 	},
+	packReviewed: {
+		text: ({ outcome, title }, others) =>
+			others.length === 0
+				? i18n.t(`alerts.pack.${outcome}`, { title })
+				: i18n.t('alerts.pack.several', { total: others.length + 1 }),
+		open: (navigation) => {
+			const params = { screen: 'MyPacks', initial: false } as const
+			navigation.navigate('Tabs', { screen: 'SongsTab', params }, { pop: true })
+		},
+	},
 	message: {
 		text: ({ player, excerpt }) =>
 			i18n.t('alerts.message', { name: player.displayName, text: excerpt }),
@@ -64,6 +74,7 @@ export const SWITCH_ICONS: Record<AlertSwitch, IconName> = {
 	friendRequests: 'account-plus-outline',
 	friendPassed: 'podium',
 	messages: 'message-outline',
+	packs: 'folder-music-outline',
 }
 
 export function lookOf({ kind }: Alert): AlertLook {

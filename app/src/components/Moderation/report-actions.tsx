@@ -9,8 +9,22 @@ import { useMyId } from '@/stores/session'
 export function ReportActions({ report }: { report: OpenReport }): ReactElement {
 	const { t } = useTranslation()
 	const myId = useMyId()
-	const { id, author, targetType } = report
+	const { id, author, targetType, content } = report
 	const sending = usePendingInputs(decideReport).find((input) => input.id === id)?.action
+
+	/** Adds what else a pack takes with it when it is hidden. */
+	function withWarnings(hint: string): string {
+		if (content?.type !== 'pack') return hint
+		const { official, tournaments } = content
+		return [
+			official && t('moderation.officialWarning'),
+			tournaments.length > 0 &&
+				t('moderation.tournamentWarning', { names: tournaments.join(' · ') }),
+			hint,
+		]
+			.filter(Boolean)
+			.join('\n\n')
+	}
 
 	/** With a question, the moderator is asked first. */
 	function buttonFor(
@@ -46,7 +60,7 @@ export function ReportActions({ report }: { report: OpenReport }): ReactElement 
 					tone='danger'
 					{...buttonFor('hide', {
 						title: t('moderation.hideTitle'),
-						message: t(`moderation.hideHints.${targetType}`),
+						message: withWarnings(t(`moderation.hideHints.${targetType}`)),
 					})}
 				/>
 			</XStack>
@@ -57,7 +71,7 @@ export function ReportActions({ report }: { report: OpenReport }): ReactElement 
 					icon='account-cancel-outline'
 					{...buttonFor('suspend', {
 						title: t('moderation.suspendTitle', { name: author.displayName }),
-						message: t('moderation.suspendHint'),
+						message: withWarnings(t('moderation.suspendHint')),
 					})}
 				/>
 			)}

@@ -26,6 +26,11 @@ export function ReportCard({ report }: { report: OpenReport }): ReactElement {
 			<YStack gap='$xxs'>
 				<Text variant='quiet'>{byline(report.reporter, report.createdAt)}</Text>
 				{note !== null && <Text testID='reporter-note'>{note}</Text>}
+				{report.editedSince && (
+					<Text testID='edited-since' variant='label' color='$warning'>
+						{t('moderation.editedSince')}
+					</Text>
+				)}
 				{openCount > 1 && (
 					<Text variant='label' color='$warning'>
 						{t('moderation.openCount', { total: openCount })}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { Cover, GradeBadge, Row, Text, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { chartName } from '@/utils/chart-name'
+import { ReportedPicture } from './reported-picture'
 
 type Play = Extract<OpenReport['content'], { type: 'play' }>
 
@@ -36,12 +37,12 @@ function ReportedPlay({ play: { chart, ...play } }: { play: Play }): ReactElemen
 	)
 }
 
-/** It goes under the author's row, which is all that there is to show of a reported player. */
+/** It goes under the author's row, which is all that there is to show of an unchanged profile. */
 export function ReportedContent({ report }: { report: OpenReport }): ReactElement | null {
 	const { t } = useTranslation()
 	const format = useFormat()
 	const navigation = useNavigation()
-	const { content, targetId } = report
+	const { id, content, targetId, editedSince } = report
 	if (!content) {
 		return (
 			<Text variant='quiet' padding='$lg'>
@@ -51,7 +52,19 @@ export function ReportedContent({ report }: { report: OpenReport }): ReactElemen
 	}
 	switch (content.type) {
 		case 'user':
-			return null
+			return editedSince ? (
+				<Row
+					wrap
+					testID='reported-profile'
+					title={content.displayName}
+					subtitle={t('moderation.asReported')}
+					leading={
+						content.avatarUrl && (
+							<ReportedPicture reportId={id} url={content.avatarUrl} />
+						)
+					}
+				/>
+			) : null
 		case 'message':
 			return (
 				<YStack gap='$xs' paddingHorizontal='$lg' paddingBottom='$md'>
@@ -66,7 +79,13 @@ export function ReportedContent({ report }: { report: OpenReport }): ReactElemen
 					testID='reported-pack'
 					title={content.title}
 					subtitle={content.description || undefined}
-					leading={<Cover id={targetId} url={content.coverUrl} />}
+					leading={
+						content.coverUrl ? (
+							<ReportedPicture reportId={id} url={content.coverUrl} />
+						) : (
+							<Cover id={targetId} url={null} size='md' />
+						)
+					}
 					onPress={() => navigation.navigate('Pack', { packId: targetId })}
 				/>
 			)

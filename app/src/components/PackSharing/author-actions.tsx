@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { SharedPack } from '@rhythm/core/contract/pack-sharing'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { withdrawOwnPack } from '@/api/mutations/packs'
+import { resubmitOwnPack, withdrawOwnPack } from '@/api/mutations/packs'
 import { useIsWriting } from '@/api/write'
 import { askToConfirm, Button, XStack } from '@/components/common'
 
@@ -10,6 +10,7 @@ export function AuthorActions({ pack }: { pack: SharedPack }): ReactElement | nu
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const withdrawing = useIsWriting(withdrawOwnPack)
+	const resubmitting = useIsWriting(resubmitOwnPack)
 	const { id, title, status } = pack
 	if (status === 'hidden') return null
 
@@ -43,6 +44,17 @@ export function AuthorActions({ pack }: { pack: SharedPack }): ReactElement | nu
 					label={t('songs.mine.withdraw')}
 					busy={withdrawing}
 					onPress={askToWithdraw}
+				/>
+			)}
+			{status === 'withdrawn' && (
+				<Button
+					grow
+					writes
+					testID='resubmit-pack'
+					icon='tray-arrow-up'
+					label={t('songs.mine.resubmit')}
+					busy={resubmitting}
+					onPress={() => resubmitOwnPack(id)}
 				/>
 			)}
 		</XStack>

@@ -12,7 +12,7 @@ import { MEGABYTE, packSchema } from './pack-schema'
 import { UploadControls } from './upload-controls'
 import { useUpload } from './use-upload'
 
-/** Shares a new pack or, given one, edits its details. */
+/** Shares a new pack or, given one, edits it. */
 export function PackForm({ pack }: { pack?: SharedPack }): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
@@ -69,12 +69,14 @@ export function PackForm({ pack }: { pack?: SharedPack }): ReactElement {
 				pick={pickPicture}
 				preview={(file) => <CoverPreview file={file} pack={pack} />}
 			/>
-			{isNew && (
+			{!pack?.wasPublished && (
 				<FileField
 					form={form}
 					name='archive'
 					label={t('songs.share.archive')}
-					placeholder={t('songs.share.chooseArchive')}
+					placeholder={t(
+						isNew ? 'songs.share.chooseArchive' : 'songs.mine.replaceArchive',
+					)}
 					hint={t('songs.share.archiveHint', { size: MAX_ARCHIVE_BYTES / MEGABYTE })}
 					pick={pickZip}
 					preview={() => <Icon name='folder-zip-outline' tone='primary' />}

@@ -1,68 +1,57 @@
-import type { ReviewedChart, SharedPack } from '@rhythm/core/contract/pack-sharing'
-import { MAX_DIFFICULTY, MIN_DIFFICULTY } from '@rhythm/core/rules/scoring'
+import type { PublishedTwin, ReviewedChart, SharedPack } from '@rhythm/core/contract/pack-sharing'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Divider, IconButton, Row, Text, XStack, YStack } from '@/components/common'
+import { ChartName, Divider, Row, Text, XStack, YStack } from '@/components/common'
 import { Meter } from '@/components/Songs/meter'
+import { MeterStepper } from '@/components/Songs/meter-stepper'
 import { joinFacts, useSongFacts } from '@/components/Songs/use-song-facts'
 import { useFormat } from '@/locales/format'
+import type { Judging } from './use-judging'
 
-/** A moderator's corrections: difficulties by chart id. */
-export type Meters = Record<string, number>
+function TwinLine({ twin }: { twin: PublishedTwin }): ReactElement {
+	const { t } = useTranslation()
+	const packs = twin.packs.map(({ title }) => title).join(' · ')
+	const hidden = twin.bringsBackPlays ? 'songs.twins.revived' : 'songs.twins.hidden'
+	return (
+		<Text testID='published-twin' variant='caption' color={packs ? '$color' : '$warning'}>
+			{packs ? t('songs.twins.publishedIn', { packs }) : t(hidden)}
+		</Text>
+	)
+}
 
-type Correct = (chartId: string, difficulty: number) => void
-
-function ChartLine({
-	chart,
-	onCorrect,
-}: {
-	chart: ReviewedChart
-	onCorrect?: Correct
-}): ReactElement {
+function ChartLine({ chart, judging }: { chart: ReviewedChart; judging?: Judging }): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const { id, difficulty, clampedFrom, notesPerSecond } = chart
-	const label = [chart.style, chart.name].join(' ')
+	const shown = { ...chart, difficulty: judging?.difficultyOf(chart) ?? chart.difficulty }
+	const fileMeter = chart.clampedFrom ?? chart.difficulty
+	const twin = judging?.twinOf(chart)
+	const correct = judging?.correct
 	return (
 		<XStack
 			testID='reviewed-chart'
 			paddingLeft='$lg'
-			paddingRight={onCorrect ? '$xs' : '$lg'}
+			paddingRight={correct ? '$xs' : '$lg'}
 			paddingBottom='$sm'
 		>
 			<YStack flex={1}>
-				<Text variant='label'>
+				<ChartName wrap variant='label' chart={shown} />
+				<Text variant='caption'>
 					{t('songs.review.notesPerSecond', {
-						rate: format.number(Math.round(notesPerSecond * 10) / 10),
+						rate: format.number(Math.round(chart.notesPerSecond * 10) / 10),
 					})}
 				</Text>
-				<Text variant='caption' numberOfLines={1}>
-					{label}
-				</Text>
-				{clampedFrom !== null && (
+				{fileMeter !== shown.difficulty && (
 					<Text variant='caption' color='$warning'>
-						{t('songs.findings.clampedFrom', { meter: clampedFrom })}
+						{t('songs.findings.clampedFrom', { meter: fileMeter })}
 					</Text>
 				)}
+				{twin && <TwinLine twin={twin} />}
 			</YStack>
-			{onCorrect && (
-				<IconButton
-					testID='meter-lower'
-					icon='minus'
-					label={t('songs.review.lower', { chart: label })}
-					disabled={difficulty <= MIN_DIFFICULTY}
-					onPress={() => onCorrect(id, difficulty - 1)}
-				/>
-			)}
-			<Meter chart={chart} />
-			{onCorrect && (
-				<IconButton
-					testID='meter-raise'
-					icon='plus'
-					label={t('songs.review.raise', { chart: label })}
-					disabled={difficulty >= MAX_DIFFICULTY}
-					onPress={() => onCorrect(id, difficulty + 1)}
-				/>
+			{correct ? (
+				<MeterStepper chart={shown} onChange={(meter) => correct(chart.id, meter)} />
+			) : (
+				<Meter chart={shown} />
 			)}
 		</XStack>
 	)
@@ -70,12 +59,10 @@ function ChartLine({
 
 interface ReviewedSongProps {
 	song: SharedPack['songs'][number]
-	meters: Meters
-	/** Only for a moderator, on a pending pack. */
-	onCorrect?: Correct
+	judging?: Judging
 }
 
-export function ReviewedSong({ song, meters, onCorrect }: ReviewedSongProps): ReactElement {
+export function ReviewedSong({ song, judging }: ReviewedSongProps): ReactElement {
 	const facts = useSongFacts()
 	return (
 		<YStack>
@@ -83,15 +70,11 @@ export function ReviewedSong({ song, meters, onCorrect }: ReviewedSongProps): Re
 			<Row
 				wrap
 				testID='reviewed-song'
-				title={song.title}
+				title={songTitle(song)}
 				subtitle={joinFacts(song.artist, facts.timing(song))}
 			/>
 			{song.charts.map((chart) => (
-				<ChartLine
-					key={chart.id}
-					chart={{ ...chart, difficulty: meters[chart.id] ?? chart.difficulty }}
-					onCorrect={onCorrect}
-				/>
+				<ChartLine key={chart.id} chart={chart} judging={judging} />
 			))}
 		</YStack>
 	)

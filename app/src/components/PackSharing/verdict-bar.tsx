@@ -4,11 +4,17 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { sendApproval, sendRejection } from '@/api/mutations/packs'
 import { useIsWriting } from '@/api/write'
-import { Button, FormField, Sheet, XStack, YStack } from '@/components/common'
+import { askToConfirm, Button, FormField, Sheet, XStack, YStack } from '@/components/common'
 import { useServerForm } from '@/hooks/use-server-form'
-import type { Meters } from './reviewed-song'
+import type { Judging } from './use-judging'
 
-export function VerdictBar({ pack, meters }: { pack: SharedPack; meters: Meters }): ReactElement {
+export function VerdictBar({
+	pack,
+	judging,
+}: {
+	pack: SharedPack
+	judging: Judging
+}): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const publishing = useIsWriting(sendApproval)
@@ -28,15 +34,20 @@ export function VerdictBar({ pack, meters }: { pack: SharedPack; meters: Meters 
 		onSent: close,
 	})
 
+	function publish(): void {
+		const body = { version: pack.version, meters: judging.corrections }
+		sendApproval({ params, body }, { onDone: close })
+	}
+
 	function approve(): void {
-		const corrections = Object.entries(meters).map(([chartId, difficulty]) => ({
-			chartId,
-			difficulty,
-		}))
-		sendApproval(
-			{ params, body: { version: pack.version, meters: corrections } },
-			{ onDone: close },
-		)
+		const total = judging.notes.data?.twins.filter((twin) => twin.bringsBackPlays).length
+		if (!total) return publish()
+		askToConfirm({
+			title: t('songs.twins.reviveTitle'),
+			message: t('songs.twins.revivedCount', { total }),
+			confirmLabel: t('songs.review.publish'),
+			onConfirm: publish,
+		})
 	}
 
 	return (

@@ -7,7 +7,7 @@ import {
 	type TargetType,
 } from '@rhythm/core/contract/reports'
 import { characterCount } from '@rhythm/core/rules/text'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { create } from 'zustand'
@@ -16,6 +16,7 @@ import { Button, ChoiceRow, FormField, Sheet, YStack, type SheetAction } from '@
 import { useServerForm } from '@/hooks/use-server-form'
 import { i18n } from '@/locales'
 import { onSessionEnd } from '@/stores/session'
+import { newId } from '@/utils/new-id'
 
 const LIKELIEST_REASON: Record<TargetType, Reason> = {
 	user: 'abuse',
@@ -53,14 +54,17 @@ function close(): void {
 
 function ReportSheet({ target, open }: { target: ReportTarget; open: boolean }): ReactElement {
 	const { t } = useTranslation()
+	// Every try of one report has the same id, so a lost answer does not end in "already reported".
+	const [id, setId] = useState(newId)
 	const form = useServerForm({
 		schema: complaint,
 		defaultValues: { reason: LIKELIEST_REASON[target.targetType], note: '' },
 		write: sendReport,
-		input: (values) => ({ ...target, ...values }),
+		input: (values) => ({ id, ...target, ...values }),
 		onSent: () => {
 			close()
 			form.reset()
+			setId(newId())
 		},
 	})
 	const { control } = form

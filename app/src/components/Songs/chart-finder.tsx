@@ -4,11 +4,26 @@ import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCharts } from '@/api/queries/library'
-import { Cover, Divider, QueryList, Row, XStack, YStack } from '@/components/common'
-import { clearChartFilters, setSource, useChartFilters, type Range } from '@/stores/chart-filters'
+import {
+	ChartName,
+	Cover,
+	Divider,
+	QueryList,
+	Row,
+	Text,
+	XStack,
+	YStack,
+} from '@/components/common'
+import {
+	clearChartFilters,
+	setGameType,
+	setSource,
+	useChartFilters,
+	type Range,
+} from '@/stores/chart-filters'
+import { GameTypeFilter, SourceFilter } from './choice-filter'
 import { Meter } from './meter'
 import { RangeFilter } from './range-filter'
-import { SourceFilter } from './source-filter'
 import { joinFacts, useSongFacts } from './use-song-facts'
 
 function toQuery(range: Range | undefined): string | undefined {
@@ -23,7 +38,14 @@ function FoundChartRow({ chart }: { chart: FoundChart }): ReactElement {
 			testID='chart-row'
 			leading={<Cover id={chart.songId} url={chart.coverUrl} />}
 			title={songTitle(chart)}
-			subtitle={joinFacts(facts.timing(chart), chart.artist)}
+			subtitle={
+				<>
+					<ChartName chart={chart} />
+					<Text variant='caption' numberOfLines={1}>
+						{joinFacts(facts.timing(chart), chart.artist)}
+					</Text>
+				</>
+			}
 			trailing={<Meter chart={chart} />}
 			onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
 		/>
@@ -32,12 +54,13 @@ function FoundChartRow({ chart }: { chart: FoundChart }): ReactElement {
 
 export function ChartFinder(): ReactElement {
 	const { t } = useTranslation()
-	const { difficulty, length, bpm, source } = useChartFilters()
+	const { difficulty, length, bpm, source, gameType } = useChartFilters()
 	const filters = {
 		difficulty: toQuery(difficulty),
 		length: toQuery(length),
 		bpm: toQuery(bpm),
 		source,
+		gameType,
 	}
 	const query = useCharts(filters)
 	const widen = {
@@ -54,10 +77,11 @@ export function ChartFinder(): ReactElement {
 				<YStack width='55%'>
 					<RangeFilter kind='difficulty' />
 					<RangeFilter kind='bpm' />
+					<GameTypeFilter value={gameType} onChange={setGameType} />
 				</YStack>
 				<YStack width='45%'>
 					<RangeFilter kind='length' />
-					<SourceFilter source={source} onChange={setSource} />
+					<SourceFilter value={source} onChange={setSource} />
 				</YStack>
 			</XStack>
 			<Divider />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { MAX_SEARCH_LENGTH, type ListedPack, type Source } from '@rhythm/core/contract/library'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePacks } from '@/api/queries/library'
@@ -17,7 +18,7 @@ import {
 	type EmptyStateProps,
 } from '@/components/common'
 import { useDebounced } from '@/hooks/use-debounced'
-import { SourceFilter } from './source-filter'
+import { SourceFilter } from './choice-filter'
 import { joinFacts, useSongFacts } from './use-song-facts'
 
 function PackRow({ pack }: { pack: ListedPack }): ReactElement {
@@ -41,7 +42,7 @@ function PackRow({ pack }: { pack: ListedPack }): ReactElement {
 					</Text>
 					{foundSong && (
 						<Text variant='quiet' color='$primary' numberOfLines={1}>
-							{joinFacts(foundSong.title, foundSong.artist)}
+							{joinFacts(songTitle(foundSong), foundSong.artist)}
 						</Text>
 					)}
 				</>
@@ -84,7 +85,7 @@ export function PackBrowser(): ReactElement {
 				/>
 			</YStack>
 			<XStack paddingHorizontal='$sm' justifyContent='space-between'>
-				<SourceFilter source={source} onChange={setSource} />
+				<SourceFilter value={source} onChange={setSource} />
 				<Button
 					compact
 					variant='plain'

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Song } from '@rhythm/core/contract/library'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { Row, Text } from '@/components/common'
 import { useFormat } from '@/locales/format'
@@ -15,7 +16,7 @@ export function SongRow({ song, number }: { song: Song; number: number }): React
 					{number}
 				</Text>
 			}
-			title={song.title}
+			title={songTitle(song)}
 			subtitle={song.artist || undefined}
 			trailing={<Text variant='quiet'>{format.duration(song.lengthSec)}</Text>}
 			onPress={() => navigation.navigate('Song', { songId: song.id })}

@@ -3,7 +3,7 @@ import { pathOf } from '@rhythm/core/contract/route'
 import type { ReactElement } from 'react'
 import { Image, StyleSheet } from 'react-native'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
-import { usePackCover } from '@/api/queries/pack-cover'
+import { usePrivatePicture } from '@/api/queries/private-picture'
 import { ARTWORK_INK, artworkOf } from '@/configs/styling/artwork'
 import { PICTURE_SIZE, type PictureSize } from '@/configs/styling/tokens'
 import { useServer } from '@/stores/session'
@@ -24,7 +24,7 @@ type PictureProps = Record<'id' | 'url', string>
 
 /** It needs the session's token, and must not stay on the phone for the next player. */
 function UnpublishedPicture({ id, url }: PictureProps): ReactElement | null {
-	const uri = usePackCover(id, url)
+	const uri = usePrivatePicture(getPackCover, id, url)
 	return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null
 }
 

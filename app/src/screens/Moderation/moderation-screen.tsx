@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { usePendingPackCount } from '@/api/queries/library'
 import { SettingsCard, TopTabs, YStack } from '@/components/common'
 import { ActionLog } from '@/components/Moderation/action-log'
 import { ReportQueue } from '@/components/Moderation/report-queue'
@@ -13,6 +14,7 @@ export function ModerationScreen(): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const [tab, setTab] = useState<(typeof TABS)[number]>('reports')
+	const waiting = usePendingPackCount()
 	const List = LISTS[tab]
 	return (
 		<YStack testID='moderation' flex={1}>
@@ -28,6 +30,11 @@ export function ModerationScreen(): ReactElement {
 						testID='open-pending-packs'
 						icon='folder-music-outline'
 						title={t('moderation.reviewPacks')}
+						subtitle={
+							waiting === undefined
+								? undefined
+								: t('moderation.waiting', { total: waiting })
+						}
 						onPress={() => navigation.navigate('PendingPacks')}
 					/>
 				</YStack>

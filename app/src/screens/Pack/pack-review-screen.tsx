@@ -1,25 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
-import { useMe } from '@/api/queries/account'
+import type { ReactElement } from 'react'
 import { usePackReview } from '@/api/queries/library'
 import { AuthorActions } from '@/components/PackSharing/author-actions'
 import { Findings } from '@/components/PackSharing/findings'
-import { ReviewedSong, type Meters } from '@/components/PackSharing/reviewed-song'
+import { ReviewNotes } from '@/components/PackSharing/review-notes'
+import { ReviewedSong } from '@/components/PackSharing/reviewed-song'
+import { useJudging } from '@/components/PackSharing/use-judging'
 import { VerdictBar } from '@/components/PackSharing/verdict-bar'
 import { AlbumList } from '@/components/Songs/album-list'
+import { DownloadButton } from '@/components/Songs/download-button'
 import { PackHead } from '@/components/Songs/pack-head'
+import { useMyId } from '@/stores/session'
 
 /** A shared pack as its author and the moderators see it, each with their own actions. */
 export function PackReviewScreen({ route }: StaticScreenProps<{ packId: string }>): ReactElement {
-	const me = useMe().data
-	const query = usePackReview(route.params.packId)
-	const [meters, setMeters] = useState<Meters>({})
-	const judged = me?.role === 'moderator' && query.data?.status === 'pending' && query.data
-
-	function correct(chartId: string, difficulty: number): void {
-		setMeters((before) => ({ ...before, [chartId]: difficulty }))
-	}
-
+	const { packId } = route.params
+	const myId = useMyId()
+	const query = usePackReview(packId)
+	const judging = useJudging(packId, query.data)
 	return (
 		<>
 			<AlbumList
@@ -29,18 +27,16 @@ export function PackReviewScreen({ route }: StaticScreenProps<{ packId: string }
 				renderHead={(pack) => (
 					<PackHead pack={pack}>
 						<Findings pack={pack} />
-						{me && pack.author?.id === me.id && <AuthorActions pack={pack} />}
+						{judging && <ReviewNotes judging={judging} />}
+						{pack.hasZip && pack.status !== 'hidden' && (
+							<DownloadButton packId={packId} />
+						)}
+						{pack.author?.id === myId && <AuthorActions pack={pack} />}
 					</PackHead>
 				)}
-				renderRow={(song) => (
-					<ReviewedSong
-						song={song}
-						meters={judged ? meters : {}}
-						onCorrect={judged ? correct : undefined}
-					/>
-				)}
+				renderRow={(song) => <ReviewedSong song={song} judging={judging} />}
 			/>
-			{judged && <VerdictBar pack={judged} meters={meters} />}
+			{query.data && judging?.correct && <VerdictBar pack={query.data} judging={judging} />}
 		</>
 	)
 }

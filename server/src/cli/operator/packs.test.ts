@@ -37,6 +37,16 @@ test('publishes a zip, and says what it skipped and clamped', async () => {
 	})
 })
 
+test('publishes a zip once, and withdraws it by the id that the list gives', async () => {
+	const run = async (...args) =>
+		(await startCli([...args, '--url', server.url], { DATA_DIR }).ended).stdout
+	const path = await saved('Twice.zip', await zipOf({ 'a.sm': smFile() }))
+	const { id } = await packIn(await run('import-pack', path))
+	expect(await run('import-pack', path)).toContain(`already published, as "Twice" (${id})`)
+	expect(await run('list-packs')).toContain(`${id}  Twice`)
+	expect((await packIn(`${await run('withdraw-pack', id)}(${id})`)).status).toBe('withdrawn')
+})
+
 test('publishes a catalogue as Notepad saves one', async () => {
 	const charts = [{ gameType: 'touch', difficulty: 7, noteCount: 300 }]
 	const songs = [{ title: 'Été', artist: '', lengthSec: 90, bpmMin: 120, bpmMax: 120, charts }]

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto'
 import { openAsBlob } from 'node:fs'
 import { open, readFile } from 'node:fs/promises'
 import { parse } from 'node:path'
-import { createOfficialPack } from '@rhythm/core/contract/library'
-import { importOfficialPack } from '@rhythm/core/contract/pack-sharing'
+import { createOfficialPack, listPacks } from '@rhythm/core/contract/library'
+import { importOfficialPack, withdrawOfficialPack } from '@rhythm/core/contract/pack-sharing'
 import type { RouteInput } from '@rhythm/core/contract/route'
 import { englishChartName, songTitle } from '@rhythm/core/rules/chart-name'
 import type { Command } from 'commander'
@@ -10,6 +11,7 @@ import { decodeText } from '#platform/decode-text'
 import { OperatorError } from '#platform/refusal'
 import type { ApiClient } from '../api-client'
 import { asOperator, operatorCommand } from './operator-command'
+import { printPages } from './print-pages'
 
 interface Options {
 	title?: string
@@ -18,7 +20,7 @@ interface Options {
 }
 
 type Catalogue = RouteInput<typeof createOfficialPack>['body']
-type Imported = { id: string; title: string; songs: unknown[] }
+type Imported = { id: string; title: string; songs: unknown[]; isRepeat?: boolean }
 
 /** A blob is read only as it is sent, when a failure would look like the server's. */
 async function requireReadable(path: string): Promise<void> {
@@ -56,13 +58,17 @@ async function importZip(
 	{ title, description, cover }: Options,
 ): Promise<Imported> {
 	if (cover) await requireReadable(cover)
+	const id = randomUUID()
 	const pack = await operator.upload(importOfficialPack, {
+		id,
 		title: title ?? parse(path).name,
 		description,
 		cover: cover && (await openAsBlob(cover)),
 		archive: await openAsBlob(path),
 	})
+	if (pack.id !== id) return { ...pack, isRepeat: true }
 	for (const { file, message } of pack.skipped) console.log(`Skipped ${file}: ${message}`)
+	for (const { file, message } of pack.guessedEncodings) console.log(`${file}: ${message}`)
 	for (const song of pack.songs) {
 		for (const chart of song.charts) {
 			const { clampedFrom, difficulty } = chart
@@ -84,10 +90,36 @@ export const importPackCommand = operatorCommand('import-pack')
 	.action(async (path: string, options: Options, command: Command) => {
 		await requireReadable(path)
 		const importer = /\.json$/i.test(path) ? importCatalogue : importZip
-		const { id, title, songs } = await asOperator(command, (operator) =>
+		const { id, title, songs, isRepeat } = await asOperator(command, (operator) =>
 			importer(operator, path, options),
 		)
+		if (isRepeat) {
+			const hint = 'To publish it with other details, run withdraw-pack first.'
+			return console.log(`This zip is already published, as "${title}" (${id}). ${hint}`)
+		}
 		console.log(
 			`Published "${title}" (${id}) with ${songs.length} ${songs.length === 1 ? 'song' : 'songs'}.`,
 		)
+	})
+
+export const listPacksCommand = operatorCommand('list-packs')
+	.description('List the official packs in the library, with their ids')
+	.action((_: unknown, command: Command) =>
+		asOperator(command, (operator) =>
+			printPages(
+				(cursor) => operator.call(listPacks, { query: { cursor, source: 'official' } }),
+				({ id, title }) => `${id}  ${title}`,
+				'No official packs.',
+			),
+		),
+	)
+
+export const withdrawPackCommand = operatorCommand('withdraw-pack')
+	.description('Take an official pack out of the library. Its charts still take plays')
+	.argument('<id>', 'from list-packs')
+	.action(async (id: string, _: unknown, command: Command) => {
+		const { title } = await asOperator(command, (operator) =>
+			operator.call(withdrawOfficialPack, { params: { id } }),
+		)
+		console.log(`Withdrew "${title}".`)
 	})

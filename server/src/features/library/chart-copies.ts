@@ -18,6 +18,7 @@ export interface Copy extends Shared {
 	chartKey: string
 	meter: number
 	correction: number | null
+	packId: string
 	authorId: string | null
 	official: boolean
 	isLive: boolean
@@ -41,7 +42,7 @@ export async function loadCopies(db: Db, ids: readonly string[]): Promise<Copy[]
 		)
 		select charts.id, coalesce(hash || coalesce(style, ''), charts.id::text) as "chartKey",
 			first_copy_id as "firstCopyId", difficulty, dormant, coalesce(meter, difficulty) as meter,
-			correction, author_id as "authorId", official, ${IS_LIVE} as "isLive"
+			correction, packs.id as "packId", author_id as "authorId", official, ${IS_LIVE} as "isLive"
 		from charts join songs on songs.id = song_id join packs on packs.id = pack_id
 		where published_at is not null and charts.id = any(array(
 			select id from named

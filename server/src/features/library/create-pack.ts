@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import type { NewSong, Pack, Song } from '@rhythm/core/contract/library'
+import type { NewSong, Song } from '@rhythm/core/contract/library'
 import type { Tx } from '#platform/database/db'
 import { Refusal } from '#platform/refusal'
 import { charts, packs, songs } from '#schema/library'
+import type { PackRow } from './pack-access'
 import { withSearchKey } from './search-key'
-
-/** A statement takes at most 65,535 parameters. */
-const ROWS_PER_INSERT = 2000
 
 /** What a chart's row keeps of its song, unless the chart has a tempo of its own. */
 export function songColumnsOf(
@@ -20,11 +18,10 @@ export function songColumnsOf(
 	}
 }
 
-export async function createPack(
+export async function insertPack(
 	tx: Tx,
 	details: Omit<typeof packs.$inferInsert, 'searchKey'>,
-	newSongs: NewSong[],
-): Promise<Pack> {
+): Promise<PackRow> {
 	const [pack] = await tx
 		.insert(packs)
 		.values(withSearchKey(details))
@@ -32,29 +29,32 @@ export async function createPack(
 		.returning()
 	if (!pack)
 		throw new Refusal(409, 'pack_id_taken', 'Another pack has this id. Make a new one.', 'id')
-	const { id, title, description, status, official } = pack
-	const packSongs = newSongs.map((song) => ({
-		...song,
-		id: randomUUID(),
-		subtitle: song.subtitle ?? '',
-		charts: song.charts.map(({ hash = null, style = null, name = null, ...chart }) => ({
-			variant: null,
-			...chart,
-			...{ id: randomUUID(), hash, style, name },
-		})),
-	}))
-	await tx
-		.insert(songs)
-		.values(packSongs.map((song, position) => withSearchKey({ ...song, packId: id, position })))
-	const chartRows = packSongs.flatMap((song) =>
+	return pack
+}
+
+/** Takes up to 3,000 charts, since a statement holds at most 65,535 parameters. */
+export async function insertSongs(
+	tx: Tx,
+	pack: Pick<PackRow, 'id' | 'official'>,
+	newSongs: NewSong[],
+	firstPosition = 0,
+): Promise<void> {
+	const songRows = newSongs.map((song, index) =>
+		withSearchKey({
+			...song,
+			id: randomUUID(),
+			packId: pack.id,
+			position: firstPosition + index,
+		}),
+	)
+	const chartRows = songRows.flatMap((song) =>
 		song.charts.map((chart, position) => ({
 			...songColumnsOf(song),
 			...chart,
-			packOfficial: official,
+			packOfficial: pack.official,
 			position,
 		})),
 	)
-	while (chartRows.length > 0)
-		await tx.insert(charts).values(chartRows.splice(0, ROWS_PER_INSERT))
-	return { id, title, description, status, official, songs: packSongs }
+	await tx.insert(songs).values(songRows)
+	await tx.insert(charts).values(chartRows)
 }

@@ -1,5 +1,5 @@
 import type { Role } from '@rhythm/core/contract/fields'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import type { Db, Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
 import { packs } from '#schema/library'
@@ -39,10 +39,14 @@ export function requireReviewable(pack: PackRow, viewer: Viewer): void {
 	if (!mayReview(pack, viewer)) throw notYours(pack)
 }
 
-export function requireEditable(pack: PackRow, playerId: string): void {
-	if (pack.authorId !== playerId) throw notYours(pack)
+export function requireNotHidden(pack: PackRow): void {
 	if (pack.status === 'hidden')
 		throw new Refusal(409, 'pack_hidden', 'A moderator hid this pack, so it cannot be changed.')
+}
+
+export function requireEditable(pack: PackRow, playerId: string): void {
+	if (pack.authorId !== playerId) throw notYours(pack)
+	requireNotHidden(pack)
 }
 
 /** A game has no `viewer`. Nobody gets a hidden pack's files. */
@@ -54,7 +58,37 @@ export function fileKeyFor(pack: PackRow, file: 'archive' | 'cover', viewer?: Vi
 	return key
 }
 
-/** Whether an earlier try of this upload got through. */
-export async function isSharedAlready(db: Db, packId: string, authorId: string): Promise<boolean> {
-	return (await db.$count(packs, and(eq(packs.id, packId), eq(packs.authorId, authorId)))) > 0
+/** The pack that an earlier try of this upload made. */
+export async function findShared(
+	db: Db,
+	packId: string | undefined,
+	authorId: string,
+): Promise<PackRow | undefined> {
+	if (!packId) return undefined
+	const [pack] = await db
+		.select()
+		.from(packs)
+		.where(and(eq(packs.id, packId), eq(packs.authorId, authorId)))
+	return pack
+}
+
+/** Lines up imports, so that two of one zip at once publish it once. */
+export async function lockImports(tx: Tx): Promise<void> {
+	await tx.rows(sql`select pg_advisory_xact_lock(hashtext('import of a pack'))`)
+}
+
+/** The official pack in the library that came from the same zip. */
+export async function findImported(db: Db, sourceDigest: string): Promise<PackRow | undefined> {
+	const [pack] = await db
+		.select()
+		.from(packs)
+		.where(
+			and(
+				eq(packs.official, true),
+				eq(packs.status, 'published'),
+				eq(packs.sourceDigest, sourceDigest),
+			),
+		)
+		.limit(1)
+	return pack
 }

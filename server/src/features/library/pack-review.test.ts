@@ -122,7 +122,7 @@ test('a rejection needs a reason, which the author sees until they edit', async 
 	expect(
 		(await author.call(api.listMyPacks)).rows.find(({ id }) => id === params.id),
 	).toMatchObject({ status: 'rejected', rejectionReason: 'Off sync' })
-	expect((await edit(params, {})).body).toMatchObject({
+	expect((await edit(params, { title: 'In sync' })).body).toMatchObject({
 		status: 'pending',
 		rejectionReason: null,
 	})
@@ -152,7 +152,7 @@ test('a withdrawn pack still takes plays, and a corrected meter recounts them', 
 	await game.play(chartId, 1_000_000)
 	expect((await player.call(getMe)).xp).toBe(800)
 
-	await edit(params, {})
+	await author.call(api.resubmitPack, { params })
 	await moderator.call(api.publishPack, {
 		params,
 		body: { meters: [{ chartId, difficulty: 2 }] },

@@ -1,20 +1,47 @@
-import { and, eq, inArray } from 'drizzle-orm'
-import type { Tx } from '#platform/database/db'
+import type { ReviewBlocker } from '@rhythm/core/contract/pack-sharing'
+import { and, eq, inArray, sql } from 'drizzle-orm'
+import { type Db, only, type Tx } from '#platform/database/db'
 import { invalidInput, Refusal } from '#platform/refusal'
 import { charts, packs, songs } from '#schema/library'
-import { lockPack, type PackRow } from './pack-access'
+import { mayDecideOn, requireMayDecide } from '#visibility/moderators'
+import type { PackRow } from './pack-access'
 
-export async function lockForReview(
+export const AUTHOR_IS_SUSPENDED = sql`exists (
+	select from users where users.id = packs.author_id and users.status = 'suspended')`
+
+/** Why this moderator cannot decide on the pack, if they cannot. */
+export async function reviewBlocker(
+	db: Db,
+	pack: PackRow,
+	moderatorId: string,
+): Promise<ReviewBlocker | null> {
+	const { mayDecide, isSuspended } = only(
+		await db.rows<{ mayDecide: boolean; isSuspended: boolean }>(sql`
+			select ${mayDecideOn(moderatorId, sql`packs.author_id`)} as "mayDecide",
+				${AUTHOR_IS_SUSPENDED} as "isSuspended"
+			from packs where id = ${pack.id}`),
+	)
+	if (!mayDecide) return 'own_case'
+	return isSuspended ? 'author_suspended' : null
+}
+
+export async function requireDecidable(
 	tx: Tx,
-	packId: string,
+	pack: PackRow,
+	moderatorId: string,
 	seenVersion?: number,
-): Promise<PackRow> {
-	const pack = await lockPack(tx, packId)
+): Promise<void> {
 	if (pack.status !== 'pending')
 		throw new Refusal(409, 'pack_not_pending', `This pack is ${pack.status}, not pending.`)
 	if (seenVersion !== undefined && seenVersion !== pack.version)
 		throw new Refusal(409, 'pack_changed', 'Its author has edited this pack. Look at it again.')
-	return pack
+	await requireMayDecide(tx, moderatorId, pack.authorId)
+	if ((await reviewBlocker(tx, pack, moderatorId)) === 'author_suspended')
+		throw new Refusal(
+			409,
+			'author_suspended',
+			'Its author is suspended, so this pack must wait.',
+		)
 }
 
 export async function requireOwnCharts(tx: Tx, packId: string, chartIds: string[]): Promise<void> {
@@ -30,7 +57,7 @@ export async function requireOwnCharts(tx: Tx, packId: string, chartIds: string[
 export async function markPublished(tx: Tx, pack: PackRow, now: Date): Promise<void> {
 	await tx
 		.update(packs)
-		.set({ status: 'published', publishedAt: pack.publishedAt ?? now })
+		.set({ status: 'published', publishedAt: pack.publishedAt ?? now, rejectionReason: null })
 		.where(eq(packs.id, pack.id))
 }
 

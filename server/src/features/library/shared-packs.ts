@@ -1,5 +1,9 @@
 import { id, instant, type PageQuery } from '@rhythm/core/contract/fields'
-import type { getPackReview, listMyPacks } from '@rhythm/core/contract/pack-sharing'
+import type {
+	getPackReview,
+	listMyPacks,
+	listPendingPacks,
+} from '@rhythm/core/contract/pack-sharing'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
@@ -7,11 +11,13 @@ import { decodeCursor, toPage } from '#platform/cursor'
 import { type Db, only } from '#platform/database/db'
 import { toCard } from '#queries/cards'
 import { profiles } from '#schema/accounts'
-import { charts, packs, songs } from '#schema/library'
+import { packs, songs } from '#schema/library'
 import { mayDecideOn } from '#visibility/moderators'
 import { coverUrlOf } from '#visibility/pictures'
+import { loadPackRow } from './pack-access'
+import { AUTHOR_IS_SUSPENDED } from './review-pack'
 
-export type SharedPack = ServedAnswer<typeof getPackReview>
+type SharedPackHead = Omit<ServedAnswer<typeof getPackReview>, 'songs'>
 type Page = ServedAnswer<typeof listMyPacks>
 
 const SUBMITTED_AT = sql`coalesce(${packs.editedAt}, ${packs.createdAt})`
@@ -37,8 +43,10 @@ async function loadSummaries(
 		.where(where)
 		.orderBy(order(SUBMITTED_AT), order(packs.id))
 		.limit(limit)
-	return rows.map(({ coverKey, author, ...pack }) => ({
+	return rows.map(({ coverKey, author, rejectionReason, ...pack }) => ({
 		...pack,
+		rejectionReason: pack.status === 'rejected' ? rejectionReason : null,
+		earlierRejection: pack.status === 'rejected' ? null : rejectionReason,
 		coverUrl: coverUrlOf({ ...pack, coverKey }),
 		author: author && toCard(author),
 	}))
@@ -61,25 +69,25 @@ export function packsOf(db: Db, authorId: string, query: PageQuery): Promise<Pag
 	return loadPage(db, eq(packs.authorId, authorId), query, desc)
 }
 
-export function pendingPacks(db: Db, moderatorId: string, query: PageQuery): Promise<Page> {
+export async function pendingPacks(
+	db: Db,
+	moderatorId: string,
+	query: PageQuery,
+): Promise<ServedAnswer<typeof listPendingPacks>> {
 	const theirs = mayDecideOn(moderatorId, sql`packs.author_id`)
-	return loadPage(db, sql`${packs.status} = 'pending' and ${theirs}`, query, asc)
+	const waiting = sql`${packs.status} = 'pending' and ${theirs} and not ${AUTHOR_IS_SUSPENDED}`
+	return { ...(await loadPage(db, waiting, query, asc)), total: await db.$count(packs, waiting) }
 }
 
-/** A pack with all that its author and the moderators see. The caller has checked who asks. */
-export async function loadSharedPack(db: Db, packId: string): Promise<SharedPack> {
-	const isIt = eq(packs.id, packId)
-	const summary = only(await loadSummaries(db, isIt))
-	const { skipped } = only(await db.select({ skipped: packs.skipped }).from(packs).where(isIt))
-	const packSongs = await db.rows<SharedPack['songs'][number]>(sql`
-		select songs.id, title, subtitle, artist, length_sec as "lengthSec",
-			songs.bpm_min as "bpmMin", songs.bpm_max as "bpmMax",
-			json_agg(json_build_object(
-				'id', charts.id, 'gameType', game_type, 'difficulty', difficulty, 'noteCount', note_count,
-				'hash', hash, 'style', style, 'name', name, 'variant', variant, 'clampedFrom', clamped_from,
-				'notesPerSecond', round(note_count::numeric / greatest(length_sec, 1), 2)
-			) order by charts.position) as charts
-		from ${songs} join ${charts} on song_id = songs.id
-		where pack_id = ${packId} group by songs.id order by songs.position`)
-	return { ...summary, songs: packSongs, skipped }
+/** All but the songs of what a pack's author and the moderators see. The caller has checked who asks. */
+export async function loadSharedPackHead(db: Db, packId: string): Promise<SharedPackHead> {
+	const summary = only(await loadSummaries(db, eq(packs.id, packId)))
+	const { skipped, guessedEncodings, publishedAt, archiveKey } = await loadPackRow(db, packId)
+	return {
+		...summary,
+		skipped,
+		guessedEncodings,
+		wasPublished: publishedAt !== null,
+		hasZip: archiveKey !== null,
+	}
 }

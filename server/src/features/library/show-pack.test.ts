@@ -12,6 +12,7 @@ test('a pack lists its songs and their charts in order', async () => {
 	const pack = await addPack(server, shared, [songOf('B', {}, 12, 3), songOf('A')])
 	expect(await stranger.call(getPack, { params: pack })).toEqual({
 		...pack,
+		hasZip: false,
 		coverUrl: '/media/covers/a.jpg',
 		author: { id: author.id, displayName: author.displayName, avatarUrl: null },
 	})

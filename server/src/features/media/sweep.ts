@@ -16,6 +16,11 @@ async function unnamedKeys(db: Db, keys: string[]): Promise<string[]> {
 	return keys.filter((key) => !named.has(key))
 }
 
+/** A replaced picture stays for as long as a report keeps it. */
+export async function removeReleased({ db, media }: Platform, keys: string[]): Promise<void> {
+	await media.remove(await unnamedKeys(db, keys))
+}
+
 /** Removes what a kill left behind. What is young may belong to an upload or a backup under way. */
 export async function sweepMedia(
 	{ db, clock, media }: Platform,

@@ -1,5 +1,9 @@
 import type { PageQuery } from '@rhythm/core/contract/fields'
-import type { listModeratorActions, listSuspensions } from '@rhythm/core/contract/reports'
+import type {
+	listModeratorActions,
+	listSuspensions,
+	ReportTarget,
+} from '@rhythm/core/contract/reports'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
@@ -8,6 +12,7 @@ import { type Db, only, type Tx } from '#platform/database/db'
 import { loadCards, toCard } from '#queries/cards'
 import { profiles, users } from '#schema/accounts'
 import { moderatorActions } from '#schema/moderation'
+import { loadReportedContent } from './reported-content'
 
 const IS_LATEST_SUSPENSION = sql`moderator_actions.action = 'suspend' and moderator_actions.seq = (
 	select max(seq) from moderator_actions other
@@ -15,9 +20,22 @@ const IS_LATEST_SUSPENSION = sql`moderator_actions.action = 'suspend' and modera
 
 export async function recordAction(
 	tx: Tx,
-	action: typeof moderatorActions.$inferInsert,
+	action: typeof moderatorActions.$inferInsert & ReportTarget,
 ): Promise<string> {
 	return only(await tx.insert(moderatorActions).values(action).returning()).id
+}
+
+export async function lastActionOn(
+	db: Db,
+	targetId: string,
+): Promise<typeof moderatorActions.$inferSelect | undefined> {
+	const [last] = await db
+		.select()
+		.from(moderatorActions)
+		.where(eq(moderatorActions.targetId, targetId))
+		.orderBy(desc(moderatorActions.seq))
+		.limit(1)
+	return last
 }
 
 function beforeCursor(query: PageQuery): SQL | undefined {
@@ -40,15 +58,21 @@ export async function loadActions(
 		db,
 		rows.flatMap(({ moderatorId, playerId }) => [moderatorId, playerId]),
 	)
+	const contentOf = await loadReportedContent(
+		db,
+		rows.flatMap(({ targetType, targetId }) => (targetId ? { targetType, targetId } : [])),
+	)
 	return {
 		next,
-		rows: rows.map(({ id, action, targetType, takenAt, moderatorId, playerId }) => ({
+		rows: rows.map(({ id, action, targetType, targetId, takenAt, moderatorId, playerId }) => ({
 			id,
 			action,
 			targetType,
 			takenAt,
 			moderator: cardOf(moderatorId),
 			player: cardOf(playerId),
+			targetId,
+			content: targetId ? (contentOf({ targetType, targetId })?.content ?? null) : null,
 		})),
 	}
 }

@@ -8,6 +8,7 @@ import type { Db } from '#platform/database/db'
 import { loadCards } from '#queries/cards'
 import { reports } from '#schema/moderation'
 import { mayDecideOn } from '#visibility/moderators'
+import { asReported } from './as-reported'
 import { loadReportedContent } from './reported-content'
 
 const OPEN_COUNT = sql<number>`(
@@ -43,7 +44,6 @@ export async function loadQueue(
 			const { id, targetType, targetId, reason, note, createdAt, openCount } = report
 			const reporter = cardOf(report.reporterId)
 			const author = cardOf(report.authorId)
-			const content = contentOf(report)
 			return {
 				id,
 				targetType,
@@ -54,7 +54,7 @@ export async function loadQueue(
 				openCount,
 				reporter,
 				author,
-				content,
+				...asReported(report, contentOf(report)),
 			}
 		}),
 	}

@@ -2,6 +2,7 @@ import type { ReportTarget, TargetType } from '@rhythm/core/contract/reports'
 import { sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
 import { notFound } from '#platform/refusal'
+import { IS_LIVE } from '#queries/charts'
 import { findVisibleMessage } from '#queries/messages'
 import { loadViewedPlayers } from '#queries/viewed-players'
 import { PLAY_STANDS, playReaches } from '#visibility/activity'
@@ -27,9 +28,10 @@ const FIND_AUTHOR: Record<TargetType, FindAuthor> = {
 		(await loadViewedPlayers(db, viewerId, [playerId])).get(playerId)?.playerId,
 	message: async (db, viewerId, messageId) =>
 		(await findVisibleMessage(db, viewerId, messageId))?.senderId,
+	// A pack's charts count for as long as it is live, so its author cannot escape by withdrawing it.
 	pack: async (db, _viewerId, packId) => {
 		const [pack] = await db.rows<{ authorId: AuthorId }>(sql`
-			select author_id as "authorId" from packs where id = ${packId} and status = 'published'`)
+			select author_id as "authorId" from packs where id = ${packId} and ${IS_LIVE}`)
 		return pack?.authorId
 	},
 	play: authorOfPlay,

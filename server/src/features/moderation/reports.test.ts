@@ -23,6 +23,15 @@ test('a player has one open report on a target, however fast they tap', async ()
 	expect((await sendReport(reporter, 'user', target.id.toUpperCase())).status).toBe(201)
 })
 
+test('a report whose answer was lost is filed once, even if it was resolved meanwhile', async () => {
+	const [reporter, { id: targetId }] = [await server.player(), await server.player()]
+	const body = { id: randomUUID(), targetType: 'user', targetId, reason: 'spam' } as const
+	for (const _ of [1, 2]) expect((await reporter.call(createReport, { body })).id).toBe(body.id)
+	await resolve(moderator, body.id, 'suspend')
+	expect((await reporter.call(createReport, { body })).id).toBe(body.id)
+	expect(await queuedOn(moderator, targetId)).toEqual([])
+})
+
 test('the queue shows the content of each kind, with its author and the reporter', async () => {
 	const [author, reporter] = [await talker(server), await talker(server)]
 	const message = await say(author.socket, await startChat(author, reporter), '<b>Buy</b> gold')

@@ -3,6 +3,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm'
 import type { Db, Tx } from '#platform/database/db'
 import { notFound, Refusal } from '#platform/refusal'
 import { moderatorActions, reports } from '#schema/moderation'
+import { discardEvidence, type Evidence, gatherEvidence } from './evidence'
 
 export type Report = typeof reports.$inferSelect
 
@@ -12,9 +13,23 @@ export async function lockTarget(tx: Tx, { targetId }: ReportTarget): Promise<vo
 }
 
 export async function addReport(tx: Tx, report: typeof reports.$inferInsert): Promise<string> {
-	const [added] = await tx.insert(reports).values(report).onConflictDoNothing().returning()
+	const evidence = await gatherEvidence(tx, report)
+	const [added] = await tx
+		.insert(reports)
+		.values({ ...report, ...evidence })
+		.onConflictDoNothing()
+		.returning()
 	if (added) return added.id
 	throw new Refusal(409, 'already_reported', 'You already have an open report on this.')
+}
+
+export async function isFiledBy(db: Db, reportId: string, reporterId: string): Promise<boolean> {
+	return (
+		(await db.$count(
+			reports,
+			and(eq(reports.id, reportId), eq(reports.reporterId, reporterId)),
+		)) > 0
+	)
 }
 
 export function alreadyResolved(): Refusal {
@@ -28,24 +43,20 @@ export async function loadOpenReport(db: Db, reportId: string): Promise<Report> 
 	return report
 }
 
-/** Gives how many were open. */
+/** Gives what each of them had kept, which is now forgotten. */
 export async function closeReportsOn(
 	tx: Tx,
 	{ targetType, targetId }: ReportTarget,
 	outcome: Pick<Report, 'status' | 'actionId'>,
-): Promise<number> {
-	const closed = await tx
-		.update(reports)
-		.set(outcome)
-		.where(
-			and(
-				eq(reports.targetType, targetType),
-				eq(reports.targetId, targetId),
-				eq(reports.status, 'open'),
-			),
-		)
-		.returning({ id: reports.id })
-	return closed.length
+): Promise<Evidence[]> {
+	const areOpen = and(
+		eq(reports.targetType, targetType),
+		eq(reports.targetId, targetId),
+		eq(reports.status, 'open'),
+	)!
+	const evidence = await discardEvidence(tx, areOpen)
+	await tx.update(reports).set(outcome).where(areOpen)
+	return evidence
 }
 
 /**
@@ -61,6 +72,11 @@ export async function eraseFromModeration(tx: Tx, playerId: string): Promise<voi
 		select from moderator_actions where moderator_id = ${playerId} or player_id = ${playerId}
 		order by id for no key update`)
 	const authored = eq(reports.authorId, playerId)
+	await discardEvidence(tx, authored)
+	await tx
+		.update(moderatorActions)
+		.set({ targetId: null })
+		.where(eq(moderatorActions.playerId, playerId))
 	await tx.delete(reports).where(and(authored, inArray(reports.targetType, ['user', 'message'])))
 	await tx.update(reports).set({ authorId: null, note: null }).where(authored)
 	await tx

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, open, readdir, rm } from 'node:fs/promises'
+import { mkdir, open, readdir, readFile, rm } from 'node:fs/promises'
 import { dirname, join, resolve } from 'node:path'
 import { isDiskFull, isOutage } from '../database/errors'
 import { flush } from '../flush'
@@ -83,6 +83,12 @@ export class Media {
 			this.postponedRemovals.delete(postponed)
 			await this.remove(postponed)
 		}
+	}
+
+	/** For pictures, which are small enough to read whole. */
+	async areEqual(key: string, otherKey: string): Promise<boolean> {
+		const read = (name: string): Promise<Buffer> => readFile(join(this.folder, name))
+		return (await read(key)).equals(await read(otherKey))
 	}
 
 	async storedKeys(): Promise<string[]> {

@@ -1,17 +1,26 @@
-import { getPack, getSong, listCharts, listPacks } from '@rhythm/core/contract/library'
+import {
+	correctChartDifficulty,
+	getPack,
+	getSong,
+	listCharts,
+	listPacks,
+} from '@rhythm/core/contract/library'
 import {
 	editPack,
 	getPackReview,
+	getReviewNotes,
 	listMyPacks,
 	listPendingPacks,
+	makeDownloadLink,
 	publishPack,
 	rejectPack,
+	resubmitPack,
 	withdrawPack,
 	type SharedPack,
 } from '@rhythm/core/contract/pack-sharing'
 import type { RouteInput } from '@rhythm/core/contract/route'
 import { call } from '@/api/client'
-import { setAnswer } from '@/api/route-hooks'
+import { refreshMatching, setAnswer } from '@/api/route-hooks'
 import { upload, type UploadOptions } from '@/api/upload'
 import { defineWrite } from '@/api/write'
 import { i18n } from '@/locales'
@@ -28,6 +37,7 @@ const PACK_READS = [
 	listMyPacks,
 	listPendingPacks,
 	getPackReview,
+	getReviewNotes,
 ]
 
 function remember(pack: SharedPack): void {
@@ -37,10 +47,10 @@ function remember(pack: SharedPack): void {
 /** What one form sends with: it shares a new pack or, given an id, edits that one. */
 export function createPackSender(id: string | undefined): PackSender {
 	const share = createSharer()
-	return ({ archive, ...details }, options) =>
+	return (draft, options) =>
 		id === undefined
-			? share({ ...details, archive }, options)
-			: upload(editPack, { params: { id }, form: details }, options)
+			? share(draft, options)
+			: upload(editPack, { params: { id }, form: draft }, options)
 }
 
 interface PackUpload {
@@ -55,7 +65,8 @@ export const sendPack = defineWrite({
 	refreshes: PACK_READS,
 	onDone(pack) {
 		remember(pack)
-		showToast('success', i18n.t('songs.share.sent'))
+		if (pack.status === 'pending') showToast('success', i18n.t('songs.share.sent'))
+		else showToast('info', i18n.t('songs.share.unchanged'))
 	},
 })
 
@@ -67,6 +78,30 @@ export const withdrawOwnPack = defineWrite({
 		remember(pack)
 		showToast('success', i18n.t('songs.mine.withdrawn'))
 	},
+})
+
+export const resubmitOwnPack = defineWrite({
+	label: () => i18n.t('songs.mine.resubmit'),
+	send: (id: string) => call(resubmitPack, { params: { id } }),
+	refreshes: PACK_READS,
+	onDone(pack) {
+		remember(pack)
+		showToast('success', i18n.t('songs.share.sent'))
+	},
+})
+
+export const requestDownloadLink = defineWrite({
+	label: () => i18n.t('songs.download.label'),
+	send: (id: string) => call(makeDownloadLink, { params: { id } }),
+})
+
+export const correctChart = defineWrite({
+	label: () => i18n.t('songs.correct.title'),
+	send: ({ id, difficulty }: { id: string; difficulty: number }) =>
+		call(correctChartDifficulty, { params: { id }, body: { difficulty } }),
+	// A chart's difficulty may be on any screen.
+	refreshes: () => refreshMatching(),
+	onDone: () => showToast('success', i18n.t('moderation.done.correct')),
 })
 
 export const sendApproval = defineWrite({

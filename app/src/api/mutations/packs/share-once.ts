@@ -1,8 +1,14 @@
-import { getPackReview, sharePack, type SharedPack } from '@rhythm/core/contract/pack-sharing'
+import {
+	editPack,
+	getPackReview,
+	sharePack,
+	type SharedPack,
+} from '@rhythm/core/contract/pack-sharing'
 import { call } from '@/api/client'
 import { ApiError } from '@/api/errors'
 import { upload, type UploadOptions } from '@/api/upload'
 import type { PickedFile } from '@/services/files/types'
+import { newId } from '@/utils/new-id'
 
 export interface PackDraft {
 	title: string
@@ -11,13 +17,9 @@ export interface PackDraft {
 	archive: PickedFile | null
 }
 
-export type PackSender = (draft: PackDraft, options: UploadOptions) => Promise<SharedPack>
+const PARTS: (keyof PackDraft)[] = ['title', 'description', 'cover', 'archive']
 
-/** Hermes has no `crypto`, and this id need only be unique. */
-function newPackId(): string {
-	const digit = (): string => Math.floor(Math.random() * 16).toString(16)
-	return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, digit)
-}
+export type PackSender = (draft: PackDraft, options: UploadOptions) => Promise<SharedPack>
 
 function findArrived(id: string): Promise<SharedPack | undefined> {
 	return call(getPackReview, { params: { id } }).catch((error: unknown) => {
@@ -27,17 +29,23 @@ function findArrived(id: string): Promise<SharedPack | undefined> {
 }
 
 /**
- * One for each form. An upload can arrive although its answer is lost, so every try of a draft has
- * the same id, which the server takes once. Looking first only saves sending the zip again.
+ * One for each form. An upload can arrive although its answer is lost, so every try has the same id,
+ * which the server takes once. If one did arrive, what was corrected since is sent as an edit.
  */
 export function createSharer(): PackSender {
-	let tried = { draft: '', id: '' }
+	const id = newId()
+	const tried: PackDraft[] = []
 
 	return async (draft, options) => {
-		const isRetry = tried.draft === JSON.stringify(draft)
-		if (!isRetry) tried = { draft: JSON.stringify(draft), id: newPackId() }
-		const { id } = tried
-		const arrived = isRetry ? await findArrived(id) : undefined
-		return arrived ?? upload(sharePack, { form: { id, ...draft } }, options)
+		const arrived = tried.length > 0 ? await findArrived(id) : undefined
+		tried.push(draft)
+		if (!arrived) return upload(sharePack, { form: { id, ...draft } }, options)
+		// Any of the tries may be the one that arrived.
+		const corrected = PARTS.filter((part) =>
+			tried.some((each) => JSON.stringify(each[part]) !== JSON.stringify(draft[part])),
+		)
+		if (corrected.length === 0) return arrived
+		const form = Object.fromEntries(corrected.map((part) => [part, draft[part]]))
+		return upload(editPack, { params: { id }, form }, options)
 	}
 }

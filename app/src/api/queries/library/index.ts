@@ -11,8 +11,10 @@ import {
 } from '@rhythm/core/contract/library'
 import {
 	getPackReview,
+	getReviewNotes,
 	listMyPacks,
 	listPendingPacks,
+	type ReviewNotes,
 	type SharedPack,
 	type SharedPackSummary,
 } from '@rhythm/core/contract/pack-sharing'
@@ -44,6 +46,14 @@ export function useMyPacks(): UseInfiniteQueryResult<SharedPackSummary[]> {
 
 export function usePendingPacks(): UseInfiniteQueryResult<SharedPackSummary[]> {
 	return usePagedQuery(listPendingPacks, { query: {} }, SHORT_LIVED)
+}
+
+export function usePendingPackCount(): number | undefined {
+	return useRouteQuery(listPendingPacks, { query: { limit: 1 } }, SHORT_LIVED).data?.total
+}
+
+export function useReviewNotes(id: string, enabled: boolean): UseQueryResult<ReviewNotes> {
+	return useRouteQuery(getReviewNotes, { params: { id } }, { ...SHORT_LIVED, enabled })
 }
 
 export function usePackReview(id: string): UseQueryResult<SharedPack> {

@@ -1,4 +1,5 @@
-import { getPackCover } from '@rhythm/core/contract/pack-sharing'
+import type { getPackCover } from '@rhythm/core/contract/pack-sharing'
+import type { getReportedPicture } from '@rhythm/core/contract/reports'
 import { useQuery } from '@tanstack/react-query'
 import { call } from '@/api/client'
 import { SHORT_LIVED } from '@/api/route-hooks'
@@ -12,16 +13,18 @@ function toDataUri(picture: Blob): Promise<string> {
 	})
 }
 
-/** The cover that a pack's `url` stands for, fetched with the session and kept only in memory. */
-export function usePackCover(id: string, url: string): string | undefined {
+/** The picture that `url` stands for, fetched with the session and kept only in memory. */
+export function usePrivatePicture(
+	route: typeof getPackCover | typeof getReportedPicture,
+	id: string,
+	url: string,
+): string | undefined {
 	return useQuery({
 		...SHORT_LIVED,
 		meta: { ...SHORT_LIVED.meta, quiet: true },
-		queryKey: [getPackCover.path, { id, url }],
+		queryKey: [route.path, { id, url }],
 		staleTime: Infinity,
 		queryFn: ({ signal }) =>
-			call(getPackCover, { params: { id } }, { signal, responseType: 'blob' }).then(
-				toDataUri,
-			),
+			call(route, { params: { id } }, { signal, responseType: 'blob' }).then(toDataUri),
 	}).data
 }
