@@ -4,7 +4,7 @@ import { titledChart } from './chart'
 import { id, idParams, instant, score } from './fields'
 import { route } from './route'
 
-/** With the play that earned it. `earnedAt` is the start of that play's UTC day. */
+/** With the play that earned it. `earnedAt` is its time for its player, and its UTC day for others. */
 const award = z.object({
 	code: z.enum(AWARD_CODES),
 	earnedAt: instant,

@@ -47,6 +47,8 @@ export const getLeaderboard = route({
 			rows: z.array(leaderboardRow),
 			/** Null when you are not on this board. */
 			me: leaderboardRow.nullable(),
+			/** When you made that play. Your row, like every row, has only its day. */
+			myPlayedAt: instant.nullable(),
 			/** True on your own country's or region's board when your private profile keeps you off it. */
 			leftOffAsPrivate: z.boolean(),
 		}),

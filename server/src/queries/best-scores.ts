@@ -9,10 +9,12 @@ type PlayerBest = z.output<typeof playerBest>
 export type BestScoreRow = Pick<PlayerBest, 'playId' | 'score' | 'playedAt'>
 export type TitledBestRow = BestScoreRow & { points: number; chart: TitledChartRow }
 
+/** When a row of `bests` was played. Only its own player may be told. */
+export const BEST_PLAYED_AT = sql.raw("(bests.arrived_at - bests.late_ms * interval '1 ms')")
+
 /** Selects a `BestScoreRow` from `bests`: the day alone, as the time tells who was online. */
-export const BEST_SCORE_COLUMNS = sql.raw(`
-	bests.play_id as "playId", bests.score,
-	date_trunc('day', bests.arrived_at - bests.late_ms * interval '1 ms') as "playedAt"`)
+export const BEST_SCORE_COLUMNS = sql`
+	bests.play_id as "playId", bests.score, date_trunc('day', ${BEST_PLAYED_AT}) as "playedAt"`
 
 /** Selects a `TitledBestRow` from `TITLED_BESTS`. */
 export const TITLED_BEST_COLUMNS = sql`${BEST_SCORE_COLUMNS}, bests.points,

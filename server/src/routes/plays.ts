@@ -32,6 +32,6 @@ export function playRoutes(edge: Edge): void {
 
 	edge.handle(listAwards, async ({ caller, params }) => {
 		await requireVisibleProfile(db, caller.playerId, params.id)
-		return { rows: await loadAwards(db, params.id) }
+		return { rows: await loadAwards(db, params.id, caller.playerId) }
 	})
 }

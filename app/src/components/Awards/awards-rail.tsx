@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { useAwards } from '@/api/queries/awards'
 import { IconDisc, Rail, RailCard, showActions, type IconName } from '@/components/common'
 import { useFormat } from '@/locales/format'
+import { useMyId } from '@/stores/session'
 
 const ICONS: Record<AwardCode, IconName> = {
 	firstPlay: 'shoe-print',
@@ -23,7 +24,15 @@ const ICONS: Record<AwardCode, IconName> = {
 	perfect: 'diamond-stone',
 }
 
-function AwardCard({ award: { code, earnedAt, chart, score } }: { award: Award }): ReactElement {
+interface AwardCardProps {
+	award: Award
+	mine: boolean
+}
+
+function AwardCard({
+	award: { code, earnedAt, chart, score },
+	mine,
+}: AwardCardProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
 	const navigation = useNavigation()
@@ -53,7 +62,7 @@ function AwardCard({ award: { code, earnedAt, chart, score } }: { award: Award }
 			testID={`award-${code}`}
 			picture={<IconDisc icon={ICONS[code]} size='lg' />}
 			title={name}
-			subtitle={format.utcDay(earnedAt)}
+			subtitle={mine ? format.date(earnedAt) : format.utcDay(earnedAt)}
 			onPress={explain}
 		/>
 	)
@@ -67,12 +76,13 @@ interface AwardsRailProps {
 
 /** The latest first. It draws nothing until the player is known to have one. */
 export function AwardsRail({ playerId, ...rail }: AwardsRailProps): ReactElement | null {
+	const mine = useMyId() === playerId
 	const awards = useAwards(playerId).data
 	if (!awards?.length) return null
 	return (
 		<Rail {...rail}>
 			{awards.map((award) => (
-				<AwardCard key={award.code} award={award} />
+				<AwardCard key={award.code} award={award} mine={mine} />
 			))}
 		</Rail>
 	)

@@ -69,9 +69,11 @@ export function awardsOfPlays(condition: SQL): SQL {
 }
 
 /** Those earned on a chart with no live copy are left out at once. A recount then hands them on. */
-export async function loadAwards(db: Db, playerId: string): Promise<Award[]> {
+export async function loadAwards(db: Db, playerId: string, viewerId: string): Promise<Award[]> {
+	// Others get the day alone, as the time tells who was online.
+	const earnedAt = viewerId === playerId ? sql`earned_at` : sql`date_trunc('day', earned_at)`
 	const rows = await db.rows<Omit<Award, 'chart'> & { chart: TitledChartRow }>(sql`
-		select code, date_trunc('day', earned_at) as "earnedAt", play_id as "playId", score,
+		select code, ${earnedAt} as "earnedAt", play_id as "playId", score,
 			to_json(chart) as chart
 		from awards join plays on plays.id = play_id, lateral (
 			select ${TITLED_CHART_COLUMNS} from ${TITLED_CHARTS}

@@ -2,7 +2,12 @@ import type { getLeaderboard } from '@rhythm/core/contract/plays'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { type SQL, sql } from 'drizzle-orm'
 import { type Db, only } from '#platform/database/db'
-import { BEST_SCORE_COLUMNS, type BestScoreRow, toBestScore } from '#queries/best-scores'
+import {
+	BEST_PLAYED_AT,
+	BEST_SCORE_COLUMNS,
+	type BestScoreRow,
+	toBestScore,
+} from '#queries/best-scores'
 import { DELETED_PLAYER, LISTED_COLUMNS, type ListedRow, toListed } from '#queries/cards'
 import { countsAs } from '#queries/charts'
 import { BUCKET, counterKeyOf, type Place } from './score-counts'
@@ -21,17 +26,25 @@ export interface FoundRows {
 	total: number
 	rows: LeaderboardRow[]
 	me: LeaderboardRow | null
+	myPlayedAt: Date | null
 }
 
-type Entry = BestScoreRow & { rank: number } & (ListedRow | { playerId: null })
+type Entry = BestScoreRow & { rank: number; exactTime: Date } & (ListedRow | { playerId: null })
 
 const TOP_ROWS = 100
 const TOP = sql.raw(`${TOP_ROWS}`)
 const BEST_FIRST = sql.raw('order by score desc, arrived_at, play_id')
+const ENTRY_COLUMNS = sql`${BEST_SCORE_COLUMNS}, ${BEST_PLAYED_AT} as "exactTime"`
 
 function toRow(entry: Entry): LeaderboardRow {
 	const player = entry.playerId === null ? DELETED_PLAYER : toListed(entry)
 	return { rank: entry.rank, player, ...toBestScore(entry) }
+}
+
+function toOwn(entry: Entry | undefined): Pick<FoundRows, 'me' | 'myPlayedAt'> {
+	return entry
+		? { me: toRow(entry), myPlayedAt: entry.exactTime }
+		: { me: null, myPlayedAt: null }
 }
 
 /**
@@ -104,15 +117,15 @@ export async function loadPublicRows(
 			from top
 		)
 		select * from state left join (
-			select part, rank::int, ${BEST_SCORE_COLUMNS}, ${LISTED_COLUMNS} from (
+			select part, rank::int, ${ENTRY_COLUMNS}, ${LISTED_COLUMNS} from (
 				select 'top' as part, * from top where (select version from state) <> ${knownVersion}
 				union all select 'own', * from own
 			) as bests left join profiles using (player_id)
 		) as found on true order by rank`)
-	const rowsOf = (part: 'top' | 'own'): LeaderboardRow[] =>
-		found.flatMap((row) => (row.part === part ? toRow(row) : []))
+	const entriesOf = (part: 'top' | 'own'): Entry[] =>
+		found.flatMap((row) => (row.part === part ? row : []))
 	const { version, total } = only(found)
-	return { version, total, rows: rowsOf('top'), me: rowsOf('own')[0] ?? null }
+	return { version, total, rows: entriesOf('top').map(toRow), ...toOwn(entriesOf('own')[0]) }
 }
 
 /** The board of the viewer and their friends. */
@@ -135,15 +148,14 @@ export async function loadFriendsRows(
 			) as best
 			where listed
 		)
-		select rank, total, ${BEST_SCORE_COLUMNS}, card.*
+		select rank, total, ${ENTRY_COLUMNS}, card.*
 		from ranked as bests, lateral (
 			select ${LISTED_COLUMNS} from profiles where profiles.player_id = bests.player_id limit 1
 		) as card
 		where rank <= ${TOP} or bests.player_id = ${viewerId} order by rank`)
-	const rows = found.map(toRow)
 	return {
 		total: found[0]?.total ?? 0,
-		rows: rows.filter(({ rank }) => rank <= TOP_ROWS),
-		me: rows.find(({ player }) => player.id === viewerId) ?? null,
+		rows: found.filter(({ rank }) => rank <= TOP_ROWS).map(toRow),
+		...toOwn(found.find(({ playerId }) => playerId === viewerId)),
 	}
 }

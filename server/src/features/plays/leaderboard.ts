@@ -19,7 +19,7 @@ const CACHE_BYTES = 8_000_000
 const CACHED_FOR_MS = 900
 
 type Answer = ServedAnswer<typeof getLeaderboard>
-type Rows = Pick<Answer, 'total' | 'me'> & { rows: Json<LeaderboardRow[]> }
+type Rows = Pick<Answer, 'total' | 'me' | 'myPlayedAt'> & { rows: Json<LeaderboardRow[]> }
 
 export interface LeaderboardViewer {
 	/** Null for a game with nobody signed in. */
@@ -47,14 +47,14 @@ export function createLeaderboardReader({ db, clock }: Platform): ReadLeaderboar
 		const key = `${board.chartId} ${board.padOnly} ${counterKeyOf(board.place)}`
 		const readAt = clock.now()
 		const kept = tops.latest(key)
-		const { version, total, rows, me } = await loadPublicRows(
+		const { version, rows, ...standing } = await loadPublicRows(
 			db,
 			board,
 			viewerId,
 			kept?.version,
 		)
 		const top = kept?.version === version ? kept : tops.set(key, version, rows, readAt)
-		return { total, rows: top.json, me }
+		return { ...standing, rows: top.json }
 	}
 
 	return async ({ playerId, isGame }, { params, query }) => {
