@@ -10,9 +10,9 @@ import { markAtArcades, markSeen } from '#features/presence/seen'
 import { findPassed, savePasses } from '#features/rankings/passes'
 import { type Rise, writeRatings } from '#features/rankings/write-ratings'
 import { countQualifierPlays } from '#features/tournaments/qualifiers'
-import { batched } from '#platform/batch'
 import { before, type Clock, SECOND } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
+import { followUp } from '#platform/follow-up'
 import { grouped } from '#platform/grouped'
 import type { Platform } from '#platform/platform'
 
@@ -81,17 +81,17 @@ async function recordTogether(
 }
 
 /** A play, its bests, XP, awards and ratings commit together. A repeat changes nothing. */
-export function createPlayRecorder({ db, clock, transact }: Platform): RecordPlay {
+export function createPlayRecorder(platform: Platform): RecordPlay {
+	const { db, clock, transact } = platform
 	const record = grouped(
 		(submissions: Received[]) => transact((tx) => recordTogether(tx, clock, submissions)),
 		({ playerId, id }) => [`player ${playerId}`, id],
 	)
 
 	// After the commit, so that other players' plays do not wait on the counters meanwhile.
-	const tellPassed = batched(async (risesOfEach: readonly Rise[][]) => {
+	const tellPassed = followUp<Rise[]>(platform, 'tell passed friends', async (risesOfEach) => {
 		const passed = await findPassed(db, risesOfEach.flat())
 		if (passed.length > 0) await transact((tx) => savePasses(tx, passed, clock.now()))
-		return [...risesOfEach]
 	})
 
 	return async (submission) => {

@@ -63,3 +63,15 @@ test.each([
 	await change(friends)
 	expect(await friends.missed()).toEqual([])
 })
+
+test('a notice that cannot be stored does not fail the play, and is tried again', async () => {
+	const { chaser, play, missed } = await closeFriends()
+	const { db } = server.platform
+	await db.execute('alter table alerts add constraint broken check (false) not valid')
+	await play(1_000_000)
+	await server.passTime(0)
+	expect(await missed()).toEqual([])
+	await db.execute('alter table alerts drop constraint broken')
+	await server.passTime(0)
+	expect(await missed()).toMatchObject([{ player: { id: chaser.id } }])
+})
