@@ -4,11 +4,20 @@ import { pointsOf, ratingOfSteps, ratingSteps } from '@rhythm/core/rules/rating'
 import { xpOfPlay } from '@rhythm/core/rules/scoring'
 import { BOARDS } from '#features/rankings/boards'
 
+/** One pack's copy of a chart. Copies with the same hash are twins. */
+export interface NaiveCopy extends Pick<Chart, 'id' | 'gameType'> {
+	hash: string
+	meter: number
+	packId: string
+	official: boolean
+}
+
 export interface NaivePlay {
 	id: string
-	chart: Chart & { packId: string }
+	chart: NaiveCopy
 	score: number
 	onPad: boolean
+	/** When it arrived. */
 	at: number
 	hidden?: boolean
 }
@@ -26,10 +35,6 @@ interface Rated {
 	reachedAt: number
 }
 
-function valueOf(play: NaivePlay): number {
-	return pointsOf(play.score, play.chart.difficulty)
-}
-
 function byScore(a: NaivePlay, b: NaivePlay): number {
 	return b.score - a.score || a.at - b.at || a.id.localeCompare(b.id)
 }
@@ -38,11 +43,24 @@ function byScore(a: NaivePlay, b: NaivePlay): number {
 export class NaiveRankings {
 	readonly players: NaivePlayer[] = []
 	readonly hiddenPacks = new Set<string>()
+	/** In the order of publication. */
+	readonly copies: NaiveCopy[] = []
+	/** By hash. */
+	readonly corrections = new Map<string, number>()
 	private readonly rated = new Map<string, Rated>()
+
+	/** Undefined for a chart with no live copy. */
+	difficultyOf({ hash }: NaiveCopy): number | undefined {
+		const live = this.copies.filter(
+			(copy) => copy.hash === hash && !this.hiddenPacks.has(copy.packId),
+		)
+		const source = live.find(({ official }) => official) ?? live[0]
+		return source && (this.corrections.get(hash) ?? source.meter)
+	}
 
 	xp(player: NaivePlayer): number {
 		return this.counted(player).reduce(
-			(xp, { score, chart }) => xp + xpOfPlay(score, chart.difficulty),
+			(xp, { score, chart }) => xp + xpOfPlay(score, this.difficultyOf(chart)!),
 			0,
 		)
 	}
@@ -54,12 +72,15 @@ export class NaiveRankings {
 			)
 			.sort(byScore)
 			.filter(
-				(play, index, all) => all.findIndex(({ chart }) => chart === play.chart) === index,
+				(play, index, all) =>
+					all.findIndex(({ chart }) => chart.hash === play.chart.hash) === index,
 			)
 	}
 
 	/** Call after each change, since a tie goes to whoever has held the rating longest. */
 	rate(): void {
+		const valueOf = ({ score, chart }: NaivePlay): number =>
+			pointsOf(score, this.difficultyOf(chart)!)
 		for (const player of this.players) {
 			for (const board of BOARDS) {
 				const bests = this.bests(player, board).sort(
@@ -87,18 +108,22 @@ export class NaiveRankings {
 			.map(({ id, steps }, index) => [index + 1, id, ratingOfSteps(steps)])
 	}
 
-	leaderboard(chartId: string, padOnly: boolean): [string | null, string][] {
+	leaderboard(
+		copy: NaiveCopy,
+		padOnly: boolean,
+		isMember: (player: NaivePlayer) => boolean,
+	): [string | null, string][] {
 		return this.players
-			.filter(({ status }) => status !== 'suspended')
+			.filter((player) => player.status !== 'suspended' && isMember(player))
 			.flatMap((player) =>
 				this.bests(player, { type: 'all', padOnly }).map((play) => ({ ...play, player })),
 			)
-			.filter(({ chart }) => chart.id === chartId)
+			.filter(({ chart }) => chart.hash === copy.hash)
 			.sort(byScore)
 			.map(({ id, player }) => [player.status === 'deleted' ? null : player.id, id])
 	}
 
 	private counted({ plays }: NaivePlayer): NaivePlay[] {
-		return plays.filter(({ hidden, chart }) => !hidden && !this.hiddenPacks.has(chart.packId))
+		return plays.filter(({ hidden, chart }) => !hidden && this.difficultyOf(chart))
 	}
 }

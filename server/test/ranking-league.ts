@@ -2,12 +2,15 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { deleteMe, logIn, updateMe } from '@rhythm/core/contract/accounts'
 import { GAME_TYPES } from '@rhythm/core/contract/fields'
+import { correctChartDifficulty } from '@rhythm/core/contract/library'
 import { submitPlay } from '@rhythm/core/contract/plays'
 import { hidePack, hidePlay } from '#flows/hide-scores'
 import { liftSuspension, suspendPlayer } from '#flows/suspend-player'
+import { HOUR } from '#platform/clock'
 import { Client } from './client'
-import { type NaivePlay, type NaivePlayer, NaiveRankings } from './naive-rankings'
+import { type NaiveCopy, type NaivePlay, type NaivePlayer, NaiveRankings } from './naive-rankings'
 import type { TestServer } from './server'
+import { copyOf, newHash, publishCopies } from './twins'
 import { type Game, PASSWORD } from './world'
 
 export const PLACES = [
@@ -35,19 +38,30 @@ export function pick<Item>(items: readonly Item[], dice: number): Item {
 export class League {
 	readonly naive = new NaiveRankings()
 	readonly members: Member[] = []
-	readonly charts: NaivePlay['chart'][] = []
+	readonly charts = this.naive.copies
 
-	constructor(readonly server: TestServer) {}
+	constructor(
+		readonly server: TestServer,
+		private readonly moderator: Client,
+	) {}
 
-	/** Six packs, each with two charts of each game type. */
+	/** Six packs, each with two charts of each game type, and a seventh with twins from the first two. */
 	static async open(server: TestServer, size: number): Promise<League> {
-		const league = new League(server)
+		const league = new League(server, await server.moderator())
 		for (let pack = 0; pack < 6; pack++) {
 			const wanted = GAME_TYPES.flatMap((gameType) =>
-				[10, pack % 2 ? 10 : 3 + pack * 6].map((difficulty) => ({ gameType, difficulty })),
+				[10, pack % 2 ? 10 : 3 + pack * 6].map((meter) => ({
+					gameType,
+					meter,
+					hash: newHash(),
+				})),
 			)
-			league.charts.push(...(await server.charts(...wanted)))
+			await league.publish(wanted, pack % 3 === 2)
 		}
+		await league.publish(
+			league.charts.slice(3, 9).map((copy) => ({ ...copy, meter: 20 })),
+			false,
+		)
 		for (let seat = 0; seat < size; seat++) {
 			const place = pick(PLACES, seat)
 			const app = await server.player(place)
@@ -64,6 +78,8 @@ export class League {
 			})
 		}
 		league.naive.players.push(...league.members)
+		// Leaves room for late plays between the sign-ins and now.
+		server.clock.advance(HOUR)
 		return league
 	}
 
@@ -71,14 +87,32 @@ export class League {
 		return this.members.filter(({ status }) => status === 'active')
 	}
 
+	async publish(
+		wanted: Pick<NaiveCopy, 'gameType' | 'hash' | 'meter'>[],
+		official: boolean,
+	): Promise<void> {
+		const charts = wanted.map(({ hash, meter, gameType }) => copyOf(hash, meter, { gameType }))
+		const moderator = official ? undefined : this.moderator
+		const published = await publishCopies(this.server, charts, { moderator })
+		await this.server.passTime(0)
+		for (const [index, { id, packId }] of published.entries())
+			this.charts.push({ ...wanted[index]!, id, packId, official })
+	}
+
+	async correct(copy: NaiveCopy, difficulty: number): Promise<void> {
+		await this.moderator.call(correctChartDifficulty, { params: copy, body: { difficulty } })
+		await this.server.passTime(0)
+		this.naive.corrections.set(copy.hash, difficulty)
+	}
+
 	/** A play counts only if the server took it. */
 	async play(
 		member: Member,
-		play: Omit<NaivePlay, 'id' | 'at'>,
+		play: Omit<NaivePlay, 'id' | 'at'> & { secondsAgo?: number },
 		id = randomUUID(),
 	): Promise<void> {
 		const { status } = await (play.onPad ? member.pad : member.keyboard).send(submitPlay, {
-			body: { id, chartId: play.chart.id, score: play.score },
+			body: { id, chartId: play.chart.id, score: play.score, secondsAgo: play.secondsAgo },
 		})
 		assert(status < 500)
 		if (status < 300) member.plays.push({ ...play, id, at: this.server.clock.now().getTime() })

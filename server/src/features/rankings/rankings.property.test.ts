@@ -28,7 +28,9 @@ const kinds = {
 	suspend: 2,
 	lift: 2,
 	delete: 1,
-	hidePack: 1,
+	hidePack: 2,
+	publishTwins: 2,
+	correct: 1,
 }
 const step = fc.record({
 	kind: fc.oneof(
@@ -40,6 +42,7 @@ const step = fc.record({
 	who: fc.nat(),
 	what: fc.nat(),
 	onPad: fc.boolean(),
+	secondsAgo: fc.option(fc.integer({ min: 0, max: 3000 }), { nil: undefined, freq: 2 }),
 	score,
 })
 
@@ -57,27 +60,41 @@ async function openLeague(size) {
 	return league
 }
 
-async function take(league, { kind, who, what, onPad, score }, between) {
+async function take(league, { kind, who, what, onPad, score, secondsAgo }, between) {
 	const { charts, members, active, naive } = league
 	const member = pick(active, who)
 	const mayLeave = member !== members[0] && active.length > 6
 	const plays = members.flatMap((each) => each.plays)
 	if (kind === 'run') {
 		for (let offset = 0; offset < 2 + (what % 9); offset++) {
-			await league.play(member, { chart: pick(charts, what + offset), score, onPad })
+			await league.play(member, {
+				chart: pick(charts, what + offset),
+				score,
+				onPad,
+				secondsAgo,
+			})
 			between()
 		}
 	} else if (kind === 'chorus') {
 		for (let offset = 0; offset < 3; offset++) {
 			const play = { chart: pick(charts, what + offset), score, onPad }
-			await Promise.all(active.map((each) => league.play(each, play)))
+			const late = { ...play, secondsAgo }
+			await Promise.all(active.map((each, seat) => league.play(each, seat % 2 ? late : play)))
 			between()
 		}
 	} else if (kind === 'move') await league.move(member, pick(PLACES, what))
 	else if (kind === 'hidePlay' && plays.length > 0) await league.hidePlay(pick(plays, what))
-	else if (kind === 'hidePack' && naive.hiddenPacks.size < 1)
+	else if (kind === 'hidePack' && naive.hiddenPacks.size < 3)
 		await league.hidePack(pick(charts, what).packId)
-	else if (kind === 'suspend' && mayLeave) await league.suspend(member)
+	else if (kind === 'correct') await league.correct(pick(charts, what), 1 + (who % 30))
+	else if (kind === 'publishTwins') {
+		const hidden = charts.filter(({ packId }) => naive.hiddenPacks.has(packId))
+		const twins = [pick(charts, what), pick(charts, who), ...hidden.slice(-2)]
+		await league.publish(
+			twins.map((copy) => ({ ...copy, meter: 1 + (what % 30) })),
+			onPad,
+		)
+	} else if (kind === 'suspend' && mayLeave) await league.suspend(member)
 	else if (kind === 'delete' && mayLeave) await league.delete(member)
 	else if (kind === 'lift') {
 		const suspended = members.find(({ status }) => status === 'suspended')
@@ -158,17 +175,49 @@ async function expectRankings({ naive, members, active, server }, dice) {
 }
 
 async function expectLeaderboards({ naive, members, charts }) {
-	for (const { id } of charts.filter(({ packId }) => !naive.hiddenPacks.has(packId))) {
-		for (const padOnly of [false, true]) {
-			const { rows } = await members[0].app.call(getLeaderboard, {
-				params: { id },
-				query: { padOnly },
-			})
-			expect(rows.map(({ player, playId }) => [player.id, playId])).toEqual(
-				naive.leaderboard(id, padOnly),
-			)
+	for (const [index, copy] of charts.entries()) {
+		const read = (query) => members[0].app.send(getLeaderboard, { params: copy, query })
+		if (!naive.difficultyOf(copy)) {
+			expect((await read()).status).toBe(404)
+			continue
+		}
+		const { country, region } = pick(PLACES, index)
+		const isHere = (player) => player.status === 'active' && player.country === country
+		const scopes = {
+			world: () => true,
+			country: isHere,
+			region: (player) => isHere(player) && player.region === region,
+			friends: (player) => player.status === 'active' && members.indexOf(player) < FRIENDS,
+		}
+		for (const [scope, isMember] of Object.entries(scopes)) {
+			for (const padOnly of [false, true]) {
+				const { body } = await read({ scope, country, region, padOnly })
+				const expected = naive.leaderboard(copy, padOnly, isMember)
+				expect(body.rows.map(({ player, playId }) => [player.id, playId])).toEqual(expected)
+				expect([body.chart.difficulty, body.total, body.me?.rank ?? 0]).toEqual([
+					naive.difficultyOf(copy),
+					expected.length,
+					expected.findIndex(([id]) => id === members[0].id) + 1,
+				])
+			}
 		}
 	}
+}
+
+/** Fails if the seed no longer gives the cases that the test is for. */
+function expectVariety({ naive, members }) {
+	const plays = members.flatMap((member) => member.plays)
+	const inHiddenPack = plays.filter(({ chart }) => naive.hiddenPacks.has(chart.packId))
+	const hasPlayedTwins = (member) =>
+		member.plays.some((a) =>
+			member.plays.some((b) => a.chart.hash === b.chart.hash && a.chart !== b.chart),
+		)
+	expect({
+		late: plays.some(({ secondsAgo }) => secondsAgo > 120),
+		twins: members.some(hasPlayedTwins),
+		keptByATwin: inHiddenPack.some(({ chart }) => naive.difficultyOf(chart)),
+		withNoLiveCopy: inHiddenPack.some(({ chart }) => !naive.difficultyOf(chart)),
+	}).toEqual({ late: true, twins: true, keptByATwin: true, withNoLiveCopy: true })
 }
 
 test('every board, scope and way of paging equals a naive recomputation', async () => {
@@ -183,6 +232,7 @@ test('every board, scope and way of paging equals a naive recomputation', async 
 		if (index % 30 === 9 || index === steps.length - 1) await expectRankings(league, index)
 	}
 	await expectLeaderboards(league)
+	expectVariety(league)
 	for (const board of BOARDS)
 		expect(league.naive.list(board, () => true).length).toBeGreaterThan(LIMIT)
 }, 180_000)
@@ -202,8 +252,8 @@ if (ON_POSTGRES) {
 		const steady = league.members.slice(0, 8)
 		// The clock stands still, so the order of ties does not depend on who won a race.
 		const writers = league.members.map(async (member, seat) => {
-			for (const { kind, what, onPad, score } of sampleSteps(seat, 40)) {
-				const play = { chart: pick(league.charts, what), score, onPad }
+			for (const { kind, what, onPad, score, secondsAgo } of sampleSteps(seat, 40)) {
+				const play = { chart: pick(league.charts, what), score, onPad, secondsAgo }
 				const id = randomUUID()
 				const body = { id, chartId: play.chart.id, score }
 				if (steady.includes(member) && what % 2)
