@@ -6,11 +6,16 @@ import { JsonCache } from './json-cache'
 test('JSON made of parts is the JSON of the whole', () => {
 	const items = fc.array(fc.record({ text: fc.string({ unit: 'binary' }) }))
 	fc.assert(
-		fc.property(items, fc.string(), fc.jsonValue(), (rows, name, other) => {
+		fc.property(items, fc.string(), fc.jsonValue(), (rows, text, other) => {
+			const name = `field ${text}`
 			const json = Json.array(rows.map((row) => Json.of(row)))
 			const parts = Json.object({ gone: undefined, json, [name]: other, again: json })
 			const whole = { gone: undefined, json: rows, [name]: other, again: rows }
 			expect(parts.bytes.toString()).toBe(JSON.stringify(whole))
+			for (const more of [{}, { [`more ${name}`]: rows }])
+				expect(parts.with(more).bytes.toString()).toBe(
+					JSON.stringify({ ...more, ...whole }),
+				)
 		}),
 		{ seed: 1 },
 	)

@@ -50,4 +50,16 @@ export class Json<Value> {
 		}
 		return new Json(Buffer.concat([...chunks, Buffer.from(`${text}}`)]))
 	}
+
+	/** This object with more fields, which it must not have already. */
+	with<More extends object>(this: Json<object>, more: More): Json<Value & More> {
+		const members = [Json.of(more), this].map(({ bytes }) => bytes.subarray(1, -1))
+		return new Json(
+			enclose(
+				'{',
+				members.filter(({ length }) => length > 0),
+				'}',
+			),
+		)
+	}
 }

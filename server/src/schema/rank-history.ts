@@ -17,9 +17,9 @@ export const rankHistory = pgTable(
 		peakRating: integer().notNull(),
 		peakDay: integer().notNull(),
 		board: smallint().notNull(),
-		/** The place that `countryRanks` and `regionRanks` are about. */
-		country: sortKey().notNull(),
-		region: sortKey().notNull(),
+		/** The place that `countryRanks` and `regionRanks` are about. Null off local lists. */
+		country: sortKey(),
+		region: sortKey(),
 		countryRanks: integer().array().$type<(number | null)[]>().notNull(),
 		regionRanks: integer().array().$type<(number | null)[]>().notNull(),
 		worldRanks: integer().array().$type<(number | null)[]>().notNull(),
@@ -45,6 +45,8 @@ export type SnapshotProgress =
 /** One row for each day on which a snapshot began. */
 export const rankSnapshots = pgTable('rank_snapshots', {
 	day: integer().primaryKey(),
+	/** Null stands for the start of the day. */
+	takenAt: moment(),
 	/** Null once it is complete. */
 	progress: jsonb().$type<SnapshotProgress>(),
 })
@@ -57,8 +59,8 @@ export const frozenRatings = pgTable(
 		reachedAt: moment().notNull(),
 		shortfall: integer().notNull(),
 		board: smallint().notNull(),
-		country: sortKey().notNull(),
-		region: sortKey().notNull(),
+		country: sortKey(),
+		region: sortKey(),
 	},
 	({ board, shortfall, reachedAt, playerId }) => [
 		primaryKey({ columns: [board, shortfall, reachedAt, playerId] }),

@@ -31,17 +31,13 @@ export const ratings = pgTable(
 			.generatedAlwaysAs(sql.raw(`${MAX_RATING_STEPS} - rating`)),
 		bestCount: integer().notNull(),
 		level: integer().notNull(),
-		/** The one day on which the three ranks below stand in for `rank_history`. */
-		notedDay: integer(),
-		worldWeekAgo: integer(),
-		countryWeekAgo: integer(),
-		regionWeekAgo: integer(),
 		/** An index into `BOARDS`. */
 		board: smallint().notNull(),
 		/** False while the player is suspended. The row stays, to keep their place in a tie. */
 		listed: boolean().notNull().default(true),
-		country: sortKey().notNull(),
-		region: sortKey().notNull(),
+		/** Both are null for a player who may not be on local lists, which keeps them off those. */
+		country: sortKey(),
+		region: sortKey(),
 		displayName: text().notNull(),
 		avatarKey: text(),
 		profileVisibility: text({ enum: VISIBILITIES }).notNull(),
@@ -61,6 +57,8 @@ export const ratings = pgTable(
 			.where(sql`listed`),
 	],
 )
+
+export type Rating = typeof ratings.$inferSelect
 
 /** How many players of a list have `shortfall / width = bucket`. A missing row means none. */
 export const rankCounts = pgTable(

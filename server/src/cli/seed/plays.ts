@@ -2,7 +2,7 @@ import type { Chart } from '@rhythm/core/contract/chart'
 import { GAME_TYPES, type GameType } from '@rhythm/core/contract/fields'
 import { BESTS_TO_RANK } from '@rhythm/core/rules/rating'
 import { MAX_SCORE } from '@rhythm/core/rules/scoring'
-import { before, HOUR, MINUTE } from '#platform/clock'
+import { before, DAY, HOUR, MINUTE } from '#platform/clock'
 import { AUDIENCE, type plays } from '#schema/plays'
 import type { Machine } from './machines'
 import type { GeneratedPlayer } from './players'
@@ -18,6 +18,8 @@ const TIED_DIFFICULTY = 6
 const CROSSOVER_SHARE = 0.08
 const ARCADE_SHARE = 0.2
 const PLAYS_PER_VISIT = 4
+/** In a rich world, all but these were ranked before its 90 days of history begin. */
+const NEWCOMER_SHARE = 0.05
 
 export class PlayMaker {
 	private readonly shelves = new Map<string, Chart[]>()
@@ -34,7 +36,7 @@ export class PlayMaker {
 		}
 	}
 
-	/** At least five plays on different charts, newest first, ending when the player was last seen. */
+	/** At least five plays on different charts, made up to when the player was last seen. */
 	playsOf(player: GeneratedPlayer): Play[] {
 		const { random } = this
 		const isTied = player.number % TIED_EVERY === 0
@@ -42,7 +44,8 @@ export class PlayMaker {
 		const count = BESTS_TO_RANK + (isTied ? 0 : this.extraPlays(player.skill))
 		const played = new Set<Chart>()
 		const made: Play[] = []
-		let playedAt = player.lastSeenAt
+		const isRegular = this.rich && !random.chance(NEWCOMER_SHARE)
+		let playedAt = before(player.lastSeenAt, isRegular ? random.between(95, 140) * DAY : 0)
 		let machine = this.pickMachine(player, player.gameType)
 
 		while (made.length < count) {
@@ -68,7 +71,8 @@ export class PlayMaker {
 			const pause = endsVisit
 				? random.between(HOUR, 96 * HOUR)
 				: random.between(3, 6) * MINUTE
-			playedAt = before(playedAt, pause)
+			const endsEarlyPlays = isRegular && made.length === BESTS_TO_RANK
+			playedAt = endsEarlyPlays ? player.lastSeenAt : before(playedAt, pause)
 			if (endsVisit) machine = this.pickMachine(player, player.gameType)
 		}
 		return made

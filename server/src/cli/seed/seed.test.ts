@@ -109,6 +109,12 @@ test('a rich world fills every board, has a past, and keeps its keys and indexes
 	const params = (await viewer.call(getRankings)).rows[0].player
 	expect((await viewer.call(getRatingBreakdown, { params })).rows).toHaveLength(30)
 	expect((await viewer.call(getRankHistory, { params })).days).toHaveLength(90)
+
+	const early = await server.platform.db.rows(sql`
+		select player_id from rank_history
+		where to_timestamp(least(peak_day, day - cardinality(world_ranks) + 1) * 86400::float8)
+			< (select min(played_at) from plays where plays.player_id = rank_history.player_id)`)
+	expect(early).toEqual([])
 })
 
 test('a seeding that fails leaves the database as it was', async () => {

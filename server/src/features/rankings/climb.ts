@@ -3,8 +3,21 @@ import type { OwnStanding, RankingRow } from '@rhythm/core/contract/rankings'
 import { ratingOfSteps, stepsOfRating } from '@rhythm/core/rules/rating'
 import type { Db } from '#platform/database/db'
 import { loadPlan } from './climb-plan'
-import { findTargetRow } from './climb-target'
-import { loadStanding, toOwnStanding } from './standing'
+import { loadRowAtRank, loadRowsOfPlayers, loadStanding, toOwnStanding } from './standing'
+
+/** The row of the chosen player or rank, or else of the player one place above the viewer. */
+async function findTargetRow(
+	db: Db,
+	viewerId: string,
+	query: ClimbQuery,
+	me: OwnStanding,
+	now: Date,
+): Promise<RankingRow | undefined> {
+	const { playerId, rank = (me.rank ?? 1) - 1 } = query
+	if (playerId === viewerId) return undefined
+	if (playerId) return (await loadRowsOfPlayers(db, viewerId, query, [playerId], now))[0]
+	return rank > 0 ? loadRowAtRank(db, viewerId, query, rank, now) : undefined
+}
 
 function toTarget({ rank, rating, player }: RankingRow, me: OwnStanding): Climb['target'] {
 	const { id, displayName, avatarUrl } = player
@@ -20,7 +33,7 @@ export async function loadClimb(
 ): Promise<Climb> {
 	const standing = await loadStanding(db, viewerId, query, now)
 	const me = toOwnStanding(standing)
-	const row = await findTargetRow(db, viewerId, query, standing, now)
+	const row = await findTargetRow(db, viewerId, query, me, now)
 	const target = row ? toTarget(row, me) : null
 	const rankToTake = query.rank ?? row?.rank
 	const reached = me.rank !== null && rankToTake !== undefined && me.rank <= rankToTake

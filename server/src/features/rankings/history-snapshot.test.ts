@@ -46,7 +46,13 @@ async function advanceUntilRanking() {
 	while (!(await db.select().from(rankSnapshots)).some(({ progress }) => progress?.tally?.['']))
 }
 
-test('records every rank once, however many processes run the job', async () => {
+const ratingVersions = () =>
+	server.platform.db.rows(
+		sql`select xmin::text, ctid::text from ratings order by player_id, board`,
+	)
+
+test('records every rank once, however many processes run the job, and rewrites no rating', async () => {
+	const versions = await ratingVersions()
 	const others = ON_POSTGRES ? [await TestServer.start({ clock, storage })] : []
 	await Promise.all([server, ...others].map((each) => each.passTime(0)))
 	await server.passTime(0)
@@ -58,6 +64,7 @@ test('records every rank once, however many processes run the job', async () => 
 		{ cardinality: 1 },
 	])
 	expect(await db.$count(frozenRatings)).toBe(0)
+	expect(await ratingVersions()).toEqual(versions)
 })
 
 test('goes on after a restart, unmoved by plays and a deletion in the middle', async () => {
@@ -85,4 +92,22 @@ test("finishes an interrupted day before it takes today's", async () => {
 	const { db } = server.platform
 	expect(await snapshotRanks()).toEqual(await countedRanks())
 	expect(await db.rows(sql`select from rank_history where world_ranks[3] is null`)).toEqual([])
+})
+
+test('a process gives the snapshot up once another has taken a step of it', async () => {
+	clock.advance(DAY)
+	const advance = (lastStep) =>
+		server.platform.transact((tx) => advanceSnapshot(tx, clock.now(), lastStep))
+	const ours = await advance(await advance())
+	const theirs = await advance()
+	expect(await advance(ours)).toBeUndefined()
+	expect(await advance(theirs)).toBeDefined()
+	await server.passTime(0)
+})
+
+test('drops a snapshot that a wrong clock began in the future', async () => {
+	clock.advance(20 * DAY)
+	await advanceUntilRanking()
+	await server.passTime(-19 * DAY)
+	expect(await snapshotRanks()).toEqual(await countedRanks())
 })

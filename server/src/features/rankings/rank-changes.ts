@@ -1,9 +1,7 @@
 import type { Change, RankChanges } from '@rhythm/core/contract/results'
 import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
-import { sql } from 'drizzle-orm'
 import type { Db } from '#platform/database/db'
-import { mayBeOnLocalLists } from '#visibility/local-lists'
-import { LISTS, type PlaceScope, positionOf } from './list-sql'
+import { queryPages } from './ranking-query'
 
 /** A rating in steps, and since when the player has had it, which decides a tie. */
 interface Rating {
@@ -14,39 +12,37 @@ interface Rating {
 type RatingChange = Record<keyof Change, Rating | null>
 
 /**
- * The rank that the player would hold with this rating, on a list of the board for all game types.
- * Undefined if they are not on that list.
+ * The ranks that the player would hold with each rating, on a list of the board for all game types.
+ * Null if they are not on that list.
  */
-async function rankWith(
-	db: Db,
-	playerId: string,
-	scope: PlaceScope,
-	{ steps, reachedAt }: Rating,
-): Promise<number | undefined> {
-	const { members, countAhead } = LISTS[scope]
-	const [found] = await db.rows<{ rank: number }>(sql`
-		select (
-			with ${members}
-			select 1 + ${countAhead('held')} - (${sql.raw(`${positionOf('ask')} < ${positionOf('held')}`)})::int
-		)::int as rank
-		from ratings as ask join profiles using (player_id), lateral (
-			select ask.player_id, ${MAX_RATING_STEPS - steps}::int as shortfall,
-				case when ask.rating = ${steps} then ask.reached_at else ${reachedAt} end as reached_at
-		) as held
-		where ask.player_id = ${playerId} and board = 0 and listed
-			and (${scope === 'world'} or ${mayBeOnLocalLists()})`)
-	return found?.rank
-}
-
 async function changeOn(
 	db: Db,
 	playerId: string,
-	scope: PlaceScope,
-	ratings: RatingChange,
+	scope: keyof RankChanges,
+	{ before, after }: RatingChange,
 ): Promise<Change | null> {
-	const after = ratings.after && (await rankWith(db, playerId, scope, ratings.after))
-	const before = ratings.before && (await rankWith(db, playerId, scope, ratings.before))
-	return before === undefined || after === undefined ? null : { before, after }
+	const held = [before, after].filter((rating) => rating !== null)
+	const requests = held.map(({ steps, reachedAt }) => ({
+		viewer: playerId,
+		player: playerId,
+		board: 0,
+		size: 1,
+		cursor: {
+			shortfall: MAX_RATING_STEPS - steps,
+			reachedAt: reachedAt.toISOString(),
+			playerId,
+		},
+	}))
+	const pages = await queryPages(db, scope, 'after', requests)
+
+	const ranks: number[] = []
+	for (const [index, { rank, rating, total, rows }] of pages.entries()) {
+		if (rank === null) return null
+		// They would take the place of the next player down, less one if their present row is above it.
+		const nextRank = rows?.firstRank ?? total + 1
+		ranks.push(rating === held[index]?.steps ? rank : nextRank - Number(rank < nextRank))
+	}
+	return { before: before && (ranks[0] ?? null), after: after && (ranks.at(-1) ?? null) }
 }
 
 export async function loadWorldRankChange(

@@ -1,78 +1,125 @@
-import { type getRankings, type Scope, SCOPES } from '@rhythm/core/contract/rankings'
+import type { getRankings, RankingPage, Scope } from '@rhythm/core/contract/rankings'
 import type { ParsedInput } from '@rhythm/core/contract/route'
-import { LRUCache } from 'lru-cache'
 import { batched } from '#platform/batch'
+import type { Json } from '#platform/json'
+import { JsonCache } from '#platform/json-cache'
 import type { Platform } from '#platform/platform'
 import { openCursor } from './cursors'
-import { type Ask, type FoundStanding, lookUpPages, lookUpStandings, type PageAsk } from './look-up'
-import { agrees, answerJson, type Page, toPage } from './page'
+import { agreesWith, type Page, toPage } from './page'
+import {
+	type FoundPage,
+	type FoundStanding,
+	type ListRequest,
+	type PageRequest,
+	type PageStart,
+	queryPages,
+	queryStandings,
+} from './ranking-query'
 import { loadCursorKey } from './shared-state'
-import { requireKnownPlace, toAsk, toOwnStanding } from './standing'
+import { listOf, requireKnownPlace, toListRequest, toOwnStanding } from './standing'
+import { cacheRanksWeekAgo } from './week-ago'
 
 /** Counted from before the page was read, and short of a second to leave time for sending. */
 const MAX_PAGE_AGE = 900
-const MAX_CACHED_ROWS = 25_000
+const MAX_CACHED_BYTES = 5_000_000
 
 type RankingQuery = ParsedInput<typeof getRankings>['query']
 
-/** Gives the answer as JSON. */
-export type ReadRanking = (viewerId: string, query: RankingQuery) => Promise<string>
+export type ReadRanking = (
+	viewerId: string,
+	query: RankingQuery,
+) => Promise<RankingPage | Json<RankingPage>>
 
-function batchedByScope<Key, Value>(
-	load: (scope: Scope, keys: readonly Key[]) => Promise<Value[]>,
-): Record<Scope, (key: Key) => Promise<Value>> {
-	const loaders = SCOPES.map((scope) => [
-		scope,
-		batched((keys: readonly Key[]) => load(scope, keys)),
-	])
-	return Object.fromEntries(loaders) as Record<Scope, (key: Key) => Promise<Value>>
+/** Makes a value the first time that each key is asked for. */
+function lazily<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+	const made = new Map<Key, Value>()
+	return (key) => {
+		const value = made.get(key) ?? make(key)
+		made.set(key, value)
+		return value
+	}
 }
 
 /**
- * The viewer's standing is always read afresh. A list's first page is cached, and is sent only if
- * it is young, of the epoch that was read with the standing, and in agreement with it.
+ * Answers `GET /rankings`. Requests of one kind that arrive together share a statement.
+ *
+ * The viewer's standing is always read afresh. A list's first page is cached, and is sent only if it
+ * is young, of the epoch that was read with the standing, and in agreement with that standing.
  */
 export async function createRankingReader({ db, clock }: Platform): Promise<ReadRanking> {
 	const cursorKey = await loadCursorKey(db)
-	const standings = batchedByScope((scope, asks: readonly Ask[]) =>
-		lookUpStandings(db, scope, asks, clock.now()),
-	)
-	const pages = batchedByScope((scope, asks: readonly PageAsk[]) =>
-		lookUpPages(db, scope, asks, clock.now()),
-	)
-	const firstPages = new LRUCache<string, { page: Page; readAt: number }>({
-		maxSize: MAX_CACHED_ROWS,
-		sizeCalculation: ({ page }): number => page.rows.length + 1,
+	const readRanksWeekAgo = cacheRanksWeekAgo(db, clock)
+	const firstPages = new JsonCache<Page>({
+		maxBytes: MAX_CACHED_BYTES,
+		expiry: { clock, afterMs: MAX_PAGE_AGE },
 	})
+	const readersOf = lazily((scope: Scope) => ({
+		standing: batched((requests: readonly ListRequest[]) =>
+			queryStandings(db, scope, requests),
+		),
+		pageFrom: lazily((start: PageStart) =>
+			batched((requests: readonly PageRequest[]) => queryPages(db, scope, start, requests)),
+		),
+	}))
 
-	function cacheKey({ scope, limit }: RankingQuery, ask: Ask, found: FoundStanding): string {
-		return `${found.epoch} ${ask.board} ${scope} ${found.country} ${found.region} ${limit}`
+	async function toAnswer(
+		scope: Scope,
+		start: PageStart,
+		request: PageRequest,
+		found: FoundPage,
+	): Promise<RankingPage> {
+		requireKnownPlace(scope, found)
+		const [ownRankWeekAgo = null, ...ranksWeekAgo] = await readRanksWeekAgo(
+			listOf(scope, request, found),
+			[request.player, ...(found.rows?.columns.playerId ?? [])],
+		)
+		const me = toOwnStanding({ ...found, rankWeekAgo: ownRankWeekAgo })
+		return { total: found.total, me, ...toPage(found, start, ranksWeekAgo, cursorKey) }
 	}
 
-	async function fromCache(query: RankingQuery, ask: Ask): Promise<string | undefined> {
-		const found = await standings[query.scope](ask)
-		const cached = firstPages.get(cacheKey(query, ask, found))
-		if (!cached || Math.abs(clock.now().getTime() - cached.readAt) > MAX_PAGE_AGE)
-			return undefined
-		const me = toOwnStanding(found)
-		if (!agrees(cached.page, ask.viewer, found.total, me)) return undefined
-		return answerJson(cached.page, found.total, me)
+	async function readPage(
+		scope: Scope,
+		start: PageStart,
+		request: PageRequest,
+	): Promise<RankingPage> {
+		return toAnswer(scope, start, request, await readersOf(scope).pageFrom(start)(request))
+	}
+
+	async function readFirstPage(scope: Scope, request: PageRequest): ReturnType<ReadRanking> {
+		const fromTop = { ...request, rank: 1 }
+		if (scope === 'friends') return readPage(scope, 'rank', fromTop)
+		const keyOf = ({ country, region }: FoundStanding): string =>
+			`${request.board} ${country} ${region} ${request.size}`
+
+		const standing = await readersOf(scope).standing(request)
+		const cached = firstPages.get(keyOf(standing), String(standing.epoch))
+		if (cached) {
+			const list = listOf(scope, request, standing)
+			const [rankWeekAgo = null] = await readRanksWeekAgo(list, [request.player])
+			const me = toOwnStanding({ ...standing, rankWeekAgo })
+			const { total } = standing
+			if (agreesWith(cached.value, request.viewer, total, me))
+				return cached.json.with({ total, me })
+		}
+
+		const readAt = clock.now()
+		const found = await readersOf(scope).pageFrom('rank')(fromTop)
+		const { total, me, ...page } = await toAnswer(scope, 'rank', fromTop, found)
+		return firstPages
+			.set(keyOf(found), String(found.epoch), page, readAt)
+			.json.with({ total, me })
 	}
 
 	return async (viewerId, query) => {
-		const { scope, limit, around } = query
-		const ask = toAsk(viewerId, query)
-		const cursor = query.cursor ? openCursor(cursorKey, query.cursor) : undefined
-		const rank = query.rank ?? (cursor || around ? undefined : 1)
-		const isShared = rank === 1 && scope !== 'friends'
-		const cachedAnswer = isShared && (await fromCache(query, ask))
-		if (cachedAnswer) return cachedAnswer
-
-		const readAt = clock.now().getTime()
-		const found = await pages[scope]({ ...ask, size: limit, rank, cursor })
-		requireKnownPlace(scope, found)
-		const page = toPage(found, cursorKey)
-		if (isShared) firstPages.set(cacheKey(query, ask, found), { page, readAt })
-		return answerJson(page, found.total, toOwnStanding(found))
+		const { scope, around, rank = 1 } = query
+		const request = { ...toListRequest(viewerId, query), size: query.limit }
+		if (query.cursor) {
+			const { side, ...cursor } = openCursor(cursorKey, query.cursor)
+			return readPage(scope, side, { ...request, cursor })
+		}
+		if (rank > 1) return readPage(scope, 'rank', { ...request, rank })
+		const aroundViewer = around && (await readPage(scope, 'around', request))
+		// A viewer who is not on the list gets its top.
+		return aroundViewer?.me.rank ? aroundViewer : readFirstPage(scope, request)
 	}
 }

@@ -1,7 +1,10 @@
 import { BOARD_TYPES } from '@rhythm/core/contract/rankings'
 import { BESTS_TO_RANK, COUNTED_BESTS, POINTS_PER_STEP } from '@rhythm/core/rules/rating'
 import { type SQL, sql } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
 import { LEVEL } from '#queries/cards'
+import type { Rating } from '#schema/rankings'
+import { mayBeOnLocalLists } from '#visibility/local-lists'
 
 /** Each list's players are counted in buckets of each of these widths, in rating steps. */
 export const WIDTHS = [16_384, 1024, 32] as const
@@ -9,25 +12,43 @@ export const [WIDEST, , NARROWEST] = WIDTHS
 
 export const RANK_COUNTERS = { table: 'rank_counts', key: ['board', 'width', 'place', 'bucket'] }
 
-const FROM_PROFILE = ['country', 'region', 'display_name', 'avatar_key', 'profile_visibility']
+/**
+ * Where each stored column of `ratings` comes from: `earned`, which is the player's row of
+ * `ratingsOfBests`, or their account. A new column does not compile until it is here.
+ */
+const SOURCES: Record<Exclude<keyof Rating, 'playerId' | 'board' | 'shortfall'>, SQL> = {
+	rating: sql`earned.rating`,
+	// A rating that has not changed keeps its place in a tie.
+	reachedAt: sql`coalesce((
+		select kept.reached_at from ratings as kept
+		where (kept.player_id, kept.board, kept.rating) = (earned.player_id, earned.board, earned.rating)
+	), earned.reached_at)`,
+	bestCount: sql`earned.best_count`,
+	listed: sql`users.status = 'active'`,
+	level: LEVEL,
+	country: sql`case when ${mayBeOnLocalLists()} then profiles.country end`,
+	region: sql`case when ${mayBeOnLocalLists()} then profiles.region end`,
+	displayName: sql`profiles.display_name`,
+	avatarKey: sql`profiles.avatar_key`,
+	profileVisibility: sql`profiles.profile_visibility`,
+}
 
-/** The columns of `ratings` that follow from the player's bests and account. */
-export const RATING_VALUES = [
-	'rating',
-	'reached_at',
-	'best_count',
-	'listed',
-	'level',
-	...FROM_PROFILE,
-]
+export const RATING_VALUES = Object.keys(SOURCES).map(toSnakeCase)
+
+const SOURCED_VALUES = sql.join(
+	Object.entries(SOURCES).map(
+		([field, source]) => sql`${source} as ${sql.raw(toSnakeCase(field))}`,
+	),
+	sql`, `,
+)
 
 const TYPES = `array['${BOARD_TYPES.join("', '")}']`
 
 /**
  * `ratingSteps` over the `bests` rows that meet a condition. Selects player_id, board, rating,
- * best_count and reached_at.
+ * best_count and reached_at. A property test holds the two to the same results.
  */
-function ratingsOfBests(condition: SQL): SQL {
+export function ratingsOfBests(condition: SQL): SQL {
 	const divisor = `(count(*) * ${POINTS_PER_STEP})`
 	return sql`
 		select player_id, board, max(best_count)::int as best_count, max(arrived_at) as reached_at,
@@ -49,21 +70,14 @@ function ratingsOfBests(condition: SQL): SQL {
 		group by player_id, board`
 }
 
-/**
- * The key and `RATING_VALUES` that `ratings` should hold for the players who meet a condition. A
- * rating that has not changed keeps its place in a tie.
- */
+/** The key and `RATING_VALUES` that `ratings` should hold for the players who meet a condition. */
 export function wantedRatings(players: SQL): SQL {
 	return sql`
-		select player_id, board, rating, best_count, owner.*, coalesce((
-			select kept.reached_at from ratings as kept
-			where (kept.player_id, kept.board, kept.rating) = (earned.player_id, earned.board, earned.rating)
-		), reached_at) as reached_at
+		select earned.player_id, earned.board, sourced.*
 		from (${ratingsOfBests(players)}) as earned, lateral (
-			select status = 'active' as listed, ${LEVEL} as level, ${sql.raw(FROM_PROFILE.join())}
-			from users join profiles on profiles.player_id = users.id
+			select ${SOURCED_VALUES} from users join profiles on profiles.player_id = users.id
 			where users.id = earned.player_id limit 1
-		) as owner`
+		) as sourced`
 }
 
 /**
@@ -77,6 +91,7 @@ export function countsOf(entries: SQL): SQL {
 		from ${entries} as entries,
 			lateral (values (''), (country), (country || ':' || region)) as places (place),
 			${sql.raw(`(values (${WIDTHS.join('), (')}))`)} as widths (width)
+		where place is not null
 		group by 1, 2, 3, 4 having sum(players) <> 0
 		order by 1, 2, 3, 4`
 }

@@ -1,41 +1,44 @@
-import type { RankingRow, Scope } from '@rhythm/core/contract/rankings'
-import { MAX_RATING_STEPS, ratingOfSteps } from '@rhythm/core/rules/rating'
-import { type SQL, sql } from 'drizzle-orm'
-import { type ListedRow, toListed } from '#queries/cards'
-import type { Position } from './cursors'
-import { rankWeekAgo } from './history-movement'
+import type { RankingRow } from '@rhythm/core/contract/rankings'
+import { ratingOfSteps } from '@rhythm/core/rules/rating'
+import { toCard, toListed } from '#queries/cards'
+import type { Rating } from '#schema/rankings'
 
-export interface Entry extends ListedRow, Position {
-	oldRank: number | null
+/** The columns of `ratings` that a page reads for each row. */
+export const ENTRY_FIELDS = [
+	'playerId',
+	'rating',
+	'displayName',
+	'avatarKey',
+	'profileVisibility',
+	'country',
+	'region',
+	'level',
+] as const satisfies (keyof Rating)[]
+
+export type Entry = Pick<Rating, (typeof ENTRY_FIELDS)[number]>
+export type EntryColumns = { [Field in keyof Entry]: Entry[Field][] }
+
+export function toEntries(columns: EntryColumns): Entry[] {
+	return columns.playerId.map((_, index) => {
+		const entry: Record<string, unknown> = {}
+		for (const field of ENTRY_FIELDS) entry[field] = columns[field][index]
+		return entry as Entry
+	})
 }
 
-/** `entry` names a row of `ratings`. */
-export function oldRankIn(scope: Scope, entry: string, now: Date): SQL {
-	return scope === 'friends' ? sql`null::int` : rankWeekAgo(scope, entry, now)
+function hasPlace(entry: Entry): entry is Entry & { country: string; region: string } {
+	return entry.country !== null && entry.region !== null
 }
 
-/** Selects the `Entry` for the row of `ratings` named `found`. */
-export function entryOfFound(scope: Scope, now: Date): SQL {
-	return sql`
-		select found.shortfall, found.reached_at as "reachedAt", found.player_id as "playerId",
-			found.display_name as "displayName", found.avatar_key as "avatarKey", found.country,
-			found.region, found.profile_visibility as "profileVisibility", found.level,
-			${oldRankIn(scope, 'found', now)} as "oldRank"`
+export function movementOf(rankWeekAgo: number | null, rank: number | null): number | null {
+	return rankWeekAgo === null || rank === null ? null : rankWeekAgo - rank
 }
 
-export function ratingOfShortfall(shortfall: number): number {
-	return ratingOfSteps(MAX_RATING_STEPS - shortfall)
-}
-
-export function movementOf(oldRank: number | null, rank: number | null): number | null {
-	return oldRank === null || rank === null ? null : oldRank - rank
-}
-
-export function toRankingRow(entry: Entry, rank: number): RankingRow {
+export function toRankingRow(entry: Entry, rank: number, rankWeekAgo: number | null): RankingRow {
 	return {
 		rank,
-		player: toListed(entry),
-		rating: ratingOfShortfall(entry.shortfall),
-		movement: movementOf(entry.oldRank, rank),
+		player: hasPlace(entry) ? toListed(entry) : toCard(entry),
+		rating: ratingOfSteps(entry.rating),
+		movement: movementOf(rankWeekAgo, rank),
 	}
 }

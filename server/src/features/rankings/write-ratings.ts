@@ -39,9 +39,7 @@ export function writeRatings(tx: Tx, playerIds: readonly string[]): Promise<Rise
 			insert into ratings (player_id, board, ${VALUES})
 			select player_id, board, ${VALUES} from fresh
 			except select player_id, board, ${VALUES} from former
-			on conflict (player_id, board) do update set (${VALUES}) = (${NEW_VALUES}),
-				noted_day = case when (ratings.country, ratings.region) = (excluded.country, excluded.region)
-					then ratings.noted_day end
+			on conflict (player_id, board) do update set (${VALUES}) = (${NEW_VALUES})
 		), counted as (${addToCounters(RANK_COUNTERS, countsOf(ENTRY_CHANGES))})
 		select player_id as "playerId", board, fresh.rating, former.rating as "oldRating", former.reached_at as "oldReachedAt"
 		from fresh join former using (player_id, board) where fresh.rating > former.rating`)
