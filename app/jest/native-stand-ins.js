@@ -2,9 +2,7 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }))
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'))
-jest.mock('@react-native-community/netinfo', () =>
-	require('@react-native-community/netinfo/jest/netinfo-mock'),
-)
+require('react-native').NativeModules.RNCNetInfo = require('./stand-ins/network').nativeNetInfo
 jest.mock(
 	'react-native-safe-area-context',
 	() => require('react-native-safe-area-context/jest/mock').default,

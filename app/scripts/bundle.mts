@@ -46,6 +46,10 @@ for (const platform of PLATFORMS) {
 	const webOnly = sources.filter((source) => WEB_ONLY.test(source))
 	if (webOnly.length > 0)
 		throw new Error(`The ${platform} bundle holds web-only code:\n${webOnly.join('\n')}`)
+	if (platform === 'ios' && sources.some((source) => source.includes('barcode-scanner')))
+		throw new Error(
+			'The ios bundle calls the barcode package, which is linked only on Android.',
+		)
 
 	const { size } = statSync(bytecode)
 	console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode in app/${bytecode}`)

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict'
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import path from 'node:path'
 import { globSync } from 'tinyglobby'
@@ -8,6 +9,7 @@ interface Autolinking {
 }
 
 const CODEGEN_FOLDER = 'dist/codegen'
+const NOT_LINKED = { ios: ['react-native-vision-camera-barcode-scanner'], android: [] }
 
 const manifest = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object }
 const linked = (JSON.parse(runReactNative('cli.js', 'config')) as Autolinking).dependencies
@@ -46,7 +48,11 @@ for (const name of nativeModules) {
 
 for (const platform of PLATFORMS) {
 	const missing = nativeModules.filter((name) => !linked[name]?.platforms[platform])
-	if (missing.length > 0) throw new Error(`Not autolinked on ${platform}: ${missing.join(', ')}`)
+	assert.deepEqual(
+		missing,
+		NOT_LINKED[platform],
+		`Not autolinked on ${platform}: ${missing.join(', ') || 'nothing'}`,
+	)
 
 	const output = path.join(CODEGEN_FOLDER, platform)
 	rmSync(output, { recursive: true, force: true })
@@ -56,5 +62,7 @@ for (const platform of PLATFORMS) {
 		`--targetPlatform=${platform}`,
 		`--outputPath=${output}`,
 	)
-	console.log(`${platform}: ${nativeModules.length} native modules autolink, and codegen passes`)
+	console.log(
+		`${platform}: ${nativeModules.length - missing.length} native modules autolink, and codegen passes`,
+	)
 }

@@ -24,6 +24,13 @@ export function useCameraDevice() {
 	return camera.present ? BACK_CAMERA : undefined
 }
 
+export const isScannedCode = (object: object) => 'value' in object
+export const useObjectOutput = (output: object) => output
+
+export function Camera({ outputs: [output], ...props }: { outputs: object[] }) {
+	return <View testID='native-scanner' {...props} {...output} />
+}
+
 export function CodeScanner(props: object) {
 	if (!useCameraDevice()) throw new Error('The real scanner throws without a back camera too.')
 	return <View testID='native-scanner' {...props} />

@@ -116,3 +116,10 @@ test('stopping cancels a retry that is waiting', () => {
 	jest.advanceTimersByTime(5 * PING_INTERVAL_MS)
 	expect(sockets).toHaveLength(1)
 })
+
+test('a socket that opens after it was given up is closed', () => {
+	const abandoned = latest()
+	stop()
+	abandoned.open()
+	expect(abandoned.readyState).not.toBe(ScriptedSocket.OPEN)
+})

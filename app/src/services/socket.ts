@@ -67,8 +67,11 @@ export function keepSocketOpen(options: SocketOptions): () => void {
 
 	function discard(): void {
 		clearTimeout(watchdog)
-		socket.onopen = socket.onmessage = socket.onclose = null
-		socket.close()
+		const discarded = socket
+		discarded.onmessage = discarded.onclose = null
+		// Android ignores the close of a socket that is still connecting, and opens it later.
+		discarded.onopen = () => discarded.close()
+		discarded.close()
 		announce({ type: 'socket.closed' })
 	}
 

@@ -1,15 +1,16 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
-import { StyleSheet } from 'react-native'
-import { useCameraDevice, VisionCamera } from 'react-native-vision-camera'
-import { CodeScanner, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner'
+import { VisionCamera } from 'react-native-vision-camera'
+import { useIsForeground } from '../foreground'
 import type { CameraProblem, QrCameraProps } from './props'
+import { Scanner } from './scanner'
 
-const FORMATS: TargetBarcodeFormat[] = ['qr-code']
-
-/** Asks for the camera, then fills its parent with the picture for as long as it is mounted. */
+/**
+ * Asks for the camera once for each mount, then fills its parent with the picture. Keep it mounted in
+ * the background: Android's permission dialog sends the app there, and a second refusal is for good.
+ */
 export function QrCamera({ onRead, onProblem }: QrCameraProps): ReactNode {
 	const [allowed, setAllowed] = useState(false)
-	const device = useCameraDevice('back')
+	const foreground = useIsForeground()
 
 	const settle = useEffectEvent((problem: CameraProblem | null) =>
 		problem ? onProblem(problem) : setAllowed(true),
@@ -18,19 +19,8 @@ export function QrCamera({ onRead, onProblem }: QrCameraProps): ReactNode {
 		findProblem().then(settle, () => settle('unavailable'))
 	}, [])
 
-	// CodeScanner throws until the device is known.
-	if (!allowed || !device) return null
-	return (
-		<CodeScanner
-			isActive
-			style={StyleSheet.absoluteFill}
-			barcodeFormats={FORMATS}
-			onBarcodeScanned={(barcodes) =>
-				barcodes.forEach(({ rawValue }) => onRead(rawValue ?? ''))
-			}
-			onError={() => onProblem('unavailable')}
-		/>
-	)
+	if (!allowed || !foreground) return null
+	return <Scanner onRead={onRead} onError={() => onProblem('unavailable')} />
 }
 
 async function findProblem(): Promise<CameraProblem | null> {

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
+import { useIsForeground } from '../foreground'
 import type { QrCameraProps } from './props'
 
 const FRAME_GAP_MS = 150
@@ -6,18 +7,19 @@ const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: '
 
 export function QrCamera({ onRead, onProblem }: QrCameraProps): ReactNode {
 	const video = useRef<HTMLVideoElement>(null)
+	const foreground = useIsForeground()
 	const read = useEffectEvent(onRead)
 	const report = useEffectEvent(onProblem)
 
 	useEffect(() => {
-		if (!video.current) return
+		if (!video.current || !foreground) return
 		const unmounted = new AbortController()
 		watch(video.current, unmounted.signal, read).catch((error: Error) => {
 			if (!unmounted.signal.aborted)
 				report(error.name === 'NotAllowedError' ? 'denied' : 'unavailable')
 		})
 		return () => unmounted.abort()
-	}, [])
+	}, [foreground])
 
 	return <video ref={video} style={FILL} muted playsInline aria-hidden />
 }

@@ -5,3 +5,7 @@ export interface QrCameraProps {
 	onRead: (payload: string) => void
 	onProblem: (problem: CameraProblem) => void
 }
+
+export interface ScannerProps extends Pick<QrCameraProps, 'onRead'> {
+	onError: () => void
+}

@@ -48,6 +48,9 @@
             </intent-filter>
         </activity>
 
+        <!-- Sentry's native side would send freeze reports itself, past the app's cleaning. -->
+        <meta-data android:name="io.sentry.anr.enable" android:value="false" />
+
         <!-- ML Kit has no switch for its usage metrics. These two schedule their upload. -->
         <service
             android:name="com.google.android.datatransport.runtime.scheduling.jobscheduling.JobInfoSchedulerService"
