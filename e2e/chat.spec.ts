@@ -1,43 +1,12 @@
-import type { Page, WebSocketRoute } from '@playwright/test'
 import { getUnread } from '@rhythm/core/contract/chat'
 import { blockPlayer } from '@rhythm/core/contract/friends'
 import { hideMessage } from '../server/src/features/chat/messages'
 import { say, startChat, talker, textsOf } from '../server/test/chat'
 import { befriend, changeSettings } from '../server/test/friends'
-import type { TestServer } from '../server/test/server'
 import { holdAndChoose, onTab, setOffline, shown } from './support/app'
+import { openChat, send, tapLine, twoFriends } from './support/chat'
 import { rowOf } from './support/friends'
 import { expect, test } from './support/test'
-
-async function twoFriends(server: TestServer) {
-	const [ann, bo] = [await talker(server, 'Ann'), await talker(server, 'Bob')]
-	await befriend(ann, bo)
-	const id = await startChat(ann, bo)
-	return { ann, bo, id, greeting: await say(bo.socket, id, 'Hello') }
-}
-
-async function openChat(app: Page, id: string) {
-	await app.getByTestId('tab-friends').click()
-	await shown(app, 'open-conversations').click()
-	await shown(app, `conversation-${id}`).click()
-	return shown(app, 'messages')
-}
-
-async function send(app: Page, text: string) {
-	await shown(app, 'message-field').fill(text)
-	await shown(app, 'send-message').click()
-}
-
-/** Passes the app's sockets through the test. While `deaf`, nothing from the server arrives. */
-async function tapLine(app: Page) {
-	const line = { deaf: false, socket: undefined as WebSocketRoute | undefined }
-	await app.routeWebSocket(/\/ws\?/, (socket) => {
-		Object.assign(line, { deaf: false, socket })
-		socket.connectToServer().onMessage((frame) => line.deaf || socket.send(frame))
-	})
-	await app.reload()
-	return line
-}
 
 test('two phones chat, with an alert, unread counts and read state', async ({
 	openApp,

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import { updateMe } from '@rhythm/core/contract/accounts'
 import { createArcade, createArcadeEvent } from '@rhythm/core/contract/arcades'
 import { enterTournament } from '@rhythm/core/contract/tournaments'
+import { DAY } from '../server/src/platform/clock'
 import { TestTournament } from '../server/test/tournaments'
 import { shown } from './support/app'
 import { playSong, switchOn } from './support/game'
@@ -53,6 +54,7 @@ test('a tournament goes from announcement to champion', async ({ server, openApp
 	] as const)
 		await (await server.game(player)).play(chart.id, score)
 	await expect(app.getByTestId('entrant').filter({ hasText: 'Mika' })).toHaveText(/^2.*900,000/)
+	await expect(app.getByTestId('own-entry')).toHaveText(/^2.*Mika.*Song 1900,000/)
 
 	await advanceTo('Bracket')
 	await expect(app.getByTestId('round-name')).toHaveText('Semi-finals')
@@ -100,14 +102,21 @@ test("a score made at an arcade machine lands on that arcade's board", async ({
 	await expect(app.getByTestId('local-score')).toHaveText(/Mika.*961,234/)
 })
 
-test("arcades are found by name and place, with events in the viewer's time and private players unnamed", async ({
+test("arcades are found by name and place, with events in the viewer's time and private players left out", async ({
 	server,
 	openApp,
 }) => {
 	const [chart] = await server.charts(10)
 	const add = (name: string, region: string) =>
 		server.operator.call(createArcade, {
-			body: { name, region, country: region.slice(0, 2), lat: 0, lng: 0 },
+			body: {
+				name,
+				region,
+				country: region.slice(0, 2),
+				address: '1 Calle Mayor',
+				lat: 0,
+				lng: 0,
+			},
 		})
 	const params = await add('Salón Norte', 'MX-NLE')
 	await add('Salón Sur', 'MX-CMX')
@@ -120,6 +129,8 @@ test("arcades are found by name and place, with events in the viewer's time and 
 	await shy.call(updateMe, { body: { profileVisibility: 'nobody' } })
 	await (await server.game(shy, await server.device({ arcadeId: params.id }))).play(chart.id, 5)
 
+	server.clock.advance(2 * DAY)
+
 	const app = await openApp(await server.player(), { timezoneId: 'Asia/Tokyo' })
 	await openArcades(app)
 	const rows = shown(app, 'arcade-row')
@@ -131,13 +142,47 @@ test("arcades are found by name and place, with events in the viewer's time and 
 	await app.getByTestId('country-picker-MX').click()
 	await expect(rows).toHaveCount(2)
 	await app.getByTestId('arcade-region').click()
-	await app.getByTestId('region-picker-search').fill('Nuevo')
+	await app.getByTestId('region-picker-MX-CMX').click()
+	await expect(rows).toHaveText([/Salón Sur/])
+	await app.getByTestId('arcade-region').click()
+	await app.getByTestId('region-picker').getByText('Any region').click()
+	await expect(rows).toHaveCount(2)
+	await app.getByTestId('arcade-region').click()
+	await app.getByTestId('region-picker-search').fill('nle')
 	await app.getByTestId('region-picker-MX-NLE').click()
 	await expect(rows).toHaveText([/Salón Norte/])
 
 	await rows.click()
+	await expect(app.getByTestId('arcade-address')).toHaveText('1 Calle Mayor')
 	await app.getByTestId('arcade-tab-events').click()
 	await expect(app.getByTestId('event')).toContainText('May 2, 2999, 03:00')
 	await app.getByTestId('arcade-tab-boards').click()
-	await expect(app.getByTestId('board-list')).toContainText('Private player')
+	await expect(app.getByTestId('board-list')).toContainText(/once a day.*No scores here yet/)
+})
+
+test('a long name stays inside its bracket card, and an onlooker is told that their plays do not count', async ({
+	server,
+	openApp,
+}) => {
+	const [chart] = await server.charts(10)
+	const players = [await server.player({ displayName: 'W'.repeat(20) }), await server.player()]
+	const cup = await TestTournament.inQualifiers(server, [chart.id], players)
+	for (const player of players) await (await server.game(player)).play(chart.id, 5)
+	const app = await openApp(await server.player(), { viewport: { width: 320, height: 568 } })
+	await app.getByTestId('tab-compete').click()
+	await app.getByTestId('tournament-row').click()
+	await expect(app.getByTestId('own-entry')).toContainText('your plays do not count')
+
+	await cup.advance()
+	await app.reload()
+	await app.getByTestId('tab-compete').click()
+	await app.getByTestId('tournament-row').click()
+	const seed = app.getByTestId('match').getByText('Seed 1')
+	await seed.scrollIntoViewIfNeeded()
+	const [name, label] = [
+		await app.getByTestId('match').getByText(/^WWW/).boundingBox(),
+		await seed.boundingBox(),
+	]
+	expect(name.x + name.width).toBeLessThanOrEqual(label.x)
+	expect(label.x + label.width).toBeLessThanOrEqual(320 - 16)
 })

@@ -1,8 +1,14 @@
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
+import { setAppState } from './app-state'
 
 const BACK_CAMERA = { id: 'back' }
 
-export const WORKING_CAMERA = { permission: 'authorized', allowsWhenAsked: true, present: true }
+export const WORKING_CAMERA = {
+	permission: 'authorized',
+	allowsWhenAsked: true,
+	present: true,
+	asked: 0,
+}
 
 /** The phone's camera. A test sets it before opening Scan. */
 export const camera = { ...WORKING_CAMERA }
@@ -12,7 +18,15 @@ export const VisionCamera = {
 		return camera.permission
 	},
 	async requestCameraPermission() {
-		camera.permission = camera.allowsWhenAsked ? 'authorized' : 'denied'
+		camera.asked++
+		// Android's dialog sends the app to the background, and only a second refusal is for good.
+		const isAndroid = Platform.OS === 'android'
+		if (isAndroid) setAppState('background')
+		await new Promise((resolve) => setTimeout(resolve, 50))
+		if (camera.allowsWhenAsked) camera.permission = 'authorized'
+		else if (!isAndroid || camera.asked > 1) camera.permission = 'denied'
+		if (isAndroid) setAppState('active')
+		await new Promise((resolve) => setTimeout(resolve, 50))
 		return camera.allowsWhenAsked
 	},
 	async createDeviceFactory() {

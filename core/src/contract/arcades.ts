@@ -17,7 +17,7 @@ import {
 	score,
 	text,
 } from './fields'
-import { cardOrDeletedPlayer } from './player'
+import { playerCard } from './player'
 import { route } from './route'
 
 const arcade = z.object({ id, name: z.string(), country: z.string(), region: z.string() })
@@ -43,12 +43,18 @@ const arcadeDetails = arcade.extend({
 })
 export type ArcadeDetails = z.input<typeof arcadeDetails>
 
-/** It says where someone was, so it has no time, and no player unless you may see their profile. */
-const localScore = z.object({ player: cardOrDeletedPlayer.optional(), score, grade })
+/** It says where someone was, so it has no time. */
+const localScore = z.object({ player: playerCard, score, grade })
 export type LocalScore = z.input<typeof localScore>
 
 const localRecord = localScore.extend({ chart: titledChart })
 export type LocalRecord = z.input<typeof localRecord>
+
+const rankedScore = localScore.extend({ rank: z.int() })
+export type RankedLocalScore = z.input<typeof rankedScore>
+
+/** Other players' scores are those that arrived before this cut-off. Your own are current. */
+const asOf = instant
 
 export const listArcades = route({
 	method: 'GET',
@@ -79,17 +85,23 @@ export const listArcadeBoards = route({
 	access: ['session'],
 	params: idParams,
 	query: pageQuery,
-	answers: { 200: pageOf(localRecord) },
+	answers: { 200: pageOf(localRecord).extend({ asOf }) },
 })
 
 export const getArcadeBoard = route({
 	method: 'GET',
 	path: '/arcades/:id/boards/:chartId',
-	summary: "The top 50 players on a chart, by scores made on an arcade's machines",
+	summary:
+		"The top 50 players on a chart, by scores made on an arcade's machines, and your own best there",
 	access: ['session'],
 	params: idParams.extend({ chartId: id }),
 	answers: {
-		200: z.object({ chart: titledChart, rows: z.array(localScore.extend({ rank: z.int() })) }),
+		200: z.object({
+			chart: titledChart,
+			asOf,
+			rows: z.array(rankedScore),
+			me: rankedScore.nullable(),
+		}),
 	},
 })
 

@@ -14,9 +14,13 @@ export function arcadeRoutes(edge: Edge): void {
 
 	edge.handle(api.getArcade, ({ params }) => loadArcade(db, params.id, clock.now()))
 
-	edge.handle(api.listArcadeBoards, (call) => loadBoards(db, call.caller.playerId, call))
+	edge.handle(api.listArcadeBoards, (call) =>
+		loadBoards(db, { viewerId: call.caller.playerId, now: clock.now() }, call),
+	)
 
-	edge.handle(api.getArcadeBoard, ({ caller, params }) => loadBoard(db, caller.playerId, params))
+	edge.handle(api.getArcadeBoard, ({ caller, params }) =>
+		loadBoard(db, { viewerId: caller.playerId, now: clock.now() }, params),
+	)
 
 	edge.handle(api.createArcade, ({ body }) => addArcade(db, body))
 

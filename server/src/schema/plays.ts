@@ -109,7 +109,7 @@ export const bests = pgTable(
 	],
 )
 
-/** A player's best play on a chart among those made at one arcade. */
+/** Each play that raised a player's best on a chart at one arcade. A board may show an older one. */
 export const arcadeBests = pgTable(
 	'arcade_bests',
 	{
@@ -125,7 +125,7 @@ export const arcadeBests = pgTable(
 		listed: boolean().notNull().default(true),
 	},
 	(table) => [
-		primaryKey({ columns: [table.playerId, table.arcadeId, table.chartId] }),
+		primaryKey({ columns: [table.playerId, table.arcadeId, table.chartId, table.score] }),
 		index('arcade_bests_boards')
 			.on(
 				table.arcadeId,

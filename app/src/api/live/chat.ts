@@ -2,7 +2,6 @@ import { getConversation, getUnread, listConversations } from '@rhythm/core/cont
 import type { Route } from '@rhythm/core/contract/route'
 import { receiveRefusal, sendWaiting, settle } from '@/api/mutations/chat/outbox'
 import { addToHistory, reloadChat } from '@/api/queries/chat/history'
-import { isOnScreen } from '@/api/queries/chat/reading'
 import { refresh } from '@/api/route-hooks'
 import { useFrame } from '@/services/socket'
 import { useMyId } from '@/stores/session'
@@ -29,12 +28,10 @@ export function useChatLive(): void {
 	useFrame('error', receiveRefusal)
 
 	useFrame('message.new', ({ message, clientId }) => {
-		const { conversationId, sender } = message
 		addToHistory(message)
 		if (clientId !== undefined) settle(clientId)
 		refreshSoon(listConversations)
-		if (sender.id === myId || isOnScreen(conversationId)) return
-		refreshSoon(getUnread)
+		if (message.senderId !== myId) refreshSoon(getUnread)
 	})
 
 	useFrame('message.read', ({ playerId }) =>

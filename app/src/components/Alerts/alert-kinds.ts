@@ -1,6 +1,6 @@
 import type { NavigationProp } from '@react-navigation/native'
 import type { Alert, AlertKind, AlertSwitch } from '@rhythm/core/contract/alerts'
-import { isOnScreen } from '@/api/queries/chat/reading'
+import { isOnScreen } from '@/components/Chat/use-reading'
 import type { IconName } from '@/components/common'
 import { i18n } from '@/locales'
 import { setRankingFilters } from '@/stores/ranking-filters'

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useArcadeBoards } from '@/api/queries/arcades'
 import { BestRow, QueryList } from '@/components/common'
-import { holderName } from './holder-name'
+import { CutOffNote } from './cut-off-note'
 
 export function BoardList({ arcadeId }: { arcadeId: string }): ReactElement {
 	const { t } = useTranslation()
@@ -19,12 +19,13 @@ export function BoardList({ arcadeId }: { arcadeId: string }): ReactElement {
 			renderRow={(record) => (
 				<BestRow
 					best={record}
-					byline={holderName(t, record)}
+					byline={record.player.displayName}
 					onPress={() =>
 						navigation.navigate('ArcadeBoard', { arcadeId, chartId: record.chart.id })
 					}
 				/>
 			)}
+			ListHeaderComponent={<CutOffNote />}
 			empty={{
 				icon: 'podium',
 				title: t('compete.arcades.noScores'),

@@ -1,4 +1,4 @@
-import type { LocalScore } from '@rhythm/core/contract/arcades'
+import type { RankedLocalScore } from '@rhythm/core/contract/arcades'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GradeBadge } from '@/components/common'
@@ -6,22 +6,24 @@ import { usePlayerPress } from '@/components/Players/use-player-press'
 import { RankedRow } from '@/components/Rankings/ranked-row'
 import { useRowLayout } from '@/components/Rankings/use-row-layout'
 import { useFormat } from '@/locales/format'
-import { holderName } from './holder-name'
 
-const NOBODY = { id: null, displayName: '', avatarUrl: null }
-
-export function LocalScoreRow({ row }: { row: LocalScore & { rank: number } }): ReactElement {
+export function LocalScoreRow({
+	row,
+	testID = 'local-score',
+}: {
+	row: RankedLocalScore
+	testID?: string
+}): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
 	const layout = useRowLayout(row.rank)
 	const press = usePlayerPress(row.player)
 	return (
 		<RankedRow
-			testID='local-score'
+			testID={testID}
 			layout={layout}
 			rank={row.rank}
-			player={row.player ?? NOBODY}
-			anonymousName={holderName(t, row)}
+			player={row.player}
 			figure={format.number(row.score)}
 			// Beside the name, the badge would cut a long one short.
 			underFigure={layout.figureBeside && <GradeBadge grade={row.grade} />}

@@ -49,8 +49,11 @@ export function PlaceFilter(): ReactElement {
 							onClose={close}
 							country={country}
 							first={me?.region}
-							value={region}
-							onChoose={(chosen) => useArcadePlace.setState({ region: chosen })}
+							anyLabel={t('compete.arcades.anyRegion')}
+							value={region ?? ''}
+							onChoose={(chosen) =>
+								useArcadePlace.setState({ region: chosen || undefined })
+							}
 						/>
 					</>
 				)}

@@ -4,7 +4,7 @@ import type { PlayerCard } from '@rhythm/core/contract/player'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUnreadCount } from '@/api/queries/chat'
-import { IconButton } from '@/components/common'
+import { IconButton, YStack } from '@/components/common'
 import { useMessagePlayer } from './use-message-player'
 
 export function ConversationsButton(): ReactElement {
@@ -65,5 +65,35 @@ export function PeopleButton({ conversation }: { conversation: Conversation }): 
 					: navigation.navigate('ChatMembers', { conversationId: conversation.id })
 			}
 		/>
+	)
+}
+
+/** Floats over a chat that is scrolled up. */
+export function JumpButton({
+	unread,
+	onPress,
+}: {
+	unread: number
+	onPress: () => void
+}): ReactElement {
+	const { t } = useTranslation()
+	return (
+		<YStack
+			position='absolute'
+			right='$lg'
+			bottom='$sm'
+			borderRadius='$full'
+			borderWidth={1}
+			borderColor='$borderColor'
+			backgroundColor='$surface'
+		>
+			<IconButton
+				testID='jump-to-newest'
+				icon='chevron-double-down'
+				badge={unread}
+				label={unread > 0 ? t('chat.unread', { count: unread }) : t('chat.toNewest')}
+				onPress={onPress}
+			/>
+		</YStack>
 	)
 }

@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_LENGTH } from '@rhythm/core/contract/chat'
-import { characterCount } from '@rhythm/core/rules/text'
+import { characterCount, isBlank } from '@rhythm/core/rules/text'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton, Input, Text, XStack, YStack } from '@/components/common'
@@ -59,7 +59,7 @@ export function Composer({ conversationId, onSend }: ComposerProps): ReactElemen
 					testID='send-message'
 					icon='send'
 					label={t('chat.send')}
-					disabled={length === 0 || tooLong}
+					disabled={isBlank(text) || tooLong}
 					onPress={send}
 				/>
 			</XStack>

@@ -24,6 +24,7 @@ export function ConversationRow({ conversation, now }: ConversationRowProps): Re
 
 	function preview(): string {
 		if (!last) return t('chat.empty')
+		if (last.kind === 'left') return t('chat.group.left', { name: last.sender.displayName })
 		const text = excerptOf(last.text)
 		if (last.senderId === myId) return t('chat.preview.own', { text })
 		return partner ? text : t('chat.preview.other', { name: last.sender.displayName, text })

@@ -4,7 +4,7 @@ import { isSameDay } from 'date-fns/isSameDay'
 import { excerptOf } from '@rhythm/core/rules/excerpt'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { showActions, Text } from '@/components/common'
+import { showActions, Text, XStack, YStack } from '@/components/common'
 import { reportAction } from '@/components/Reports/report-sheet'
 import { useFormat } from '@/locales/format'
 import { useMyId } from '@/stores/session'
@@ -14,9 +14,15 @@ interface MessageRowProps {
 	message: Message
 	previous: Message | undefined
 	conversation: Conversation | undefined
+	firstUnread: boolean
 }
 
-export function MessageRow({ message, previous, conversation }: MessageRowProps): ReactElement {
+export function MessageRow({
+	message,
+	previous,
+	conversation,
+	firstUnread,
+}: MessageRowProps): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const format = useFormat()
@@ -55,14 +61,34 @@ export function MessageRow({ message, previous, conversation }: MessageRowProps)
 					{format.date(sentAt)}
 				</Text>
 			)}
-			<Bubble
-				testID={`message-${id}`}
-				text={text}
-				own={own}
-				name={inGroup && !own && newVoice ? sender.displayName : undefined}
-				note={own ? `${format.time(sentAt)} · ${readState()}` : format.time(sentAt)}
-				onLongPress={own ? undefined : showMenu}
-			/>
+			{firstUnread && (
+				<XStack
+					testID='unread-line'
+					gap='$sm'
+					paddingHorizontal='$lg'
+					paddingVertical='$xs'
+				>
+					<YStack flex={1} height='$hairline' backgroundColor='$primary' />
+					<Text variant='label' color='$primary'>
+						{t('chat.newMessages')}
+					</Text>
+					<YStack flex={1} height='$hairline' backgroundColor='$primary' />
+				</XStack>
+			)}
+			{message.kind === 'left' ? (
+				<Text testID='left-line' variant='caption' textAlign='center' padding='$sm'>
+					{t('chat.group.left', { name: sender.displayName })}
+				</Text>
+			) : (
+				<Bubble
+					testID={`message-${id}`}
+					text={text}
+					own={own}
+					name={inGroup && !own && newVoice ? sender.displayName : undefined}
+					note={own ? `${format.time(sentAt)} · ${readState()}` : format.time(sentAt)}
+					onLongPress={own ? undefined : showMenu}
+				/>
+			)}
 		</>
 	)
 }

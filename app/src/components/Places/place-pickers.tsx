@@ -57,20 +57,27 @@ export function CountryPicker(props: PlacePickerProps): ReactElement {
 	)
 }
 
-export function RegionPicker(props: PlacePickerProps & { country: string }): ReactElement {
+interface RegionPickerProps extends PlacePickerProps {
+	country: string
+	/** Heads the list with a choice of no region, whose value is empty. */
+	anyLabel?: string
+}
+
+export function RegionPicker(props: RegionPickerProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
 	const options = regionsOf(props.country).map(({ code, name }) => ({
 		value: code,
 		label: format.region(code) ?? name,
-		aliases: [formatOf('en').region(code) ?? name, name],
+		aliases: [formatOf('en').region(code) ?? name, name, code, code.slice(3)],
 	}))
+	const anyRegion = props.anyLabel === undefined ? [] : [{ value: '', label: props.anyLabel }]
 	return (
 		<PickerSheet
 			testID='region-picker'
 			title={t('common.chooseRegion')}
 			subtitle={format.country(props.country)}
-			options={arranged(options, props)}
+			options={[...anyRegion, ...arranged(options, props)]}
 			{...props}
 		/>
 	)

@@ -16,7 +16,7 @@ import { Button, ChoiceRow, FormField, Sheet, YStack, type SheetAction } from '@
 import { useServerForm } from '@/hooks/use-server-form'
 import { i18n } from '@/locales'
 import { onSessionEnd } from '@/stores/session'
-import { newId } from '@/utils/new-id'
+import { randomId } from '@/utils/random-id'
 
 const LIKELIEST_REASON: Record<TargetType, Reason> = {
 	user: 'abuse',
@@ -55,7 +55,7 @@ function close(): void {
 function ReportSheet({ target, open }: { target: ReportTarget; open: boolean }): ReactElement {
 	const { t } = useTranslation()
 	// Every try of one report has the same id, so a lost answer does not end in "already reported".
-	const [id, setId] = useState(newId)
+	const [id, setId] = useState(randomId)
 	const form = useServerForm({
 		schema: complaint,
 		defaultValues: { reason: LIKELIEST_REASON[target.targetType], note: '' },
@@ -64,7 +64,7 @@ function ReportSheet({ target, open }: { target: ReportTarget; open: boolean }):
 		onSent: () => {
 			close()
 			form.reset()
-			setId(newId())
+			setId(randomId())
 		},
 	})
 	const { control } = form

@@ -3,7 +3,6 @@ import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Spinner, Text, XStack, YStack } from '@/components/common'
 import { SIZE } from '@/configs/styling/tokens'
-import { useIsForeground } from '@/services/foreground'
 import { QrCamera } from '@/services/qr-camera'
 import type { CameraProblem } from '@/services/qr-camera/props'
 
@@ -26,7 +25,6 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
 	const { t } = useTranslation()
 	const focused = useIsFocused()
-	const foreground = useIsForeground()
 	const lastSeenAt = useRef(new Map<string, number>())
 
 	function read(payload: string): void {
@@ -48,7 +46,7 @@ export function Viewfinder({
 				borderRadius='$lg'
 				backgroundColor='$surface'
 			>
-				{focused && foreground && <QrCamera onRead={read} onProblem={onProblem} />}
+				{focused && <QrCamera onRead={read} onProblem={onProblem} />}
 				<YStack
 					width='80%'
 					maxWidth='$dialog'

@@ -10,6 +10,7 @@ import { useMyId } from '@/stores/session'
 import { isDrawn } from './tab-rows'
 
 interface EntrantRowProps {
+	testID?: string
 	tournament: Tournament
 	entry: Entry
 	rank: number | null
@@ -17,7 +18,13 @@ interface EntrantRowProps {
 	placed: boolean
 }
 
-export function EntrantRow({ tournament, entry, rank, placed }: EntrantRowProps): ReactElement {
+export function EntrantRow({
+	testID = 'entrant',
+	tournament,
+	entry,
+	rank,
+	placed,
+}: EntrantRowProps): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
 	const { player, qualifierScore, seed } = entry
@@ -30,7 +37,7 @@ export function EntrantRow({ tournament, entry, rank, placed }: EntrantRowProps)
 		const someRanked = tournament.entries[0]?.qualifierScore !== null
 		return (
 			<Row
-				testID='entrant'
+				testID={testID}
 				leading={
 					<YStack marginLeft={someRanked ? layout.rankWidth : 0}>
 						<Avatar player={player} />
@@ -47,7 +54,7 @@ export function EntrantRow({ tournament, entry, rank, placed }: EntrantRowProps)
 	const title = rank === 1 ? t('compete.tournaments.champion') : ''
 	return (
 		<RankedRow
-			testID='entrant'
+			testID={testID}
 			layout={layout}
 			rank={rank}
 			player={player}

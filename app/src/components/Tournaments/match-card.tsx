@@ -23,7 +23,13 @@ function Seat({ entry: { player, seed }, match }: { entry: Entry; match: Match }
 				backgroundColor={mine ? '$highlight' : undefined}
 			>
 				<Avatar player={player} size='xs' />
-				<Text variant={won ? 'strong' : 'body'} color={lost ? '$muted' : '$color'} flex={1}>
+				<Text
+					variant={won ? 'strong' : 'body'}
+					color={lost ? '$muted' : '$color'}
+					flex={1}
+					minWidth={0}
+					numberOfLines={2}
+				>
 					{player.id ? player.displayName : t('rankings.deletedPlayer')}
 				</Text>
 				{won && (
@@ -34,7 +40,9 @@ function Seat({ entry: { player, seed }, match }: { entry: Entry; match: Match }
 						label={t('compete.tournaments.winner')}
 					/>
 				)}
-				<Text variant='caption'>{t('compete.tournaments.seed', { seed })}</Text>
+				<Text variant='caption' flexShrink={0}>
+					{t('compete.tournaments.seed', { seed })}
+				</Text>
 			</XStack>
 		</Touchable>
 	)

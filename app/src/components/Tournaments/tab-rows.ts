@@ -6,7 +6,8 @@ export type TournamentTab = (typeof TOURNAMENT_TABS)[number]
 /** A round's number, or the viewer's matches in every round. */
 export type BracketView = number | 'path'
 
-type TabRow = { key: string } & ({ entry: Entry; rank: number | null } | { match: Match })
+type EntryRow = { key: string; entry: Entry; rank: number | null }
+type TabRow = EntryRow | { key: string; match: Match }
 
 export function isDrawn({ status }: Tournament): boolean {
 	return status === 'bracket' || status === 'finished'
@@ -31,7 +32,7 @@ export function playsIn(match: Match, playerId: string | undefined): boolean {
 	return match.playerA === playerId || match.playerB === playerId
 }
 
-function standings(tournament: Tournament): TabRow[] {
+export function standings(tournament: Tournament): EntryRow[] {
 	return tournament.entries.map((entry, index) => {
 		const place = entry.qualifierScore === null ? null : index + 1
 		const key = entry.player.id ?? `seed-${entry.seed}`

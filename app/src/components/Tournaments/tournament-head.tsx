@@ -1,7 +1,7 @@
 import type { Tournament } from '@rhythm/core/contract/tournaments'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Rail, Text, XStack, YStack } from '@/components/common'
+import { Chip, Rail, Text, XStack, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { ChartCard } from './chart-card'
 import { EntryButton } from './entry-button'
@@ -10,7 +10,7 @@ import { StatusChip } from './status-chip'
 export function TournamentHead({ tournament }: { tournament: Tournament }): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
-	const { name, status, startsAt, entrantCount: count, charts } = tournament
+	const { name, status, startsAt, entrantCount: count, charts, description, padOnly } = tournament
 	const entrants = t('compete.tournaments.entrants', { count, number: format.number(count) })
 	return (
 		<YStack gap='$xs' paddingBottom='$md'>
@@ -20,10 +20,12 @@ export function TournamentHead({ tournament }: { tournament: Tournament }): Reac
 				</Text>
 				<XStack flexWrap='wrap' gap='$sm'>
 					<StatusChip status={status} />
+					{padOnly && <Chip label={t('compete.tournaments.padOnly')} tone='primary' />}
 					<Text variant='quiet' flexShrink={1}>
 						{`${format.dateTime(startsAt)} · ${entrants}`}
 					</Text>
 				</XStack>
+				{description !== '' && <Text testID='tournament-description'>{description}</Text>}
 				{status === 'registration' && <EntryButton tournament={tournament} />}
 			</YStack>
 			{charts.length > 0 && (
@@ -35,7 +37,11 @@ export function TournamentHead({ tournament }: { tournament: Tournament }): Reac
 			)}
 			{status !== 'bracket' && status !== 'finished' && (
 				<Text variant='quiet' paddingHorizontal='$lg'>
-					{t('compete.tournaments.howToQualify')}
+					{t(
+						padOnly
+							? 'compete.tournaments.howToQualifyOnPad'
+							: 'compete.tournaments.howToQualify',
+					)}
 				</Text>
 			)}
 		</YStack>

@@ -16,12 +16,17 @@ import {
 	Text,
 	YStack,
 } from '@/components/common'
+import { randomId } from '@/utils/random-id'
 
 export function NewConversationScreen(): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const [search, setSearch] = useState('')
-	const [ticked, setTicked] = useState<string[]>([])
+	// One id for each choice of members, so that trying again makes one group.
+	const [{ ticked, groupId }, choose] = useState(() => ({
+		ticked: [] as string[],
+		groupId: randomId(),
+	}))
 	const starting = useIsWriting(openConversation)
 	// By name, so that no row moves under a thumb when a friend comes online.
 	const query = useFriendsQuery(({ friends }) =>
@@ -36,7 +41,7 @@ export function NewConversationScreen(): ReactElement {
 
 	function start(): void {
 		openConversation(
-			{ memberIds },
+			{ id: groupId, memberIds },
 			{
 				onDone: ({ id }) =>
 					navigation.dispatch(StackActions.replace('Chat', { conversationId: id })),
@@ -79,7 +84,12 @@ export function NewConversationScreen(): ReactElement {
 									tone={chosen ? 'primary' : 'muted'}
 								/>
 							}
-							onPress={() => setTicked(chosen ? rest : [...rest, player.id])}
+							onPress={() =>
+								choose({
+									ticked: chosen ? rest : [...rest, player.id],
+									groupId: randomId(),
+								})
+							}
 						/>
 					)
 				}}

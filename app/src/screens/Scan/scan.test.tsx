@@ -1,6 +1,6 @@
 import { claimSignInCode, createSignInCode } from '@rhythm/core/contract/game-sign-in'
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Linking } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import { useConnectionStore } from '@/stores/connection'
 import { watchLinks } from '@/stores/opened-link'
 import { startSession } from '@/stores/session'
@@ -32,7 +32,9 @@ async function openScan() {
 }
 
 async function showToCamera(rawValue: string) {
-	fireEvent(await screen.findByTestId('native-scanner'), 'barcodeScanned', [{ rawValue }])
+	const scanner = await screen.findByTestId('native-scanner')
+	if (Platform.OS === 'ios') fireEvent(scanner, 'objectsScanned', [{ value: rawValue }])
+	else fireEvent(scanner, 'barcodeScanned', [{ rawValue }])
 }
 
 async function typeCode(text: string) {
@@ -79,6 +81,13 @@ describe('the camera', () => {
 		await openScan()
 		expect(await screen.findByTestId('code-field')).toBeOnTheScreen()
 		expect(screen.getByTestId('camera-notice')).toHaveTextContent(reason)
+	})
+
+	test('is asked for once, although the dialog sends the app to the background', async () => {
+		Object.assign(camera, { permission: 'not-determined', allowsWhenAsked: false })
+		await openScan()
+		await screen.findByTestId('code-field')
+		expect(camera.asked).toBe(1)
 	})
 
 	test('is off while the server cannot be reached', async () => {

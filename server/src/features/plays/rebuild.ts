@@ -32,16 +32,20 @@ export function derivedBests(players: Players): Derived {
 export function derivedArcadeBests(players: Players): Derived {
 	return {
 		table: 'arcade_bests',
-		key: ['player_id', 'arcade_id', 'chart_id'],
-		values: ['play_id', 'arrived_at', 'score', 'difficulty', 'listed'],
+		key: ['player_id', 'arcade_id', 'chart_id', 'score'],
+		values: ['play_id', 'arrived_at', 'difficulty', 'listed'],
 		part: players('player_id'),
 		wanted: sql`
-			select distinct on (plays.player_id, arcade_id, plays.chart_id)
-				plays.player_id, arcade_id, plays.chart_id, plays.id as play_id, ${ARRIVED_AT} as arrived_at,
-				score, difficulty, users.status <> 'suspended' as listed
-			from ${COUNTED_PLAYS} join users on users.id = plays.player_id
-			where arcade_id is not null and ${players('plays.player_id')}
-			order by plays.player_id, arcade_id, plays.chart_id, score desc, arrived_at, plays.id`,
+			select player_id, arcade_id, chart_id, score, play_id, arrived_at, difficulty, listed from (
+				select plays.player_id, arcade_id, plays.chart_id, score, plays.id as play_id,
+					${ARRIVED_AT} as arrived_at, difficulty, users.status <> 'suspended' as listed,
+					max(score) over (
+						partition by plays.player_id, arcade_id, plays.chart_id
+						order by ${ARRIVED_AT}, score, plays.id rows between unbounded preceding and 1 preceding
+					) as best_before
+				from ${COUNTED_PLAYS} join users on users.id = plays.player_id
+				where arcade_id is not null and ${players('plays.player_id')}
+			) as played where score > coalesce(best_before, -1)`,
 	}
 }
 

@@ -111,9 +111,11 @@ export async function storePlays<Sent extends NewPlay>(
 			insert into arcade_bests (player_id, arcade_id, chart_id, play_id, arrived_at, score, difficulty)
 			select player_id, arcade_id, chart_id, id, arrived_at, score, difficulty
 			from play where arcade_id is not null
-			on conflict (player_id, arcade_id, chart_id) do update
-			set (play_id, arrived_at, score) = (excluded.play_id, excluded.arrived_at, excluded.score)
-			where excluded.score > arcade_bests.score
+				and score > coalesce((
+					select max(score) from arcade_bests as best
+					where (best.player_id, best.arcade_id, best.chart_id)
+						= (play.player_id, play.arcade_id, play.chart_id)
+				), -1)
 		), improved as (
 			insert into bests (${BEST_COLUMNS})
 			select player_id, pad_only, chart_id, id, arrived_at, late_ms, score, ${POINTS}, game_type, true,

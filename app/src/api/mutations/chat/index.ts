@@ -8,6 +8,7 @@ import type { RouteInput } from '@rhythm/core/contract/route'
 import { call } from '@/api/client'
 import { defineWrite } from '@/api/write'
 import { i18n } from '@/locales'
+import { showToast } from '@/services/toast'
 
 export const openConversation = defineWrite({
 	label: () => i18n.t('chat.start.title'),
@@ -19,4 +20,5 @@ export const leaveConversation = defineWrite({
 	label: () => i18n.t('chat.members.leave'),
 	send: (id: string) => call(leaveGroup, { params: { id } }),
 	refreshes: [listConversations, getUnread],
+	onDone: () => showToast('info', i18n.t('chat.members.youLeft')),
 })

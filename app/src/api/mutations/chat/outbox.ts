@@ -2,14 +2,10 @@ import { ApiError, showError } from '@/api/errors'
 import { i18n } from '@/locales'
 import { sendFrame, type FrameOf } from '@/services/socket'
 import { useOutbox } from '@/stores/chat'
+import { randomId } from '@/utils/random-id'
 
 /** The server's own troubles, after which the message stays and can be sent again. */
 const FAULTS = ['server_error', 'unavailable']
-
-/** It has only to differ from this player's other messages in one conversation. */
-function newClientId(): string {
-	return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`
-}
 
 /** The server stores a repeat once, so whatever has no answer is simply sent again, in order. */
 export function sendWaiting(): void {
@@ -19,7 +15,7 @@ export function sendWaiting(): void {
 }
 
 export function sendMessage(conversationId: string, text: string): void {
-	const outgoing = { clientId: newClientId(), conversationId, text }
+	const outgoing = { clientId: randomId(), conversationId, text }
 	useOutbox.setState(({ waiting }) => ({ waiting: [...waiting, outgoing] }))
 	sendFrame({ type: 'message.send', ...outgoing })
 }

@@ -8,7 +8,7 @@ import { call } from '@/api/client'
 import { ApiError } from '@/api/errors'
 import { upload, type UploadOptions } from '@/api/upload'
 import type { PickedFile } from '@/services/files/types'
-import { newId } from '@/utils/new-id'
+import { randomId } from '@/utils/random-id'
 
 export interface PackDraft {
 	title: string
@@ -33,7 +33,7 @@ function findArrived(id: string): Promise<SharedPack | undefined> {
  * which the server takes once. If one did arrive, what was corrected since is sent as an edit.
  */
 export function createSharer(): PackSender {
-	const id = newId()
+	const id = randomId()
 	const tried: PackDraft[] = []
 
 	return async (draft, options) => {

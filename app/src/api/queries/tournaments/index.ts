@@ -1,5 +1,7 @@
+import type { Answer } from '@rhythm/core/contract/route'
 import {
 	getTournament,
+	listQualifierScores,
 	listTournaments,
 	type ListedTournament,
 	type Tournament,
@@ -13,4 +15,8 @@ export function useTournaments(): UseInfiniteQueryResult<ListedTournament[]> {
 
 export function useTournament(id: string): UseQueryResult<Tournament> {
 	return useRouteQuery(getTournament, { params: { id } }, usePolling())
+}
+
+export function useQualifierScores(id: string): UseQueryResult<Answer<typeof listQualifierScores>> {
+	return useRouteQuery(listQualifierScores, { params: { id } }, usePolling())
 }

@@ -13,11 +13,11 @@ function markRead(conversationId: string, messageId: string | undefined): void {
 	if (messageId) sendFrame({ type: 'message.read', conversationId, messageId })
 }
 
-/** While the chat is in front, marks its newest message as read and keeps its alerts quiet. */
-export function useReading(conversationId: string, newestId: string | undefined): void {
+/** While the chat is in front, marks the newest message that was on screen as read, and keeps its alerts quiet. */
+export function useReading(conversationId: string, seenId: string | undefined): void {
 	const focused = useIsFocused()
-	// One mark for a burst of messages.
-	const settledId = useDebounced(newestId)
+	// One frame for a burst of messages.
+	const settledId = useDebounced(seenId)
 	const readId = focused ? settledId : undefined
 
 	useEffect(() => markRead(conversationId, readId), [conversationId, readId])
