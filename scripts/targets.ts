@@ -36,7 +36,7 @@ export const TARGETS: Record<string, Target> = {
 		},
 	},
 	app: {
-		inputs: ['app/*', 'app/{src,web,assets}/**'],
+		inputs: ['app/*', 'app/{src,web,assets,babel}/**'],
 		output: 'dist/app/index.html',
 		build: () => npmRun('build:web -w app -- --logLevel error'),
 	},

@@ -3,8 +3,8 @@ const KEPT = ['method', 'path', 'access']
 
 /**
  * Leaves each route of the contract with what the app calls it by. Its schemas serve the app only
- * as types, and building a thousand of them would slow every launch. A form imports
- * the schemas that it needs by name.
+ * as types, and building a thousand of them would slow every launch. A form imports the
+ * schemas that it needs by name, and src/bare-routes.d.ts makes any other read a type error.
  * @type {(babel: typeof import('@babel/core')) => import('@babel/core').PluginObj}
  */
 module.exports = ({ types: t }) => ({

@@ -1,4 +1,4 @@
-import type { Answer, Route, RouteInput } from '@rhythm/core/contract/route'
+import type { Answer, Route, RouteInput, RouteWith } from '@rhythm/core/contract/route'
 import {
 	useInfiniteQuery,
 	useQuery,
@@ -25,7 +25,7 @@ type QueryOptions<R extends Route, Data> = Omit<
 	'queryKey' | 'queryFn'
 >
 
-type PagedRoute = Route & { query: object }
+type PagedRoute = RouteWith<'query'>
 type RowOf<R extends Route> = Answer<R> extends { rows: (infer Row)[] } ? Row : never
 type PagedOptions = Pick<UseQueryOptions, 'gcTime' | 'meta'> & {
 	enabled?: boolean

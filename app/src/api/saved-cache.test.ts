@@ -17,73 +17,88 @@ afterEach(() => {
 	jest.useRealTimers()
 })
 
-function save(answers: Record<string, unknown>) {
+async function save(answers: Record<string, unknown>) {
 	for (const [key, data] of Object.entries(answers)) queryClient.setQueryData([key], data)
-	jest.advanceTimersByTime(1000)
+	await jest.advanceTimersByTimeAsync(1000)
 }
 
-function afterRestart() {
+async function afterRestart() {
 	queryClient.clear()
-	restoreCache()
+	await restoreCache()
 	return Object.fromEntries(queryClient.getQueriesData({}).map(([[key], data]) => [key, data]))
 }
 
-test('keeps an answer for weeks, and not for ever', () => {
-	save({ old: 2 })
+test('keeps an answer for weeks, and not for ever', async () => {
+	await save({ old: 2 })
 	jest.advanceTimersByTime(2 * DAY)
-	save({ recent: 1 })
+	await save({ recent: 1 })
 	jest.advanceTimersByTime(27 * DAY)
-	expect(afterRestart()).toEqual({ recent: 1 })
+	expect(await afterRestart()).toEqual({ recent: 1 })
 	expect(accountStorage.keys().join()).not.toContain('old')
 })
 
-test('drops the oldest answers when there is no more room', () => {
+test('drops the oldest answers when there is no more room', async () => {
 	const data = 'x'.repeat(MAX_SAVED_CHARACTERS * 0.4)
-	for (const key of ['oldest', 'middle', 'newest']) save({ [key]: data })
-	expect(Object.keys(afterRestart()).sort()).toEqual(['middle', 'newest'])
+	for (const key of ['oldest', 'middle', 'newest']) await save({ [key]: data })
+	expect(Object.keys(await afterRestart()).sort()).toEqual(['middle', 'newest'])
 })
 
-test('keeps only the first pages of a long list', () => {
-	save({ list: { pages: ['a', 'b', 'c'], pageParams: [null, 'after a', 'after b'] } })
-	expect(afterRestart().list).toEqual({ pages: ['a', 'b'], pageParams: [null, 'after a'] })
+test('keeps only the first pages of a long list', async () => {
+	await save({ list: { pages: ['a', 'b', 'c'], pageParams: [null, 'after a', 'after b'] } })
+	expect((await afterRestart()).list).toEqual({
+		pages: ['a', 'b'],
+		pageParams: [null, 'after a'],
+	})
 })
 
-test('a change writes that answer alone, also after a restart', () => {
-	save({ still: { rows: [1] }, busy: 1 })
-	afterRestart()
+test('a change writes that answer alone, also after a restart', async () => {
+	await save({ still: { rows: [1] }, busy: 1 })
+	await afterRestart()
+	await save({})
 	const write = jest.spyOn(accountStorage, 'setItem')
-	save({ busy: 2 })
+	await save({ busy: 2 })
 	expect(write.mock.calls).toEqual([[expect.stringContaining('busy'), expect.any(String)]])
-	expect(afterRestart()).toEqual({ still: { rows: [1] }, busy: 2 })
+	expect(await afterRestart()).toEqual({ still: { rows: [1] }, busy: 2 })
 })
 
-test('an answer that is dropped leaves the phone too', () => {
-	save({ kept: 1, dropped: 2 })
+test('an answer that is dropped leaves the phone too', async () => {
+	await save({ kept: 1, dropped: 2 })
 	queryClient.removeQueries({ queryKey: ['dropped'] })
-	jest.advanceTimersByTime(1000)
-	expect(afterRestart()).toEqual({ kept: 1 })
+	await jest.advanceTimersByTimeAsync(1000)
+	expect(await afterRestart()).toEqual({ kept: 1 })
 })
 
-test('a damaged answer costs no other', () => {
-	save({ whole: 1, damaged: 2 })
+test('a damaged answer costs no other', async () => {
+	await save({ whole: 1, damaged: 2 })
 	accountStorage.setItem(
 		accountStorage.keys().find((key) => key.includes('damaged'))!,
 		'{"sta',
 	)
-	expect(afterRestart()).toEqual({ whole: 1 })
+	expect(await afterRestart()).toEqual({ whole: 1 })
 })
 
-test('stopping saves what was still waiting', () => {
+test('stopping saves what was still waiting', async () => {
 	queryClient.setQueryData(['late'], 1)
 	stopSaving()
-	expect(afterRestart()).toEqual({ late: 1 })
+	await jest.advanceTimersByTimeAsync(0)
+	expect(await afterRestart()).toEqual({ late: 1 })
 })
 
-test('nothing is written after a sign-out, or read by another player', () => {
-	save({ secret: 1 })
+test('nothing is written after a sign-out, or read by another player', async () => {
+	await save({ secret: 1 })
 	startSession({ token: 'token', playerId: 'ben' })
-	expect(afterRestart()).toEqual({})
+	expect(await afterRestart()).toEqual({})
 	endSession()
-	save({ late: 1 })
+	await save({ late: 1 })
+	expect(accountStorage.keys()).toEqual([])
+})
+
+test('what an earlier version saved is not shown, and leaves the phone', async () => {
+	const state = { data: 'old shape', dataUpdatedAt: Date.now(), status: 'success' }
+	const answer = { queryKey: ['me'], queryHash: '["me"]', state }
+	const key = encodeURIComponent('["me"]')
+	accountStorage.setItem(`answer:1:ana:${key}`, JSON.stringify(answer))
+	accountStorage.setItem(`answer-${key}`, JSON.stringify({ ...answer, buster: '0.0.9 ana' }))
+	expect(await afterRestart()).toEqual({})
 	expect(accountStorage.keys()).toEqual([])
 })

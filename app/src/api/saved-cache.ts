@@ -1,126 +1,135 @@
-import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query'
+import {
+	experimental_createQueryPersister as createQueryPersister,
+	type PersistedQuery,
+} from '@tanstack/query-persist-client-core'
+import type { InfiniteData, Query } from '@tanstack/react-query'
 import { accountStorage } from '@/services/storage'
 import { onSessionEnd, useSessionStore } from '@/stores/session'
+import { version } from '../../package.json'
 import { queryClient } from './query-client'
 
-/** Raise it when an answer's shape changes, so that an update never reads the old shape. */
-const CACHE_VERSION = 1
-const ANSWERS = 'answer:'
+const PREFIX = 'answer'
 const SAVE_EVERY_MS = 1000
 const MAX_AGE_MS = 28 * 24 * 60 * 60 * 1000
 export const MAX_SAVED_CHARACTERS = 1_500_000
 const MAX_SAVED_PAGES = 2
 
-type Answer = DehydratedState['queries'][number]
-
-/** What the storage holds. Each answer has its own key, so a change to one writes no other. */
-let stored = new Map<string, { state: Answer['state']; size: number }>()
-onSessionEnd(() => stored.clear())
-
-function prefixOf(playerId: string): string {
-	return `${ANSWERS}${CACHE_VERSION}:${playerId}:`
-}
+/** The length of each saved answer, by query hash. */
+const sizes = new Map<string, number>()
+onSessionEnd(() => sizes.clear())
 
 function storedKeys(): string[] {
-	return accountStorage.keys().filter((key) => key.startsWith(ANSWERS))
-}
-
-function isRecent({ state }: Answer): boolean {
-	return Date.now() - state.dataUpdatedAt < MAX_AGE_MS
+	return accountStorage.keys().filter((key) => key.startsWith(PREFIX))
 }
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
 	return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data
 }
 
-/** The last good answer, without a later failure or the pages far down a list. */
-function serialize(answer: Answer): string {
-	const { data } = answer.state
-	const kept = isPaged(data)
-		? {
-				pages: data.pages.slice(0, MAX_SAVED_PAGES),
-				pageParams: data.pageParams.slice(0, MAX_SAVED_PAGES),
-			}
-		: data
-	const settled = { data: kept, status: 'success', error: null, fetchFailureReason: null }
-	return JSON.stringify({ ...answer, state: { ...answer.state, ...settled } })
+function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+	return {
+		pages: pages.slice(0, MAX_SAVED_PAGES),
+		pageParams: pageParams.slice(0, MAX_SAVED_PAGES),
+	}
 }
 
-function newestFirst(): Answer[] {
-	const { queries } = dehydrate(queryClient, {
-		shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.unsaved,
-		shouldDehydrateMutation: () => false,
+function serialize({ state: { data, dataUpdatedAt }, ...query }: PersistedQuery): string {
+	const state = { data: isPaged(data) ? firstPages(data) : data, dataUpdatedAt }
+	const text = JSON.stringify({ ...query, state })
+	sizes.set(query.queryHash, text.length)
+	return text
+}
+
+function deserialize(text: string): PersistedQuery {
+	const query = JSON.parse(text) as PersistedQuery
+	sizes.set(query.queryHash, text.length)
+	return query
+}
+
+/**
+ * TanStack's persister that keeps each answer under a key of its own. The one that saves the whole
+ * cache as one value would write all of it again whenever one friend's status changed.
+ */
+function persisterOf(playerId: string): ReturnType<typeof createQueryPersister<string>> {
+	return createQueryPersister({
+		prefix: PREFIX,
+		// Answers change shape between versions, so an update never reads the last version's.
+		buster: `${version} ${playerId}`,
+		maxAge: MAX_AGE_MS,
+		serialize,
+		deserialize,
+		// MMKV in a browser refuses a key with a backslash, which a query's hash may have.
+		storage: {
+			getItem: (key) => accountStorage.getItem(encodeURIComponent(key)),
+			setItem: (key, text) => accountStorage.setItem(encodeURIComponent(key), text),
+			removeItem: (key) => accountStorage.removeItem(encodeURIComponent(key)),
+			entries: () =>
+				storedKeys().map((key) => [
+					decodeURIComponent(key),
+					accountStorage.getItem(key) ?? '',
+				]),
+		},
 	})
-	return queries.filter(isRecent).sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
 }
 
-/** Keeps the newest answers that fit, and writes only those that have changed. */
-function save(playerId: string): void {
-	// A write can be due after the sign-out that emptied the storage.
-	if (useSessionStore.getState().session?.playerId !== playerId) return
-	const kept: typeof stored = new Map()
+function isWorthSaving({ state, meta }: Query): boolean {
+	return state.data !== undefined && !meta?.unsaved
+}
+
+/** Keeps the newest answers that fit. One that has left the cache leaves the phone too. */
+function prune(): void {
 	let room = MAX_SAVED_CHARACTERS
-	for (const answer of newestFirst()) {
-		const { state, queryHash } = answer
-		const key = prefixOf(playerId) + encodeURIComponent(queryHash)
-		const before = stored.get(key)
-		const same =
-			before?.state.dataUpdatedAt === state.dataUpdatedAt && before.state.data === state.data
-		const text = same ? '' : serialize(answer)
-		const size = same ? before.size : text.length
-		if ((room -= size) < 0) break
-		if (!same) accountStorage.setItem(key, text)
-		kept.set(key, { state, size })
-	}
-	for (const key of stored.keys()) if (!kept.has(key)) accountStorage.removeItem(key)
-	stored = kept
+	const kept = queryClient
+		.getQueryCache()
+		.findAll({ predicate: isWorthSaving })
+		.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+		.filter(({ queryHash }) => (room -= sizes.get(queryHash) ?? 0) >= 0)
+	const keptKeys = new Set(
+		kept.map(({ queryHash }) => encodeURIComponent(`${PREFIX}-${queryHash}`)),
+	)
+	for (const key of storedKeys()) if (!keptKeys.has(key)) accountStorage.removeItem(key)
 }
 
-/** Nothing for an answer that is too old, or damaged, which must not stop every launch. */
-function readAnswer(text: string): Answer | undefined {
-	try {
-		const answer = JSON.parse(text) as Answer
-		return isRecent(answer) ? answer : undefined
-	} catch {
-		return undefined
-	}
-}
-
-/** Reads the signed-in player's answers at once, so that the first frame already has them. */
-export function restoreCache(): void {
-	const { session } = useSessionStore.getState()
-	const queries: Answer[] = []
-	for (const key of storedKeys()) {
-		const mine = session !== null && key.startsWith(prefixOf(session.playerId))
-		const text = mine ? accountStorage.getItem(key) : null
-		const answer = text && readAnswer(text)
-		if (answer) {
-			queries.push(answer)
-			stored.set(key, { state: answer.state, size: text.length })
-		} else accountStorage.removeItem(key)
-	}
-	hydrate(queryClient, { queries, mutations: [] })
+/** It waits for nothing but promises, so a launch has its answers before the first frame. */
+export async function restoreCache(): Promise<void> {
+	const playerId = useSessionStore.getState().session?.playerId ?? ''
+	await persisterOf(playerId).restoreQueries(queryClient)
+	prune()
 }
 
 /** Saves within a second of each change, and a last time when the returned function is called. */
 export function keepCacheSaved(playerId: string): () => void {
+	const { persistQuery } = persisterOf(playerId)
+	// A sign-in brings its first answer before there is a player to save it for.
+	const changed = new Set(
+		queryClient
+			.getQueryCache()
+			.findAll({ predicate: ({ queryHash }) => !sizes.has(queryHash) }),
+	)
 	let due: ReturnType<typeof setTimeout> | undefined
-	function saveNow(): void {
+
+	function save(): void {
 		clearTimeout(due)
 		due = undefined
-		save(playerId)
+		// A save can be due after the sign-out that emptied the storage.
+		if (useSessionStore.getState().session?.playerId !== playerId) return
+		void Promise.all([...changed].filter(isWorthSaving).map(persistQuery)).then(prune)
+		changed.clear()
 	}
-	const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
-		if (type === 'updated' || type === 'removed') due ??= setTimeout(saveNow, SAVE_EVERY_MS)
+
+	const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+		if (event.type !== 'updated' && event.type !== 'removed') return
+		if (event.type === 'updated' && event.action.type === 'success')
+			changed.add(event.query as Query)
+		due ??= setTimeout(save, SAVE_EVERY_MS)
 	})
 	return () => {
 		unsubscribe()
-		saveNow()
+		save()
 	}
 }
 
 export function forgetCache(): void {
 	queryClient.clear()
-	stored.clear()
-	storedKeys().forEach(accountStorage.removeItem)
+	prune()
 }

@@ -15,7 +15,7 @@ function setReachable(reachable: boolean): void {
 
 // Only our server's health says whether we are online, not the browser's events.
 onlineManager.setEventListener(() => undefined)
-restoreCache()
+void restoreCache()
 
 export function ServerDataProvider({ children }: PropsWithChildren): ReactElement {
 	const server = useServer()

@@ -1,16 +1,18 @@
-import { pathOf, type Answer, type Route } from '@rhythm/core/contract/route'
+import { pathOf, type Answer, type DefinitionOf, type RouteWith } from '@rhythm/core/contract/route'
 import { sendForm } from '@/services/files/send-form'
 import type { FormRequest, PickedFile } from '@/services/files/types'
 import { useSessionStore } from '@/stores/session'
 import { answerOf, noAnswer } from './client'
 import { Cancelled } from './errors'
 
-type FormRoute = Route & Required<Pick<Route, 'form'>>
+type FormRoute = RouteWith<'form'>
 
 interface UploadInput<R extends FormRoute> {
 	params?: Record<string, string>
 	/** Sent in the order written. */
-	form: { [Part in keyof R['form']['shape']]?: string | PickedFile | null }
+	form: {
+		[Part in keyof NonNullable<DefinitionOf<R>['form']>['shape']]?: string | PickedFile | null
+	}
 }
 
 export type UploadOptions = Pick<FormRequest, 'onProgress' | 'signal'>

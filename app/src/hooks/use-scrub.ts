@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react'
 import type { GestureResponderEvent, ViewProps } from 'react-native'
+import { useSidewaysDrag } from './use-sideways-drag'
 
 interface Scrub {
 	/** Points from the view's top or left edge, or null while no finger is down. */
@@ -12,6 +13,7 @@ interface Scrub {
 export function useScrub(axis: 'X' | 'Y', onRelease?: (offset: number) => void): Scrub {
 	const [offset, setOffset] = useState<number | null>(null)
 	const origin = useRef(0)
+	useSidewaysDrag()
 	const offsetOf = ({ nativeEvent }: GestureResponderEvent): number =>
 		nativeEvent[`page${axis}`] - origin.current
 

@@ -4,7 +4,7 @@ import type { z } from 'zod'
 export type TokenKind = 'session' | 'moderator' | 'operator' | 'gameKey' | 'device' | 'play'
 
 /** One route of the API. The server validates with it, the app calls by it, OpenAPI comes from it. */
-export interface Route {
+interface Definition {
 	method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
 	path: string
 	summary: string
@@ -21,15 +21,44 @@ export interface Route {
 	answers: Record<number, z.ZodType>
 }
 
-export function route<const R extends Route>(definition: R): R {
+/** A program whose build strips the routes (app/babel/bare-routes.js) adds `bareRoutes` to this. */
+export interface BuildSettings extends Record<never, never> {}
+
+type IfBare<Then, Otherwise> = 'bareRoutes' extends keyof BuildSettings ? Then : Otherwise
+
+declare const types: unique symbol
+
+/** A stripped route. Its schemas are left as types only, under a key that no code can read. */
+type Bare<D extends Definition> = Pick<D, 'method' | 'path' | 'access'> & { [types]: D }
+
+export type Route<D extends Definition = Definition> = IfBare<Bare<D>, D>
+
+/** A route that has all of these parts. */
+export type RouteWith<Part extends keyof Definition> = Route<
+	Definition & Required<Pick<Definition, Part>>
+>
+
+export type DefinitionOf<R extends Route> = IfBare<
+	R extends { [types]: infer D extends Definition } ? D : never,
+	R
+>
+
+type Variant<R extends Route> = Extract<Omit<DefinitionOf<R>, keyof R> & R, Definition>
+
+export function route<const D extends Definition>(definition: D): Route<D>
+/** A variant of another route, written as `{ ...other, path }`. */
+export function route<const R extends Route & Partial<Definition>>(definition: R): Route<Variant<R>>
+export function route(definition: object): object {
 	return definition
 }
 
 type InputPart = 'params' | 'query' | 'body'
-type AnswerSchema<R extends Route> = R['answers'][keyof R['answers']]
+type AnswerSchema<R extends Route> = DefinitionOf<R>['answers'][keyof DefinitionOf<R>['answers']]
 
 /** What a client sends. */
-export type RouteInput<R extends Route> = { [Part in InputPart & keyof R]: z.input<R[Part]> }
+export type RouteInput<R extends Route> = {
+	[Part in InputPart & keyof DefinitionOf<R>]: z.input<DefinitionOf<R>[Part]>
+}
 /** What a client receives: times are ISO strings. */
 export type Answer<R extends Route> = z.input<AnswerSchema<R>>
 

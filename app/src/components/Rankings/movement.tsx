@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { RowText } from '@/components/common'
+import { Text } from '@/components/common'
 import { useFormat } from '@/locales/format'
 
 /** Places gained or lost in 7 days. It draws nothing for a player who stood still. */
@@ -10,16 +10,16 @@ export function Movement({ places }: { places: number | null }): ReactElement | 
 	if (!places) return null
 	const count = Math.abs(places)
 	return (
-		<RowText
+		<Text
 			testID='movement'
 			role='img'
 			aria-label={t(places > 0 ? 'rankings.rose' : 'rankings.fell', { count })}
 			variant='tag'
-			tone={places > 0 ? 'success' : 'danger'}
+			color={places > 0 ? '$success' : '$danger'}
 			numberOfLines={1}
 		>
 			{places > 0 ? '↑' : '↓'}
 			{short(count)}
-		</RowText>
+		</Text>
 	)
 }

@@ -5,7 +5,7 @@ import { useClimb } from '@/api/queries/climb'
 import { useRunnerUp } from '@/api/queries/rankings'
 import { usePolling } from '@/api/route-hooks'
 import { useGoalText } from '@/components/Climb/goal-text'
-import { Icon, RowText, XStack } from '@/components/common'
+import { Icon, Text, XStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { useClimbTarget, type ClimbTarget } from '@/stores/climb-targets'
 
@@ -18,9 +18,9 @@ interface OwnGapProps {
 
 function GapLine({ children }: { children: string }): ReactElement {
 	return (
-		<RowText testID='own-gap' variant='caption'>
+		<Text testID='own-gap' variant='caption'>
 			{children}
-		</RowText>
+		</Text>
 	)
 }
 
@@ -54,9 +54,9 @@ function GapToTarget({ target, ...own }: OwnGapProps & { target: ClimbTarget }):
 	return (
 		<XStack testID='own-target' gap='$xs'>
 			<Icon name={climb.reached ? 'check-circle' : 'target'} size='xs' tone={tone} />
-			<RowText testID='own-gap' variant='tag' tone={tone} style={SHRINKS}>
+			<Text testID='own-gap' variant='tag' color={`$${tone}`} style={SHRINKS}>
 				{text}
-			</RowText>
+			</Text>
 		</XStack>
 	)
 }

@@ -2,7 +2,7 @@ import type { ListQuery, OwnStanding } from '@rhythm/core/contract/rankings'
 import { BESTS_TO_RANK, COUNTED_BESTS } from '@rhythm/core/rules/rating'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { RowText, XStack } from '@/components/common'
+import { Text, XStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { Movement } from './movement'
 import { OwnGap } from './own-gap'
@@ -25,8 +25,8 @@ export function Standing({ list, me, total }: StandingProps): ReactElement {
 		const counts = { done: me.bestCount, needed: BESTS_TO_RANK }
 		return (
 			<>
-				<RowText variant='strong'>{t('rankings.own.unranked', counts)}</RowText>
-				<RowText variant='quiet'>{t('rankings.own.progress', counts)}</RowText>
+				<Text variant='strong'>{t('rankings.own.unranked', counts)}</Text>
+				<Text variant='quiet'>{t('rankings.own.progress', counts)}</Text>
 			</>
 		)
 	}
@@ -37,8 +37,8 @@ export function Standing({ list, me, total }: StandingProps): ReactElement {
 		const rating = format.rating(me.rating) + (provisional ? ` (${provisional})` : '')
 		return (
 			<>
-				<RowText variant='strong'>{t('rankings.own.elsewhere')}</RowText>
-				<RowText variant='quiet'>{t('rankings.own.rating', { rating })}</RowText>
+				<Text variant='strong'>{t('rankings.own.elsewhere')}</Text>
+				<Text variant='quiet'>{t('rankings.own.rating', { rating })}</Text>
 			</>
 		)
 	}
@@ -51,20 +51,20 @@ export function Standing({ list, me, total }: StandingProps): ReactElement {
 	return (
 		<>
 			<XStack columnGap='$xs' flexWrap='wrap' alignItems='baseline'>
-				<RowText testID='own-rank' variant='title' tone='primary'>
+				<Text testID='own-rank' variant='title' color='$primary'>
 					{t('rankings.rank', { rank: format.number(me.rank) })}
-				</RowText>
-				<RowText variant='quiet'>
+				</Text>
+				<Text variant='quiet'>
 					{t('rankings.ofTotal', { total: format.number(total) })}
-				</RowText>
+				</Text>
 				<Movement places={me.movement} />
 			</XStack>
-			<RowText testID='own-rating' variant='label'>
+			<Text testID='own-rating' variant='label'>
 				{format.rating(me.rating)}
-				<RowText variant='caption'>
+				<Text variant='caption'>
 					{[share, provisional].map((fact) => (fact ? ` · ${fact}` : '')).join('')}
-				</RowText>
-			</RowText>
+				</Text>
+			</Text>
 			<OwnGap list={list} me={me} />
 		</>
 	)

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { RowText } from '@/components/common'
+import { Text, YStack } from '@/components/common'
 import { ARTWORK_INK } from '@/configs/styling/artwork'
 import { FONT_SIZE, LINE_HEIGHT } from '@/configs/styling/fonts'
 import { PALETTES } from '@/configs/styling/palettes'
-import { PICTURE_SIZE, RADIUS } from '@/configs/styling/tokens'
+import { PICTURE_SIZE } from '@/configs/styling/tokens'
 import { useFormat } from '@/locales/format'
 
 const MEDALS = ['gold', 'silver', 'bronze'] as const
@@ -13,17 +12,6 @@ const DIGIT_WIDTH = 0.64
 const SEPARATOR_WIDTH = 0.3
 /** Room for the longest movement, such as "↑999K". */
 const NARROWEST = 40
-
-const styles = StyleSheet.create({
-	disc: {
-		minWidth: PICTURE_SIZE.xs,
-		minHeight: PICTURE_SIZE.xs,
-		alignItems: 'center',
-		justifyContent: 'center',
-		borderRadius: RADIUS.full,
-	},
-	ink: { color: ARTWORK_INK },
-})
 
 /** The width of a column that holds every rank up to this one. */
 export function rankColumnWidth(lastRank: number, fontScale: number): number {
@@ -41,23 +29,31 @@ export function RankFigure({ rank }: { rank: number }): ReactElement {
 	const medal = medalOf(rank)
 	if (!medal) {
 		return (
-			<RowText testID='rank' variant='label'>
+			<Text testID='rank' variant='label'>
 				{format.number(rank)}
-			</RowText>
+			</Text>
 		)
 	}
 	// The light theme's metals are darkened to be read as text. A disc keeps its shine.
 	const backgroundColor = PALETTES.dark[medal]
 	return (
-		<View testID='medal' style={[styles.disc, { backgroundColor }]}>
-			<RowText
+		<YStack
+			testID='medal'
+			minWidth={PICTURE_SIZE.xs}
+			minHeight={PICTURE_SIZE.xs}
+			alignItems='center'
+			justifyContent='center'
+			borderRadius='$full'
+			backgroundColor={backgroundColor}
+		>
+			<Text
 				testID='rank'
 				variant='strong'
 				maxFontSizeMultiplier={PICTURE_SIZE.xs / LINE_HEIGHT.md}
-				style={styles.ink}
+				color={ARTWORK_INK}
 			>
 				{rank}
-			</RowText>
-		</View>
+			</Text>
+		</YStack>
 	)
 }

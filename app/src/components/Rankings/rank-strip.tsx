@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, type AccessibilityActionEvent, type ViewStyle } from 'react-native'
+import type { AccessibilityActionEvent } from 'react-native'
 import { useStore, type StoreApi } from 'zustand'
-import { Icon, RowText, Text, XStack, YStack } from '@/components/common'
-import { FONT_SIZE, LINE_HEIGHT } from '@/configs/styling/fonts'
+import { Icon, Text, XStack, YStack } from '@/components/common'
+import { LINE_HEIGHT } from '@/configs/styling/fonts'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { useScrub } from '@/hooks/use-scrub'
 import { useFormat } from '@/locales/format'
@@ -13,22 +13,12 @@ import { marksOf, rankAtShare, shareOfRank } from './strip-scale'
 export const STRIP_WIDTH = SIZE.touch
 
 const INSET = SPACE.xl
-const AREA: ViewStyle = { position: 'absolute', top: 0, right: 0, bottom: 0, width: STRIP_WIDTH }
 const LANE = {
 	position: 'absolute',
 	right: '$xs',
 	width: SPACE.xxl,
 	borderRadius: '$full',
 } as const
-const styles = StyleSheet.create({
-	mark: {
-		position: 'absolute',
-		right: SPACE.xs,
-		width: LANE.width,
-		textAlign: 'center',
-		fontSize: FONT_SIZE.xxs,
-	},
-})
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }]
 
 function topAt(rank: number, total: number, length: number, height: number): number {
@@ -50,17 +40,20 @@ function Marks({ total, myRank, length }: MarksProps): ReactElement[] {
 	const marks = marksOf(total).filter(isClearOfMe)
 	return [
 		...marks.map((mark) => (
-			<RowText
+			<Text
 				key={mark}
 				variant='caption'
-				tone='color'
+				color='$color'
 				allowFontScaling={false}
-				style={[styles.mark, { top: topOf(mark) }]}
+				{...LANE}
+				textAlign='center'
+				fontSize='$xxs'
+				style={{ top: topOf(mark) }}
 			>
 				{short(mark)}
-			</RowText>
+			</Text>
 		)),
-		<XStack key='last' {...LANE} top={topOf(total)} justifyContent='center'>
+		<XStack key='last' {...LANE} style={{ top: topOf(total) }} justifyContent='center'>
 			<Icon name='arrow-collapse-down' size='xs' tone='muted' />
 		</XStack>,
 	]
@@ -97,7 +90,7 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 	}
 
 	return (
-		<View
+		<YStack
 			testID='rank-strip'
 			accessible
 			role='slider'
@@ -108,14 +101,18 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 			accessibilityActions={STEPS}
 			onAccessibilityAction={step}
 			onLayout={({ nativeEvent }) => setLength(nativeEvent.layout.height - 2 * INSET)}
-			style={AREA}
+			position='absolute'
+			top={0}
+			right={0}
+			bottom={0}
+			width={STRIP_WIDTH}
 			{...handlers}
 		>
 			<YStack flex={1} pointerEvents='none' userSelect='none'>
 				<YStack {...LANE} top='$sm' bottom='$sm' backgroundColor='$surface' />
 				<YStack
 					{...LANE}
-					top={topOf(aimed ?? shown, SIZE.badge)}
+					style={{ top: topOf(aimed ?? shown, SIZE.badge) }}
 					height='$badge'
 					backgroundColor='$borderColor'
 				/>
@@ -123,7 +120,7 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 				{myRank !== null && (
 					<XStack
 						{...LANE}
-						top={topOf(myRank, SIZE.badge)}
+						style={{ top: topOf(myRank, SIZE.badge) }}
 						height='$badge'
 						justifyContent='center'
 						backgroundColor='$primary'
@@ -134,7 +131,7 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 				{aimed !== null && (
 					<XStack
 						position='absolute'
-						top={topOf(aimed, SIZE.touch)}
+						style={{ top: topOf(aimed, SIZE.touch) }}
 						right='$row'
 						width='$dialog'
 						height='$touch'
@@ -153,6 +150,6 @@ export function RankStrip({ total, myRank, shownRank, onChoose }: RankStripProps
 					</XStack>
 				)}
 			</YStack>
-		</View>
+		</YStack>
 	)
 }

@@ -1,12 +1,10 @@
 import type { ListedOrDeletedPlayer } from '@rhythm/core/contract/player'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useIsFriend } from '@/api/queries/friends'
-import { Avatar, Flag, Icon, RowText, Touchable, YStack } from '@/components/common'
-import { SIZE, SPACE } from '@/configs/styling/tokens'
+import { Avatar, Flag, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
+import { SIZE } from '@/configs/styling/tokens'
 import { useMyId } from '@/stores/session'
-import { usePalette } from '@/stores/theme'
 import { medalOf, RankFigure } from './rank-figure'
 import type { RowLayout } from './use-row-layout'
 
@@ -16,15 +14,8 @@ const NAME_SIZES = [
 	{ variant: 'label', letter: 7.4 },
 ] as const
 
-// Plain views: a change of filter redraws every row at once, and the kit's stacks cost more each.
-const styles = StyleSheet.create({
-	row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingLeft: SPACE.sm },
-	rank: { alignItems: 'center' },
-	fill: { flex: 1 },
-	start: { alignSelf: 'flex-start', maxWidth: '100%' },
-	line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-	figure: { alignItems: 'flex-end' },
-})
+const FILLS_LINE = { flex: 1 }
+const FITS_TEXT = { alignSelf: 'flex-start', maxWidth: '100%' } as const
 
 export interface RowFrameProps {
 	testID: string
@@ -68,7 +59,6 @@ export function RankedRow({
 	...press
 }: RankedRowProps): ReactElement {
 	const { t } = useTranslation()
-	const palette = usePalette()
 	const mine = useMyId() === player.id
 	const friend = useIsFriend(player.id)
 	const name = player.id ? player.displayName : (anonymousName ?? t('rankings.deletedPlayer'))
@@ -77,27 +67,35 @@ export function RankedRow({
 	const nameRoom = layout.nameRoom - (besideName ? SIZE.touch : 0)
 	const nameSize = NAME_SIZES.find(({ letter }) => name.length * letter <= nameRoom)
 	const nameText = (
-		<RowText
+		<Text
 			testID='name'
 			variant={nameSize?.variant ?? 'tag'}
-			tone={mine ? 'primary' : 'color'}
+			color={mine ? '$primary' : '$color'}
 			numberOfLines={1}
-			style={besideName ? styles.fill : styles.start}
+			{...(besideName ? FILLS_LINE : FITS_TEXT)}
 		>
 			{name}
-		</RowText>
+		</Text>
 	)
 	const figureText = (
-		<RowText testID='figure' variant='strong' tone={medalOf(rank)}>
+		<Text testID='figure' variant='strong' color={`$${medalOf(rank) ?? 'color'}`}>
 			{figure}
-		</RowText>
+		</Text>
 	)
 
 	const { height, paddingRight, rankWidth } = layout
-	const backgroundColor = mine || sought ? palette.highlight : undefined
 
 	return (
-		<Touchable style={[styles.row, { height, paddingRight, backgroundColor }]} {...press}>
+		<Touchable
+			flexDirection='row'
+			alignItems='center'
+			gap='$sm'
+			height={height}
+			paddingLeft='$sm'
+			paddingRight={paddingRight}
+			backgroundColor={mine || sought ? '$highlight' : undefined}
+			{...press}
+		>
 			{sought && (
 				<YStack
 					testID='sought'
@@ -109,36 +107,36 @@ export function RankedRow({
 					backgroundColor='$primary'
 				/>
 			)}
-			<View style={[styles.rank, { width: rankWidth }]}>
+			<YStack alignItems='center' width={rankWidth}>
 				<RankFigure rank={rank} />
 				{underRank}
-			</View>
+			</YStack>
 			<Avatar player={player} />
-			<View style={styles.fill}>
+			<YStack flex={1}>
 				{besideName ? (
-					<View style={styles.line}>
+					<XStack gap='$xs'>
 						{nameText}
 						{besideName}
-					</View>
+					</XStack>
 				) : (
 					nameText
 				)}
-				<View style={styles.line}>
+				<XStack gap='$xs'>
 					{player.country !== undefined && <Flag country={player.country} />}
 					{friend && <FriendMark />}
 					{(detail !== '' || !beside) && (
-						<RowText variant='quiet' numberOfLines={1} style={styles.fill}>
+						<Text variant='quiet' numberOfLines={1} flex={1}>
 							{detail}
-						</RowText>
+						</Text>
 					)}
 					{!beside && figureText}
-				</View>
-			</View>
+				</XStack>
+			</YStack>
 			{beside && underFigure ? (
-				<View style={styles.figure}>
+				<YStack alignItems='flex-end'>
 					{figureText}
 					{underFigure}
-				</View>
+				</YStack>
 			) : (
 				beside && figureText
 			)}

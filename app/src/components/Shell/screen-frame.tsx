@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { YStack } from '@/components/common'
 import { ToastDock } from '@/components/common/toast-dock'
+import { useForwardTabTaps } from '@/hooks/use-current-tab-tap'
 import { InViewContext, useScreens } from '@/stores/screens'
 
 /**
@@ -18,6 +19,7 @@ export function ScreenFrame({ children }: PropsWithChildren): ReactElement {
 	const headerHeight = useHeaderHeight()
 	const insets = useSafeAreaInsets()
 	const aboveTabBar = use(BottomTabBarHeightContext) !== undefined
+	useForwardTabTaps()
 
 	useEffect(() => {
 		useScreens.setState(({ open }) => ({ open: [...open, key] }))

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Badge, Icon, YStack, type IconName } from '@/components/common'
 import { SPACE } from '@/configs/styling/tokens'
 
@@ -16,13 +15,13 @@ interface TabIconProps {
 
 export function TabIcon({ name, focused, badge = 0 }: TabIconProps): ReactElement {
 	return (
-		<View>
+		<YStack>
 			<Icon name={focused ? name : `${name}-outline`} tone={focused ? 'primary' : 'muted'} />
 			{badge > 0 && (
 				<YStack position='absolute' top={-SPACE.xs} left={SPACE.lg}>
 					<Badge testID='tab-badge' count={badge} />
 				</YStack>
 			)}
-		</View>
+		</YStack>
 	)
 }

@@ -1,13 +1,10 @@
 import type { Grade } from '@rhythm/core/rules/scoring'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import type { ColorName } from '@/configs/styling/palettes'
-import { RADIUS, SIZE, SPACE } from '@/configs/styling/tokens'
-import { usePalette } from '@/stores/theme'
 import { Icon, type IconName } from './icon'
-import { RowText } from './row-text'
-import { XStack } from './stacks'
+import { Text } from './text'
+import { XStack, YStack } from './stacks'
 
 const LARGEST_COUNT = 99
 
@@ -20,24 +17,6 @@ const GRADE_TONES: Record<Grade, ColorName> = {
 	D: 'warning',
 	F: 'danger',
 }
-
-const styles = StyleSheet.create({
-	chip: {
-		flexDirection: 'row',
-		alignItems: 'center',
-		gap: SPACE.xs,
-		paddingHorizontal: SPACE.sm,
-		paddingVertical: SPACE.xxs,
-		borderRadius: RADIUS.full,
-		borderWidth: SIZE.hairline,
-	},
-	grade: {
-		alignItems: 'center',
-		minWidth: SIZE.figure,
-		paddingVertical: SPACE.xxs,
-		borderRadius: RADIUS.sm,
-	},
-})
 
 /** A count that asks for attention. It draws nothing for zero. */
 export function Badge({ count, testID }: { count: number; testID?: string }): ReactElement | null {
@@ -52,9 +31,9 @@ export function Badge({ count, testID }: { count: number; testID?: string }): Re
 			borderRadius='$full'
 			backgroundColor='$danger'
 		>
-			<RowText variant='tag' tone='onPrimary'>
+			<Text variant='tag' color='$onPrimary'>
 				{count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
-			</RowText>
+			</Text>
 		</XStack>
 	)
 }
@@ -68,29 +47,39 @@ interface ChipProps {
 
 /** A status in a word or two. It is not pressed. */
 export function Chip({ label, icon, tone = 'muted', testID }: ChipProps): ReactElement {
-	const borderColor = usePalette()[tone]
 	return (
-		<View testID={testID} style={[styles.chip, { borderColor }]}>
+		<XStack
+			testID={testID}
+			gap='$xs'
+			paddingHorizontal='$sm'
+			paddingVertical='$xxs'
+			borderRadius='$full'
+			borderWidth={1}
+			borderColor={`$${tone}`}
+		>
 			{icon && <Icon name={icon} size='xs' tone={tone} />}
-			<RowText variant='tag' tone={tone} numberOfLines={1}>
+			<Text variant='tag' color={`$${tone}`} numberOfLines={1}>
 				{label}
-			</RowText>
-		</View>
+			</Text>
+		</XStack>
 	)
 }
 
 export function GradeBadge({ grade }: { grade: Grade }): ReactElement {
 	const { t } = useTranslation()
-	const backgroundColor = usePalette()[GRADE_TONES[grade]]
 	return (
-		<View
+		<YStack
 			role='img'
 			aria-label={t('common.grade', { grade })}
-			style={[styles.grade, { backgroundColor }]}
+			alignItems='center'
+			minWidth='$figure'
+			paddingVertical='$xxs'
+			borderRadius='$sm'
+			backgroundColor={`$${GRADE_TONES[grade]}`}
 		>
-			<RowText variant='tag' tone='onPrimary'>
+			<Text variant='tag' color='$onPrimary'>
 				{grade}
-			</RowText>
-		</View>
+			</Text>
+		</YStack>
 	)
 }

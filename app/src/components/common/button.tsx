@@ -38,7 +38,7 @@ export function Button({
 			aria-label={label}
 			aria-busy={busy}
 			onPress={busy ? undefined : onPress}
-			style={grow ? { flex: 1 } : undefined}
+			flex={grow ? 1 : undefined}
 			{...props}
 		>
 			<XStack

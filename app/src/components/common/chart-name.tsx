@@ -3,8 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { difficultyTone } from '@/configs/styling/difficulty-tones'
 import type { ChartWithName } from '@/utils/chart-name'
-import { RowText } from './row-text'
-import type { TextVariant } from './text'
+import { Text, type TextVariant } from './text'
 
 interface ChartNameProps {
 	chart: ChartWithName
@@ -24,12 +23,12 @@ export function ChartName({
 	const { t } = useTranslation()
 	const [kind, level] = chartNameParts(chart, t(`common.gameType.${chart.gameType}`))
 	return (
-		<RowText testID='chart-name' variant={variant} numberOfLines={wrap ? undefined : 1}>
+		<Text testID='chart-name' variant={variant} numberOfLines={wrap ? undefined : 1}>
 			{kind}
-			<RowText variant={variant} tone={difficultyTone(chart.name)}>
+			<Text variant={variant} color={`$${difficultyTone(chart.name)}`}>
 				{level}
-			</RowText>
+			</Text>
 			{detail ? ` · ${detail}` : null}
-		</RowText>
+		</Text>
 	)
 }

@@ -26,7 +26,7 @@ export function FilterButton({
 			feedback='shrink'
 			role={opens ? 'button' : 'switch'}
 			aria-checked={opens ? undefined : active}
-			style={{ flexShrink: 1 }}
+			flexShrink={1}
 			{...press}
 		>
 			<XStack minHeight='$touch' minWidth='$touch' gap='$xs' paddingHorizontal='$sm'>

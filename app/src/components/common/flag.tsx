@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useFormat } from '@/locales/format'
-import { RowText } from './row-text'
+import { Text } from './text'
 
 const LETTER_TO_REGIONAL_INDICATOR = 0x1f1a5
 
@@ -10,12 +10,8 @@ export function Flag({ country, large }: { country: string; large?: boolean }): 
 		(letter) => letter.charCodeAt(0) + LETTER_TO_REGIONAL_INDICATOR,
 	)
 	return (
-		<RowText
-			variant={large ? 'heading' : 'label'}
-			role='img'
-			aria-label={format.country(country)}
-		>
+		<Text variant={large ? 'heading' : 'label'} role='img' aria-label={format.country(country)}>
 			{String.fromCodePoint(...letters)}
-		</RowText>
+		</Text>
 	)
 }

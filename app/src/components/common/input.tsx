@@ -1,21 +1,26 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet'
-import { styled } from '@tamagui/core'
+import { styled, View as TamaguiView } from '@tamagui/core'
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
-import { TextInput, type TextInputProps } from 'react-native'
+import { TextInput, View, type TextInputProps, type ViewProps } from 'react-native'
 import { FONT_SIZE, fontFace } from '@/configs/styling/fonts'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { usePalette, useThemeName } from '@/stores/theme'
-import { XStack } from './stacks'
+import { withLook } from './with-look'
 
-export const InputFrame = styled(XStack, {
-	minHeight: '$control',
-	gap: '$sm',
-	paddingLeft: '$md',
-	borderRadius: '$md',
-	borderWidth: SIZE.outline,
-	borderColor: '$borderColor',
-	backgroundColor: '$surface',
-})
+export const InputFrame = withLook<ViewProps>(
+	View,
+	styled(TamaguiView, {
+		flexDirection: 'row',
+		alignItems: 'center',
+		minHeight: '$control',
+		gap: '$sm',
+		paddingLeft: '$md',
+		borderRadius: '$md',
+		borderWidth: SIZE.outline,
+		borderColor: '$borderColor',
+		backgroundColor: '$surface',
+	}),
+)
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
 	testID: string

@@ -1,8 +1,9 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useState, type ReactElement, type Ref } from 'react'
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SIZE } from '@/configs/styling/tokens'
+import { useOnCurrentTabTap } from '@/hooks/use-current-tab-tap'
 import { useShownDataTime } from '@/hooks/use-shown-data-time'
 import { useIsReachable } from '@/stores/connection'
 import { Button } from './button'
@@ -33,6 +34,8 @@ interface QueryListProps<Item> extends Omit<
 	empty: EmptyStateProps
 	picture?: 'round' | 'square'
 	ref?: Ref<LegendListRef>
+	/** What a tap on the current tab does, for a list whose first row may not be loaded. */
+	onScrollToTop?: () => void
 }
 
 export function NextPage({ query }: { query: ListQuery }): ReactElement | null {
@@ -70,10 +73,17 @@ export function QueryList<Item>({
 	renderRow,
 	empty,
 	picture,
+	ref,
+	onScrollToTop,
 	...list
 }: QueryListProps<Item>): ReactElement {
 	const [pulled, setPulled] = useState(false)
+	const view = useRef<LegendListRef>(null)
+	useImperativeHandle(ref, () => view.current as LegendListRef)
 	useShownDataTime(query.dataUpdatedAt)
+	useOnCurrentTabTap(
+		onScrollToTop ?? (() => void view.current?.scrollToOffset({ offset: 0, animated: true })),
+	)
 
 	function pull(): void {
 		setPulled(true)
@@ -89,6 +99,7 @@ export function QueryList<Item>({
 	return (
 		<YStack testID={testID} flex={1}>
 			<LegendList
+				ref={view}
 				style={{ flex: 1 }}
 				data={rows ?? []}
 				renderItem={({ item, index }) => renderRow(item, index)}

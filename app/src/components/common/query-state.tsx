@@ -12,7 +12,11 @@ export type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetchin
 }
 
 /** `picture` is the shape that the real rows will have: people are round, music is square. */
-function SkeletonRows({ picture = 'round' }: { picture?: 'round' | 'square' }): ReactElement {
+export function SkeletonRows({
+	picture = 'round',
+}: {
+	picture?: 'round' | 'square'
+}): ReactElement {
 	const { t } = useTranslation()
 	return (
 		<YStack testID='skeleton' role='progressbar' aria-label={t('common.loading')}>

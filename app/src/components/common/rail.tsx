@@ -1,17 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
-import { SIZE, SPACE } from '@/configs/styling/tokens'
+import { ScrollView } from 'react-native'
 import { Icon } from './icon'
-import { RowText } from './row-text'
 import { XStack, YStack } from './stacks'
 import { Text } from './text'
 import { Touchable, type TouchableProps } from './touchable'
-
-const styles = StyleSheet.create({
-	card: { width: SIZE.tile, alignItems: 'center' },
-	title: { marginTop: SPACE.xs, maxWidth: '100%' },
-	subtitle: { maxWidth: '100%' },
-})
 
 interface HeadingProps {
 	title: string
@@ -64,15 +56,15 @@ interface RailCardProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function RailCard({ picture, title, subtitle, ...press }: RailCardProps): ReactElement {
 	return (
-		<Touchable feedback='shrink' style={styles.card} {...press}>
+		<Touchable feedback='shrink' width='$tile' alignItems='center' {...press}>
 			{picture}
-			<RowText variant='label' numberOfLines={1} style={styles.title}>
+			<Text variant='label' numberOfLines={1} marginTop='$xs' maxWidth='100%'>
 				{title}
-			</RowText>
+			</Text>
 			{subtitle !== undefined && (
-				<RowText variant='caption' numberOfLines={1} style={styles.subtitle}>
+				<Text variant='caption' numberOfLines={1} maxWidth='100%'>
 					{subtitle}
-				</RowText>
+				</Text>
 			)}
 		</Touchable>
 	)

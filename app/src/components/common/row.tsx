@@ -1,27 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 import type { ColorName } from '@/configs/styling/palettes'
-import { SIZE, SPACE } from '@/configs/styling/tokens'
-import { usePalette } from '@/stores/theme'
-import { RowText } from './row-text'
+import { XStack, YStack } from './stacks'
+import { Text } from './text'
 import { Touchable, type TouchableProps } from './touchable'
-
-const ACROSS = { flexDirection: 'row', alignItems: 'center' } as const
-
-const styles = StyleSheet.create({
-	row: ACROSS,
-	content: {
-		...ACROSS,
-		minHeight: SIZE.row,
-		gap: SPACE.md,
-		paddingHorizontal: SPACE.lg,
-		paddingVertical: SPACE.sm,
-	},
-	fill: { flex: 1 },
-	line: { ...ACROSS, gap: SPACE.xs },
-	title: { flexShrink: 1, minWidth: 0 },
-	actions: { ...ACROSS, gap: SPACE.xs, paddingRight: SPACE.md },
-})
 
 export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
 	title: string
@@ -52,46 +33,50 @@ export function Row({
 	highlighted = false,
 	...press
 }: RowProps): ReactElement {
-	const palette = usePalette()
 	const lines = wrap ? undefined : 1
 	const content = (
-		<View style={styles.content}>
+		<XStack minHeight='$row' gap='$md' paddingHorizontal='$lg' paddingVertical='$sm'>
 			{leading}
-			<View style={styles.fill}>
-				<View style={styles.line}>
-					<RowText
+			<YStack flex={1}>
+				<XStack gap='$xs'>
+					<Text
 						variant='strong'
-						tone={tone}
+						color={`$${tone}`}
 						numberOfLines={lines}
-						style={styles.title}
+						flexShrink={1}
+						minWidth={0}
 					>
 						{title}
-					</RowText>
+					</Text>
 					{titleSuffix}
-				</View>
+				</XStack>
 				{typeof subtitle === 'string' ? (
-					<RowText variant='quiet' numberOfLines={lines}>
+					<Text variant='quiet' numberOfLines={lines}>
 						{subtitle}
-					</RowText>
+					</Text>
 				) : (
 					subtitle
 				)}
-			</View>
+			</YStack>
 			{trailing}
-		</View>
+		</XStack>
 	)
 	return (
-		<View style={[styles.row, highlighted && { backgroundColor: palette.highlight }]}>
+		<XStack backgroundColor={highlighted ? '$highlight' : undefined}>
 			{(press.onPress ?? press.onLongPress) ? (
-				<Touchable style={styles.fill} {...press}>
+				<Touchable flex={1} {...press}>
 					{content}
 				</Touchable>
 			) : (
-				<View testID={press.testID} style={styles.fill}>
+				<YStack testID={press.testID} flex={1}>
 					{content}
-				</View>
+				</YStack>
 			)}
-			{actions && <View style={styles.actions}>{actions}</View>}
-		</View>
+			{actions && (
+				<XStack gap='$xs' paddingRight='$md'>
+					{actions}
+				</XStack>
+			)}
+		</XStack>
 	)
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { useFormat } from '@/locales/format'
 import { usePalette } from '@/stores/theme'
-import { RowText } from './row-text'
+import { Text } from './text'
 import { XStack } from './stacks'
 
 interface SectionHeaderProps {
@@ -29,13 +29,13 @@ export function SectionHeader({ title, count, testID }: SectionHeaderProps): Rea
 				<Rect width='100%' height='100%' fill={`url(#${fade})`} />
 			</Svg>
 			<XStack gap='$sm' paddingHorizontal='$lg'>
-				<RowText variant='strong' tone='onPrimary'>
+				<Text variant='strong' color='$onPrimary'>
 					{title}
-				</RowText>
+				</Text>
 				{count !== undefined && (
-					<RowText variant='label' tone='onPrimary'>
+					<Text variant='label' color='$onPrimary'>
 						{format.number(count)}
-					</RowText>
+					</Text>
 				)}
 			</XStack>
 		</XStack>

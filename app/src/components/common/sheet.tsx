@@ -9,7 +9,7 @@ import {
 } from '@gorhom/bottom-sheet'
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, Platform, View } from 'react-native'
+import { BackHandler, Keyboard, Platform } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADIUS, SPACE } from '@/configs/styling/tokens'
 import { usePalette } from '@/stores/theme'
@@ -46,7 +46,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-	return <View pointerEvents='none' style={style} />
+	return <YStack pointerEvents='none' style={style} />
 }
 
 function Handle(props: BottomSheetHandleProps): ReactElement {

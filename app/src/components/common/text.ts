@@ -1,5 +1,7 @@
-import { isWeb, styled, Text as BaseText } from '@tamagui/core'
+import { styled, Text as TamaguiText } from '@tamagui/core'
+import { Text as NativeText, type TextProps } from 'react-native'
 import { mapValues } from '@/utils/map-values'
+import { withLook, type TextLook } from './with-look'
 
 export const TEXT_VARIANTS = {
 	display: { size: 'xxl', weight: 700, tone: 'color' },
@@ -15,10 +17,9 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS
 
-export const Text = styled(BaseText, {
+const definition = styled(TamaguiText, {
 	fontFamily: '$body',
-	// The page's style sheet does the same in a browser.
-	...(!isWeb && { fontVariant: ['tabular-nums'] }),
+	fontVariant: ['tabular-nums'],
 	variants: {
 		variant: mapValues(
 			TEXT_VARIANTS,
@@ -33,3 +34,8 @@ export const Text = styled(BaseText, {
 	} as const,
 	defaultVariants: { variant: 'body' },
 })
+
+export const Text = withLook<TextProps, TextLook & { variant?: TextVariant }>(
+	NativeText,
+	definition,
+)

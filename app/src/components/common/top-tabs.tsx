@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { RADIUS, SIZE, SPACE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
-import { usePalette } from '@/stores/theme'
-import { RowText } from './row-text'
-import { XStack } from './stacks'
+import { Text } from './text'
+import { XStack, YStack } from './stacks'
 import { Touchable } from './touchable'
 
 interface TopTabsProps<Value extends string> {
@@ -20,25 +17,6 @@ interface TabProps<Value extends string> extends Omit<TopTabsProps<Value>, 'tabs
 	selected: boolean
 }
 
-const styles = StyleSheet.create({
-	tab: {
-		flexGrow: 1,
-		flexShrink: 1,
-		minHeight: SIZE.touch,
-		justifyContent: 'center',
-		paddingHorizontal: SPACE.sm,
-	},
-	label: { textAlign: 'center' },
-	indicator: {
-		position: 'absolute',
-		left: SPACE.sm,
-		right: SPACE.sm,
-		bottom: SPACE.xs,
-		height: SIZE.indicator,
-		borderRadius: RADIUS.full,
-	},
-})
-
 function Tab<Value extends string>({
 	testID,
 	value,
@@ -46,8 +24,6 @@ function Tab<Value extends string>({
 	selected,
 	onChange,
 }: TabProps<Value>): ReactElement {
-	const { onPrimary } = usePalette()
-
 	function choose(): void {
 		playHaptic('selection')
 		onChange(value)
@@ -59,18 +35,32 @@ function Tab<Value extends string>({
 			role='tab'
 			aria-selected={selected}
 			onPress={choose}
-			style={styles.tab}
+			flexGrow={1}
+			flexShrink={1}
+			minHeight='$touch'
+			justifyContent='center'
+			paddingHorizontal='$sm'
 		>
-			<RowText
+			<Text
 				variant={selected ? 'strong' : 'body'}
-				tone='onPrimary'
+				color='$onPrimary'
 				numberOfLines={1}
 				adjustsFontSizeToFit
-				style={styles.label}
+				textAlign='center'
 			>
 				{label}
-			</RowText>
-			{selected && <View style={[styles.indicator, { backgroundColor: onPrimary }]} />}
+			</Text>
+			{selected && (
+				<YStack
+					position='absolute'
+					left='$sm'
+					right='$sm'
+					bottom='$xs'
+					height='$indicator'
+					borderRadius='$full'
+					backgroundColor='$onPrimary'
+				/>
+			)}
 		</Touchable>
 	)
 }
@@ -83,7 +73,13 @@ export function TopTabs<Value extends string>({
 	return (
 		<XStack role='tablist' backgroundColor='$primary'>
 			{tabs.map((tab) => (
-				<Tab key={tab.value} {...tab} {...shared} selected={tab.value === value} />
+				<Tab
+					key={tab.value}
+					value={tab.value}
+					label={tab.label}
+					{...shared}
+					selected={tab.value === value}
+				/>
 			))}
 		</XStack>
 	)

@@ -1,3 +1,4 @@
+import { View as TamaguiView } from '@tamagui/core'
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react'
 import {
 	Pressable,
@@ -10,6 +11,7 @@ import { OPACITY, PRESSED_SCALE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
 import { useConnectionStore } from '@/stores/connection'
 import { coverLastTap, noteTap } from './second-tap'
+import { withLook } from './with-look'
 
 const PRESSED: Record<'fade' | 'shrink', ViewStyle> = {
 	fade: { opacity: OPACITY.pressed },
@@ -33,8 +35,7 @@ export interface TouchableProps extends Omit<
 	onLongPress?: () => void
 }
 
-/** What every control is pressed through. Without `aria-label`, its text is its label. */
-export function Touchable({
+function Press({
 	feedback = 'fade',
 	writes = false,
 	disabled,
@@ -76,3 +77,6 @@ export function Touchable({
 		/>
 	)
 }
+
+/** What every control is pressed through. Without `aria-label`, its text is its label. */
+export const Touchable = withLook(Press, TamaguiView)

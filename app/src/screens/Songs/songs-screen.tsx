@@ -1,23 +1,18 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TopTabs } from '@/components/common'
+import { TabPages } from '@/components/common'
 import { ChartFinder } from '@/components/Songs/chart-finder'
 import { PackBrowser } from '@/components/Songs/pack-browser'
 
-const TABS = ['packs', 'charts'] as const
-
 export function SongsScreen(): ReactElement {
 	const { t } = useTranslation()
-	const [tab, setTab] = useState<(typeof TABS)[number]>('packs')
 	return (
-		<>
-			<TopTabs
-				testID='songs-tab'
-				tabs={TABS.map((value) => ({ value, label: t(`songs.tabs.${value}`) }))}
-				value={tab}
-				onChange={setTab}
-			/>
-			{tab === 'packs' ? <PackBrowser /> : <ChartFinder />}
-		</>
+		<TabPages
+			testID='songs-tab'
+			tabs={[
+				{ value: 'packs', label: t('songs.tabs.packs'), page: <PackBrowser /> },
+				{ value: 'charts', label: t('songs.tabs.charts'), page: <ChartFinder /> },
+			]}
+		/>
 	)
 }

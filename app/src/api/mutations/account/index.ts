@@ -11,7 +11,7 @@ import {
 	type Me,
 	type SignedIn,
 } from '@rhythm/core/contract/accounts'
-import type { Route } from '@rhythm/core/contract/route'
+import type { DefinitionOf, RouteWith } from '@rhythm/core/contract/route'
 import type { z } from 'zod'
 import { accountWasDeleted, call } from '@/api/client'
 import { setAnswer } from '@/api/route-hooks'
@@ -23,7 +23,7 @@ import { dismissPasswordOffer, usePasswordOffer } from '@/stores/password-offer'
 import { startSession } from '@/stores/session'
 import { randomId } from '@/utils/random-id'
 
-type BodyOf<R extends Route & { body: object }> = z.input<R['body']>
+type BodyOf<R extends RouteWith<'body'>> = z.input<DefinitionOf<R>['body']>
 type CodeSignIn = BodyOf<typeof oneTimeSignIn> & { code: string }
 
 /** With the address and the proof, it tells the server a retry from a new request. */
