@@ -9,6 +9,7 @@ export const ALERT_SWITCHES = [
 	'favourites',
 	'friendRequests',
 	'friendPassed',
+	'scoreBeaten',
 	'messages',
 	'packs',
 ] as const
@@ -20,6 +21,7 @@ const alert = z.discriminatedUnion('kind', [
 	z.object({ kind: z.literal('playing'), player: playerCard }),
 	z.object({ kind: z.literal('request'), player: playerCard }),
 	pass.extend({ kind: z.literal('passed') }),
+	z.object({ kind: z.literal('beaten'), player: playerCard, chartId: id, title: z.string() }),
 	z.object({
 		kind: z.literal('message'),
 		player: playerCard,
@@ -41,6 +43,7 @@ export const SWITCH_OF: Record<AlertKind, AlertSwitch> = {
 	playing: 'favourites',
 	request: 'friendRequests',
 	passed: 'friendPassed',
+	beaten: 'scoreBeaten',
 	message: 'messages',
 	packReviewed: 'packs',
 }

@@ -14,11 +14,12 @@ import {
 import { listedPlayer, playerCard } from './player'
 import { playerBest } from './plays'
 import { route } from './route'
+import { scopeQuery } from './scope'
+
+export { type Scope, SCOPES } from './scope'
 
 export const BOARD_TYPES = ['all', ...GAME_TYPES] as const
 export type BoardType = (typeof BOARD_TYPES)[number]
-export const SCOPES = ['world', 'country', 'region', 'friends'] as const
-export type Scope = (typeof SCOPES)[number]
 
 /** `type` filters by the chart, `padOnly` by the device that it was played on. */
 export const board = z.object({ type: z.enum(BOARD_TYPES), padOnly: z.boolean() })
@@ -29,12 +30,7 @@ export const boardQuery = z.object({
 	padOnly: flag.default(false),
 })
 
-/** `country` and `region` default to the viewer's own. */
-export const listQuery = boardQuery.extend({
-	scope: z.enum(SCOPES).default('world'),
-	country: country.optional(),
-	region: region.optional(),
-})
+export const listQuery = boardQuery.extend(scopeQuery.shape)
 export type ListQuery = z.output<typeof listQuery>
 
 export const askedRank = z.coerce.number<number>().int().min(1).max(1_000_000_000)

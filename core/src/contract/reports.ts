@@ -76,8 +76,10 @@ const openReport = target.extend({
 	reason: z.enum(REASONS),
 	note: z.string().nullable(),
 	createdAt: instant,
-	/** Null once their account is deleted. */
+	/** Null once their account is deleted, and on the server's own report. */
 	reporter: playerCard.nullable(),
+	/** On the server's own report: so many plays ended within `seconds`. `note` says so in English. */
+	fastPlays: z.object({ plays: z.int(), seconds: z.number(), songSeconds: z.int() }).nullable(),
 	/** Whose content it is. Null for an official pack or a deleted account. */
 	author: playerCard.nullable(),
 	/** As it was when it was reported. Null when it no longer exists. */

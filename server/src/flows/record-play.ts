@@ -1,20 +1,19 @@
 import type { submitPlay } from '@rhythm/core/contract/plays'
 import type { ParsedInput } from '@rhythm/core/contract/route'
 import { LIVE_SECONDS_AGO } from '@rhythm/core/rules/late-plays'
-import { levelOf } from '@rhythm/core/rules/scoring'
+import { levelOf, xpOfPlay } from '@rhythm/core/rules/scoring'
 import { lockCallers } from '#features/accounts/lock'
 import { admitLatePlays, markGamesHeard } from '#features/game-sign-in/game-activity'
 import type { GameSession } from '#features/game-sign-in/game-sessions'
-import { type NewPlay, storePlays } from '#features/plays/store-play'
+import { type Effects, type NewPlay, storePlays } from '#features/plays/store-play'
 import { markAtArcades, markSeen } from '#features/presence/seen'
-import { findPassed, savePasses } from '#features/rankings/passes'
-import { type Rise, writeRatings } from '#features/rankings/write-ratings'
+import { writeRatings } from '#features/rankings/write-ratings'
 import { countQualifierPlays } from '#features/tournaments/qualifiers'
 import { before, type Clock, SECOND } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
-import { followUp } from '#platform/follow-up'
 import { grouped } from '#platform/grouped'
 import type { Platform } from '#platform/platform'
+import { createPlayFollowUp, type RecordedPlay } from './follow-up-plays'
 
 type Submission = GameSession & ParsedInput<typeof submitPlay>['body']
 type Received = Submission & { receivedAt: Date }
@@ -55,12 +54,16 @@ async function markActivity(tx: Tx, plays: DatedPlay[], now: Date): Promise<void
 	await markAtArcades(tx, live, now)
 }
 
-/** Takes one play from each of several players. */
+function raisesLevel({ xp, score, difficulty }: Effects): boolean {
+	return levelOf(xp) > levelOf(xp - xpOfPlay(score, difficulty))
+}
+
+/** Takes one play from each of several players. Gives nothing for a repeat. */
 async function recordTogether(
 	tx: Tx,
 	clock: Clock,
 	submissions: Received[],
-): Promise<{ isRepeat: boolean; rises: Rise[] }[]> {
+): Promise<(RecordedPlay | undefined)[]> {
 	await lockCallers(tx, playerIdsOf(submissions))
 	const now = clock.now()
 	const stored = await storePlays(
@@ -69,34 +72,27 @@ async function recordTogether(
 	)
 	await countQualifierPlays(tx, stored)
 	await markActivity(tx, stored, now)
-	const improvers = playerIdsOf(
-		stored.filter(({ isBest, xp, gainedXp }) => isBest || levelOf(xp) > levelOf(xp - gainedXp)),
-	)
+	const improvers = playerIdsOf(stored.filter((play) => play.isBest || raisesLevel(play)))
 	const rises = improvers.length > 0 ? await writeRatings(tx, improvers) : []
 
-	return submissions.map(({ id, playerId }) => ({
-		isRepeat: !stored.some((play) => play.id === id),
-		rises: rises.filter((rise) => rise.playerId === playerId),
-	}))
+	return submissions.map(({ id, playerId }) => {
+		const play = stored.find((each) => each.id === id)
+		return play && { ...play, rises: rises.filter((rise) => rise.playerId === playerId) }
+	})
 }
 
 /** A play, its bests, XP, awards and ratings commit together. A repeat changes nothing. */
 export function createPlayRecorder(platform: Platform): RecordPlay {
-	const { db, clock, transact } = platform
+	const { clock, transact } = platform
 	const record = grouped(
 		(submissions: Received[]) => transact((tx) => recordTogether(tx, clock, submissions)),
 		({ playerId, id }) => [`player ${playerId}`, id],
 	)
-
-	// After the commit, so that other players' plays do not wait on the counters meanwhile.
-	const tellPassed = followUp<Rise[]>(platform, 'tell passed friends', async (risesOfEach) => {
-		const passed = await findPassed(db, risesOfEach.flat())
-		if (passed.length > 0) await transact((tx) => savePasses(tx, passed, clock.now()))
-	})
+	const followUp = createPlayFollowUp(platform)
 
 	return async (submission) => {
-		const { isRepeat, rises } = await record({ ...submission, receivedAt: clock.now() })
-		if (rises.length > 0) await tellPassed(rises)
-		return { isRepeat }
+		const recorded = await record({ ...submission, receivedAt: clock.now() })
+		if (recorded) await followUp(recorded)
+		return { isRepeat: !recorded }
 	}
 }

@@ -43,6 +43,7 @@ const POLICIES: { [Kind in AlertKind]: Policy<Extract<Notice, { kind: Kind }>> }
 	request: { atMostEvery: 30 * DAY },
 	passed: { mayTell: isVisibleFriend, waits: true },
 	packReviewed: { about: ({ packId }) => packId, waits: true },
+	beaten: { mayTell: isVisibleFriend, waits: true, about: ({ chartId }) => chartId },
 	message: {},
 }
 

@@ -64,7 +64,12 @@ const environment = z
 	})
 
 export type Environment = z.output<typeof environment>
-export type Settings = Environment & { OPERATOR_TOKEN: string; GAME_KEY: string }
+export type Settings = Environment & {
+	OPERATOR_TOKEN: string
+	GAME_KEY: string
+	/** Off for load tests and in the demo, where a song takes no time. */
+	reportsImpossiblePlays: boolean
+}
 
 export const SECRET_FILES = { OPERATOR_TOKEN: 'operator-token', GAME_KEY: 'game-key' } as const
 
@@ -96,6 +101,7 @@ export function loadSettings(variables: NodeJS.ProcessEnv): Settings {
 			...parsed,
 			OPERATOR_TOKEN: parsed.OPERATOR_TOKEN ?? keptSecret('OPERATOR_TOKEN'),
 			GAME_KEY: parsed.GAME_KEY ?? keptSecret('GAME_KEY'),
+			reportsImpossiblePlays: parsed.FLOOD_LIMITS === 'on',
 		}
 	} catch (error) {
 		throw new OperatorError(`DATA_DIR cannot be used: ${(error as Error).message}`)

@@ -1,6 +1,7 @@
 import { MODERATOR_ACTIONS, REASONS, TARGET_TYPES } from '@rhythm/core/contract/reports'
+import type { FastPlays } from '@rhythm/core/rules/fast-plays'
 import { sql } from 'drizzle-orm'
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { users } from './accounts'
 import { moment } from './columns'
 
@@ -42,6 +43,8 @@ export const reports = pgTable(
 		authorId: uuid().references(() => users.id),
 		reason: text({ enum: REASONS }).notNull(),
 		note: text(),
+		/** What the server saw, on a report that it made itself. */
+		fastPlays: jsonb().$type<FastPlays>(),
 		/** The name or title, the description and the picture as reported. Kept while the report is open. */
 		seenName: text(),
 		seenText: text(),

@@ -58,6 +58,18 @@ const LOOKS: { [Kind in AlertKind]: AlertLook<Extract<Alert, { kind: Kind }>> } 
 			navigation.navigate('Tabs', { screen: 'SongsTab', params }, { pop: true })
 		},
 	},
+	beaten: {
+		text: ({ player, title }, others) => {
+			const names = { name: player.displayName, title }
+			if (others.length === 0) return i18n.t('alerts.beaten', names)
+			return i18n.t('alerts.beatenSeveral', { ...names, count: others.length })
+		},
+		open: (navigation, { chartId }) => {
+			const board = { chartId, scope: 'friends' } as const
+			const params = { screen: 'Leaderboard', params: board, initial: false } as const
+			navigation.navigate('Tabs', { screen: 'RankingsTab', params }, { pop: true })
+		},
+	},
 	message: {
 		text: ({ player, excerpt }) =>
 			i18n.t('alerts.message', { name: player.displayName, text: excerpt }),
@@ -73,6 +85,7 @@ export const SWITCH_ICONS: Record<AlertSwitch, IconName> = {
 	favourites: 'star-outline',
 	friendRequests: 'account-plus-outline',
 	friendPassed: 'podium',
+	scoreBeaten: 'sword-cross',
 	messages: 'message-outline',
 	packs: 'folder-music-outline',
 }

@@ -3,14 +3,23 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card, Chip, Text, XStack, YStack } from '@/components/common'
 import { PlayerRow } from '@/components/Players/player-row'
+import { useFormat } from '@/locales/format'
 import { ReportActions } from './report-actions'
 import { ReportedContent } from './reported-content'
 import { useByline } from './use-byline'
 
 export function ReportCard({ report }: { report: OpenReport }): ReactElement {
 	const { t } = useTranslation()
-	const byline = useByline('reportedBy')
-	const { author, note, openCount } = report
+	const format = useFormat()
+	const { author, fastPlays, openCount } = report
+	const byline = useByline(fastPlays ? 'reportedByServer' : 'reportedBy')
+	const note = fastPlays
+		? t('moderation.fastPlays', {
+				plays: fastPlays.plays,
+				seconds: format.number(Math.max(1, Math.ceil(fastPlays.seconds))),
+				songs: format.duration(fastPlays.songSeconds),
+			})
+		: report.note
 	return (
 		<Card testID='report' marginHorizontal='$lg' marginTop='$md' padding='$md'>
 			<XStack gap='$sm' justifyContent='space-between'>

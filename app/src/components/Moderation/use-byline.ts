@@ -5,7 +5,7 @@ import { useFormat } from '@/locales/format'
 
 /** Says who did something, and how long ago. */
 export function useByline(
-	key: 'reportedBy' | 'takenBy',
+	key: 'reportedBy' | 'reportedByServer' | 'takenBy',
 ): (who: PlayerCard | null, at: string) => string {
 	const { t } = useTranslation()
 	const format = useFormat()

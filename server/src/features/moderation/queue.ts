@@ -53,6 +53,7 @@ export async function loadQueue(
 				createdAt,
 				openCount,
 				reporter,
+				fastPlays: report.fastPlays,
 				author,
 				...asReported(report, contentOf(report)),
 			}

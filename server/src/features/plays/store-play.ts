@@ -45,7 +45,8 @@ export interface Effects extends Measures {
 	/** A new best score, overall or on a pad: the only kind of play that can move a rating. */
 	isBest: boolean
 	previousBest: number | null
-	gainedXp: number
+	previousArrivedAt: Date | null
+	difficulty: number
 	held: AwardCode[]
 }
 
@@ -98,7 +99,7 @@ export async function storePlays<Sent extends NewPlay>(
 			) as chart
 			on conflict do nothing returning *, ${ARRIVED_AT} as arrived_at
 		), play as (
-			select * from stored cross join lateral (
+			select *, ${CLEARED} as cleared from stored cross join lateral (
 				select difficulty, game_type from charts where charts.id = chart_id limit 1
 			) as chart left join lateral (
 				select country, region from ${LOCAL_PLACES} where player_id = stored.player_id limit 1
@@ -125,16 +126,18 @@ export async function storePlays<Sent extends NewPlay>(
 			returning player_id, ${COUNTED_COLUMNS}
 		), counted as (${countScores(SCORE_MOVES)})
 		select id, chart_id as "chartId",
-			player_id in (select player_id from improved) as "isBest", score, ${CLEARED} as cleared,
-			xp, ${XP} as "gainedXp",
-			(select score from bests where player_id = play.player_id and not pad_only
-				and chart_id = play.chart_id) as "previousBest",
+			player_id in (select player_id from improved) as "isBest", play.score, cleared,
+			xp, difficulty,
+			previous.score as "previousBest", previous.arrived_at as "previousArrivedAt",
 			1 + (select count(*)::int from (
 				select from bests where player_id = play.player_id and not pad_only
 				and chart_id <> play.chart_id limit ${MOST_CHARTS}
 			) as others) as charts,
 			array(select code from awards where player_id = play.player_id) as held
-		from play join earned using (player_id)`)
+		from play join earned using (player_id) left join lateral (
+			select score, arrived_at from bests
+			where (player_id, pad_only, chart_id) = (play.player_id, false, play.chart_id) limit 1
+		) as previous on true`)
 
 	const stored: (Sent & Effects)[] = []
 	for (const play of sent) {
