@@ -13,7 +13,12 @@
 			<span class="arrows" aria-hidden="true"><i></i><i></i><i></i><i></i></span>
 			<strong>Game stand-in</strong>
 			<a id="device-name" href="/game/" title="Change device"></a>
+			<label><input id="network" type="checkbox" role="switch" checked />Network</label>
 		</header>
+		<div id="delivery" aria-live="polite">
+			<span id="connection"></span>
+			<span id="backlog"></span>
+		</div>
 		<main>
 			<form id="setup" hidden>
 				<h1>Switch on a game</h1>
@@ -53,20 +58,43 @@
 					<p id="result" role="status"></p>
 					<select id="difficulty" aria-label="Difficulty"></select>
 				</div>
-				<div id="charts" role="group" aria-label="Charts"></div>
-				<button id="more" value="more">More charts</button>
+				<label class="spread">
+					Play a chart file (.sm or .ssc)
+					<input id="file" type="file" accept=".sm,.ssc" />
+				</label>
+				<div
+					id="file-charts"
+					class="charts"
+					role="group"
+					aria-label="Charts in the file"
+				></div>
+				<div id="charts" class="charts" role="group" aria-label="Charts"></div>
+				<button id="more" type="button" hidden>More charts</button>
 			</form>
 
 			<form id="song" hidden>
-				<span class="arrows dancing" aria-hidden="true"><i></i><i></i><i></i><i></i></span>
-				<h1 id="song-title"></h1>
-				<p id="song-details"></p>
-				<label for="score">Score, from 0 to 1,000,000</label>
-				<input id="score" type="number" min="0" max="1000000" value="950000" required />
-				<div>
-					<button class="primary" value="submit">Submit score</button>
-					<button value="quit" formnovalidate>Quit song</button>
+				<div id="stage">
+					<span class="arrows dancing" aria-hidden="true"
+						><i></i><i></i><i></i><i></i
+					></span>
+					<h1 id="song-title"></h1>
+					<p id="song-details"></p>
+					<label for="score">Score, from 0 to 1,000,000</label>
+					<input id="score" type="number" min="0" max="1000000" value="950000" required />
+					<div>
+						<button class="primary" value="submit">Submit score</button>
+						<button value="quit" formnovalidate>Quit song</button>
+					</div>
 				</div>
+				<aside>
+					<table aria-labelledby="board-title">
+						<caption id="board-title">
+							World leaderboard
+						</caption>
+						<tbody id="board"></tbody>
+					</table>
+					<p id="board-note"></p>
+				</aside>
 			</form>
 
 			<p id="notice" role="alert"></p>

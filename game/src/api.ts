@@ -1,5 +1,6 @@
 import type { ErrorAnswer } from '@rhythm/core/contract/fields'
 import { pathOf, type Answer, type Route, type RouteInput } from '@rhythm/core/contract/route'
+import { isNetworkCut, pause, showReachable } from './network'
 
 const TIMEOUT_MS = 10_000
 const FIRST_RETRY_MS = 1000
@@ -15,16 +16,16 @@ export class Refusal extends Error {
 	}
 }
 
+/** No answer came, or the server was too busy to give one. The same request may work later. */
+export class Unreachable extends Error {
+	constructor() {
+		super('The server cannot be reached.')
+	}
+}
+
 export function isRefusal(error: unknown, status: number): boolean {
 	return error instanceof Refusal && error.status === status
 }
-
-export function pause(ms: number): Promise<void> {
-	return new Promise((resolve) => setTimeout(resolve, ms))
-}
-
-/** Tells the page whether requests are getting through: `lost` and `found`. */
-export const connection = new EventTarget()
 
 interface Parts {
 	params?: Record<string, string>
@@ -32,22 +33,39 @@ interface Parts {
 	body?: unknown
 }
 
-/** Calls a route until the server gives a final answer. Every call a game makes is safe to repeat. */
-export async function call<R extends Route>(
+/** Calls a route once. It throws a `Refusal` or `Unreachable`. */
+export async function tryOnce<R extends Route>(
 	route: R,
 	token: string,
 	input: RouteInput<R>,
 ): Promise<Answer<R>> {
+	const reply = isNetworkCut() ? null : await send(route, token, input as Parts).catch(() => null)
+	const isFinal = reply !== null && reply.status < 500 && reply.status !== 429
+	showReachable(isFinal)
+	if (!isFinal) throw new Unreachable()
+	if (reply.status >= 400) throw new Refusal(reply.status, reply.json as ErrorAnswer)
+	return reply.json as Answer<R>
+}
+
+/** Repeats the work, waiting longer each time, for as long as the server is unreachable. */
+export async function keepTrying<Result>(work: () => Promise<Result>): Promise<Result> {
 	for (let wait = FIRST_RETRY_MS; ; wait = Math.min(wait * 2, LONGEST_RETRY_MS)) {
-		const reply = await send(route, token, input as Parts).catch(() => null)
-		if (reply && reply.status < 500 && reply.status !== 429) {
-			connection.dispatchEvent(new Event('found'))
-			if (reply.status >= 400) throw new Refusal(reply.status, reply.json as ErrorAnswer)
-			return reply.json as Answer<R>
+		try {
+			return await work()
+		} catch (error) {
+			if (!(error instanceof Unreachable)) throw error
+			await pause(wait)
 		}
-		connection.dispatchEvent(new Event('lost'))
-		await pause(wait)
 	}
+}
+
+/** Calls a route until the server gives a final answer. Every call a game makes is safe to repeat. */
+export function call<R extends Route>(
+	route: R,
+	token: string,
+	input: RouteInput<R>,
+): Promise<Answer<R>> {
+	return keepTrying(() => tryOnce(route, token, input))
 }
 
 async function send(

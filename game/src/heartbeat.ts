@@ -1,5 +1,5 @@
 import { sendHeartbeat } from '@rhythm/core/contract/game-sign-in'
-import { call } from './api'
+import { isRefusal, tryOnce } from './api'
 
 // Every 30 seconds is enough. The stand-in is quicker so that a sign-out from the phone shows soon.
 const INTERVAL_MS = 10_000
@@ -12,22 +12,20 @@ export interface Heartbeat {
 	stop(): void
 }
 
+/** A heartbeat that is lost is never sent again, since the next one takes its place. */
 export function startHeartbeat(token: string): Heartbeat {
 	const refusal = new AbortController()
 	let chartId: string | null = null
-	let timer: number | undefined
-	let stopped = false
 
 	async function beat(): Promise<void> {
 		try {
-			await call(sendHeartbeat, token, { body: { chartId } })
-			clearTimeout(timer)
-			if (!stopped) timer = window.setTimeout(() => void beat(), INTERVAL_MS)
+			await tryOnce(sendHeartbeat, token, { body: { chartId } })
 		} catch (error) {
-			refusal.abort(error)
+			if (isRefusal(error, 401)) refusal.abort(error)
 		}
 	}
 
+	const timer = setInterval(() => void beat(), INTERVAL_MS)
 	void beat()
 	return {
 		refused: refusal.signal,
@@ -35,9 +33,6 @@ export function startHeartbeat(token: string): Heartbeat {
 			chartId = id
 			return beat()
 		},
-		stop() {
-			stopped = true
-			clearTimeout(timer)
-		},
+		stop: () => clearInterval(timer),
 	}
 }

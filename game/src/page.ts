@@ -6,6 +6,10 @@ export function setText(id: string, text: string): void {
 	element(id).textContent = text
 }
 
+export function showError(error: unknown): void {
+	setText('notice', (error as Error).message)
+}
+
 export function show(screen: 'setup' | 'sign-in' | 'select' | 'song'): void {
 	for (const each of document.querySelectorAll<HTMLElement>('main > form, main > section')) {
 		each.hidden = each.id !== screen

@@ -1,11 +1,11 @@
 #setup,
-#song {
+#stage {
 	display: grid;
 	gap: 20px;
 	max-width: 480px;
 	margin: auto;
 }
-:is(#setup, #song) p {
+:is(#setup, #stage) p {
 	margin: 0;
 }
 fieldset {
@@ -39,6 +39,9 @@ fieldset label:has(:checked) {
 	height: auto !important;
 	border-radius: 20px;
 }
+#sign-in:has(#code:empty) :is(#qr, .waiting) {
+	visibility: hidden;
+}
 #code {
 	font-size: clamp(2rem, 9vw, 3.2rem);
 	font-weight: 700;
@@ -60,14 +63,29 @@ fieldset label:has(:checked) {
 .spread button {
 	flex: none;
 }
+label.spread {
+	flex-wrap: wrap;
+}
+#file {
+	max-width: 100%;
+	font: inherit;
+}
 #result {
 	color: var(--mint);
 }
-#charts {
+.charts {
 	display: grid;
 	grid-template-columns: repeat(auto-fill, minmax(min(100%, 300px), 1fr));
 	gap: 8px;
 	margin-bottom: 16px;
+}
+#file-charts:not(:empty) {
+	padding-bottom: 16px;
+	border-bottom: 1px solid var(--border);
+}
+.chart:disabled {
+	border-style: dashed;
+	cursor: default;
 }
 #charts:empty::before {
 	content: 'No charts here.';
@@ -99,6 +117,43 @@ fieldset label:has(:checked) {
 }
 
 #song {
+	display: grid;
+	grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr));
+	align-items: center;
+	gap: 32px;
+}
+#song aside {
+	padding: 16px 20px;
+	border-radius: 12px;
+	background: var(--surface);
+}
+table {
+	width: 100%;
+	border-collapse: collapse;
+}
+caption {
+	padding-bottom: 8px;
+	font-weight: 700;
+	text-align: left;
+}
+td {
+	padding: 2px 4px;
+}
+td:nth-child(2) {
+	width: 100%;
+	overflow-wrap: anywhere;
+}
+td:nth-child(3) {
+	text-align: right;
+}
+tr[aria-current] {
+	color: var(--mint);
+	font-weight: 700;
+}
+#board-note {
+	margin: 8px 0 0;
+}
+#stage {
 	justify-items: center;
 	text-align: center;
 }

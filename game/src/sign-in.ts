@@ -1,9 +1,10 @@
 import { claimSignInCode, createSignInCode } from '@rhythm/core/contract/game-sign-in'
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import { toCanvas } from 'qrcode'
-import { call, isRefusal, pause } from './api'
+import { call, isRefusal } from './api'
 import type { Device } from './device'
 import { startHeartbeat } from './heartbeat'
+import { pause } from './network'
 import { element, setText, show } from './page'
 
 const POLL_MS = 1000
@@ -19,10 +20,12 @@ export async function waitForPlayer(device: Device): Promise<Seat> {
 	const heartbeat = startHeartbeat(device.token)
 	try {
 		for (;;) {
+			// A code that has been used or has run out must not stay on show while the network is down.
+			setText('code', '')
+			show('sign-in')
 			const { code, uri } = await call(createSignInCode, device.token, {})
 			await toCanvas(element('qr'), uri, { width: 320, margin: 4 })
 			setText('code', `${code.slice(0, 4)} ${code.slice(4)}`)
-			show('sign-in')
 			const seat = await claim(device, code)
 			if (seat) return seat
 		}

@@ -39,7 +39,7 @@
 
 body {
 	display: grid;
-	grid-template: auto 1fr / 100%;
+	grid-template: auto auto 1fr / 100%;
 	min-height: 100dvh;
 	margin: 0;
 	background: var(--ground);
@@ -54,6 +54,20 @@ header {
 }
 header a {
 	margin-left: auto;
+}
+header label {
+	display: flex;
+	align-items: center;
+	gap: 8px;
+	min-height: 44px;
+	cursor: pointer;
+}
+#delivery:has(span:not(:empty)) {
+	padding: 8px 20px;
+	background: var(--orange);
+	color: var(--ground);
+	font-weight: 700;
+	text-align: center;
 }
 main {
 	width: min(100%, 840px);
@@ -76,6 +90,7 @@ a {
 }
 button,
 select,
+::file-selector-button,
 fieldset label {
 	min-height: 48px;
 	padding: 0 20px;
@@ -90,7 +105,7 @@ fieldset label {
 select {
 	background: var(--surface);
 }
-button:hover {
+button:enabled:hover {
 	border-color: var(--violet);
 }
 button:active {
