@@ -18,19 +18,19 @@ test('with the server unreachable, a restart shows saved data and disables write
 	await expect(app.getByTestId('offline-strip')).toHaveText(/^Offline, last updated \d\d:\d\d$/)
 	await expect(app.getByTestId('home-name')).toHaveText(player.displayName)
 	await expect(app.getByTestId('open-scan')).toBeDisabled()
-	await expect(app.getByTestId('game-sign-out')).toBeDisabled()
+	await expect(app.getByTestId('dock-sign-out')).toBeDisabled()
 
 	await app.unroute(isApi)
 	await expect(app.getByTestId('offline-strip')).toHaveCount(0)
-	await app.getByTestId('game-sign-out').click()
+	await app.getByTestId('dock-sign-out').click()
 	await expect(app.getByTestId('toast')).toContainText('Signed out of Attic pad')
-	await expect(app.getByTestId('game-session')).toHaveCount(0)
+	await expect(app.getByTestId('game-dock')).toHaveCount(0)
 })
 
 test('a slow server shows the strip and leaves writes on', async ({ openApp, server }) => {
 	const app = await openApp(await server.player())
 	await expect(app.getByTestId('home-level')).toBeVisible()
-	await app.route('**/me/games', () => undefined)
+	await app.route('**/me/now-playing', () => undefined)
 	await app.reload()
 	await expect(app.getByTestId('offline-strip')).toBeVisible()
 	await expect(app.getByTestId('open-scan')).toBeEnabled()
@@ -41,10 +41,10 @@ test('a server error shows a toast whose Retry repeats the write', async ({ open
 	await server.game(player)
 	const app = await openApp(player)
 	await app.route('**/me/games/*', (route) => route.fulfill({ status: 502 }), { times: 1 })
-	await app.getByTestId('game-sign-out').click()
+	await app.getByTestId('dock-sign-out').click()
 	await expect(app.getByTestId('toast-error')).toContainText('The server is having trouble')
 	await app.getByTestId('toast-action').click()
-	await expect(app.getByTestId('game-session')).toHaveCount(0)
+	await expect(app.getByTestId('game-dock')).toHaveCount(0)
 })
 
 test('a session that ended while the app was closed leads to Welcome', async ({
@@ -65,7 +65,7 @@ test('a game sign-in and its play reach Home without a refresh', async ({ openAp
 	await expect(app.getByText('No scores yet')).toBeVisible()
 
 	const game = await server.game(player, await server.device({ name: 'Attic pad' }))
-	await expect(app.getByTestId('game-session')).toContainText('Attic pad')
+	await expect(app.getByTestId('game-dock')).toContainText('Attic pad')
 	const playId = await game.play(chart!.id, 950_000)
 	await expect(app.getByTestId('home-level')).toHaveText('Level 4')
 	await expect(app.getByTestId('home-xp')).toHaveText('950 XP')

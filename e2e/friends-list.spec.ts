@@ -131,7 +131,7 @@ test('an arcade is offered once, then shows to friends for an hour, with ticking
 	await expect(rowOf(app, friend)).toContainText('At Test Arcade, just now')
 	await expect(app.getByTestId('arcade-line')).toContainText('1 at Test Arcade')
 	await theirs.reload()
-	await expect(theirs.getByTestId('game-session')).toBeVisible()
+	await expect(theirs.getByTestId('game-dock')).toBeVisible()
 	await expect(theirs.getByTestId('arcade-offer')).toBeHidden()
 
 	await Promise.all([theirs.close(), game.close()])

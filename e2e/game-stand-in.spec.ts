@@ -6,7 +6,7 @@ import {
 	listGameSessions,
 } from '@rhythm/core/contract/game-sign-in'
 import { getMe } from '@rhythm/core/contract/accounts'
-import { playSong, shownCode, switchOn } from './support/game'
+import { playSong, shownCode, submitScore, switchOn } from './support/game'
 import { expect, test } from './support/test'
 
 test('a player signs in at home, plays a chart and signs out', async ({ server, openGame }) => {
@@ -68,4 +68,49 @@ test('signing out from the phone frees the game', async ({ server, openGame }) =
 	await game.getByRole('button', { name: 'Song 1' }).click()
 	await expect(game.getByRole('alert')).toHaveText('Mika was signed out.')
 	await expect(game.getByRole('heading')).toHaveText('Scan to sign in')
+})
+
+test('a cabinet without a network signs an idle player out by itself', async ({
+	server,
+	openGame,
+}) => {
+	const player = await server.player({ displayName: 'Mika' })
+	const game = await openGame()
+	await game.clock.install()
+	await player.call(approveSignInCode, {
+		params: { code: await switchOn(game, 'Pad', 'Arcade') },
+	})
+	await expect(game.getByText('Welcome, Mika')).toBeVisible()
+	await game.getByRole('switch', { name: 'Network' }).uncheck()
+
+	await game.clock.fastForward('09:00')
+	await game.reload()
+	await expect(game.getByText('Welcome, Mika')).toBeVisible()
+	await game.clock.fastForward('01:00')
+	await expect(game.getByRole('alert')).toHaveText('Mika was idle, and was signed out.')
+	await game.getByRole('switch', { name: 'Network' }).check()
+	await expect.poll(async () => (await player.call(listGameSessions)).rows).toEqual([])
+})
+
+test(`after "This wasn't me" on the phone, the game's backlog is refused`, async ({
+	server,
+	openApp,
+	openGame,
+}) => {
+	await server.charts(10)
+	const player = await server.player({ displayName: 'Mika' })
+	const [app, game] = [await openApp(player), await openGame()]
+	await player.call(approveSignInCode, { params: { code: await switchOn(game) } })
+	await game.getByRole('button', { name: 'Song 1' }).click()
+	await expect(game.getByText('No scores yet.')).toBeVisible()
+	await game.getByRole('switch', { name: 'Network' }).uncheck()
+	await submitScore(game, 900_000)
+
+	await app.getByTestId('dock-sign-out').click()
+	await app.getByRole('button', { name: "This wasn't me" }).click()
+	await app.getByTestId('confirm-dialog-confirm').click()
+	await expect(app.getByTestId('toast-success')).toContainText('can send nothing more')
+	await game.getByRole('switch', { name: 'Network' }).check()
+	await expect(game.getByText('waiting to be sent')).toBeHidden()
+	expect((await player.call(getMe)).xp).toBe(0)
 })

@@ -169,7 +169,11 @@ test('a code that expires while Confirm is open leads back to Scan', async ({
 	await expect(app.getByTestId('scan')).toBeVisible()
 })
 
-test('one tap on Home signs the player out of the game', async ({ server, openApp, openGame }) => {
+test('one tap on the dock signs the player out of the game', async ({
+	server,
+	openApp,
+	openGame,
+}) => {
 	const player = await server.player()
 	const game = await openGame()
 	const code = await switchOn(game, 'Pad', 'Arcade')
@@ -177,8 +181,8 @@ test('one tap on Home signs the player out of the game', async ({ server, openAp
 	await typeCode(app, code.toLowerCase())
 	await app.getByTestId('approve').click()
 
-	await expect(app.getByTestId('game-session')).toContainText('Test pad cabinet')
-	await app.getByTestId('game-sign-out').click()
-	await expect(app.getByTestId('game-session')).toBeHidden()
+	await expect(app.getByTestId('game-dock')).toContainText('Test pad cabinet')
+	await app.getByTestId('dock-sign-out').click()
+	await expect(app.getByTestId('game-dock')).toBeHidden()
 	expect(await player.call(listGameSessions)).toEqual({ rows: [] })
 })

@@ -17,8 +17,14 @@ export async function tourWelcome(guide: Guide): Promise<void> {
 }
 
 async function tourHome(guide: Guide, { signInCode }: TourWorld): Promise<void> {
-	await guide.visit('Home', [], 'game-session')
-	await guide.peek('Profile/own', 'open-my-profile', 'player-ranks')
+	await guide.visit('Home', [], 'dock-score')
+	await guide.visit('NowPlaying', ['open-now-playing'], 'session-changes')
+	await guide.tap('close-now-playing')
+	await guide.visit('Profile/own', ['open-my-profile'], 'ranks-world')
+	await guide.peek('BestScores', 'profile-bests', 'best-scores-of')
+	await guide.visit('PlaySessions', ['latest-sessions-heading'], /^session-[\da-f]{8}/)
+	await guide.visit('PlaySession', [/^session-[\da-f]{8}/], 'session-changes')
+	await guide.openTab('home')
 	await guide.visit('Scan', ['open-scan'], 'code-field')
 	await guide.find('code-field').fill(signInCode)
 	await guide.visit('ConfirmSignIn', ['code-submit'], 'approve')

@@ -5,6 +5,7 @@ import { packScreens } from './Pack'
 import { privacyScreens } from './Privacy'
 import { profileScreens } from './Profile'
 import { ratingScreens } from './Rating'
+import { sessionScreens } from './Results'
 import { settingsScreens } from './Settings'
 
 /** The screens that open inside whichever tab the player is in. Each topic adds one line. */
@@ -16,5 +17,6 @@ export const sharedScreens = {
 	...privacyScreens,
 	...profileScreens,
 	...ratingScreens,
+	...sessionScreens,
 	...settingsScreens,
 }

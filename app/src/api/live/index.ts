@@ -5,6 +5,7 @@ import { useFeedLive } from './feed'
 import { useFriendsLive } from './friends'
 import { usePacksLive } from './packs'
 import { useRankingsLive } from './rankings'
+import { useResultsLive } from './results'
 import { useSocket } from './socket'
 
 /** Mounted once while signed in. Each topic adds one line: its hook of `useFrame` listeners. */
@@ -17,5 +18,6 @@ export function Live(): null {
 	useFriendsLive()
 	usePacksLive()
 	useRankingsLive()
+	useResultsLive()
 	return null
 }

@@ -3,13 +3,32 @@ import type { FeedPlay } from '@rhythm/core/contract/activity'
 import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Avatar, ChartName, Row, RowText, ScoreFigure } from '@/components/common'
+import { Avatar, ChartName, Cover, Row, ScoreFigure, Text, YStack } from '@/components/common'
 import { usePlayActions } from '@/components/Players/use-play-actions'
+import { SPACE } from '@/configs/styling/tokens'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
 import { useMyId } from '@/stores/session'
 
 const MINUTE_MS = 60_000
+
+function CoverAndPlayer({ play: { chart, player } }: { play: FeedPlay }): ReactElement {
+	return (
+		<YStack paddingRight='$md' paddingBottom='$sm'>
+			<Cover id={chart.songId} url={chart.coverUrl} />
+			<YStack
+				position='absolute'
+				right={-SPACE.xxs}
+				bottom={-SPACE.xxs}
+				padding='$xxs'
+				borderRadius='$full'
+				backgroundColor='$background'
+			>
+				<Avatar player={player} size='xs' />
+			</YStack>
+		</YStack>
+	)
+}
 
 export function PlayRow({ play }: { play: FeedPlay }): ReactElement {
 	const { id, player, chart, score, grade, playedAt } = play
@@ -25,13 +44,13 @@ export function PlayRow({ play }: { play: FeedPlay }): ReactElement {
 		<Row
 			testID={`play-${id}`}
 			highlighted={mine}
-			leading={<Avatar player={player} />}
+			leading={<CoverAndPlayer play={play} />}
 			title={player.id ? player.displayName : t('rankings.deletedPlayer')}
 			subtitle={
 				<>
-					<RowText variant='quiet' tone='color' numberOfLines={1}>
+					<Text variant='quiet' color='$color' numberOfLines={1}>
 						{songTitle(chart)}
-					</RowText>
+					</Text>
 					<ChartName variant='caption' chart={chart} detail={when} />
 				</>
 			}

@@ -4,7 +4,13 @@ import { GradeBadge } from '@/components/common'
 import { RankedRow, type RowFrameProps } from '@/components/Rankings/ranked-row'
 import { useFormat } from '@/locales/format'
 
-export function ScoreRow({ row, ...frame }: RowFrameProps & { row: LeaderboardRow }): ReactElement {
+interface ScoreRowProps extends RowFrameProps {
+	row: LeaderboardRow
+	/** The exact time, given for the player's own row, whose day is then the phone's. */
+	ownTime?: string | null
+}
+
+export function ScoreRow({ row, ownTime, ...frame }: ScoreRowProps): ReactElement {
 	const format = useFormat()
 	return (
 		<RankedRow
@@ -12,7 +18,7 @@ export function ScoreRow({ row, ...frame }: RowFrameProps & { row: LeaderboardRo
 			player={row.player}
 			figure={format.number(row.score)}
 			underFigure={<GradeBadge grade={row.grade} />}
-			detail={format.utcDay(row.playedAt)}
+			detail={ownTime ? format.date(ownTime) : format.utcDay(row.playedAt)}
 			{...frame}
 		/>
 	)

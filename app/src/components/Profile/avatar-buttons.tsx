@@ -2,12 +2,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { changeAvatar, pickAvatar } from '@/api/mutations/account/avatar'
 import { useIsWriting } from '@/api/write'
-import { Button, XStack } from '@/components/common'
+import { IconButton, Spinner, XStack } from '@/components/common'
 
 export function AvatarButtons({ hasPicture }: { hasPicture: boolean }): ReactElement {
 	const { t } = useTranslation()
-	const changing = useIsWriting(changeAvatar, (picture) => picture !== null)
-	const removing = useIsWriting(changeAvatar, (picture) => picture === null)
+	const busy = useIsWriting(changeAvatar)
 
 	async function choose(): Promise<void> {
 		const picture = await pickAvatar()
@@ -15,24 +14,26 @@ export function AvatarButtons({ hasPicture }: { hasPicture: boolean }): ReactEle
 	}
 
 	return (
-		<XStack justifyContent='center' flexWrap='wrap' gap='$sm' paddingHorizontal='$lg'>
-			<Button
-				compact
+		<XStack borderRadius='$full' backgroundColor='$background'>
+			{busy && (
+				<XStack paddingLeft='$md'>
+					<Spinner />
+				</XStack>
+			)}
+			<IconButton
 				writes
 				testID='change-avatar'
 				icon='image-edit-outline'
 				label={t(hasPicture ? 'players.avatar.change' : 'players.avatar.add')}
-				busy={changing}
 				onPress={() => void choose()}
 			/>
 			{hasPicture && (
-				<Button
-					compact
+				<IconButton
 					writes
 					testID='remove-avatar'
+					icon='image-remove-outline'
 					tone='danger'
 					label={t('players.avatar.remove')}
-					busy={removing}
 					onPress={() => changeAvatar(null)}
 				/>
 			)}

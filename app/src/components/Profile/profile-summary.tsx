@@ -12,6 +12,7 @@ import { useSeenOnline } from '@/components/Privacy/appear-offline-row'
 import { AvatarButtons } from './avatar-buttons'
 import { ProfileActions } from './profile-actions'
 import { ProfileHead } from './profile-head'
+import { ProfileRanks } from './profile-ranks'
 
 function FriendStatus({ friend }: { friend: Friend }): ReactElement {
 	return (
@@ -43,10 +44,16 @@ export function ProfileSummary({ profile, watchedOnline }: ProfileSummaryProps):
 	const visible = profile.level !== undefined
 	const online = visible && (relation === 'self' ? seenOnline : (friend?.online ?? watchedOnline))
 	return (
-		<YStack gap='$lg'>
-			<ProfileHead profile={profile} online={online}>
+		<YStack gap='$xs'>
+			<ProfileHead
+				profile={profile}
+				online={online}
+				corner={
+					relation === 'self' && <AvatarButtons hasPicture={profile.avatarUrl !== null} />
+				}
+			>
 				{visible && (
-					<YStack testID='profile-status' alignItems='center' maxWidth='100%'>
+					<YStack testID='profile-status'>
 						{friend && <FriendStatus friend={friend} />}
 						{!friend && live && (
 							<StatusLine
@@ -59,7 +66,7 @@ export function ProfileSummary({ profile, watchedOnline }: ProfileSummaryProps):
 					</YStack>
 				)}
 			</ProfileHead>
-			{relation === 'self' && <AvatarButtons hasPicture={profile.avatarUrl !== null} />}
+			{visible && <ProfileRanks profile={profile} />}
 			{relation && relation !== 'self' && (
 				<ProfileActions
 					player={profile}

@@ -17,8 +17,8 @@ export const SIZE = {
 	dialog: 340,
 }
 
-/** Avatars and covers: inline, in a row, in a card, on a rail, at the head of a page. */
-export const PICTURE_SIZE = { xs: 28, sm: 44, md: 60, lg: 80, xl: 112, xxl: 176 }
+/** Avatars and covers: inline, in a row, in a card, on a rail, at the head of a page, filling it. */
+export const PICTURE_SIZE = { xs: 28, sm: 44, md: 60, lg: 80, xl: 112, xxl: 176, hero: 232 }
 export type PictureSize = keyof typeof PICTURE_SIZE
 
 export const ICON_SIZE = { xs: 14, sm: 18, md: 24, lg: 32, xl: 48 }

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useFeed } from '@/api/queries/feed'
 import { refreshMatching } from '@/api/route-hooks'
 import { AwardsRail } from '@/components/Awards/awards-rail'
@@ -9,17 +8,16 @@ import { QueryList, YStack } from '@/components/common'
 import { FeedHeading } from '@/components/Feed/feed-heading'
 import { PlayRow } from '@/components/Feed/play-row'
 import { FriendsRail } from '@/components/Friends/friends-rail'
-import { GameSessions } from '@/components/Home/game-sessions'
-import { LevelCard } from '@/components/Home/level-card'
 import { NoScores } from '@/components/Home/no-scores'
 import { PasswordOffer } from '@/components/Home/password-offer'
+import { RankCard } from '@/components/Home/rank-card'
+import { RecentRail } from '@/components/Home/recent-rail'
 import { ArcadeOffer } from '@/components/Privacy/arcade-offer'
 import { HiddenNameNotice } from '@/components/Settings/hidden-name-notice'
-import { SPACE } from '@/configs/styling/tokens'
 import { useFeedScope } from '@/stores/feed-scope'
 import { useMyId } from '@/stores/session'
 
-const USUAL_HEADER = 420
+const USUAL_HEADER = 640
 const PLAY_ROW = 73
 
 export function HomeScreen(): ReactElement {
@@ -48,18 +46,17 @@ export function HomeScreen(): ReactElement {
 				hint: t(`feed.emptyHint.${scope}`),
 			}}
 			ListHeaderComponent={
-				// Tamagui's own `onLayout` would measure at every frame in a browser.
-				<View
-					style={{ gap: SPACE.md }}
+				<YStack
+					gap='$md'
 					onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
 				>
 					<YStack gap='$md' paddingHorizontal='$lg' paddingTop='$xs'>
 						<HiddenNameNotice />
 						<PasswordOffer />
-						<GameSessions />
+						<RankCard />
 						<ArcadeOffer />
-						<LevelCard />
 					</YStack>
+					<RecentRail />
 					<FriendsRail />
 					<AwardsRail
 						testID='home-awards'
@@ -68,7 +65,7 @@ export function HomeScreen(): ReactElement {
 					/>
 					<NoScores playerId={playerId} />
 					<FeedHeading />
-				</View>
+				</YStack>
 			}
 		/>
 	)

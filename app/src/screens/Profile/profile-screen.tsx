@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native'
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { hasStatus } from '@/api/errors'
@@ -8,7 +8,6 @@ import { forgetPlayer, useProfile } from '@/api/queries/players'
 import { useWatchedOnline } from '@/api/queries/players/watch'
 import { AwardsRail } from '@/components/Awards/awards-rail'
 import {
-	BestRow,
 	EmptyState,
 	Heading,
 	QueryList,
@@ -16,9 +15,11 @@ import {
 	YStack,
 	type EmptyStateProps,
 } from '@/components/common'
-import { usePlayActions } from '@/components/Players/use-play-actions'
+import { noScores, PlayerBestRow } from '@/components/Profile/best-scores'
 import { ProfileSummary } from '@/components/Profile/profile-summary'
-import { PlayerRanks } from '@/components/Rankings/player-ranks'
+import { LatestSessions } from '@/components/Results/session-row'
+
+const TOP_SCORES = 5
 
 type ProfileProps = StaticScreenProps<{ playerId: string }>
 
@@ -27,7 +28,7 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 	const { playerId } = route.params
 	const query = useProfile(playerId)
 	const watchedOnline = useWatchedOnline(playerId)
-	const showPlayActions = usePlayActions({ onProfile: true })
+	const navigation = useNavigation()
 	const relation = useRelation(playerId)
 	const blocked = relation === 'blocked'
 	const gone = hasStatus(query.error, 404)
@@ -35,6 +36,7 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 	const visible = !gone && profile?.level !== undefined
 	const withdrawn = gone || (profile !== undefined && !visible)
 	const bests = usePlayerBests(playerId, visible)
+	const hasScores = Boolean(bests.data?.length)
 
 	useEffect(() => {
 		if (withdrawn) forgetPlayer(playerId)
@@ -51,12 +53,7 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 	if (!profile) return <QueryState query={query} />
 
 	function whyEmpty(name: string): EmptyStateProps {
-		if (visible)
-			return {
-				icon: 'music-note-outline',
-				title: t('players.noScores'),
-				hint: t('players.noScoresHint'),
-			}
+		if (visible) return noScores(t)
 		if (blocked)
 			return { icon: 'cancel', title: t('players.blocked'), hint: t('players.blockedHint') }
 		return {
@@ -70,24 +67,31 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 		<QueryList
 			testID='profile'
 			query={visible ? bests : query}
-			rows={visible ? bests.data : []}
+			rows={visible ? bests.data?.slice(0, TOP_SCORES) : []}
 			keyExtractor={(best) => best.chart.id}
-			renderRow={(best) => (
-				<BestRow
-					best={best}
-					onLongPress={
-						relation === 'self'
-							? undefined
-							: () => showPlayActions(best.playId, profile)
-					}
-				/>
-			)}
+			renderRow={(best) => <PlayerBestRow best={best} player={profile} />}
+			onEndReached={undefined}
 			picture='square'
 			empty={whyEmpty(profile.displayName)}
 			ListHeaderComponent={
-				<YStack gap='$lg'>
+				<YStack gap='$sm'>
 					<ProfileSummary profile={profile} watchedOnline={watchedOnline} />
-					{visible && <PlayerRanks playerId={playerId} />}
+					{visible && (
+						<Heading
+							testID='profile-bests'
+							title={t('players.bests')}
+							onPress={
+								hasScores
+									? () => navigation.navigate('BestScores', { playerId })
+									: undefined
+							}
+						/>
+					)}
+				</YStack>
+			}
+			ListFooterComponent={
+				<YStack gap='$md' paddingVertical='$md'>
+					{relation === 'self' && <LatestSessions />}
 					{visible && (
 						<AwardsRail
 							testID='profile-awards'
@@ -95,7 +99,6 @@ export function ProfileScreen({ route }: ProfileProps): ReactElement {
 							playerId={playerId}
 						/>
 					)}
-					{visible && <Heading testID='profile-bests' title={t('players.bests')} />}
 				</YStack>
 			}
 		/>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useGameSessions } from '@/api/queries/games'
-import { QueryList, YStack } from '@/components/common'
-import { GameCard } from '@/components/Home/game-sessions'
+import { QueryList } from '@/components/common'
+import { GameCard } from '@/components/Games/game-card'
 
 export function GamesScreen(): ReactElement {
 	const { t } = useTranslation()
@@ -16,11 +16,7 @@ export function GamesScreen(): ReactElement {
 			query={query}
 			rows={query.data}
 			keyExtractor={({ id }) => id}
-			renderRow={(game) => (
-				<YStack paddingHorizontal='$lg' paddingTop='$md'>
-					<GameCard game={game} />
-				</YStack>
-			)}
+			renderRow={(game) => <GameCard game={game} />}
 			empty={{
 				icon: 'gamepad-variant-outline',
 				title: t('settings.noGames'),

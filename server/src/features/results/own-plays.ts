@@ -8,7 +8,7 @@ import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { decodeCursor, pageLimit, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
-import { loadTitledCharts } from '#queries/charts'
+import { countsAs, loadTitledCharts } from '#queries/charts'
 import { chartIdsOf, loadCountedPlays, loadPreviousBests, NEWEST_FIRST } from './history'
 import type { CountedPlay, ReplayedPlay } from './replay'
 
@@ -86,7 +86,7 @@ export async function loadOwnPlays(
 	const found = await loadCountedPlays(
 		db,
 		playerId,
-		sql`${chartId && sql`and plays.chart_id = ${chartId}`}
+		sql`${chartId && sql`and plays.chart_id = ${countsAs(chartId)}`}
 			${last && sql`and (plays.played_at, plays.id) < (${last[0]}, ${last[1]})`}
 			${NEWEST_FIRST} ${pageLimit(limit)}`,
 	)

@@ -11,6 +11,7 @@ import { playSessionRanks } from '#schema/results'
 import { changeSettings, comeOnline, takeFrames } from '#test/friends'
 import { playerWithScore } from '#test/rankings'
 import { report, resolve } from '#test/reports'
+import { copyOf, newHash, publishCopies } from '#test/twins'
 import { useServer } from '#test/use-server'
 
 const server = await useServer()
@@ -203,4 +204,18 @@ test('now playing is the game that was used last, and none that is switched off'
 	expect((await nowPlaying(me)).chart).toBeNull()
 	await server.passTime(2 * HOUR)
 	expect(await nowPlaying(me)).toBeNull()
+})
+
+test('attempts at a chart are found by the id of any copy, and share one best', async () => {
+	const hash = newHash()
+	const [[one], [twin]] = [
+		await publishCopies(server, [copyOf(hash, 9)]),
+		await publishCopies(server, [copyOf(hash, 9)]),
+	]
+	const me = await playerWithScore(server, [one], 700_000)
+	await me.game.play(twin.id, 710_000)
+	for (const { id: chartId } of [one, twin]) {
+		const { rows } = await me.call(api.listOwnPlays, { query: { chartId } })
+		expect(rows.map(({ previousBest }) => previousBest)).toEqual([700_000, null])
+	}
 })

@@ -5,6 +5,7 @@ import {
 	searchPlayers,
 	type Profile,
 } from '@rhythm/core/contract/players'
+import type { Board } from '@rhythm/core/contract/rankings'
 import type { Answer } from '@rhythm/core/contract/route'
 import {
 	keepPreviousData,
@@ -19,6 +20,7 @@ import { queryClient } from '@/api/query-client'
 import { keyOf, SHORT_LIVED, useRefreshOnReturn, useRouteQuery } from '@/api/route-hooks'
 
 export type Comparison = Answer<typeof comparePlayer>
+export type CompareFilter = Board & { theyLead: boolean }
 
 export function useProfile(playerId: string): UseQueryResult<Profile> {
 	return useRouteQuery(getPlayer, { params: { id: playerId } })
@@ -41,14 +43,17 @@ function joinPages({ pages }: InfiniteData<Comparison>): Comparison | undefined 
 	return pages[0] && { ...pages[0], rows: pages.flatMap((page) => page.rows) }
 }
 
-export function useComparison(playerId: string): UseInfiniteQueryResult<Comparison | undefined> {
+export function useComparison(
+	playerId: string,
+	query: CompareFilter,
+): UseInfiniteQueryResult<Comparison | undefined> {
 	const params = { id: playerId }
-	const queryKey = keyOf(comparePlayer, { params })
+	const queryKey = keyOf(comparePlayer, { params, query })
 	useRefreshOnReturn(queryKey)
 	return useInfiniteQuery({
 		queryKey,
 		queryFn: ({ pageParam: cursor, signal }) =>
-			call(comparePlayer, { params, query: { cursor } }, { signal }),
+			call(comparePlayer, { params, query: { ...query, cursor } }, { signal }),
 		initialPageParam: undefined as string | undefined,
 		getNextPageParam: (page) => page.next,
 		select: joinPages,

@@ -17,6 +17,7 @@ import players from './players.json'
 import privacy from './privacy.json'
 import rankings from './rankings.json'
 import reports from './reports.json'
+import results from './results.json'
 import scan from './scan.json'
 import settings from './settings.json'
 import songs from './songs.json'
@@ -41,6 +42,7 @@ export const text = {
 	privacy,
 	rankings,
 	reports,
+	results,
 	scan,
 	settings,
 	songs,

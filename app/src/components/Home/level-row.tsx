@@ -1,27 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
+import type { Me } from '@rhythm/core/contract/accounts'
 import { xpToReach } from '@rhythm/core/rules/scoring'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useMe } from '@/api/queries/account'
-import {
-	Avatar,
-	Card,
-	Icon,
-	ProgressBar,
-	Text,
-	Touchable,
-	XStack,
-	YStack,
-} from '@/components/common'
+import { Avatar, Icon, ProgressBar, Text, Touchable, XStack, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 
-export function LevelCard(): ReactElement | null {
+export function LevelRow({ me }: { me: Me }): ReactElement {
 	const { t } = useTranslation()
 	const format = useFormat()
 	const navigation = useNavigation()
-	const me = useMe().data
-	if (!me) return null
-
 	const floor = xpToReach(me.level)
 	const ceiling = xpToReach(me.level + 1)
 	const toNext = t('home.xpToNext', { xp: format.number(ceiling - me.xp), level: me.level + 1 })
@@ -31,29 +19,27 @@ export function LevelCard(): ReactElement | null {
 			accessibilityHint={t('home.openProfile')}
 			onPress={() => navigation.navigate('Profile', { playerId: me.id })}
 		>
-			<Card>
-				<XStack gap='$md'>
-					<Avatar player={me} size='md' />
-					<YStack flex={1}>
-						<Text testID='home-name' variant='title' numberOfLines={2}>
+			<XStack gap='$md' paddingLeft='$lg' paddingRight='$sm' paddingVertical='$md'>
+				<Avatar player={me} />
+				<YStack flex={1} gap='$xs'>
+					<XStack justifyContent='space-between' flexWrap='wrap' columnGap='$sm'>
+						<Text testID='home-name' variant='strong' maxWidth='100%'>
 							{me.displayName}
 						</Text>
-						<Text testID='home-level' variant='heading' color='$primary'>
+						<Text testID='home-level' variant='label' color='$primary'>
 							{t('common.level', { level: me.level })}
 						</Text>
-					</YStack>
-					<Icon name='chevron-right' tone='muted' />
-				</XStack>
-				<YStack gap='$sm'>
+					</XStack>
 					<ProgressBar share={(me.xp - floor) / (ceiling - floor)} label={toNext} />
-					<XStack justifyContent='space-between' flexWrap='wrap' columnGap='$md'>
-						<Text testID='home-xp' variant='label'>
+					<XStack justifyContent='space-between' flexWrap='wrap' columnGap='$sm'>
+						<Text testID='home-xp' variant='caption'>
 							{t('home.xp', { xp: format.number(me.xp) })}
 						</Text>
-						<Text variant='quiet'>{toNext}</Text>
+						<Text variant='caption'>{toNext}</Text>
 					</XStack>
 				</YStack>
-			</Card>
+				<Icon name='chevron-right' tone='muted' />
+			</XStack>
 		</Touchable>
 	)
 }
