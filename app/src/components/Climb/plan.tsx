@@ -72,9 +72,11 @@ export function Plan({ climb, padOnly }: { climb: Climb; padOnly: boolean }): Re
 					step={step}
 					padOnly={padOnly}
 					mark={
-						<Text variant='label' color='$muted'>
-							{done.length + index + 1}
-						</Text>
+						done.length + plan.length > 1 && (
+							<Text variant='label' color='$muted'>
+								{done.length + index + 1}
+							</Text>
+						)
 					}
 				/>
 			))}

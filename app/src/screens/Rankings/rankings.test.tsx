@@ -57,6 +57,17 @@ test('a search gives the rank in this list', async () => {
 	await expectText('found-row', /^2.*Me FO.*9\.0000/)
 })
 
+test('a private player is told why their country lacks them, and can join it there', async () => {
+	const { me } = await rivalsIn('SX')
+	await socketOpened()
+	await me.call(updateMe, { body: { profileVisibility: 'friends' } })
+	await expectText('own-row', /Your profile is private, so you are not on this list/)
+	await expectNames(['Rival SX'])
+	await tap('list-me')
+	await expectText('own-rank', '#2')
+	await expectNames(['Rival SX', 'Me SX'])
+})
+
 test('a decimal in Find is no rank', async () => {
 	await rivalsIn('IM')
 	await tap('open-find')

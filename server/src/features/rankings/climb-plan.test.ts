@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { updateMe } from '@rhythm/core/contract/accounts'
 import { getClimb } from '@rhythm/core/contract/climb'
 import { getRankings } from '@rhythm/core/contract/rankings'
 import fc from 'fast-check'
@@ -76,6 +77,19 @@ test('a copy of a chart in another pack is not a second chart to play', async ()
 	expect(new Set(plan.map(({ chart }) => chart.hash)).size).toBe(plan.length)
 })
 
+test('a hard keyboard chart does not put hard pad charts within reach', async () => {
+	const [keyboard] = await publishCopies(server, [
+		copyOf(newHash(), 22, { gameType: 'keyboard' }),
+	])
+	await server.charts(22)
+	const played = [...five, keyboard]
+	await livingIn('TC', 730_000, played)
+	const me = await livingIn('TC', 700_000, played)
+	const { plan, rows } = await me.call(getClimb, { query: { scope: 'country' } })
+	const padCharts = [...plan, ...rows].filter(({ chart }) => chart.gameType === 'pad')
+	expect(Math.max(...padCharts.map(({ chart }) => chart.difficulty))).toBe(12)
+})
+
 test('with `since`, a played step is done and the plan is the rest', async () => {
 	const rival = await livingIn('AI', 550_000)
 	const me = await livingIn('AI', 500_000)
@@ -123,13 +137,14 @@ test('on a list that you are not on there is no plan, and nothing is reached', a
 
 test('a player who is not on the list looks the same as one who does not exist', async () => {
 	const me = await livingIn('FO', 500_000)
-	const abroad = await livingIn('JE', 510_000)
+	const [neighbour, abroad] = [await livingIn('FO', 510_000), await livingIn('JE', 510_000)]
+	await neighbour.call(updateMe, { body: { profileVisibility: 'nobody' } })
 	const unranked = await server.player({ country: 'FO', region: '' })
 	for (const scope of ['country', 'region', 'friends']) {
 		const ask = (playerId) => me.call(getClimb, { query: { scope, playerId } })
 		const nobody = await ask(randomUUID())
 		expect(nobody).toMatchObject({ target: null, reached: false, plan: [] })
-		for (const { id } of [abroad, unranked]) expect(await ask(id)).toEqual(nobody)
+		for (const { id } of [neighbour, abroad, unranked]) expect(await ask(id)).toEqual(nobody)
 	}
 })
 

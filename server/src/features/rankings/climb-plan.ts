@@ -1,9 +1,10 @@
 import type { Climb, ClimbQuery, Suggestion } from '@rhythm/core/contract/climb'
-import type { GameType } from '@rhythm/core/contract/fields'
+import { GAME_TYPES, type GameType } from '@rhythm/core/contract/fields'
 import {
 	type ChartScore,
 	type Counted,
 	countedAfter,
+	type Opening,
 	openingsOf,
 	type RatedChart,
 	reachOf,
@@ -27,6 +28,10 @@ type Best = ChartScore & { gameType: GameType; arrivedAt: Date }
 
 export type Plan = Pick<Climb, 'plan' | 'done' | 'rows'>
 
+function idsOf(charts: RatedChart[]): string[] {
+	return charts.map(({ chartId }) => chartId)
+}
+
 function loadBests(db: Db, playerId: string, query: ClimbQuery): Promise<Best[]> {
 	return db.rows(sql`
 		select chart_id as "chartId", difficulty, score, bests.game_type as "gameType",
@@ -36,17 +41,31 @@ function loadBests(db: Db, playerId: string, query: ClimbQuery): Promise<Best[]>
 		order by chart_id`)
 }
 
-/** At each difficulty that could help, enough unplayed charts for a plan, of the player's types. */
-function findNewCharts(db: Db, bests: Best[], counted: Counted): Promise<RatedChart[]> {
+/**
+ * The charts within reach: those played and, at each difficulty that could help, enough new ones for
+ * a plan. Each game type is judged by itself, as skill on a keyboard says nothing of a pad chart.
+ */
+async function findOpenings(db: Db, bests: Best[], counted: Counted): Promise<Opening[]> {
+	const bestsOf = (type: GameType): Best[] => bests.filter(({ gameType }) => gameType === type)
+	const reaches = GAME_TYPES.map((type) => reachOf(bestsOf(type)))
 	const easiest = Math.ceil(valueOfPoints(Math.min(...counted.values())))
-	return db.rows(sql`
-		select found.* from generate_series(${easiest}::int, ${reachOf(bests)}::int) as wanted, lateral (
-			select charts.id as "chartId", difficulty from ${TITLED_CHARTS}
-			where difficulty = wanted and charts.id = charts.counts_as and packs.status = 'published'
-				and game_type = any(${list([...new Set(bests.map(({ gameType }) => gameType))])})
-				and charts.id <> all(${list(bests.map(({ chartId }) => chartId))})
-			order by charts.id limit ${MAX_PLAN_PLAYS}
-		) as found`)
+	const unplayed = await db.rows<RatedChart & { gameType: GameType }>(sql`
+		select found.*
+		from unnest(${list(GAME_TYPES)}::text[], ${list(reaches)}::int[]) as played (type, reach),
+			generate_series(${easiest}::int, played.reach) as wanted,
+			lateral (
+				select charts.id as "chartId", difficulty, game_type as "gameType" from ${TITLED_CHARTS}
+				where (difficulty, game_type) = (wanted, played.type) and packs.status = 'published'
+					and charts.id = charts.counts_as and charts.id <> all(${list(idsOf(bests))})
+				order by charts.id limit ${MAX_PLAN_PLAYS}
+			) as found`)
+	const charts = [...bests, ...unplayed]
+	return GAME_TYPES.flatMap((type) =>
+		openingsOf(
+			bestsOf(type),
+			charts.filter(({ gameType }) => gameType === type),
+		),
+	)
 }
 
 /** The newest counted bests made since a time, oldest first. */
@@ -69,7 +88,7 @@ export async function loadPlan(
 	const bests = await loadBests(db, playerId, query)
 	if (bests.length === 0) return { plan: [], done: [], rows: [] }
 	const counted = countedAfter(bests)
-	const openings = openingsOf(bests, [...bests, ...(await findNewCharts(db, bests, counted))])
+	const openings = await findOpenings(db, bests, counted)
 	const raised = query.since ? doneSince(query.since, bests, counted, now) : []
 	const plan = planClimb(targetSteps, { counted, openings }, idsOf(raised))
 	const done = raised.filter(({ chartId }) => !idsOf(plan).includes(chartId))
@@ -88,8 +107,4 @@ export async function loadPlan(
 		}),
 		rows: singles.flatMap(toSuggestion),
 	}
-}
-
-function idsOf(charts: RatedChart[]): string[] {
-	return charts.map(({ chartId }) => chartId)
 }
