@@ -1,5 +1,5 @@
 import { getMe } from '@rhythm/core/contract/accounts'
-import { submitPlay } from '@rhythm/core/contract/plays'
+import { sendHeartbeat } from '@rhythm/core/contract/game-sign-in'
 import { coverPng } from '../server/test/pack-files'
 import { queuedOn } from '../server/test/reports'
 import { chooseFile, holdAndChoose, openSetting, shown } from './support/app'
@@ -64,7 +64,7 @@ test('each signed-in game has its own Sign out', async ({ openApp, server }) => 
 	const cards = app.getByTestId('games-signed-in').getByTestId('game-session')
 	await cards.filter({ hasText: 'Garage' }).getByTestId('game-sign-out').click()
 	await expect(cards).toHaveText([/Attic/])
-	expect((await game.send(submitPlay)).status).toBe(401)
+	expect((await game.send(sendHeartbeat)).status).toBe(401)
 })
 
 test('the rules and the contact open from sign-up, which keeps what was typed', async ({

@@ -42,7 +42,7 @@ export function CodeFields<Typed extends FieldValues, Valid>({
 }: CodeFieldsProps<Typed, Valid>): ReactElement {
 	const { t } = useTranslation()
 	const info = useServerInfo().data
-	const pair = PAIRS[to as keyof typeof PAIRS]
+	const pair = PAIRS[to]
 	const emailField = to as Path<Typed>
 	const codeField = pair.code as Path<Typed>
 	const address = (): string => String(form.getValues(emailField)).trim()

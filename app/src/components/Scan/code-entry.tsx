@@ -36,13 +36,12 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 
 	const find = (code: string): void => {
 		hideToast()
-		setRefusal(undefined)
 		lookUpCode(code, {
 			onDone: onFound,
 			onError(error) {
-				if (!typing || isTransient(error)) return false
-				setRefusal({ code, text: describeError(error) })
-				return true
+				const besideField = typing && !isTransient(error)
+				setRefusal(besideField ? { code, text: describeError(error) } : undefined)
+				return besideField
 			},
 		})
 	}
@@ -100,7 +99,7 @@ export function CodeEntry({ linkedCode, onFound }: CodeEntryProps): ReactElement
 				onChange={setTyped}
 				onSubmit={() => find(typed)}
 				busy={busy}
-				refusal={refusal?.code === typed ? refusal.text : undefined}
+				refusal={!busy && refusal?.code === typed ? refusal.text : undefined}
 			/>
 			{cameraProblem && (
 				<CameraNotice problem={cameraProblem} text={t(`scan.camera.${cameraProblem}`)} />
