@@ -13,6 +13,18 @@ import {
 } from 'drizzle-orm/pg-core'
 import { moment, sortKey } from './columns'
 
+/** The columns of `ratings` that a page reads for each of its rows. */
+export const ENTRY_FIELDS = [
+	'playerId',
+	'rating',
+	'displayName',
+	'avatarKey',
+	'profileVisibility',
+	'country',
+	'region',
+	'level',
+] as const
+
 /**
  * One row for each board on which a player has enough best scores to rank. It repeats all that a list
  * shows of the player, since looking that up for each row would be most of a page's cost.
@@ -42,20 +54,26 @@ export const ratings = pgTable(
 		avatarKey: text(),
 		profileVisibility: text({ enum: VISIBILITIES }).notNull(),
 	},
-	({ playerId, board, country, region, rating, shortfall, reachedAt }) => [
-		primaryKey({ columns: [playerId, board] }),
-		// Friends' ratings are read, and compared with a play's, without visiting the table.
-		index('ratings_player').on(playerId, board, rating),
-		index('ratings_world')
-			.on(board, shortfall, reachedAt, playerId)
-			.where(sql`listed`),
-		index('ratings_country')
-			.on(board, country, shortfall, reachedAt, playerId)
-			.where(sql`listed`),
-		index('ratings_region')
-			.on(board, country, region, shortfall, reachedAt, playerId)
-			.where(sql`listed`),
-	],
+	(table) => {
+		const { playerId, board, country, region, rating, shortfall, reachedAt } = table
+		const order = [shortfall, reachedAt, playerId]
+		const shown = ENTRY_FIELDS.map((field) => table[field]).filter((each) => each !== playerId)
+		return [
+			primaryKey({ columns: [playerId, board] }),
+			// Friends' ratings are read, and compared with a play's, without visiting the table.
+			index('ratings_player').on(playerId, board, rating),
+			// So is a page of the world's list.
+			index('ratings_world')
+				.on(board, ...order, ...shown)
+				.where(sql`listed`),
+			index('ratings_country')
+				.on(board, country, ...order)
+				.where(sql`listed`),
+			index('ratings_region')
+				.on(board, country, region, ...order)
+				.where(sql`listed`),
+		]
+	},
 )
 
 export type Rating = typeof ratings.$inferSelect

@@ -19,8 +19,8 @@ async function loadPlacings(
 	const requests = boards.map((board) => ({ viewer: playerId, player: playerId, board }))
 	const standings = await queryStandings(db, scope, requests)
 	const { country = null, region = null } = standings[0] ?? {}
-	const lookups = boards.map((board) => ({ scope, board, country, region, playerId }))
-	const ranksWeekAgo = await loadRanksWeekAgo(db, lookups, now)
+	const lists = boards.map((board) => ({ scope, board, country, region, playerIds: [playerId] }))
+	const ranksWeekAgo = (await loadRanksWeekAgo(db, lists, now)).flat()
 	return standings.map(({ rank, total }, index) =>
 		rank ? { rank, total, movement: movementOf(ranksWeekAgo[index] ?? null, rank) } : null,
 	)

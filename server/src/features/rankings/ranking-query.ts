@@ -7,10 +7,11 @@ import type { Scope } from '@rhythm/core/contract/rankings'
 import { type SQL, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import type { Db } from '#platform/database/db'
+import { ENTRY_FIELDS } from '#schema/rankings'
 import { mayBeOnLocalLists } from '#visibility/local-lists'
 import type { Position } from './cursors'
 import { bestsOnBoard, NARROWEST, WIDEST, WIDTHS } from './rating-sql'
-import { type Entry, ENTRY_FIELDS, type EntryColumns } from './rows'
+import type { Entry, EntryColumns } from './rows'
 
 export interface ListRequest {
 	/** Whose friends are meant, and whose country or region unless the request names one. */
@@ -22,7 +23,7 @@ export interface ListRequest {
 	region?: string
 }
 
-export type PageStart = 'rank' | 'around' | 'after' | 'before'
+export type PageStart = 'top' | 'rank' | 'around' | 'after' | 'before'
 
 export interface PageRequest extends ListRequest {
 	size: number
@@ -145,7 +146,7 @@ function countedList(place: SQL, counterKey: string, isMember: string): ListSql 
 		rankOf: (row) => `(
 			1 + ${WIDTHS.map((width, level) => sumAbove(row, width, WIDTHS[level - 1])).join(' + ')} + (
 				select count(*) from members
-				where shortfall between ${row}.shortfall / ${NARROWEST} * ${NARROWEST} and ${row}.shortfall
+				where shortfall >= ${row}.shortfall / ${NARROWEST} * ${NARROWEST}
 					and (${ORDER}) < ${positionOf(row)}
 			)
 		)`,
@@ -194,6 +195,9 @@ const LISTS: Record<Scope, ListSql> = {
 
 /** Each selects the position and rank of a page's first row, and the page's size. */
 const FIRST_ROW: Record<PageStart, (list: ListSql) => string> = {
+	// No shortfall is negative, so this position is above everyone's.
+	top: () => `
+		select -1 as shortfall, now() as reached_at, request.viewer as player_id, 1 as rank, request.size`,
 	rank: ({ atRank }) => `select found.*, request.rank, request.size from (${atRank}) as found`,
 	// The player is in the middle, unless an end of the list is too near.
 	around: () => `
@@ -229,7 +233,7 @@ function rowsFrom(firstRow: string): string {
 			from (
 				select * from members where (${ORDER}) >= ${positionOf('first')}
 				order by ${ORDER} limit first.size
-			) as page
+			) as page having count(*) > 0
 		) as gathered
 	)`
 }

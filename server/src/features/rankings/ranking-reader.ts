@@ -17,7 +17,7 @@ import {
 } from './ranking-query'
 import { loadCursorKey } from './shared-state'
 import { listOf, requireKnownPlace, toListRequest, toOwnStanding } from './standing'
-import { cacheRanksWeekAgo } from './week-ago'
+import { WeekAgoRanks } from './week-ago'
 
 /** Counted from before the page was read, and short of a second to leave time for sending. */
 const MAX_PAGE_AGE = 900
@@ -48,7 +48,7 @@ function lazily<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
  */
 export async function createRankingReader({ db, clock }: Platform): Promise<ReadRanking> {
 	const cursorKey = await loadCursorKey(db)
-	const readRanksWeekAgo = cacheRanksWeekAgo(db, clock)
+	const weekAgoRanks = new WeekAgoRanks(db, clock)
 	const firstPages = new JsonCache<Page>({
 		maxBytes: MAX_CACHED_BYTES,
 		expiry: { clock, afterMs: MAX_PAGE_AGE },
@@ -69,7 +69,7 @@ export async function createRankingReader({ db, clock }: Platform): Promise<Read
 		found: FoundPage,
 	): Promise<RankingPage> {
 		requireKnownPlace(scope, found)
-		const [ownRankWeekAgo = null, ...ranksWeekAgo] = await readRanksWeekAgo(
+		const [ownRankWeekAgo = null, ...ranksWeekAgo] = await weekAgoRanks.of(
 			listOf(scope, request, found),
 			[request.player, ...(found.rows?.columns.playerId ?? [])],
 		)
@@ -86,8 +86,7 @@ export async function createRankingReader({ db, clock }: Platform): Promise<Read
 	}
 
 	async function readFirstPage(scope: Scope, request: PageRequest): ReturnType<ReadRanking> {
-		const fromTop = { ...request, rank: 1 }
-		if (scope === 'friends') return readPage(scope, 'rank', fromTop)
+		if (scope === 'friends') return readPage(scope, 'top', request)
 		const keyOf = ({ country, region }: FoundStanding): string =>
 			`${request.board} ${country} ${region} ${request.size}`
 
@@ -95,7 +94,7 @@ export async function createRankingReader({ db, clock }: Platform): Promise<Read
 		const cached = firstPages.get(keyOf(standing), String(standing.epoch))
 		if (cached) {
 			const list = listOf(scope, request, standing)
-			const [rankWeekAgo = null] = await readRanksWeekAgo(list, [request.player])
+			const [rankWeekAgo = null] = await weekAgoRanks.of(list, [request.player])
 			const me = toOwnStanding({ ...standing, rankWeekAgo })
 			const { total } = standing
 			if (agreesWith(cached.value, request.viewer, total, me))
@@ -103,8 +102,8 @@ export async function createRankingReader({ db, clock }: Platform): Promise<Read
 		}
 
 		const readAt = clock.now()
-		const found = await readersOf(scope).pageFrom('rank')(fromTop)
-		const { total, me, ...page } = await toAnswer(scope, 'rank', fromTop, found)
+		const found = await readersOf(scope).pageFrom('top')(request)
+		const { total, me, ...page } = await toAnswer(scope, 'top', request, found)
 		return firstPages
 			.set(keyOf(found), String(found.epoch), page, readAt)
 			.json.with({ total, me })

@@ -1,19 +1,7 @@
 import type { RankingRow } from '@rhythm/core/contract/rankings'
 import { ratingOfSteps } from '@rhythm/core/rules/rating'
 import { toCard, toListed } from '#queries/cards'
-import type { Rating } from '#schema/rankings'
-
-/** The columns of `ratings` that a page reads for each row. */
-export const ENTRY_FIELDS = [
-	'playerId',
-	'rating',
-	'displayName',
-	'avatarKey',
-	'profileVisibility',
-	'country',
-	'region',
-	'level',
-] as const satisfies (keyof Rating)[]
+import { ENTRY_FIELDS, type Rating } from '#schema/rankings'
 
 export type Entry = Pick<Rating, (typeof ENTRY_FIELDS)[number]>
 export type EntryColumns = { [Field in keyof Entry]: Entry[Field][] }

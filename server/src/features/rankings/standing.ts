@@ -54,9 +54,8 @@ export async function loadStanding(
 	const request = toListRequest(viewerId, query)
 	const found = only(await queryStandings(db, query.scope, [request]))
 	requireKnownPlace(query.scope, found)
-	const lookup = { ...listOf(query.scope, request, found), playerId: viewerId }
-	const [rankWeekAgo = null] = await loadRanksWeekAgo(db, [lookup], now)
-	return { ...found, rankWeekAgo }
+	const list = { ...listOf(query.scope, request, found), playerIds: [viewerId] }
+	return { ...found, rankWeekAgo: only(only(await loadRanksWeekAgo(db, [list], now))) }
 }
 
 async function loadSingleRows(
@@ -70,12 +69,9 @@ async function loadSingleRows(
 	const found = pages.flatMap((page) =>
 		page.rows ? { rows: page.rows, list: listOf(scope, only(requests), page) } : [],
 	)
-	const lookups = found.map(({ rows, list }) => ({
-		...list,
-		playerId: only(rows.columns.playerId),
-	}))
-	const ranksWeekAgo = await loadRanksWeekAgo(db, lookups, now)
-	return found.flatMap(({ rows }, index) => toRankingRows(rows, ranksWeekAgo.slice(index)))
+	const lists = found.map(({ rows, list }) => ({ ...list, playerIds: rows.columns.playerId }))
+	const ranksWeekAgo = await loadRanksWeekAgo(db, lists, now)
+	return found.flatMap(({ rows }, index) => toRankingRows(rows, ranksWeekAgo[index] ?? []))
 }
 
 /** The rows of those of the players who are on the list. They tell no more than a page would. */

@@ -1,0 +1,2 @@
+DROP INDEX "ratings_world";--> statement-breakpoint
+CREATE INDEX "ratings_world" ON "ratings" USING btree ("board","shortfall","reached_at","player_id","rating","display_name","avatar_key","profile_visibility","country","region","level") WHERE listed;
