@@ -31,5 +31,5 @@ export function serverInfoRoutes(edge: Edge): void {
 		contact: settings.CONTACT ?? null,
 	}))
 
-	edge.handle(getOpenApi, () => JSON.stringify(edge.app.swagger()))
+	edge.handle(getOpenApi, () => ({ ...edge.app.swagger() }))
 }

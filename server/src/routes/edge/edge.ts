@@ -22,12 +22,10 @@ export type Call<R extends Route> = ParsedInput<R> & {
 	reply: FastifyReply
 }
 
-/** A handler may answer with JSON that it has already serialised, or send the reply itself. */
+/** A handler gives its route's answer, as a value or as `Json`. One that sends a file gives the reply. */
 type Handled<R extends Route> =
 	| ServedAnswer<R>
 	| Json<ServedAnswer<R>>
-	| string
-	| Buffer
 	| FastifyReply
 	| (undefined extends ServedAnswer<R> ? void : never)
 
