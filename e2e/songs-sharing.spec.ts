@@ -8,7 +8,7 @@ import {
 import { packForm, packZip, smFile, zipOf } from '../server/test/pack-files'
 import { pendingPack } from '../server/test/packs'
 import { chooseFile, onTab, shown } from './support/app'
-import { fillShareForm, openPendingPacks } from './support/songs'
+import { fillShareForm, loseUploadAnswer, openPendingPacks } from './support/songs'
 import { expect, test } from './support/test'
 
 test('acceptance 10, pack review: a shared pack is pending, then published as player-made', async ({
@@ -70,13 +70,7 @@ test('an upload whose answer is lost is shared once', async ({ openApp, server }
 	await pendingPack(player, { title: 'Garage Tapes' })
 	const app = await onTab('songs', openApp(player))
 	await fillShareForm(app)
-	// Playwright does not see the files in a form, so the same pack is delivered in its place.
-	const loseAnswer = async (route) => {
-		const id = /name="id"\s+(\S+)/.exec(route.request().postData())?.[1]
-		await pendingPack(player, { id, title: 'Garage Tapes', description: 'Arrived' })
-		await route.abort()
-	}
-	await app.route(`${server.url}/packs`, loseAnswer, { times: 1 })
+	await loseUploadAnswer(app, player, { title: 'Garage Tapes', description: 'Arrived' })
 	await app.getByTestId('pack-submit').click()
 	await expect(app.getByTestId('upload-failed')).toBeVisible()
 

@@ -19,7 +19,7 @@ test('acceptance 7, chart filters: difficulty 10–20 lists only the difficulty-
 	await expect(app.getByTestId('chart-heading')).toContainText('Pad 15')
 })
 
-test('length, speed and source narrow the charts, and a wrong range says why', async ({
+test('length, speed, source and game type narrow the charts, and a wrong range says why', async ({
 	openApp,
 	server,
 }) => {
@@ -44,6 +44,11 @@ test('length, speed and source narrow the charts, and a wrong range says why', a
 	await app.getByTestId('source-player').click()
 	await app.getByTestId('clear-filters').click()
 	await expect(app.getByTestId('meter')).toHaveText(['1', '2', '3'])
+
+	await server.charts({ gameType: 'touch', difficulty: 9 })
+	await app.getByTestId('filter-chart-type').click()
+	await app.getByTestId('chart-type-touch').click()
+	await expect(app.getByTestId('meter')).toHaveText(['9'])
 })
 
 test('a search leads to a pack, a song, a leaderboard and back to the song', async ({

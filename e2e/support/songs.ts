@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
 import { coverPng, packZip } from '../../server/test/pack-files'
+import { pendingPack } from '../../server/test/packs'
+import type { Player } from '../../server/test/world'
 import { chooseFile, openSetting, shown } from './app'
 
 export async function fillShareForm(app: Page, archive?: string | Buffer): Promise<void> {
@@ -8,6 +10,23 @@ export async function fillShareForm(app: Page, archive?: string | Buffer): Promi
 	await app.getByTestId('pack-description').fill('Stepped at home.')
 	await chooseFile(app, 'pack-cover', await coverPng(), 'cover.png')
 	await chooseFile(app, 'pack-archive', archive ?? (await packZip()))
+}
+
+/** Playwright does not see the files in a form, so a pack with the same id is delivered in its place. */
+export async function loseUploadAnswer(
+	app: Page,
+	author: Player,
+	parts: Record<string, string>,
+): Promise<void> {
+	await app.route(
+		`${author.url}/packs`,
+		async (route) => {
+			const id = /name="id"\s+(\S+)/.exec(route.request().postData() ?? '')?.[1]
+			await pendingPack(author, { id, ...parts })
+			await route.abort()
+		},
+		{ times: 1 },
+	)
 }
 
 export async function openPendingPacks(app: Page): Promise<void> {
