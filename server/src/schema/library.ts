@@ -90,9 +90,24 @@ export const songs = pgTable(
 		bpmMin: integer().notNull(),
 		bpmMax: integer().notNull(),
 	},
-	(table) => [
-		index('songs_pack').on(table.packId, table.position),
-		index('songs_search').using('gin', SEARCH_GRAMS),
+	(table) => [index('songs_pack').on(table.packId, table.position)],
+)
+
+/**
+ * A copy of each song's search key, to carry its index. With that index on `songs`, handing a draft's
+ * songs to their pack would build all their entries again, which takes seconds for a large pack.
+ */
+export const songSearchKeys = pgTable(
+	'song_search_keys',
+	{
+		songId: uuid()
+			.primaryKey()
+			.references(() => songs.id, { onDelete: 'cascade' }),
+		searchKey: sortKey().notNull(),
+	},
+	// A short list of pending entries is quick to merge, whichever insert has to do it.
+	() => [
+		index('song_search_grams').using('gin', SEARCH_GRAMS).with({ gin_pending_list_limit: 512 }),
 	],
 )
 

@@ -73,7 +73,7 @@ export function ChartFinder(): ReactElement {
 	}
 	return (
 		<>
-			<XStack paddingHorizontal='$sm'>
+			<XStack alignItems='flex-start' paddingHorizontal='$sm'>
 				<YStack width='55%'>
 					<RangeFilter kind='difficulty' />
 					<RangeFilter kind='bpm' />

@@ -5,7 +5,7 @@ import { songColumnsOf } from '#features/library/create-pack'
 import { withSearchKey } from '#features/library/search-key'
 import { before, DAY } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
-import { charts, packs, songs } from '#schema/library'
+import { charts, packs, songs, songSearchKeys } from '#schema/library'
 import { insertAll } from './bulk-load'
 import type { Random } from './random'
 
@@ -89,7 +89,13 @@ export async function seedCatalogue(tx: Tx, random: Random, since: Date): Promis
 		),
 	)
 	await insertAll(tx, packs, packRows.map(withSearchKey))
-	await insertAll(tx, songs, songRows.map(withSearchKey))
+	const keyedSongs = songRows.map(withSearchKey)
+	await insertAll(tx, songs, keyedSongs)
+	await insertAll(
+		tx,
+		songSearchKeys,
+		keyedSongs.map(({ id, searchKey }) => ({ songId: id, searchKey })),
+	)
 	await insertAll(tx, charts, chartRows)
 	return chartRows
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { NewSong, Song } from '@rhythm/core/contract/library'
 import type { Tx } from '#platform/database/db'
 import { Refusal } from '#platform/refusal'
-import { charts, packs, songs } from '#schema/library'
+import { charts, packs, songs, songSearchKeys } from '#schema/library'
 import type { PackRow } from './pack-access'
 import { withSearchKey } from './search-key'
 
@@ -56,5 +56,8 @@ export async function insertSongs(
 		})),
 	)
 	await tx.insert(songs).values(songRows)
+	await tx
+		.insert(songSearchKeys)
+		.values(songRows.map(({ id, searchKey }) => ({ songId: id, searchKey })))
 	await tx.insert(charts).values(chartRows)
 }

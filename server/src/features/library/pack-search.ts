@@ -33,7 +33,8 @@ export async function searchPacks(db: Db, typed: string): Promise<PackSearch | u
 		await db.rows<{ packIds: string | null }>(sql`
 		select case when count(*) <= ${most} then coalesce(array_agg(id), '{}')::text end as "packIds" from (
 			select id from packs where ${indexed}
-			union all select pack_id from songs where ${indexed} limit ${most} + 1
+			union all select (select pack_id from songs where id = song_id) from song_search_keys
+			where ${indexed} limit ${most} + 1
 		) as found`),
 	)
 	// `coalesce` keeps the planner from expecting no match, and so from reading all the songs first.

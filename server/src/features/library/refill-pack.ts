@@ -1,6 +1,6 @@
 import { and, asc, eq, isNotNull, isNull, sql } from 'drizzle-orm'
 import type { Db, Tx } from '#platform/database/db'
-import { charts, packs, songs } from '#schema/library'
+import { charts, packs, songs, songSearchKeys } from '#schema/library'
 import type { ArchiveContents } from './archive/read-archive'
 import type { ReadSong } from './archive/to-song'
 import { withSearchKey } from './search-key'
@@ -73,6 +73,7 @@ export async function refillSong(tx: Tx, { stored, read }: Reread): Promise<void
 		.update(songs)
 		.set({ title, subtitle, artist, bpmMin, bpmMax, searchKey })
 		.where(eq(songs.id, stored.id))
+	await tx.update(songSearchKeys).set({ searchKey }).where(eq(songSearchKeys.songId, stored.id))
 	for (const [index, { id }] of stored.charts.entries()) {
 		const {
 			hash,
