@@ -47,6 +47,16 @@ test('publishes a zip once, and withdraws it by the id that the list gives', asy
 	expect((await packIn(`${await run('withdraw-pack', id)}(${id})`)).status).toBe('withdrawn')
 })
 
+test("a song's single and double charts can be told apart when a tournament is set up", async () => {
+	const chart = (style) => `#NOTES:dance-${style}::Easy:3::\n1000\n;`
+	const file = `#TITLE:Sibling;#SUBTITLE:(Mix);#BPMS:0=99;${chart('single')}${chart('double')}`
+	await importPack(await saved('Siblings.zip', await zipOf({ 'a.sm': file })))
+	const args = ['tournament', 'charts', 'sibling', '--url', server.url]
+	const { stdout } = await startCli(args, { DATA_DIR }).ended
+	expect(stdout).toContain('Sibling (Mix) (Single · Easy 3)')
+	expect(stdout).toContain('Sibling (Mix) (Double · Easy 3)')
+})
+
 test('publishes a catalogue as Notepad saves one', async () => {
 	const charts = [{ gameType: 'touch', difficulty: 7, noteCount: 300 }]
 	const songs = [{ title: 'Été', artist: '', lengthSec: 90, bpmMin: 120, bpmMax: 120, charts }]

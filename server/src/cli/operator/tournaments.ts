@@ -2,6 +2,7 @@ import type { TitledChart } from '@rhythm/core/contract/chart'
 import { listCharts } from '@rhythm/core/contract/library'
 import * as api from '@rhythm/core/contract/tournaments'
 import { isBye } from '@rhythm/core/rules/bracket'
+import { englishChartName, songTitle } from '@rhythm/core/rules/chart-name'
 import { foldForSearch, foldText } from '@rhythm/core/rules/text'
 import { Command, Option } from 'commander'
 import { OperatorError } from '#platform/refusal'
@@ -29,8 +30,8 @@ function describe({
 	return `${id}  ${name}${padOnly ? ' (pad only)' : ''}: ${status}, starts ${startsAt}, entrants: ${entrantCount}`
 }
 
-function describeChart({ id, title, gameType, difficulty }: TitledChart): string {
-	return `${id}  ${title} (${gameType} ${difficulty})`
+function describeChart(chart: TitledChart): string {
+	return `${chart.id}  ${songTitle(chart)} (${englishChartName(chart)})`
 }
 
 function print(tournament: api.Tournament): void {
@@ -110,7 +111,9 @@ const findCharts = operatorCommand('charts')
 						query: { cursor, limit: 100 },
 					})
 					return {
-						rows: rows.filter(({ title }) => foldForSearch(title).includes(wanted)),
+						rows: rows.filter((chart) =>
+							foldForSearch(songTitle(chart)).includes(wanted),
+						),
 						next,
 					}
 				},
