@@ -18,7 +18,7 @@ async function send(method, path, token, body?) {
 		},
 		body: body && JSON.stringify(body),
 	})
-	return { status: response.status, ...(response.status === 204 ? {} : await response.json()) }
+	return { ...(response.status === 204 ? {} : await response.json()), status: response.status }
 }
 
 test('a game that knows neither the hash nor the backlog signs in, plays and signs out', async () => {
