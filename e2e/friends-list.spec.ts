@@ -11,7 +11,7 @@ import { ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import { befriend } from '../server/test/friends'
 import { TestSocket } from '../server/test/socket'
 import { holdAndChoose, onTab, shown } from './support/app'
-import { expectOrder, rowOf } from './support/friends'
+import { expectNearTop, expectOrder, rowOf } from './support/friends'
 import { playSong, switchOn } from './support/game'
 import { expect, test } from './support/test'
 
@@ -41,6 +41,7 @@ test('the tab lists online, offline and requests, with a filter and three sorts'
 	await expectOrder(app, 'online', gamer, phone, 'offline', late, early, 'incoming')
 	await expect(app.getByTestId('section-online')).toHaveText('Online2')
 	await expect(app.getByTestId('section-offline')).toHaveText('Offline2')
+	await expectNearTop(app, gamer)
 	await expect(app.getByTestId('section-incoming')).toHaveText('Requests1')
 	await expect(app.getByTestId('tab-friends').getByTestId('tab-badge').first()).toHaveText('1')
 
@@ -54,11 +55,12 @@ test('the tab lists online, offline and requests, with a filter and three sorts'
 	await expect(rowOf(app, gamer)).toContainText('9.0000')
 	await expectOrder(app, gamer, phone)
 
+	await app.getByTestId('open-friend-filter').click()
 	await app.getByTestId('friend-filter').fill('ZOE')
 	await expect(app.getByTestId('section-offline')).toHaveText('Offline1')
 	await expect(rowOf(app, late)).toBeVisible()
 	await expect(rowOf(app, gamer)).toBeHidden()
-	await app.getByTestId('friend-filter-clear').click()
+	await app.getByTestId('close-friend-filter').click()
 
 	await app.getByTestId('open-requests').click()
 	await app.getByTestId('requests').getByTestId(`decline-${asker.id}`).click()
@@ -73,7 +75,9 @@ test('a row, the profile and Home follow a friend through a game and out of it',
 }) => {
 	const [me, friend] = [await server.player(), await server.player()]
 	await befriend(me, friend)
-	await server.charts(12)
+	const [chart] = await server.charts(12)
+	const myGame = await server.game(me)
+	await myGame.play(chart!.id, 951_000)
 	const [home, app, game] = [
 		await openApp(me),
 		await onTab('friends', openApp(me)),
@@ -92,9 +96,14 @@ test('a row, the profile and Home follow a friend through a game and out of it',
 
 	await game.getByLabel('Score').fill('955000')
 	await game.getByRole('button', { name: 'Submit score' }).click()
-	await expect(rowOf(app, friend)).toContainText('Played Song 1')
-	await app.getByRole('button', { name: 'Grade AA, Leaderboard of Song 1' }).click()
-	await expect(app.getByText('955,000').first()).toBeVisible()
+	const result = shown(app, `result-${friend.id}`)
+	await expect(result).toContainText(/Played Song 1.*Beats your best by 4,000.*955,000/)
+	await myGame.play(chart!.id, 960_000)
+	await expect(result).toContainText('Your best is 5,000 higher')
+	await (await server.game(await server.player())).play(chart!.id, 999_000)
+	await result.click()
+	await expect(shown(app, 'score-row')).toHaveCount(2)
+	await expect(app.getByTestId('leaderboard')).not.toContainText('999,000')
 	await app.getByTestId('tab-friends').click()
 
 	// The game goes silent without signing out, as when its network dies.
@@ -105,7 +114,7 @@ test('a row, the profile and Home follow a friend through a game and out of it',
 	await expect(home.getByTestId('profile-status')).toContainText('Last seen')
 })
 
-test('an arcade is offered once, then shows to friends for an hour, with ticking times', async ({
+test('an arcade is offered once, and for an hour a friend can be followed there from the list', async ({
 	openApp,
 	openGame,
 	server,
@@ -124,12 +133,14 @@ test('an arcade is offered once, then shows to friends for an hour, with ticking
 		params: { code: await switchOn(game, 'Pad', 'Arcade') },
 	})
 	await playSong(game, 'Song 1', 900_000)
-	await expect(rowOf(app, friend)).toContainText('Played Song 1')
+	await expect(shown(app, `result-${friend.id}`)).toContainText('You have not played this')
 	await expect(app.getByText('Test Arcade')).toHaveCount(0)
 
 	await theirs.getByTestId('arcade-offer-accept').click()
-	await expect(rowOf(app, friend)).toContainText('At Test Arcade, just now')
-	await expect(app.getByTestId('arcade-line')).toContainText('1 at Test Arcade')
+	const header = app.getByTestId(/^section-arcade-/)
+	await expect(header).toContainText(/At an arcade\s*Test Arcade\s+1/)
+	await expect(rowOf(app, friend).getByTestId('online-dot')).toBeVisible()
+	await expectNearTop(app, friend)
 	await theirs.reload()
 	await expect(theirs.getByTestId('game-dock')).toBeVisible()
 	await expect(theirs.getByTestId('arcade-offer')).toBeHidden()
@@ -137,12 +148,21 @@ test('an arcade is offered once, then shows to friends for an hour, with ticking
 	await Promise.all([theirs.close(), game.close()])
 	await server.passTime(12 * 60_000)
 	await app.clock.fastForward('12:00')
-	await expect(rowOf(app, friend)).toContainText(
-		/Last seen 1[12] minutes ago.*At Test Arcade, 12 min ago/,
-	)
+	await expect(rowOf(app, friend)).toContainText(/Played here 1[12] min ago/)
+	await expect(rowOf(app, friend).getByTestId('online-dot')).toHaveCount(0)
+	await expect(app.getByTestId('section-offline')).toBeHidden()
+
+	await header.click()
+	await expect(app.getByTestId('arcade')).toContainText('Test Arcade')
+	await expect(app.getByTestId('friends-at-arcade')).toContainText('1 friend here')
+	await app.getByTestId(`visitor-${friend.id}`).click()
+	await shown(app, 'arcade-link').click()
+	await expect(shown(app, 'friends-at-arcade')).toBeVisible()
+	await app.getByTestId('tab-friends').click()
+
 	await app.clock.fastForward('03:00:00')
 	await expect(rowOf(app, friend)).toContainText(/Last seen 3 hours ago$/)
-	await expect(app.getByTestId('arcade-line')).toBeHidden()
+	await expect(header).toBeHidden()
 })
 
 test('removals, blocks and hiding reach the list with no further request', async ({
@@ -191,9 +211,10 @@ test('two players find, ask, cancel, accept and remove each other', async ({ ope
 	await shown(app, `request-${other.id}`).click()
 	await theirs.getByTestId(`accept-${me.id}`).click()
 	await expectOrder(theirs, 'online', me)
-	await expect(app.getByTestId('profile-status')).toContainText('On the phone')
+	await expect(app.getByTestId('profile-status')).toContainText('In the app')
 
-	await holdAndChoose(rowOf(theirs, me), 'remove')
+	await theirs.getByTestId(`more-${me.id}`).click()
+	await theirs.getByTestId('action-remove').click()
 	await theirs.getByTestId('confirm-dialog-confirm').click()
 	await expect(shown(app, `request-${other.id}`)).toHaveText('Add friend')
 	expect((await me.call(listFriends)).friends).toEqual([])

@@ -76,7 +76,7 @@ test('a change that overtakes the catch-up answer is not lost', async ({ openApp
 	const newcomer = await server.player()
 	const app = await openApp(me)
 	const line = await restartOnLine(app)
-	await expect(rowOf(app, friend)).toContainText('On the phone')
+	await expect(rowOf(app, friend)).toContainText('In the app')
 
 	// Only the answer can tell the app of the newcomer, and only a frame of the hiding.
 	line.dead = line.sockets.length
@@ -122,7 +122,7 @@ test('a socket that has died silently is replaced', async ({ openApp, server }) 
 	const app = await openApp(me)
 	await app.clock.install()
 	const line = await restartOnLine(app)
-	await expect(rowOf(app, friend)).toContainText('On the phone')
+	await expect(rowOf(app, friend)).toContainText('In the app')
 	await app.waitForLoadState('networkidle')
 
 	line.dead = line.sockets.length

@@ -1,7 +1,8 @@
-import { getMe } from '@rhythm/core/contract/accounts'
-import { requestFriend, updateFriend } from '@rhythm/core/contract/friends'
-import { befriend } from '../server/test/friends'
+import { deleteMe, getMe } from '@rhythm/core/contract/accounts'
+import { blockPlayer, requestFriend, updateFriend } from '@rhythm/core/contract/friends'
+import { befriend, changeSettings } from '../server/test/friends'
 import { TestSocket } from '../server/test/socket'
+import type { Player } from '../server/test/world'
 import { holdAndChoose, onTab, openSetting, shown } from './support/app'
 import { expectOrder, rowOf } from './support/friends'
 import { expect, test } from './support/test'
@@ -26,6 +27,8 @@ test('acceptance 8, profile visibility: a profile set to nobody shows another pl
 	await expect(app.getByTestId('profile-status')).toHaveText('Offline')
 	await own.getByTestId('profile-visibility-nobody').click()
 	await expect(app.getByText('This profile is private')).toBeVisible()
+	await own.getByTestId('listed-locally').click()
+	await expect.poll(() => owner.call(getMe)).toMatchObject({ listedLocally: true })
 	await expect(app.getByTestId('profile-head')).toHaveText('SShy Sam')
 	await expect(app.getByTestId('profile')).not.toContainText(/987,654|Level|Rank/)
 	await expect
@@ -43,25 +46,32 @@ test('Appear offline takes one tap, and holds across a restart and a second phon
 		await onTab('friends', openApp(me)),
 		await onTab('friends', openApp(friend)),
 	]
-	await expect(app.getByTestId('appear-offline')).toContainText('Friends see you online')
-	await expect(rowOf(theirs, me)).toContainText('On the phone')
+	await expect(app.getByTestId('appear-offline')).toHaveText(/Appear offline/)
+	await expect(rowOf(theirs, me)).toContainText('In the app')
 
+	// While the save hangs, the switch says that it has not taken effect.
+	let letThrough = () => {}
+	const released = new Promise<void>((resolve) => (letThrough = resolve))
+	await app.route('**/me', (route) => released.then(() => route.continue()), { times: 1 })
 	await app.getByTestId('appear-offline').click()
-	await expect(app.getByTestId('appear-offline')).toContainText('Friends see you offline')
+	await expect(app.getByTestId('appear-offline')).toHaveText('Not hidden yet…')
+	await expect(app.getByTestId('appear-offline')).not.toBeChecked()
+	letThrough()
+	await expect(app.getByTestId('appear-offline')).toHaveText(/Appearing offline/)
 	await expect(rowOf(theirs, me)).toContainText(/Offline$/)
 
 	await app.reload()
 	await app.getByTestId('tab-friends').click()
 	const second = await onTab('friends', openApp(me))
 	for (const phone of [app, second]) {
-		await expect(rowOf(phone, friend)).toContainText('On the phone')
+		await expect(rowOf(phone, friend)).toContainText('In the app')
 		await expect(phone.getByTestId('appear-offline')).toBeChecked()
 	}
 	await expect(rowOf(theirs, me)).toContainText(/Offline$/)
 
 	await second.getByTestId('appear-offline').click()
 	await expect(app.getByTestId('appear-offline')).not.toBeChecked()
-	await expect(rowOf(theirs, me)).toContainText('On the phone')
+	await expect(rowOf(theirs, me)).toContainText('In the app')
 })
 
 test('a block from the profile ends the friendship, and Settings lifts it', async ({
@@ -75,7 +85,7 @@ test('a block from the profile ends the friendship, and Settings lifts it', asyn
 		await onTab('friends', openApp(friend)),
 	]
 	await rowOf(theirs, me).click()
-	await expect(theirs.getByTestId('profile-status')).toContainText('On the phone')
+	await expect(theirs.getByTestId('profile-status')).toContainText('In the app')
 
 	await rowOf(app, friend).click()
 	await app.getByTestId('profile-more').click()
@@ -92,6 +102,28 @@ test('a block from the profile ends the friendship, and Settings lifts it', asyn
 	await app.getByTestId('blocked-players').getByTestId(`unblock-${friend.id}`).click()
 	await expect(app.getByText('Nobody is blocked')).toBeVisible()
 	await expect(theirs.getByTestId('profile-status')).toHaveText('Online')
+})
+
+test('an open feed loses the plays of a player who hides, blocks or leaves', async ({
+	openApp,
+	server,
+}) => {
+	const me = await server.player()
+	const [chart] = await server.charts(10)
+	const ways = {
+		Hider: (player: Player) => changeSettings(player, { appearOffline: true }),
+		Blocker: (player: Player) => player.call(blockPlayer, { body: { playerId: me.id } }),
+		Leaver: (player: Player) => player.call(deleteMe),
+	}
+	const app = await openApp(me)
+	await app.getByRole('tab', { name: 'Everyone' }).click()
+	for (const [displayName, vanish] of Object.entries(ways)) {
+		const player = await server.player({ displayName })
+		await (await server.game(player)).play(chart!.id, 900_000)
+		await expect(app.getByText(displayName)).toBeVisible()
+		await vanish(player)
+		await expect(app.getByText(displayName)).toBeHidden()
+	}
 })
 
 test('a favourite sorts first and alerts on arrival', async ({ openApp, server }) => {

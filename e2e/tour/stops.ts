@@ -48,7 +48,9 @@ async function tourRankings(guide: Guide): Promise<void> {
 }
 
 async function tourFriends(guide: Guide, { friend }: TourWorld): Promise<void> {
-	await guide.visit('Friends', ['tab-friends'], 'arcade-line')
+	await guide.visit('Friends', ['tab-friends'], /^section-arcade-/)
+	await guide.visit('Friends/filter', ['open-friend-filter'], 'friend-filter')
+	await guide.tap('close-friend-filter')
 	await guide.sheet('sort-sheet', 'friend-sort')
 	await guide.peek('FriendRequests', 'open-requests', 'requests')
 	await guide.visit('FindPlayers/code', ['open-find-players'], 'friend-code')

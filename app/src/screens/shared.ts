@@ -1,4 +1,5 @@
 import { chatScreens } from './Chat'
+import { arcadeScreens } from './Compete/arcade-screens'
 import { leaderboardScreens } from './Leaderboard'
 import { moderationScreens } from './Moderation'
 import { packScreens } from './Pack'
@@ -10,6 +11,7 @@ import { settingsScreens } from './Settings'
 
 /** The screens that open inside whichever tab the player is in. Each topic adds one line. */
 export const sharedScreens = {
+	...arcadeScreens,
 	...chatScreens,
 	...leaderboardScreens,
 	...moderationScreens,

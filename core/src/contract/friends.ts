@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { id, nothing, playerIdParams } from './fields'
+import { id, nothing, playerIdParams, score } from './fields'
 import { playerCard } from './player'
 import { route } from './route'
 import { playerStatus } from './status'
@@ -89,6 +89,15 @@ export const updateFriend = route({
 	params: playerIdParams,
 	body: z.object({ favourite: z.boolean() }),
 	answers: { 204: nothing },
+})
+
+export const getOwnBest = route({
+	method: 'GET',
+	path: '/me/bests/:chartId',
+	summary: "Your best score on a chart, or null, to hold against a friend's last result",
+	access: ['session'],
+	params: z.object({ chartId: id }),
+	answers: { 200: z.object({ score: score.nullable() }) },
 })
 
 export const blockPlayer = route({

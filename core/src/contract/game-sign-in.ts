@@ -12,6 +12,7 @@ const device = z.object({
 	name: z.string(),
 	gameType,
 	locationType,
+	arcadeId: id.optional(),
 	arcadeName: z.string().optional(),
 })
 

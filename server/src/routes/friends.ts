@@ -10,6 +10,7 @@ import {
 	sendRequest,
 	setFavourite,
 } from '#features/friends/friendships'
+import { loadOwnBest } from '#features/friends/own-best'
 import { keepPushToken } from '#features/friends/push-tokens'
 import { block, changeRelationship } from '#flows/change-relationship'
 import { lockSession } from '#flows/lock-session'
@@ -70,6 +71,10 @@ export function friendRoutes(edge: Edge): void {
 			setFavourite(tx, pair, body.favourite),
 		),
 	)
+
+	edge.handle(api.getOwnBest, async ({ caller, params }) => ({
+		score: await loadOwnBest(db, caller.playerId, params.chartId),
+	}))
 
 	edge.handle(api.blockPlayer, ({ caller, body }) =>
 		changeRelationship(platform, caller, body.playerId, (tx, pair, other) => {

@@ -5,14 +5,23 @@ import { useRelation } from '@/api/queries/friends'
 import { Flag } from '@/components/common'
 import { PlayerRow } from '@/components/Players/player-row'
 import { RelationButtons } from '@/components/Players/relation-buttons'
+import { useFormat } from '@/locales/format'
 
-export function FoundRow({ player }: { player: ListedPlayer }): ReactElement {
+interface FoundRowProps {
+	player: ListedPlayer
+	/** Their place in your region's ranking, if that is why they are listed. */
+	rank?: number
+}
+
+export function FoundRow({ player, rank }: FoundRowProps): ReactElement {
 	const { t } = useTranslation()
+	const format = useFormat()
 	const relation = useRelation(player.id)
 	const { country, level } = player
 
 	function detail(): string | undefined {
 		if (relation === 'outgoing') return t('players.requestSent')
+		if (rank !== undefined) return t('friends.nearbyRank', { rank: format.number(rank) })
 		return level === undefined ? undefined : t('common.level', { level })
 	}
 

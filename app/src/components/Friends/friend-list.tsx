@@ -4,6 +4,8 @@ import { QueryList, SectionHeader } from '@/components/common'
 import { PlayerRow } from '@/components/Players/player-row'
 import { RelationButtons } from '@/components/Players/relation-buttons'
 import { SIZE } from '@/configs/styling/tokens'
+import { ArcadeHeader } from './arcade-header'
+import { FoundRow } from './found-row'
 import { FriendRow } from './friend-row'
 import type { ListItem, Request, Section } from './sections'
 
@@ -13,7 +15,7 @@ function Header({ section, count }: Section): ReactElement {
 		<SectionHeader
 			testID={`section-${section}`}
 			title={t(`friends.sections.${section}`)}
-			count={count}
+			count={section === 'nearby' ? undefined : count}
 		/>
 	)
 }
@@ -30,26 +32,33 @@ function RequestRow({ request, player }: Request): ReactElement {
 }
 
 function draw(item: ListItem, showsRating: boolean): ReactElement {
-	if ('section' in item) return <Header {...item} />
+	if ('section' in item)
+		return item.section === 'arcade' ? <ArcadeHeader {...item} /> : <Header {...item} />
 	if ('request' in item) return <RequestRow {...item} />
+	if ('rank' in item) return <FoundRow player={item.player} rank={item.rank} />
 	return <FriendRow friend={item} showsRating={showsRating} />
 }
 
-const keyOfItem = (item: ListItem): string => ('section' in item ? item.section : item.player.id)
+function keyOfItem(item: ListItem): string {
+	if (!('section' in item)) return item.player.id
+	return item.section === 'arcade' ? item.arcade.id : item.section
+}
 
+/** A row is recycled only for one of the same type, which has much the same parts and height. */
 function typeOfItem(item: ListItem): string {
-	if ('section' in item) return 'section'
-	return 'request' in item ? 'request' : 'friend'
+	if ('section' in item) return item.section === 'arcade' ? 'arcade' : 'section'
+	if ('request' in item) return 'request'
+	return 'rank' in item ? 'nearby' : 'friend'
 }
 
 interface FriendListProps extends Pick<
 	ComponentProps<typeof QueryList<ListItem>>,
-	'testID' | 'query' | 'rows' | 'empty' | 'ListHeaderComponent'
+	'testID' | 'query' | 'rows' | 'empty' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
 	showsRatings?: boolean
 }
 
-/** Friends and requests under sticky headers. */
+/** Friends, requests and suggestions under sticky headers. */
 export function FriendList({ showsRatings = false, ...list }: FriendListProps): ReactElement {
 	const headers = list.rows?.flatMap((item, index) => ('section' in item ? index : []))
 	return (

@@ -1,32 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
-import type { Friend } from '@rhythm/core/contract/friends'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFriends } from '@/api/queries/friends'
-import { Avatar, IconDisc, Rail, RailCard } from '@/components/common'
-import { usePlayerActions } from '@/components/Players/use-player-actions'
+import { IconDisc, Rail, RailCard } from '@/components/common'
+import { FriendCard } from './friend-card'
 import { sortFriends } from './sections'
 
 const SHOWN_FRIENDS = 10
-
-function FriendCard({ friend: { player, playing } }: { friend: Friend }): ReactElement {
-	const { t } = useTranslation()
-	const navigation = useNavigation()
-	const showPlayerActions = usePlayerActions()
-	return (
-		<RailCard
-			testID={`online-${player.id}`}
-			picture={<Avatar online player={player} size='lg' />}
-			title={player.displayName}
-			subtitle={
-				playing?.chart?.title ??
-				t(playing ? 'friends.status.inGame' : 'friends.status.phone')
-			}
-			onPress={() => navigation.navigate('Profile', { playerId: player.id })}
-			onLongPress={() => showPlayerActions(player)}
-		/>
-	)
-}
 
 /** Home's rail. It draws nothing while nobody is known to be online. */
 export function FriendsRail(): ReactElement | null {

@@ -1,38 +1,23 @@
 import type { PlayerStatus } from '@rhythm/core/contract/status'
-import { ARCADE_WINDOW_MS } from '@rhythm/core/rules/presence'
-import type { TFunction } from 'i18next'
+import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { GAME_TYPE_ICONS, Icon, RowText, type IconName } from '@/components/common'
+import { ArcadeLink } from '@/components/Arcades/arcade-link'
+import { ChartName, GAME_TYPE_ICONS, Icon, RowText, type IconName } from '@/components/common'
 import type { ColorName } from '@/configs/styling/palettes'
 import { SPACE } from '@/configs/styling/tokens'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
+import { isRecentVisit, minutesSince, type ArcadeVisit } from './arcade-visit'
 
-const MINUTE_MS = 60_000
+/** Enough for the longest titles at 320 points. */
+const TITLE_LINES = 3
 
 const styles = StyleSheet.create({
 	line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
 	text: { flexShrink: 1 },
 })
-
-type Playing = NonNullable<PlayerStatus['playing']>
-export type ArcadeVisit = NonNullable<PlayerStatus['arcade']>
-
-/** Checked on the phone too, since a saved list gets no frame when the hour ends. */
-export function isRecentVisit({ playedAt }: ArcadeVisit, now: number): boolean {
-	return now - Date.parse(playedAt) < ARCADE_WINDOW_MS
-}
-
-function describePlaying({ gameType, chart, lastPlay }: Playing, t: TFunction): string {
-	const device = t(`common.gameType.${gameType}`)
-	const song = chart ?? lastPlay?.chart
-	const doing = song
-		? t(chart ? 'friends.status.playing' : 'friends.status.played', { title: song.title })
-		: t('friends.status.inGame')
-	return t('friends.status.withDevice', { device, doing })
-}
 
 interface LineProps {
 	icon?: IconName
@@ -57,40 +42,39 @@ function LastSeen({ at }: { at: string }): ReactElement {
 	const format = useFormat()
 	const now = useNow()
 	const text =
-		now - Date.parse(at) < MINUTE_MS
+		minutesSince(at, now) < 1
 			? t('friends.status.justSeen')
 			: t('friends.status.lastSeen', { time: format.relative(at, now) })
 	return <StatusLine text={text} />
 }
 
-export function AtArcade({ visit }: { visit: ArcadeVisit }): ReactElement | null {
+function Playing({ gameType, chart }: NonNullable<PlayerStatus['playing']>): ReactElement {
 	const { t } = useTranslation()
-	const now = useNow()
-	if (!isRecentVisit(visit, now)) return null
-	const count = Math.floor((now - Date.parse(visit.playedAt)) / MINUTE_MS)
-	const text = t(count > 0 ? 'friends.status.arcade' : 'friends.status.arcadeNow', {
-		arcade: visit.name,
-		count,
-	})
-	return <StatusLine icon='map-marker' tone='primary' lines={2} text={text} />
+	const device = t(`common.gameType.${gameType}`)
+	if (!chart) {
+		const text = t('friends.status.inGameOn', { device })
+		return <StatusLine icon={GAME_TYPE_ICONS[gameType]} tone='success' text={text} />
+	}
+	return (
+		<>
+			<RowText variant='quiet' tone='success' numberOfLines={TITLE_LINES}>
+				{t('friends.status.playing', { title: songTitle(chart) })}
+			</RowText>
+			<View style={styles.line}>
+				<Icon name={GAME_TYPE_ICONS[gameType]} size='xs' tone='muted' label={device} />
+				<ChartName wrap chart={chart} />
+			</View>
+		</>
+	)
 }
 
-export function Activity({
-	status: { online, playing, lastSeenAt },
-}: {
-	status: PlayerStatus
-}): ReactElement {
+/** What a friend is doing now, or when they were last seen. Its time keeps ticking. */
+export function Activity({ status }: { status: PlayerStatus }): ReactElement {
 	const { t } = useTranslation()
-	if (playing) {
-		return (
-			<StatusLine
-				icon={GAME_TYPE_ICONS[playing.gameType]}
-				tone='success'
-				text={describePlaying(playing, t)}
-			/>
-		)
-	}
-	if (online) return <StatusLine icon='cellphone' text={t('friends.status.phone')} />
+	const { online, inApp, playing, lastSeenAt } = status
+	if (playing) return <Playing {...playing} />
+	if (inApp) return <StatusLine icon='cellphone' text={t('friends.status.inApp')} />
+	if (online) return <StatusLine text={t('friends.status.online')} />
 	return lastSeenAt ? (
 		<LastSeen at={lastSeenAt} />
 	) : (
@@ -98,12 +82,20 @@ export function Activity({
 	)
 }
 
-/** What a friend is doing, and where. Its times keep ticking. */
-export function StatusLines({ status }: { status: PlayerStatus }): ReactElement {
-	return (
-		<>
-			<Activity status={status} />
-			{status.arcade && <AtArcade visit={status.arcade} />}
-		</>
-	)
+/** For a row that stands under the arcade's name. */
+export function PlayedHere({ visit }: { visit: ArcadeVisit }): ReactElement {
+	const { t } = useTranslation()
+	const count = minutesSince(visit.playedAt, useNow())
+	const text = t(count > 0 ? 'friends.status.here' : 'friends.status.hereNow', { count })
+	return <StatusLine lines={2} text={text} />
+}
+
+export function AtArcade({ visit }: { visit: ArcadeVisit }): ReactElement | null {
+	const { t } = useTranslation()
+	const now = useNow()
+	if (!isRecentVisit(visit, now)) return null
+	const { id, name, playedAt } = visit
+	const count = minutesSince(playedAt, now)
+	const key = count > 0 ? 'friends.status.arcade' : 'friends.status.arcadeNow'
+	return <ArcadeLink id={id} name={name} text={t(key, { arcade: name, count })} />
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSetting } from '@/api/mutations/account/settings'
 import { useIsPresenceLive } from '@/api/queries/friends/sync'
-import { useGameSessions } from '@/api/queries/games'
 import { Avatar, SwitchRow } from '@/components/common'
 
 function settingsHideStatus(me: Me): boolean {
@@ -19,13 +18,12 @@ export function AppearOfflineRow({ me }: { me: Me }): ReactElement {
 	const { t } = useTranslation()
 	const setting = useSetting(me, 'appearOffline', t('privacy.appearOffline'))
 	const online = useSeenOnline(me)
-	const inGame = Boolean(useGameSessions().data?.length)
 
-	function whatFriendsSee(): string {
-		if (me.appearOffline) return t('privacy.seen.offline')
-		if (settingsHideStatus(me)) return t('privacy.seen.hidden')
-		if (!online) return t('privacy.seen.unknown')
-		return t(inGame ? 'privacy.seen.inGame' : 'privacy.seen.online')
+	function explain(): string {
+		if (setting.saving)
+			return t(setting.value ? 'privacy.notHiddenYet' : 'privacy.showingAgain')
+		if (me.appearOffline) return t('privacy.appearOfflineOn')
+		return t(settingsHideStatus(me) ? 'privacy.alreadyHidden' : 'privacy.appearOfflineHint')
 	}
 
 	return (
@@ -33,7 +31,7 @@ export function AppearOfflineRow({ me }: { me: Me }): ReactElement {
 			writes
 			testID='appear-offline'
 			leading={<Avatar player={me} online={online} />}
-			subtitle={whatFriendsSee()}
+			subtitle={explain()}
 			{...setting}
 		/>
 	)

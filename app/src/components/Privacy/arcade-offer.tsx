@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { saveSetting } from '@/api/mutations/account/settings'
 import { useMe } from '@/api/queries/account'
 import { useGameSessions } from '@/api/queries/games'
-import { OfferCard } from '@/components/common'
+import { OfferCard, YStack } from '@/components/common'
 import { createAccountStore } from '@/stores/account-store'
 
 // Remembered, so that the offer is still there for a player who looks only after the last song.
 const useArcadeVisit = createAccountStore('arcade-visit', { visited: false })
 
 /** Asks after the first arcade sign-in. Either answer is kept on the server, so it asks once. */
-export function ArcadeOffer(): ReactElement | null {
+export function ArcadeOffer({ marginBottom }: { marginBottom?: '$sm' }): ReactElement | null {
 	const { t } = useTranslation()
 	const unasked = useMe().data?.shareArcade === null
 	const atArcade = useGameSessions().data?.some((game) => game.device.locationType === 'arcade')
@@ -25,15 +25,17 @@ export function ArcadeOffer(): ReactElement | null {
 
 	if (!unasked || !visited) return null
 	return (
-		<OfferCard
-			writes
-			testID='arcade-offer'
-			title={t('privacy.arcadeOffer')}
-			hint={t('privacy.arcadeOfferHint')}
-			acceptLabel={t('privacy.arcadeAccept')}
-			declineLabel={t('privacy.arcadeDecline')}
-			onAccept={() => answer(true)}
-			onDecline={() => answer(false)}
-		/>
+		<YStack marginBottom={marginBottom}>
+			<OfferCard
+				writes
+				testID='arcade-offer'
+				title={t('privacy.arcadeOffer')}
+				hint={t('privacy.arcadeOfferHint')}
+				acceptLabel={t('privacy.arcadeAccept')}
+				declineLabel={t('privacy.arcadeDecline')}
+				onAccept={() => answer(true)}
+				onDecline={() => answer(false)}
+			/>
+		</YStack>
 	)
 }

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native'
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFriends } from '@/api/queries/friends'
+import { useNearbyPlayers } from '@/api/queries/friends/nearby'
 import { YStack, type EmptyStateProps } from '@/components/common'
-import { countByArcade } from '@/components/Friends/arcade-counts'
-import { ArcadeLine } from '@/components/Friends/arcade-line'
-import { FriendFilters } from '@/components/Friends/friend-filters'
 import { FriendList } from '@/components/Friends/friend-list'
-import { OwnCards } from '@/components/Friends/own-cards'
-import { listItems } from '@/components/Friends/sections'
+import { FriendsToolbar } from '@/components/Friends/friends-toolbar'
+import { NoFriends } from '@/components/Friends/no-friends'
+import { listItems, starterItems } from '@/components/Friends/sections'
+import { ArcadeOffer } from '@/components/Privacy/arcade-offer'
 import { useNow } from '@/hooks/use-now'
 import { useFriendSort } from '@/stores/friend-sort'
 
@@ -19,17 +19,15 @@ export function FriendsScreen(): ReactElement {
 	// Sorting and drawing a change can then be broken off for a tap or a keystroke.
 	const { query, list, live } = useDeferredValue(useFriends())
 	const { sort } = useFriendSort()
-	const [name, setName] = useState('')
-	const [chosenArcade, chooseArcade] = useState<string>()
+	const [filter, setFilter] = useState<string>()
+	const name = filter?.trim() ?? ''
+	const alone = list?.friends.length === 0 && name === ''
+	const nearby = useNearbyPlayers(alone)
 
-	const arcades = countByArcade(list?.friends ?? [], now)
-	// The choice lapses when the last friend leaves that arcade, since its chip goes too.
-	const arcadeId = arcades.find(({ id }) => id === chosenArcade)?.id
-	const filtering = name.trim() !== ''
-	const empty: EmptyStateProps = {
-		icon: filtering ? 'magnify' : 'account-group-outline',
-		title: t(filtering ? 'friends.noMatches' : 'friends.empty'),
-		hint: t(filtering ? 'friends.noMatchesHint' : 'friends.emptyHint'),
+	const noMatches: EmptyStateProps = {
+		icon: 'magnify',
+		title: t('friends.noMatches'),
+		hint: t('friends.noMatchesHint'),
 		action: {
 			testID: 'find-players',
 			icon: 'account-search-outline',
@@ -40,20 +38,27 @@ export function FriendsScreen(): ReactElement {
 
 	return (
 		<>
-			{(filtering || list?.friends.length !== 0) && (
-				<FriendFilters name={name} onChangeName={setName} />
-			)}
+			<FriendsToolbar filter={filter} onChangeFilter={setFilter} />
 			<FriendList
 				testID='friends'
 				query={query}
-				rows={list && listItems(list, { sort, name, arcadeId, live })}
+				rows={
+					list &&
+					(alone
+						? starterItems(list, nearby)
+						: listItems(list, { sort, name, live, now }))
+				}
 				showsRatings={sort === 'rank'}
-				empty={empty}
+				empty={noMatches}
+				{...(alone && { ListEmptyComponent: null })}
 				ListHeaderComponent={
-					<YStack gap='$xs' paddingBottom={arcades.length > 0 ? '$xs' : '$md'}>
-						{!filtering && <OwnCards />}
-						<ArcadeLine arcades={arcades} chosenId={arcadeId} onChoose={chooseArcade} />
-					</YStack>
+					alone ? (
+						<NoFriends />
+					) : (
+						<YStack paddingHorizontal='$lg'>
+							<ArcadeOffer marginBottom='$sm' />
+						</YStack>
+					)
 				}
 			/>
 		</>

@@ -1,6 +1,8 @@
 import { updateMe } from '@rhythm/core/contract/accounts'
 import {
+	acceptFriend,
 	blockPlayer,
+	cancelRequest,
 	listBlocks,
 	listFriends,
 	registerPushToken,
@@ -50,13 +52,13 @@ test('one change redraws one row', async () => {
 	await (await rowOf(busy)).findByText('In the game · Pad')
 	// Only a frame can bring this, so the socket is open and its catch-up fetch has begun.
 	await game.play(chart!.id, 960_000)
-	await (await rowOf(busy)).findByText('Played Song 1 · Pad')
+	await expectText(`result-${busy.id}`, /Played Song 1.*You have not played this/)
 	await waitFor(() => expect(queryClient.isFetching()).toBe(0))
 	expect(mockDrawnRows).toEqual(expect.arrayContaining(others.map(({ id }) => id)))
 
 	mockDrawnRows.length = 0
 	await game.call(sendHeartbeat, { body: { chartId: chart!.id } })
-	await (await rowOf(busy)).findByText('Playing Song 1 · Pad')
+	await (await rowOf(busy)).findByText('Playing Song 1')
 	expect(mockDrawnRows).toEqual([busy.id])
 })
 
@@ -71,6 +73,39 @@ test('a request shows on the tab, and accepting it makes a friend', async () => 
 	await rowOf(asker)
 	expect(screen.queryByTestId('open-requests')).toBeNull()
 	expect((await asker.call(listFriends)).friends).toMatchObject([{ player: { id: me.id } }])
+})
+
+test('cancelling a request that has just been accepted says so, and keeps the friend', async () => {
+	const [me, other] = [await world.player(), await world.player()]
+	await me.call(requestFriend, { body: { playerId: other.id } })
+	await openFriends(me)
+	const call = client.call
+	jest.spyOn(client, 'call').mockImplementation(async (route, ...rest) => {
+		if (route === cancelRequest) await other.call(acceptFriend, { params: { playerId: me.id } })
+		return call(route, ...rest)
+	})
+	await tap(`cancel-${other.id}`)
+	await screen.findByText(/The request was already accepted/)
+	await rowOf(other)
+	expect((await other.call(listFriends)).friends).toHaveLength(1)
+})
+
+test("an empty list suggests the region's ranked players, and nobody who is private or blocked", async () => {
+	const place = { country: 'NZ', region: 'NZ-OTA' }
+	const charts = await world.charts(10, 10, 10, 10, 10)
+	const [me, near, shy, blocked] = await Promise.all([1, 2, 3, 4].map(() => world.player(place)))
+	for (const player of [near, shy, blocked]) {
+		const game = await world.game(player!)
+		for (const chart of charts) await game.play(chart.id, 900_000)
+	}
+	await shy!.call(updateMe, { body: { profileVisibility: 'friends' } })
+	await me!.call(blockPlayer, { body: { playerId: blocked!.id } })
+	await openFriends(me!)
+	await expectText(`found-${near!.id}`, /#1 where you live/)
+	expect(screen.getAllByTestId(/^found-/)).toHaveLength(1)
+
+	await tap(`request-${near!.id}`)
+	await expectText(`found-${near!.id}`, /Request sent/)
 })
 
 test('a player is found by name and asked', async () => {

@@ -29,14 +29,23 @@ export const deviceLabel = {
 	name: devices.name,
 	gameType: devices.gameType,
 	locationType: devices.locationType,
+	arcadeId: devices.arcadeId,
 	arcadeName: arcades.name,
 }
 
+type ArcadeField = 'arcadeId' | 'arcadeName'
+
 export function toDeviceLabel(
-	row: Omit<SignInCode['device'], 'arcadeName'> & { arcadeName: string | null },
+	row: Omit<SignInCode['device'], ArcadeField> & Record<ArcadeField, string | null>,
 ): SignInCode['device'] {
-	const { name, gameType, locationType, arcadeName } = row
-	return { name, gameType, locationType, arcadeName: arcadeName ?? undefined }
+	const { name, gameType, locationType, arcadeId, arcadeName } = row
+	return {
+		name,
+		gameType,
+		locationType,
+		arcadeId: arcadeId ?? undefined,
+		arcadeName: arcadeName ?? undefined,
+	}
 }
 
 export async function createDevice(

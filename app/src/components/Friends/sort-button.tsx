@@ -2,15 +2,16 @@ import { listFriends } from '@rhythm/core/contract/friends'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { refresh } from '@/api/route-hooks'
-import { ChoiceRow, FilterButton, SearchField, Sheet, XStack, YStack } from '@/components/common'
+import { ChoiceRow, IconButton, Sheet, type IconName } from '@/components/common'
 import { FRIEND_SORTS, useFriendSort, type FriendSort } from '@/stores/friend-sort'
 
-interface FriendFiltersProps {
-	name: string
-	onChangeName: (name: string) => void
+const ICONS: Record<FriendSort, IconName> = {
+	recent: 'sort-clock-descending-outline',
+	name: 'sort-alphabetical-ascending',
+	rank: 'sort-numeric-ascending',
 }
 
-export function FriendFilters({ name, onChangeName }: FriendFiltersProps): ReactElement {
+export function SortButton(): ReactElement {
 	const { t } = useTranslation()
 	const { sort } = useFriendSort()
 	const [open, setOpen] = useState(false)
@@ -23,22 +24,11 @@ export function FriendFilters({ name, onChangeName }: FriendFiltersProps): React
 	}
 
 	return (
-		<XStack gap='$xs' paddingLeft='$lg' paddingRight='$sm' paddingVertical='$xs'>
-			<YStack flex={1}>
-				<SearchField
-					testID='friend-filter'
-					label={t('friends.filter')}
-					value={name}
-					onChangeText={onChangeName}
-				/>
-			</YStack>
-			<FilterButton
-				opens
-				active
+		<>
+			<IconButton
 				testID='friend-sort'
-				icon='sort'
-				label={t(`friends.sorts.${sort}`)}
-				aria-label={t('friends.sortedBy', { sort: t(`friends.sorts.${sort}`) })}
+				icon={ICONS[sort]}
+				label={t('friends.sortedBy', { sort: t(`friends.sorts.${sort}`) })}
 				onPress={() => setOpen(true)}
 			/>
 			<Sheet
@@ -58,6 +48,6 @@ export function FriendFilters({ name, onChangeName }: FriendFiltersProps): React
 					/>
 				))}
 			</Sheet>
-		</XStack>
+		</>
 	)
 }
