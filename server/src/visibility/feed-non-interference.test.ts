@@ -29,22 +29,25 @@ const setting = fc.constantFrom(
 	{ profileVisibility: 'nobody' },
 )
 const story = fc.record({
-	tie: fc.constantFrom('friend', 'stranger', 'blocked'),
+	relation: fc.constantFrom('friend', 'stranger', 'blocked'),
 	steps: fc.array(setting, { minLength: 3, maxLength: 5 }),
 	leaves: fc.boolean(),
 })
 
 /** The rule, stated apart from the code under test. */
-function isHidden(tie, changes) {
+function isHidden(relation, changes) {
 	const [value] = Object.values(changes)
-	return tie === 'blocked' || (value === 'friends' ? tie !== 'friend' : value !== undefined)
+	return (
+		relation === 'blocked' ||
+		(value === 'friends' ? relation !== 'friend' : value !== undefined)
+	)
 }
 
-async function live({ tie, steps, leaves }, playsWhileHidden) {
+async function live({ relation, steps, leaves }, playsWhileHidden) {
 	await db.execute('update plays set hidden = true')
 	const [viewer, player, other] = await Promise.all([1, 2, 3].map(() => server.player()))
-	await befriend(viewer, other, ...(tie === 'friend' ? [player] : []))
-	if (tie === 'blocked') await player.call(blockPlayer, { body: { playerId: viewer.id } })
+	await befriend(viewer, other, ...(relation === 'friend' ? [player] : []))
+	if (relation === 'blocked') await player.call(blockPlayer, { body: { playerId: viewer.id } })
 	const [game, othersGame] = [await server.game(player), await server.game(other)]
 	const feeds = await Promise.all(FEED_SCOPES.map((scope) => openFeed(server, viewer, scope)))
 	const start = server.clock.now().getTime()
@@ -63,7 +66,7 @@ async function live({ tie, steps, leaves }, playsWhileHidden) {
 	}
 	for (const changes of steps) {
 		await changeSettings(player, { ...SHOWN, ...changes })
-		if (playsWhileHidden || !isHidden(tie, changes)) await game.play(chart.id, 1)
+		if (playsWhileHidden || !isHidden(relation, changes)) await game.play(chart.id, 1)
 		server.clock.advance(SECOND)
 		await othersGame.play(chart.id, 2)
 		server.clock.advance(SECOND)
@@ -85,7 +88,7 @@ async function live({ tie, steps, leaves }, playsWhileHidden) {
 test("a viewer's feed does not depend on the plays that are hidden from them", async () => {
 	let hiddenPlays = 0
 	const property = fc.asyncProperty(story, async (told) => {
-		hiddenPlays += told.steps.filter((changes) => isHidden(told.tie, changes)).length
+		hiddenPlays += told.steps.filter((changes) => isHidden(told.relation, changes)).length
 		expect(await live(told, true)).toEqual(await live(told, false))
 	})
 	await fc.assert(property, { seed: 5, numRuns: 6, endOnFailure: true })

@@ -1,11 +1,11 @@
 import { frameToServer, SOCKET_PATH } from '@rhythm/core/contract/frames'
 import fc from 'fast-check'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
-import { z } from 'zod'
 import { Client } from '#test/client'
 import { furnish } from '#test/malformed/furnish'
 import { goodInput, placesIn, shapeOf, spoiltInput } from '#test/malformed/inputs'
 import { garbled, requestOf } from '#test/malformed/requests'
+import { ALL_ROUTES, inputShapeOf, samplesFor } from '#test/malformed/routes'
 import { badValue, FORGED_CURSORS } from '#test/malformed/values'
 import { ServeProcess } from '#test/serve-process'
 import { TestSocket } from '#test/socket'
@@ -13,12 +13,6 @@ import { createStorage } from '#test/storage'
 
 const seed = Number(process.env.FUZZ_SEED ?? 2)
 const RUNS_PER_PLACE = Number(process.env.FUZZ_RUNS ?? 8)
-
-const contractFiles = import.meta.glob('../../../../core/src/contract/*.ts', { eager: true })
-const routes = Object.values(contractFiles)
-	.flatMap(Object.values)
-	.filter((exported) => exported?.method && exported.answers)
-	.map((route) => ({ name: `${route.method} ${route.path}`, route }))
 
 const storage = await createStorage()
 const server = await ServeProcess.start(storage.env)
@@ -29,17 +23,6 @@ afterAll(async () => {
 
 let furnished
 const refurnish = async () => void (furnished = await furnish(server))
-
-function inputShapeOf(route) {
-	const parts = ['params', 'query', 'body', 'form'].filter((part) => route[part])
-	return shapeOf(z.object(Object.fromEntries(parts.map((part) => [part, route[part]]))))
-}
-
-/** A path's `:id` or `:code` is one of whatever the segment before it names. */
-function samplesFor({ path }) {
-	const [, owner, name] = /([\w-]+)\/:(id|code)\b/.exec(path) ?? []
-	return { ...furnished.samples, [name]: furnished.samples[owner] }
-}
 
 /** Gives the refusal's code, if it is refused. */
 async function send(route, { target, headers, body }) {
@@ -58,8 +41,9 @@ async function sendMalformed(route) {
 	const shape = inputShapeOf(route)
 	const places = placesIn(shape).filter(({ path }) => path.length > 1).length
 	const toRequest = (parts) => requestOf(route, parts)
-	const good = goodInput(shape, samplesFor(route)).map(toRequest)
-	const spoilt = places > 0 ? spoiltInput(shape, samplesFor(route)).map(toRequest) : good
+	const good = goodInput(shape, samplesFor(route, furnished.samples)).map(toRequest)
+	const spoilt =
+		places > 0 ? spoiltInput(shape, samplesFor(route, furnished.samples)).map(toRequest) : good
 	const codes = []
 	const check = (requests, numRuns) =>
 		fc.assert(
@@ -85,14 +69,14 @@ test('every route that the server has is tried', async () => {
 				(verb) => `${verb.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
 			),
 		)
-	expect(routes.map(({ name }) => name)).toEqual(expect.arrayContaining(served))
+	expect(ALL_ROUTES.map(({ name }) => name)).toEqual(expect.arrayContaining(served))
 })
 
 describe.each(['GET', 'PATCH', 'PUT', 'POST', 'DELETE'])(
 	'malformed input to %s routes',
 	(method) => {
 		beforeAll(refurnish)
-		test.each(routes.filter(({ route }) => route.method === method))(
+		test.each(ALL_ROUTES.filter(({ route }) => route.method === method))(
 			'$name',
 			async ({ route }) => {
 				if (await sendMalformed(route)) return
@@ -106,11 +90,11 @@ describe.each(['GET', 'PATCH', 'PUT', 'POST', 'DELETE'])(
 
 describe('forged cursors', () => {
 	beforeAll(refurnish)
-	const paged = routes.filter(
+	const paged = ALL_ROUTES.filter(
 		({ route }) => route.query && shapeOf(route.query).properties.cursor,
 	)
 	test.each(paged)('$name', async ({ route }) => {
-		const inputs = goodInput(inputShapeOf(route), samplesFor(route))
+		const inputs = goodInput(inputShapeOf(route), samplesFor(route, furnished.samples))
 		const [{ params }] = fc.sample(inputs, { seed, numRuns: 1 })
 		const codes = await Promise.all(
 			FORGED_CURSORS.map((cursor) =>

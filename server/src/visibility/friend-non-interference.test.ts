@@ -12,7 +12,7 @@ import { useServer } from '#test/use-server'
 /*
  * Two copies of a small world live through the same steps on one frozen clock. In one, the player
  * also connects, pings and plays whenever they are hidden from the viewer. Both viewers must
- * receive the same, ids and names aside.
+ * receive the same, ids and names aside, also after the player shows again.
  */
 
 const server = await useServer()
@@ -27,19 +27,34 @@ const settings = fc.record({
 	appearOffline: fc.boolean(),
 	shareArcade: fc.boolean(),
 })
+const SHOWN = {
+	profileVisibility: 'everyone',
+	onlineVisibility: 'everyone',
+	appearOffline: false,
+	shareArcade: true,
+}
 const DEEDS = ['connect', 'ping', 'disconnect', 'sign in', 'song', 'heartbeat', 'sign out']
-const TIES = ['befriend', 'favourite', 'remove', 'block', 'be blocked', 'unblock', 'watch']
+const RELATION_CHANGES = [
+	'befriend',
+	'favourite',
+	'remove',
+	'block',
+	'be blocked',
+	'unblock',
+	'watch',
+]
 const step = fc.record({
 	deeds: fc.array(fc.constantFrom(...DEEDS), { minLength: 1, maxLength: 3 }),
 	then: fc.oneof(
 		fc.record({ settings }),
-		fc.record({ tie: fc.constantFrom(...TIES) }),
+		fc.record({ settings: fc.constant(SHOWN) }),
+		fc.record({ relationChange: fc.constantFrom(...RELATION_CHANGES) }),
 		fc.record({ minutes: fc.constantFrom(1, 3, 31) }),
 	),
 })
 const story = fc.record({
 	settings,
-	ties: fc.oneof(
+	openingChanges: fc.oneof(
 		{ weight: 2, arbitrary: fc.constant(['befriend', 'favourite', 'watch']) },
 		{
 			weight: 1,
@@ -60,11 +75,14 @@ function isHidden({ settings: now, friend, blocks }) {
 	)
 }
 
-function withTie(state, tie) {
+function withChange(state, relationChange) {
 	const blocks = new Set(state.blocks)
-	if (tie === 'block' || tie === 'be blocked') blocks.add(tie)
-	if (tie === 'unblock') blocks.clear()
-	const friend = blocks.size === 0 && tie !== 'remove' && (state.friend || tie === 'befriend')
+	if (relationChange === 'block' || relationChange === 'be blocked') blocks.add(relationChange)
+	if (relationChange === 'unblock') blocks.clear()
+	const friend =
+		blocks.size === 0 &&
+		relationChange !== 'remove' &&
+		(state.friend || relationChange === 'befriend')
 	return { ...state, blocks, friend }
 }
 
@@ -85,6 +103,11 @@ async function createCopy() {
 		song: () => game?.send(sendHeartbeat, { body: { chartId: chart.id } }),
 		heartbeat: () => game?.send(sendHeartbeat),
 		'sign out': () => game?.send(signOutOfGame),
+		async leave() {
+			await game?.send(signOutOfGame)
+			phone?.socket.terminate()
+			phone = game = undefined
+		},
 		async befriend() {
 			await viewer.send(friends.requestFriend, about(player))
 			await server.platform.bus.settled()
@@ -128,29 +151,47 @@ async function createCopy() {
 
 test("what a viewer receives does not depend on a hidden player's activity", async () => {
 	let hiddenDeeds = 0
-	const property = fc.asyncProperty(story, async ({ settings, ties, steps }) => {
+	let timesShownAgain = 0
+	const property = fc.asyncProperty(story, async ({ settings, openingChanges, steps }) => {
 		const copies = await Promise.all([createCopy(), createCopy()])
 		const [busy, still] = copies
 		let state = { settings, friend: false, blocks: new Set() }
 		let diverged = false
+		let friendsSawIt = false
 
-		async function apply({ settings, tie, minutes }) {
-			const next = settings ? { ...state, settings } : withTie(state, tie)
-			// Once shown again, a player's last-seen time is rightly theirs to see.
-			if (diverged && !isHidden(next)) return
+		/** Whether the player is online right now is no secret once they show again. */
+		async function leaveQuietly() {
+			for (const { actions } of copies) await actions.leave()
+			await server.passTime(3 * MINUTE)
+			diverged = false
+		}
+
+		async function apply({ settings, relationChange, minutes }) {
+			const next = settings ? { ...state, settings } : withChange(state, relationChange)
+			if (diverged && !isHidden(next)) {
+				// A new friend may see what the player's other friends could. Nobody may see the rest.
+				if (friendsSawIt) return
+				await leaveQuietly()
+				timesShownAgain++
+			}
 			state = next
 			for (const { player, actions } of copies) {
 				if (settings) await changeSettings(player, settings)
-				if (tie) await actions[tie]()
+				if (relationChange) await actions[relationChange]()
 				await server.platform.bus.settled()
 			}
 			if (minutes) await server.passTime(minutes * MINUTE)
 		}
 
-		for (const change of [{ settings }, ...ties.map((tie) => ({ tie }))]) await apply(change)
+		for (const change of [
+			{ settings },
+			...openingChanges.map((relationChange) => ({ relationChange })),
+		])
+			await apply(change)
 		for (const { deeds, then } of steps) {
 			const hidden = isHidden(state)
 			diverged ||= hidden
+			friendsSawIt ||= hidden && !isHidden({ ...state, friend: true, blocks: new Set() })
 			for (const deed of deeds) {
 				for (const copy of hidden ? [busy] : copies) await copy.actions[deed]()
 				await server.platform.bus.settled()
@@ -165,4 +206,5 @@ test("what a viewer receives does not depend on a hidden player's activity", asy
 	})
 	await fc.assert(property, { seed: 4, numRuns: 10, endOnFailure: true })
 	expect(hiddenDeeds).toBeGreaterThan(50)
+	expect(timesShownAgain).toBeGreaterThan(1)
 }, 180_000)
