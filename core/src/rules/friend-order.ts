@@ -1,8 +1,14 @@
 import type { Friend, ServedFriend } from '../contract/friends'
 
-/** Times compare in order both as ISO text and as dates. */
-function compare<Value extends string | Date>(a: Value, b: Value): number {
+function compareText(a: string, b: string): number {
 	return Number(a > b) - Number(a < b)
+}
+
+/** The server holds times as dates and the app as ISO text, which sorts in the same order. */
+function newestFirst(a?: string | Date, b?: string | Date): number {
+	if (!a || !b) return Number(!a) - Number(!b)
+	if (typeof a === 'string' || typeof b === 'string') return compareText(String(b), String(a))
+	return b.getTime() - a.getTime()
 }
 
 /**
@@ -15,8 +21,8 @@ export function compareFriends<Row extends Friend | ServedFriend>(a: Row, b: Row
 		Number(b.favourite) - Number(a.favourite) ||
 		(a.online
 			? Number(b.playing !== undefined) - Number(a.playing !== undefined)
-			: compare(b.lastSeenAt ?? '', a.lastSeenAt ?? '')) ||
-		compare(a.player.displayName.toLowerCase(), b.player.displayName.toLowerCase()) ||
-		compare(a.player.id, b.player.id)
+			: newestFirst(a.lastSeenAt, b.lastSeenAt)) ||
+		compareText(a.player.displayName.toLowerCase(), b.player.displayName.toLowerCase()) ||
+		compareText(a.player.id, b.player.id)
 	)
 }

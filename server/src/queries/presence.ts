@@ -20,6 +20,8 @@ export interface PlayerPresence extends StatusPrivacy {
 	player: PlayerCard
 	rating: number | null
 	status: ServedStatus
+	/** Changes whenever anything above does, except `playing` and `arcade`. */
+	version: string
 }
 
 /** What it takes to tell everyone concerned of a change. */
@@ -35,8 +37,13 @@ interface GameRow {
 	lastPlay: { chartId: string; score: number } | null
 }
 
-interface PresenceRow extends CardRow, StatusPrivacy {
+interface VersionRow {
+	playerId: string
+	rowVersion: string
 	ratingSteps: number | null
+}
+
+interface PresenceRow extends VersionRow, CardRow, StatusPrivacy {
 	/** Milliseconds since 1970, which are much quicker to read than a date. */
 	lastSeenMs: number | null
 	online: boolean | null
@@ -47,41 +54,60 @@ interface PresenceRow extends CardRow, StatusPrivacy {
 
 type Charts = ReadonlyMap<string, TitledChart>
 
-/**
- * One statement, so that a status and the settings that guard it are of the same moment. Suspended
- * and deleted players are left out. A time in the future counts as none.
- */
+const RATING_STEPS = sql.raw(
+	'(select rating from ratings where ratings.player_id = profiles.player_id and board = 0)',
+)
+
+/** A time in the future was written while the clock was wrong, and does not count. */
+function isWithin(window: number, time: string, now: Date): SQL {
+	const column = sql.raw(time)
+	return sql`(${column} > ${before(now, window)} and ${column} <= ${latestCredible(now)})`
+}
+
+function isOnline(now: Date): SQL {
+	return sql`(phase <> 'left' and ${isWithin(ONLINE_WINDOW_MS, 'last_seen_at', now)})`
+}
+
+function isInApp(now: Date): SQL {
+	return isWithin(ONLINE_WINDOW_MS, 'app_seen_at', now)
+}
+
+/** PostgreSQL gives a row a new `xmin` whenever it is written. The flags also change with time. */
+function rowVersion(now: Date): SQL {
+	return sql`concat_ws(' ', profiles.xmin, presence.xmin, ${isOnline(now)}, ${isInApp(now)})`
+}
+
+/** Suspended and deleted players are left out. */
+function fromPlayers(playerIds: readonly string[]): SQL {
+	return sql`from profiles left join presence using (player_id)
+		where player_id = any(${idList(playerIds)}) and not ${isSuspended(sql`player_id`)}`
+}
+
+/** One statement, so that a status and the settings that guard it are of the same moment. */
 function selectPresences(playerIds: readonly string[], now: Date, moreColumns?: SQL): SQL {
-	const latest = latestCredible(now)
-	const isWithin = (window: number, time: SQL): SQL =>
-		sql`(${time} > ${before(now, window)} and ${time} <= ${latest})`
-	const online = sql`(phase <> 'left' and ${isWithin(ONLINE_WINDOW_MS, sql`last_seen_at`)})`
 	return sql`
 		select ${CARD_COLUMNS},
 			profile_visibility as "profileVisibility", online_visibility as "onlineVisibility",
 			appear_offline as "appearOffline", share_arcade as "shareArcade",
-			(select rating from ratings where ratings.player_id = profiles.player_id and board = 0)
-				as "ratingSteps",
-			case when last_seen_at <= ${latest} then (date_part('epoch', last_seen_at) * 1000)::int8 end
-				as "lastSeenMs",
-			${online} as online,
-			${isWithin(ONLINE_WINDOW_MS, sql`app_seen_at`)} as "inApp",
-			case when ${online} then (
+			${rowVersion(now)} as "rowVersion", ${RATING_STEPS} as "ratingSteps",
+			case when last_seen_at <= ${latestCredible(now)}
+				then (date_part('epoch', last_seen_at) * 1000)::int8 end as "lastSeenMs",
+			${isOnline(now)} as online, ${isInApp(now)} as "inApp",
+			case when ${isOnline(now)} then (
 				select json_build_object('gameType', game_type, 'chartId', game.chart_id, 'lastPlay', (
 					select json_build_object('chartId', plays.chart_id, 'score', score) from plays
 					where plays.id = last_play_id and (played_at < hidden_until) is not true))
 				from game_sessions game join devices on devices.id = game.device_id
 				where game.player_id = profiles.player_id and signed_in and idle_at > ${now}
-					and ${isWithin(ONLINE_WINDOW_MS, sql`game.last_heard_at`)}
+					and ${isWithin(ONLINE_WINDOW_MS, 'game.last_heard_at', now)}
 				order by game.chart_id is null, started_at desc, game.id limit 1
 			) end as game,
-			case when ${isWithin(ARCADE_WINDOW_MS, sql`arcade_played_at`)} then (
+			case when ${isWithin(ARCADE_WINDOW_MS, 'arcade_played_at', now)} then (
 				select json_build_object('id', id, 'name', name, 'playedAt', arcade_played_at)
 				from arcades where arcades.id = presence.arcade_id
 			) end as arcade
 			${moreColumns && sql`, ${moreColumns}`}
-		from profiles left join presence using (player_id)
-		where player_id = any(${idList(playerIds)}) and not ${isSuspended(sql`player_id`)}`
+		${fromPlayers(playerIds)}`
 }
 
 async function loadChartsOf(db: Db, rows: PresenceRow[]): Promise<Charts> {
@@ -103,10 +129,15 @@ function toPlaying(
 	return { gameType, chart, lastPlay: { chart: lastChart, score, grade: gradeOf(score) } }
 }
 
+function toVersion({ rowVersion, ratingSteps }: VersionRow): string {
+	return `${rowVersion} ${ratingSteps}`
+}
+
 function toPresence(row: PresenceRow, charts: Charts): PlayerPresence {
 	const { profileVisibility, onlineVisibility, appearOffline, shareArcade } = row
 	const { ratingSteps, lastSeenMs, game, arcade } = row
 	return {
+		version: toVersion(row),
 		player: toCard(row),
 		rating: ratingSteps === null ? null : ratingOfSteps(ratingSteps),
 		profileVisibility,
@@ -131,6 +162,18 @@ export async function loadPresences(
 	const rows = await db.rows<PresenceRow>(selectPresences(playerIds, now))
 	const charts = await loadChartsOf(db, rows)
 	return new Map(rows.map((row) => [row.playerId, toPresence(row, charts)]))
+}
+
+/** Each player's `PlayerPresence.version`, for about half the cost of the whole. */
+export async function loadPresenceVersions(
+	db: Db,
+	playerIds: readonly string[],
+	now: Date,
+): Promise<{ playerId: string; version: string }[]> {
+	const rows = await db.rows<VersionRow>(sql`
+		select player_id as "playerId", ${rowVersion(now)} as "rowVersion", ${RATING_STEPS} as "ratingSteps"
+		${fromPlayers(playerIds)}`)
+	return rows.map((row) => ({ playerId: row.playerId, version: toVersion(row) }))
 }
 
 const PLACE_AND_FRIENDS = sql.raw(`country, region, (

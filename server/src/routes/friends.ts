@@ -1,6 +1,6 @@
 import * as api from '@rhythm/core/contract/friends'
 import { liftBlock, loadBlocked, requireNoBlock } from '#features/friends/blocks'
-import { loadFriendLists } from '#features/friends/friend-list'
+import { createFriendListReader } from '#features/friends/friend-list'
 import {
 	acceptRequest,
 	endFriendship,
@@ -14,7 +14,6 @@ import { loadOwnBest } from '#features/friends/own-best'
 import { keepPushToken } from '#features/friends/push-tokens'
 import { block, changeRelationship } from '#flows/change-relationship'
 import { lockSession } from '#flows/lock-session'
-import { batched } from '#platform/batch'
 import { notFound } from '#platform/refusal'
 import type { Edge } from './edge/edge'
 
@@ -26,9 +25,7 @@ export function friendRoutes(edge: Edge): void {
 	const { db, clock, transact, settings } = platform
 	const { maxPending, maxBlocks } = settings.FLOOD_LIMITS === 'off' ? NO_QUOTAS : QUOTAS
 
-	const listOf = batched((viewerIds: readonly string[]) =>
-		loadFriendLists(db, viewerIds, clock.now()),
-	)
+	const listOf = createFriendListReader(platform)
 	edge.handle(api.listFriends, ({ caller }) => listOf(caller.playerId))
 
 	edge.handle(

@@ -1,11 +1,13 @@
-import type { listFriends, ServedFriend } from '@rhythm/core/contract/friends'
+import type { listFriends } from '@rhythm/core/contract/friends'
 import type { ServedAnswer } from '@rhythm/core/contract/route'
 import { compareFriends } from '@rhythm/core/rules/friend-order'
 import { sql } from 'drizzle-orm'
+import { batched } from '#platform/batch'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
 import { Json } from '#platform/json'
-import { loadPresences, toFriend } from '#queries/presence'
+import type { Platform } from '#platform/platform'
+import { type FriendRow, FriendRows, toFriendRow } from './friend-rows'
 
 type FriendList = ServedAnswer<typeof listFriends>
 
@@ -28,47 +30,34 @@ function loadListIds(db: Db, viewerIds: readonly string[]): Promise<ListIds[]> {
 		order by position`)
 }
 
-interface Row {
-	friend: ServedFriend
-	json: Json<ServedFriend>
+function toList(ids: ListIds, rows: ReadonlyMap<string, FriendRow>): Json<FriendList> {
+	const rowsOf = (part: string[] | null): FriendRow[] =>
+		(part ?? []).map((id) => rows.get(id)).filter((row) => row !== undefined)
+	const requestsOf = (part: string[] | null): FriendList['incoming'] =>
+		rowsOf(part).map(({ value: { player } }) => ({ player }))
+	const friends = rowsOf(ids.favourites)
+		.map(({ value }) => toFriendRow({ ...value, favourite: true }))
+		.concat(rowsOf(ids.others))
+		.sort((a, b) => compareFriends(a.value, b.value))
+	return Json.object<FriendList>({
+		friends: Json.array(friends.map(({ json }) => json)),
+		incoming: requestsOf(ids.incoming),
+		outgoing: requestsOf(ids.outgoing),
+	})
 }
 
-function toRow(friend: ServedFriend): Row {
-	return { friend, json: Json.of(friend) }
-}
-
-/**
- * Makes the lists of several viewers at once. All friends see the same of a player, so one who is in
- * several of the lists is read and serialised once. Nothing is kept for the next call.
- */
-export async function loadFriendLists(
-	db: Db,
-	viewerIds: readonly string[],
-	now: Date,
-): Promise<Json<FriendList>[]> {
-	const lists = await loadListIds(db, viewerIds)
-	const playerIds = new Set<string>()
-	for (const list of lists)
-		for (const ids of Object.values(list)) ids?.forEach((id) => playerIds.add(id))
-
-	const rows = new Map<string, Row>()
-	for (const [id, presence] of await loadPresences(db, [...playerIds], now))
-		rows.set(id, toRow(toFriend(presence, false)))
-	// A suspended player has no row.
-	const rowsOf = (ids: string[] | null): Row[] =>
-		(ids ?? []).map((id) => rows.get(id)).filter((row) => row !== undefined)
-	const requestsOf = (ids: string[] | null): FriendList['incoming'] =>
-		rowsOf(ids).map(({ friend: { player } }) => ({ player }))
-
-	return lists.map(({ favourites, others, incoming, outgoing }) => {
-		const friends = rowsOf(favourites)
-			.map(({ friend }) => toRow({ ...friend, favourite: true }))
-			.concat(rowsOf(others))
-			.sort((a, b) => compareFriends(a.friend, b.friend))
-		return Json.object<FriendList>({
-			friends: Json.array(friends.map(({ json }) => json)),
-			incoming: requestsOf(incoming),
-			outgoing: requestsOf(outgoing),
-		})
+/** Lists that are asked for together share one read of the players that they have in common. */
+export function createFriendListReader({
+	db,
+	clock,
+}: Platform): (viewerId: string) => Promise<Json<FriendList>> {
+	const friendRows = new FriendRows(db)
+	return batched(async (viewerIds: readonly string[]) => {
+		const lists = await loadListIds(db, viewerIds)
+		const playerIds = new Set<string>()
+		for (const part of lists.flatMap((ids) => Object.values(ids)))
+			part?.forEach((id) => playerIds.add(id))
+		const rows = await friendRows.load([...playerIds], clock.now())
+		return lists.map((ids) => toList(ids, rows))
 	})
 }
