@@ -138,7 +138,7 @@ test('an arcade is offered once, and for an hour a friend can be followed there 
 
 	await theirs.getByTestId('arcade-offer-accept').click()
 	const header = app.getByTestId(/^section-arcade-/)
-	await expect(header).toContainText(/At an arcade\s*Test Arcade\s+1/)
+	await expect(header).toContainText(/At an arcade · 1\s*Test Arcade/)
 	await expect(rowOf(app, friend).getByTestId('online-dot')).toBeVisible()
 	await expectNearTop(app, friend)
 	await theirs.reload()

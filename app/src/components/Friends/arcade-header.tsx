@@ -43,13 +43,10 @@ export function ArcadeHeader({ arcade, count }: ArcadeSection): ReactElement {
 					<Icon name='map-marker' tone='onPrimary' />
 					<YStack flexShrink={1} paddingVertical='$xxs'>
 						<RowText variant='tag' tone='onPrimary'>
-							{t('friends.sections.arcade')}
+							{`${t('friends.sections.arcade')} · ${format.number(count)}`}
 						</RowText>
 						<RowText variant='strong' tone='onPrimary'>
 							{arcade.name}
-							<RowText variant='label' tone='onPrimary'>
-								{`  ${format.number(count)}`}
-							</RowText>
 						</RowText>
 					</YStack>
 					<Icon name='chevron-right' tone='onPrimary' />

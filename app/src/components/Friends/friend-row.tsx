@@ -49,6 +49,7 @@ export function FriendRow({ friend, showsRating }: FriendRowProps): ReactElement
 	return (
 		<>
 			<PlayerRow
+				wrap
 				testID={`friend-${player.id}`}
 				player={player}
 				online={friend.online}

@@ -44,7 +44,7 @@ export function FriendsAtArcade({ arcadeId }: { arcadeId: string }): ReactElemen
 				{t('friends.here.title', { count: visitors.length })}
 			</Text>
 			<ScrollView horizontal showsHorizontalScrollIndicator={false}>
-				<XStack alignItems='flex-start' gap='$xs' paddingHorizontal='$xs'>
+				<XStack alignItems='flex-start' gap='$xs' paddingHorizontal='$md'>
 					{sortVisitors(visitors).map((friend) => (
 						<Visitor key={friend.player.id} friend={friend} now={now} />
 					))}

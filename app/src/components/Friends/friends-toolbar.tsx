@@ -24,13 +24,18 @@ function RequestsButton(): ReactElement | null {
 }
 
 interface FriendsToolbarProps {
+	hasFriends: boolean
 	/** Undefined while the filter's field is closed. */
 	filter: string | undefined
 	onChangeFilter: (filter: string | undefined) => void
 }
 
 /** One line, so that the friends start near the top of the screen. */
-export function FriendsToolbar({ filter, onChangeFilter }: FriendsToolbarProps): ReactElement {
+export function FriendsToolbar({
+	hasFriends,
+	filter,
+	onChangeFilter,
+}: FriendsToolbarProps): ReactElement {
 	const { t } = useTranslation()
 	const me = useMe().data
 	if (filter !== undefined) {
@@ -58,13 +63,15 @@ export function FriendsToolbar({ filter, onChangeFilter }: FriendsToolbarProps):
 		<XStack paddingLeft='$lg' paddingRight='$xs'>
 			<XStack flex={1}>{me && <AppearOfflineChip me={me} />}</XStack>
 			<RequestsButton />
-			<SortButton />
-			<IconButton
-				testID='open-friend-filter'
-				icon='magnify'
-				label={t('friends.filter')}
-				onPress={() => onChangeFilter('')}
-			/>
+			{hasFriends && <SortButton />}
+			{hasFriends && (
+				<IconButton
+					testID='open-friend-filter'
+					icon='magnify'
+					label={t('friends.filter')}
+					onPress={() => onChangeFilter('')}
+				/>
+			)}
 		</XStack>
 	)
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, IconDisc, Text, XStack, YStack } from '@/components/common'
+import { FriendCodeButtons } from '@/components/FriendCode/friend-code-buttons'
 
 /** It is short, so that requests and the players near you show beneath it without scrolling. */
 export function NoFriends(): ReactElement {
@@ -16,6 +17,7 @@ export function NoFriends(): ReactElement {
 					<Text variant='quiet'>{t('friends.emptyHint')}</Text>
 				</YStack>
 			</XStack>
+			<FriendCodeButtons />
 			<Button
 				testID='find-players'
 				variant='plain'

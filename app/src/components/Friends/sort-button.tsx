@@ -2,14 +2,8 @@ import { listFriends } from '@rhythm/core/contract/friends'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { refresh } from '@/api/route-hooks'
-import { ChoiceRow, IconButton, Sheet, type IconName } from '@/components/common'
+import { ChoiceRow, IconButton, Sheet } from '@/components/common'
 import { FRIEND_SORTS, useFriendSort, type FriendSort } from '@/stores/friend-sort'
-
-const ICONS: Record<FriendSort, IconName> = {
-	recent: 'sort-clock-descending-outline',
-	name: 'sort-alphabetical-ascending',
-	rank: 'sort-numeric-ascending',
-}
 
 export function SortButton(): ReactElement {
 	const { t } = useTranslation()
@@ -27,7 +21,7 @@ export function SortButton(): ReactElement {
 		<>
 			<IconButton
 				testID='friend-sort'
-				icon={ICONS[sort]}
+				icon='sort'
 				label={t('friends.sortedBy', { sort: t(`friends.sorts.${sort}`) })}
 				onPress={() => setOpen(true)}
 			/>

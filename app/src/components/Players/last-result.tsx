@@ -61,15 +61,12 @@ export function LastResult({ play, testID }: { play: LastPlay; testID: string })
 			}
 		>
 			<View style={styles.song}>
-				<RowText variant='caption'>
-					<RowText variant='tag'>{t('friends.status.played', { title })}</RowText>
-					{' · '}
-					<ChartName wrap variant='caption' chart={chart} />
-				</RowText>
+				<RowText variant='label'>{t('friends.status.played', { title })}</RowText>
+				<ChartName wrap variant='caption' chart={chart} />
 				<AgainstYourBest {...play} />
 			</View>
 			<View style={styles.figures}>
-				<RowText variant='tag'>{format.number(score)}</RowText>
+				<RowText variant='label'>{format.number(score)}</RowText>
 				<GradeBadge grade={grade} />
 			</View>
 		</Touchable>

@@ -38,7 +38,7 @@ export function FriendsScreen(): ReactElement {
 
 	return (
 		<>
-			<FriendsToolbar filter={filter} onChangeFilter={setFilter} />
+			<FriendsToolbar hasFriends={!alone} filter={filter} onChangeFilter={setFilter} />
 			<FriendList
 				testID='friends'
 				query={query}
