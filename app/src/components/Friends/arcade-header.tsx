@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useId, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
-import { Icon, RowText, Touchable, XStack, YStack } from '@/components/common'
+import { Icon, Text, Touchable, XStack, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
 import { usePalette } from '@/stores/theme'
 import type { ArcadeSection } from './sections'
@@ -42,12 +42,12 @@ export function ArcadeHeader({ arcade, count }: ArcadeSection): ReactElement {
 				<XStack flexShrink={1} gap='$sm' paddingLeft='$lg' backgroundColor='$primary'>
 					<Icon name='map-marker' tone='onPrimary' />
 					<YStack flexShrink={1} paddingVertical='$xxs'>
-						<RowText variant='tag' tone='onPrimary'>
+						<Text variant='tag' color='$onPrimary'>
 							{`${t('friends.sections.arcade')} · ${format.number(count)}`}
-						</RowText>
-						<RowText variant='strong' tone='onPrimary'>
+						</Text>
+						<Text variant='strong' color='$onPrimary'>
 							{arcade.name}
-						</RowText>
+						</Text>
 					</YStack>
 					<Icon name='chevron-right' tone='onPrimary' />
 				</XStack>

@@ -1,8 +1,7 @@
 import type { Friend } from '@rhythm/core/contract/friends'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Icon, Text } from '@/components/common'
+import { Icon, Text, YStack } from '@/components/common'
 import { isRecentVisit } from '@/components/Players/arcade-visit'
 import { LastResult } from '@/components/Players/last-result'
 import { MoreButton } from '@/components/Players/more-button'
@@ -13,13 +12,7 @@ import { PICTURE_SIZE, SPACE } from '@/configs/styling/tokens'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
 
-const styles = StyleSheet.create({
-	underName: {
-		paddingLeft: SPACE.lg + PICTURE_SIZE.sm + SPACE.md,
-		paddingRight: SPACE.lg,
-		paddingBottom: SPACE.sm,
-	},
-})
+const NAME_INDENT = SPACE.lg + PICTURE_SIZE.sm + SPACE.md
 
 /** Between songs at an arcade, the time of the last play says more than "Last seen". */
 function BetweenSongs({
@@ -84,9 +77,9 @@ export function FriendRow({ friend, showsRating }: FriendRowProps): ReactElement
 				}
 			/>
 			{playing?.lastPlay && (
-				<View style={styles.underName}>
+				<YStack paddingLeft={NAME_INDENT} paddingRight='$lg' paddingBottom='$sm'>
 					<LastResult testID={`result-${player.id}`} play={playing.lastPlay} />
-				</View>
+				</YStack>
 			)}
 		</>
 	)

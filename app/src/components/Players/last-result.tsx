@@ -3,26 +3,9 @@ import type { PlayerStatus } from '@rhythm/core/contract/status'
 import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useOwnBest } from '@/api/queries/friends/own-best'
-import { ChartName, GradeBadge, RowText, Touchable } from '@/components/common'
-import { RADIUS, SIZE, SPACE } from '@/configs/styling/tokens'
+import { ChartName, GradeBadge, Text, Touchable, YStack } from '@/components/common'
 import { useFormat } from '@/locales/format'
-import { usePalette } from '@/stores/theme'
-
-const styles = StyleSheet.create({
-	card: {
-		flexDirection: 'row',
-		alignItems: 'center',
-		gap: SPACE.sm,
-		minHeight: SIZE.touch,
-		paddingHorizontal: SPACE.md,
-		paddingVertical: SPACE.sm,
-		borderRadius: RADIUS.md,
-	},
-	song: { flex: 1 },
-	figures: { alignItems: 'flex-end', gap: SPACE.xxs },
-})
 
 type LastPlay = NonNullable<NonNullable<PlayerStatus['playing']>['lastPlay']>
 
@@ -33,13 +16,13 @@ function AgainstYourBest({ chart, score }: LastPlay): ReactElement {
 	const best = useOwnBest(chart.id)
 	if (best === undefined || best === null || best === score) {
 		const key = best === null ? 'friends.result.unplayed' : 'friends.result.tied'
-		return <RowText variant='caption'>{best === undefined ? ' ' : t(key)}</RowText>
+		return <Text variant='caption'>{best === undefined ? ' ' : t(key)}</Text>
 	}
 	const gap = format.number(Math.abs(score - best))
 	return (
-		<RowText variant='tag' tone={score > best ? 'warning' : 'success'}>
+		<Text variant='tag' color={score > best ? '$warning' : '$success'}>
 			{t(score > best ? 'friends.result.beatsYou' : 'friends.result.youLead', { gap })}
-		</RowText>
+		</Text>
 	)
 }
 
@@ -48,27 +31,32 @@ export function LastResult({ play, testID }: { play: LastPlay; testID: string })
 	const { t } = useTranslation()
 	const format = useFormat()
 	const navigation = useNavigation()
-	const { surface } = usePalette()
 	const { chart, score, grade } = play
 	const title = songTitle(chart)
 	return (
 		<Touchable
 			testID={testID}
 			accessibilityHint={t('friends.openLeaderboard', { title })}
-			style={[styles.card, { backgroundColor: surface }]}
+			flexDirection='row'
+			alignItems='center'
+			gap='$sm'
+			paddingHorizontal='$md'
+			paddingVertical='$sm'
+			borderRadius='$md'
+			backgroundColor='$surface'
 			onPress={() =>
 				navigation.navigate('Leaderboard', { chartId: chart.id, scope: 'friends' })
 			}
 		>
-			<View style={styles.song}>
-				<RowText variant='label'>{t('friends.status.played', { title })}</RowText>
+			<YStack flex={1}>
+				<Text variant='label'>{t('friends.status.played', { title })}</Text>
 				<ChartName wrap variant='caption' chart={chart} />
 				<AgainstYourBest {...play} />
-			</View>
-			<View style={styles.figures}>
-				<RowText variant='label'>{format.number(score)}</RowText>
+			</YStack>
+			<YStack alignItems='flex-end' gap='$xxs'>
+				<Text variant='label'>{format.number(score)}</Text>
 				<GradeBadge grade={grade} />
-			</View>
+			</YStack>
 		</Touchable>
 	)
 }

@@ -2,22 +2,23 @@ import type { PlayerStatus } from '@rhythm/core/contract/status'
 import { songTitle } from '@rhythm/core/rules/chart-name'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { ArcadeLink } from '@/components/Arcades/arcade-link'
-import { ChartName, GAME_TYPE_ICONS, Icon, RowText, type IconName } from '@/components/common'
+import {
+	ChartName,
+	GAME_TYPE_ICONS,
+	Icon,
+	Text,
+	XStack,
+	YStack,
+	type IconName,
+} from '@/components/common'
 import type { ColorName } from '@/configs/styling/palettes'
-import { SPACE } from '@/configs/styling/tokens'
 import { useNow } from '@/hooks/use-now'
 import { useFormat } from '@/locales/format'
 import { isRecentVisit, minutesSince, type ArcadeVisit } from './arcade-visit'
 
 /** Enough for the longest titles at 320 points. */
 const TITLE_LINES = 3
-
-const styles = StyleSheet.create({
-	line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
-	text: { flexShrink: 1 },
-})
 
 interface LineProps {
 	icon?: IconName
@@ -28,12 +29,12 @@ interface LineProps {
 
 export function StatusLine({ icon, tone = 'muted', lines = 1, text }: LineProps): ReactElement {
 	return (
-		<View style={styles.line}>
+		<XStack gap='$xs' maxWidth='100%'>
 			{icon && <Icon name={icon} size='xs' tone={tone} />}
-			<RowText variant='quiet' tone={tone} numberOfLines={lines} style={styles.text}>
+			<Text variant='quiet' color={`$${tone}`} numberOfLines={lines} flexShrink={1}>
 				{text}
-			</RowText>
-		</View>
+			</Text>
+		</XStack>
 	)
 }
 
@@ -57,13 +58,15 @@ function Playing({ gameType, chart }: NonNullable<PlayerStatus['playing']>): Rea
 	}
 	return (
 		<>
-			<RowText variant='quiet' tone='success' numberOfLines={TITLE_LINES}>
+			<Text variant='quiet' color='$success' numberOfLines={TITLE_LINES}>
 				{t('friends.status.playing', { title: songTitle(chart) })}
-			</RowText>
-			<View style={styles.line}>
+			</Text>
+			<XStack gap='$xs' maxWidth='100%'>
 				<Icon name={GAME_TYPE_ICONS[gameType]} size='xs' tone='muted' label={device} />
-				<ChartName wrap chart={chart} />
-			</View>
+				<YStack flexShrink={1}>
+					<ChartName wrap chart={chart} />
+				</YStack>
+			</XStack>
 		</>
 	)
 }

@@ -6,8 +6,6 @@ import { Icon, Spinner, Text, Touchable, XStack } from '@/components/common'
 import { SIZE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
 
-const TARGET = { minHeight: SIZE.touch, justifyContent: 'center', flexShrink: 1 } as const
-
 /** It looks on only once the server has the setting, so that nobody thinks they are hidden too soon. */
 export function AppearOfflineChip({ me }: { me: Me }): ReactElement {
 	const { t } = useTranslation()
@@ -37,7 +35,9 @@ export function AppearOfflineChip({ me }: { me: Me }): ReactElement {
 			role='switch'
 			aria-checked={hidden}
 			aria-busy={saving}
-			style={TARGET}
+			minHeight='$touch'
+			justifyContent='center'
+			flexShrink={1}
 			onPress={toggle}
 		>
 			<XStack
