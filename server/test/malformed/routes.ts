@@ -1,13 +1,20 @@
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
 import type { Route } from '@rhythm/core/contract/route'
 import { z } from 'zod'
 import type { Samples } from './furnish'
 import { shapeOf } from './inputs'
 
-const contractFiles = import.meta.glob('../../../core/src/contract/*.ts', { eager: true })
+const CONTRACT = join(import.meta.dirname, '../../../core/src/contract')
+const contractFiles = await Promise.all(
+	readdirSync(CONTRACT)
+		.filter((file) => !file.includes('.test.'))
+		.map((file): Promise<Record<string, Route>> => import(join(CONTRACT, file))),
+)
 
 /** Every route in the contract. `malformed.test.ts` checks that the server has no other. */
-export const ALL_ROUTES: { name: string; route: Route }[] = Object.values(contractFiles)
-	.flatMap(Object.values)
+export const ALL_ROUTES: { name: string; route: Route }[] = contractFiles
+	.flatMap((file) => Object.values(file))
 	.filter((exported) => exported?.method && exported.answers)
 	.map((route) => ({ name: `${route.method} ${route.path}`, route }))
 

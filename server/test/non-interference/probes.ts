@@ -58,7 +58,7 @@ function inputsOf(route: Route, samples: Samples): Parts[] {
 	]
 	const least = fields
 		.filter(({ required }) => required)
-		.reduce(
+		.reduce<Parts>(
 			(input, field) => set(input, field, field.values[0]),
 			route.body ? { body: {} } : {},
 		)
@@ -95,8 +95,10 @@ export async function probe(
 	return outcomes
 }
 
-/** Whether any call got past the token and the schema. Some read must also find what it asks for. */
-export function wasReached(route: Route, outcomes: string[]): boolean {
-	const refused = route.method === 'GET' ? /^[45]/ : /^5|"code":"(unauthorized|invalid_input)"/
-	return outcomes.some((outcome) => !refused.test(outcome))
+/** Whether any call got past the token and the schema. A read must also find what it asks for. */
+export function wasReached({ method }: Route, outcomes: string[]): boolean {
+	const refusals = ['unauthorized', 'invalid_input', ...(method === 'GET' ? ['not_found'] : [])]
+	return outcomes.some(
+		(outcome) => !refusals.some((code) => outcome.includes(`"code":"${code}"`)),
+	)
 }

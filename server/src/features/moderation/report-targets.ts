@@ -11,14 +11,13 @@ import { PLAY_STANDS, playReaches } from '#visibility/activity'
 type AuthorId = string | null
 type FindAuthor = (db: Db, viewerId: string, targetId: string) => Promise<AuthorId | undefined>
 
-/** A best, or a score at an arcade, is public. Any other play shows only in the feed. */
+/** A best is public, and any other play shows only in the feed. Where it was made must not matter. */
 const authorOfPlay: FindAuthor = async (db, viewerId, playId) => {
 	const [play] = await db.rows<{ authorId: AuthorId }>(sql`
 		select case when users.status = 'active' then users.id end as "authorId"
 		from plays join users on users.id = plays.player_id
 		where plays.id = ${playId} and ${PLAY_STANDS} and users.status <> 'suspended' and (
-			plays.arcade_id is not null
-			or exists (select from bests where bests.player_id = users.id and play_id = plays.id)
+			exists (select from bests where bests.player_id = users.id and play_id = plays.id)
 			or ${playReaches(viewerId)})`)
 	return play?.authorId
 }
