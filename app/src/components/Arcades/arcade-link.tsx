@@ -8,10 +8,20 @@ interface ArcadeLinkProps {
 	name: string
 	/** Shown in place of the bare name. */
 	text?: string
+	/** On artwork the accent would be hard to read. */
+	tone?: 'primary' | 'color'
+	/** For a screen that covers the tabs, and so has to close before the page can open. */
+	onOpen?: (arcadeId: string) => void
 }
 
 /** An arcade's name, wherever it stands outside the list of arcades. It opens the arcade's page. */
-export function ArcadeLink({ id, name, text = name }: ArcadeLinkProps): ReactElement {
+export function ArcadeLink({
+	id,
+	name,
+	text = name,
+	tone = 'primary',
+	onOpen,
+}: ArcadeLinkProps): ReactElement {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	return (
@@ -19,14 +29,14 @@ export function ArcadeLink({ id, name, text = name }: ArcadeLinkProps): ReactEle
 			testID='arcade-link'
 			role='link'
 			accessibilityHint={t('friends.openArcade', { arcade: name })}
-			onPress={() => navigation.navigate('Arcade', { arcadeId: id })}
+			onPress={() => (onOpen ? onOpen(id) : navigation.navigate('Arcade', { arcadeId: id }))}
 		>
 			<XStack minHeight='$touch' gap='$xs'>
-				<Icon name='map-marker' size='sm' tone='primary' />
-				<Text variant='label' color='$primary' flexShrink={1}>
+				<Icon name='map-marker' size='sm' tone={tone} />
+				<Text variant='label' color={`$${tone}`} flexShrink={1}>
 					{text}
 				</Text>
-				<Icon name='chevron-right' size='sm' tone='primary' />
+				<Icon name='chevron-right' size='sm' tone={tone} />
 			</XStack>
 		</Touchable>
 	)

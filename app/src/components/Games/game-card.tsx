@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { signOutOfGame } from '@/api/mutations/games'
 import { useIsWriting } from '@/api/write'
+import { ArcadeLink } from '@/components/Arcades/arcade-link'
 import { Button, Card, GAME_TYPE_ICONS, Icon, Text, XStack, YStack } from '@/components/common'
 import { askToCutOff, signOut } from './sign-out'
 
@@ -35,7 +36,12 @@ export function SignOutButtons({ game }: { game: GameSession }): ReactElement {
 	)
 }
 
-export function GameCard({ game }: { game: GameSession }): ReactElement {
+interface GameCardProps {
+	game: GameSession
+	onOpenArcade?: (arcadeId: string) => void
+}
+
+export function GameCard({ game, onOpenArcade }: GameCardProps): ReactElement {
 	const { t } = useTranslation()
 	const { device } = game
 	return (
@@ -49,9 +55,17 @@ export function GameCard({ game }: { game: GameSession }): ReactElement {
 					<Text variant='strong' numberOfLines={2}>
 						{device.name}
 					</Text>
-					<Text variant='quiet' numberOfLines={1}>
-						{device.arcadeName ?? t(`common.locationType.${device.locationType}`)}
-					</Text>
+					{device.arcadeId && device.arcadeName ? (
+						<ArcadeLink
+							id={device.arcadeId}
+							name={device.arcadeName}
+							onOpen={onOpenArcade}
+						/>
+					) : (
+						<Text variant='quiet'>
+							{t(`common.locationType.${device.locationType}`)}
+						</Text>
+					)}
 				</YStack>
 			</XStack>
 			<SignOutButtons game={game} />

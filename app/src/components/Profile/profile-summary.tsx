@@ -6,6 +6,7 @@ import { useMe } from '@/api/queries/account'
 import { useFriend, useRelation } from '@/api/queries/friends'
 import { useIsPresenceLive } from '@/api/queries/friends/sync'
 import { XStack, YStack } from '@/components/common'
+import { LastResult } from '@/components/Players/last-result'
 import { SongButton } from '@/components/Players/song-button'
 import { Activity, AtArcade, StatusLine } from '@/components/Players/status-lines'
 import { useSeenOnline } from '@/components/Privacy/appear-offline-row'
@@ -24,6 +25,11 @@ function FriendStatus({ friend }: { friend: Friend }): ReactElement {
 				{friend.playing && <SongButton testID='profile-song' playing={friend.playing} />}
 			</XStack>
 			{friend.arcade && <AtArcade visit={friend.arcade} />}
+			{friend.playing?.lastPlay && (
+				<YStack alignSelf='stretch' marginTop='$xs'>
+					<LastResult testID='profile-result' play={friend.playing.lastPlay} />
+				</YStack>
+			)}
 		</>
 	)
 }

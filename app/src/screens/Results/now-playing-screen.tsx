@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useGameSessions } from '@/api/queries/games'
 import { useNowPlaying, usePlaySession } from '@/api/queries/results'
+import { ArcadeLink } from '@/components/Arcades/arcade-link'
 import { Heading, IconButton, Text, XStack, YStack } from '@/components/common'
 import { GameCard, SignOutButtons } from '@/components/Games/game-card'
 import { Backdrop } from '@/components/Results/backdrop'
@@ -32,10 +33,12 @@ export function NowPlayingScreen({ route }: NowPlayingProps): ReactElement {
 	const song = playing?.chart ?? playing?.result?.chart
 	const device = playing?.game.device
 
-	function openChart(chartId: string): void {
-		const params = { screen: 'Leaderboard', params: { chartId } }
+	function openInTab(screen: 'Leaderboard' | 'Arcade', screenParams: object): void {
+		const params = { screen, params: screenParams }
 		navigation.dispatch(StackActions.popTo('Tabs', { screen: route.params.tab, params }))
 	}
+	const openChart = (chartId: string): void => openInTab('Leaderboard', { chartId })
+	const openArcade = (arcadeId: string): void => openInTab('Arcade', { arcadeId })
 
 	return (
 		<YStack flex={1} paddingTop={insets.top} paddingBottom={insets.bottom}>
@@ -69,8 +72,16 @@ export function NowPlayingScreen({ route }: NowPlayingProps): ReactElement {
 						textAlign='center'
 						maxWidth='100%'
 					>
-						{[device?.name, device?.arcadeName].filter(Boolean).join(' · ')}
+						{device?.name}
 					</Text>
+					{device?.arcadeId && device.arcadeName && (
+						<ArcadeLink
+							id={device.arcadeId}
+							name={device.arcadeName}
+							tone='color'
+							onOpen={openArcade}
+						/>
+					)}
 				</YStack>
 			</XStack>
 			<SessionPlays
@@ -112,7 +123,7 @@ export function NowPlayingScreen({ route }: NowPlayingProps): ReactElement {
 				foot={
 					<YStack paddingBottom='$lg'>
 						{otherGames.map((game) => (
-							<GameCard key={game.id} game={game} />
+							<GameCard onOpenArcade={openArcade} key={game.id} game={game} />
 						))}
 					</YStack>
 				}
