@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
+import { appRules } from './scripts/lint/app.js'
 import { importRules } from './scripts/lint/imports.js'
 import { phoneRules } from './scripts/lint/phone.js'
 import { TESTS } from './scripts/lint/tests.js'
@@ -77,4 +78,5 @@ export default defineConfig(
 	{ files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat['recommended-latest']] },
 	importRules(root),
 	phoneRules,
+	appRules,
 )

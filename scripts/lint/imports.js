@@ -17,7 +17,7 @@ const SERVER = [
 	['visibility'],
 	['schema', 'platform'],
 ]
-const APP = [['screens'], ['components'], ['hooks', 'api', 'stores'], ['services']]
+const APP = [['screens'], ['components'], ['hooks'], ['api'], ['stores'], ['services']]
 
 /** @type {(base: string, rows: string[][]) => object[]} */
 const downwardOnly = (base, rows) =>

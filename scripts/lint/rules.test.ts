@@ -4,10 +4,12 @@ import { dirname, join } from 'node:path'
 import { ESLint } from 'eslint'
 import tseslint from 'typescript-eslint'
 import { afterAll, expect, test } from 'vitest'
+import { appRules } from './app.js'
 import { importRules } from './imports.js'
 import { phoneRules } from './phone.js'
 
 const PATHS = 'import-x/no-restricted-paths'
+const IMPORTS = '@typescript-eslint/no-restricted-imports'
 const PROPERTIES = 'no-restricted-properties'
 
 // Each row is a file of a small made-up project, and the one rule that it breaks.
@@ -28,6 +30,14 @@ const FILES = [
 	['app/src/screens/screen.tsx', "import '@/stores/store'", null],
 	['app/src/components/upward.tsx', "import '@/screens/screen'", PATHS],
 	['app/src/services/upward.ts', "import '@/stores/store'", PATHS],
+	['app/src/hooks/hook.ts', "import '@/api/client'", IMPORTS],
+	['app/src/api/client.ts', "import '@/stores/store'", null],
+	['app/src/api/upward.ts', "import '@/hooks/hook'", PATHS],
+	['app/src/stores/upward.ts', "import '@/api/client'", PATHS],
+	['app/src/api/navigates.ts', "import '@react-navigation/native'", IMPORTS],
+	['app/src/screens/writes.ts', "import { useMutation } from '@tanstack/react-query'", IMPORTS],
+	['app/src/components/styles.ts', "import { StyleSheet } from 'react-native'", IMPORTS],
+	['app/src/components/common/stack.ts', "import { View } from 'react-native'", null],
 	['core/src/sorted.ts', '[].toSorted()', PROPERTIES],
 	['app/src/grouped.ts', 'Object.groupBy([], String)', PROPERTIES],
 	['app/src/segments.ts', 'new Intl.Segmenter()', PROPERTIES],
@@ -61,6 +71,7 @@ const eslint = new ESLint({
 		{ ...tseslint.configs.base, files: ['**/*.{ts,tsx}'] },
 		...importRules(root),
 		...phoneRules,
+		...appRules,
 	],
 })
 

@@ -1,6 +1,7 @@
 import type { Route } from '@rhythm/core/contract/route'
 import { hashKey, useMutationState, type MutationFilters } from '@tanstack/react-query'
 import { useScreens } from '@/stores/screens'
+import { coverLastTap } from '@/stores/second-tap'
 import { isTransient, showError, withdrawRetry } from './errors'
 import { queryClient } from './query-client'
 import { refresh } from './route-hooks'
@@ -43,7 +44,7 @@ function isRepeat<Input, Answer>(write: Write<Input, Answer>, input: Input): boo
  * The one way to change something on the server. It returns the function that starts the write,
  * which is no hook, because the row that asked is often gone before the answer comes.
  *
- * - A repeat of the write that is under way is ignored.
+ * - A second tap lands on nothing, and a repeat of the write that is under way is ignored.
  * - A write is under way until the reads that it refreshes show its result.
  * - A failure shows a toast, with Retry if that could help and the player is still on the screen.
  */
@@ -55,6 +56,7 @@ export function defineWrite<Input = void, Answer = unknown>(
 		Array.isArray(refreshes) ? refresh(...refreshes) : refreshes(input)
 
 	function write(input: Input, handlers: WriteHandlers<Answer> = {}): void {
+		coverLastTap()
 		if (isRepeat(write, input)) return
 		withdrawRetry()
 		const screen = useScreens.getState().front

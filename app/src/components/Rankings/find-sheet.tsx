@@ -3,7 +3,16 @@ import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
-import { Icon, Row, SearchField, Sheet, Text, YStack, type IconName } from '@/components/common'
+import {
+	Icon,
+	KEYBOARD_HABITS,
+	Row,
+	SearchField,
+	Sheet,
+	Text,
+	YStack,
+	type IconName,
+} from '@/components/common'
 import { useDebounced } from '@/hooks/use-debounced'
 import { useFormat } from '@/locales/format'
 import { FoundPlayers } from './found-players'
@@ -72,7 +81,7 @@ function Finder({ list, total, shortcuts, shortcutTo, ...on }: FinderProps): Rea
 					onSubmitEditing={() => typed && closeAnd(typed.onChoose)}
 				/>
 			</YStack>
-			<BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+			<BottomSheetScrollView {...KEYBOARD_HABITS}>
 				{blank && shortcuts.map(toRow)}
 				{typed && toRow(typed)}
 				{!blank && name !== '' && (

@@ -34,7 +34,7 @@ export function SongChartRow({ chart, best, onCorrect }: SongChartRowProps): Rea
 		<XStack paddingRight={onCorrect ? '$xs' : '$none'}>
 			<Touchable
 				testID='song-chart'
-				style={{ flex: 1 }}
+				flex={1}
 				onPress={() => navigation.navigate('Leaderboard', { chartId: chart.id })}
 			>
 				<XStack gap='$md' minHeight='$row' paddingHorizontal='$lg' paddingVertical='$sm'>

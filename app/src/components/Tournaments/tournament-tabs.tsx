@@ -2,7 +2,7 @@ import type { Tournament } from '@rhythm/core/contract/tournaments'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { QueryList, TopTabs } from '@/components/common'
+import { QueryList, TabSwipe, TopTabs } from '@/components/common'
 import { useMyId } from '@/stores/session'
 import { emptyTab } from './empty-tab'
 import { EntrantRow } from './entrant-row'
@@ -36,34 +36,41 @@ export function TournamentTabs({ tournament, query }: TournamentTabsProps): Reac
 		label: t(`compete.tournaments.tabs.${value}`),
 	}))
 	return (
-		<QueryList
-			testID='tournament'
-			query={query}
-			rows={rowsOfTab(tournament, tab, view, myId)}
-			keyExtractor={({ key }) => key}
-			getItemType={(row) => ('match' in row ? 'match' : 'entrant')}
-			renderRow={(row) =>
-				'match' in row ? (
-					<MatchCard tournament={tournament} match={row.match} />
-				) : (
-					<EntrantRow
-						tournament={tournament}
-						entry={row.entry}
-						rank={row.rank}
-						placed={tab === 'results'}
-					/>
-				)
-			}
-			empty={emptyTab(t, tournament, tab)}
-			ListHeaderComponent={
-				<>
-					<TournamentHead tournament={tournament} />
-					<TopTabs testID='tournament-tab' tabs={tabs} value={tab} onChange={setTab} />
-					{tab === 'bracket' && tournament.matches.length > 0 && (
-						<RoundBar tournament={tournament} view={view} onChange={setView} />
-					)}
-				</>
-			}
-		/>
+		<TabSwipe values={TOURNAMENT_TABS} value={tab} onChange={setTab}>
+			<QueryList
+				testID='tournament'
+				query={query}
+				rows={rowsOfTab(tournament, tab, view, myId)}
+				keyExtractor={({ key }) => key}
+				getItemType={(row) => ('match' in row ? 'match' : 'entrant')}
+				renderRow={(row) =>
+					'match' in row ? (
+						<MatchCard tournament={tournament} match={row.match} />
+					) : (
+						<EntrantRow
+							tournament={tournament}
+							entry={row.entry}
+							rank={row.rank}
+							placed={tab === 'results'}
+						/>
+					)
+				}
+				empty={emptyTab(t, tournament, tab)}
+				ListHeaderComponent={
+					<>
+						<TournamentHead tournament={tournament} />
+						<TopTabs
+							testID='tournament-tab'
+							tabs={tabs}
+							value={tab}
+							onChange={setTab}
+						/>
+						{tab === 'bracket' && tournament.matches.length > 0 && (
+							<RoundBar tournament={tournament} view={view} onChange={setView} />
+						)}
+					</>
+				}
+			/>
+		</TabSwipe>
 	)
 }

@@ -10,7 +10,7 @@ import {
 import { OPACITY, PRESSED_SCALE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
 import { useConnectionStore } from '@/stores/connection'
-import { coverLastTap, noteTap } from './second-tap'
+import { coverLastTap, noteTap } from '@/stores/second-tap'
 import { withLook } from './with-look'
 
 const PRESSED: Record<'fade' | 'shrink', ViewStyle> = {
