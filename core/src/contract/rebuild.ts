@@ -3,7 +3,7 @@ import { id } from './fields'
 import { BOARD_TYPES } from './rankings'
 import { route } from './route'
 
-/** The players come first, some hundreds at a time, then each board's counters, then the charts'. */
+/** The players come first, a hundred at a time, then each board's counters band by band, then the charts'. */
 const step = z.union([
 	z.object({ afterPlayer: id }),
 	z.object({
@@ -11,6 +11,8 @@ const step = z.union([
 			.int()
 			.min(0)
 			.lt(BOARD_TYPES.length * 2),
+		/** A range of ratings, counted from the highest. */
+		band: z.int().min(0).max(100).optional(),
 	}),
 	z.object({ afterChart: id }),
 ])

@@ -9,7 +9,7 @@ import {
 } from '#features/plays/rebuild'
 import { scoreCounters } from '#features/plays/score-counts'
 import { BOARDS } from '#features/rankings/boards'
-import { derivedRatings, mendRatings, rankCounters } from '#features/rankings/rebuild'
+import { BANDS, derivedRatings, mendRatings, rankCounters } from '#features/rankings/rebuild'
 import { expireCachedPages } from '#features/rankings/shared-state'
 import { type CounterPart, countWrongCounters, mendCounters } from '#platform/database/counters'
 import type { Db, Tx } from '#platform/database/db'
@@ -24,9 +24,9 @@ import { addWantedRows, countWrongRows, mendWrongRows } from '#platform/database
 import type { Platform } from '#platform/platform'
 
 /** Few enough that their plays wait only a moment, and the embedded database is soon free. */
-const PLAYERS_PER_STEP = 500
+const PLAYERS_PER_STEP = 100
 const PLAYERS_PER_BUILD = 100_000
-const CHARTS_PER_STEP = 100
+const CHARTS_PER_STEP = 40
 const FIRST_STEP = { afterPlayer: LOWEST_ID }
 
 export const NO_FAULTS: Faults = { bests: 0, xp: 0, awards: 0, ratings: 0, counters: 0 }
@@ -77,8 +77,14 @@ export async function buildAll(tx: Tx, onProgress: (players: number) => void): P
 			)
 		after = range.upTo
 	}
-	for (const board of BOARDS.keys()) await mendCounters(tx, rankCounters(board))
+	for (const board of BOARDS.keys())
+		for (let band = 0; band < BANDS; band++) await mendCounters(tx, rankCounters(board, band))
 	await mendCounters(tx, scoreCounters({ after: LOWEST_ID, upTo: HIGHEST_ID }))
+}
+
+function stepAfterCounters(board: number, band: number): RebuildStep {
+	if (band + 1 < BANDS) return { board, band: band + 1 }
+	return board + 1 < BOARDS.length ? { board: board + 1 } : { afterChart: LOWEST_ID }
 }
 
 async function takeStep<Handle extends Db>(
@@ -88,10 +94,10 @@ async function takeStep<Handle extends Db>(
 	onCounters: (db: Handle, counters: CounterPart) => Promise<number>,
 ): Promise<StepOutcome> {
 	if ('board' in step) {
-		const board = step.board + 1
+		const { board, band = 0 } = step
 		return {
-			faults: { ...NO_FAULTS, counters: await onCounters(db, rankCounters(step.board)) },
-			next: board < BOARDS.length ? { board } : { afterChart: LOWEST_ID },
+			faults: { ...NO_FAULTS, counters: await onCounters(db, rankCounters(board, band)) },
+			next: stepAfterCounters(board, band),
 		}
 	}
 	if ('afterChart' in step) {

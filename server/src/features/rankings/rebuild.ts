@@ -3,7 +3,7 @@ import { type SQL, sql } from 'drizzle-orm'
 import { addToCounters, type CounterPart } from '#platform/database/counters'
 import type { Tx } from '#platform/database/db'
 import { type Derived, mendWrongRows } from '#platform/database/reconcile'
-import { countsOf, RANK_COUNTERS, RATING_VALUES, wantedRatings } from './rating-sql'
+import { countsOf, RANK_COUNTERS, RATING_VALUES, wantedRatings, WIDEST } from './rating-sql'
 
 /** `players` is a condition on the player id in the named column. */
 export function derivedRatings(players: (column: string) => SQL): Derived {
@@ -28,10 +28,20 @@ export async function mendRatings(tx: Tx, ratings: Derived): Promise<number> {
 	return mendWrongRows(tx, ratings, addToCounters(RANK_COUNTERS, countsOf(moves)))
 }
 
-export function rankCounters(board: number): CounterPart {
+/** Counters are checked one of the widest buckets at a time, which keeps each statement short. */
+export const BANDS = Math.floor(MAX_RATING_STEPS / WIDEST) + 1
+
+export function rankCounters(board: number, band: number): CounterPart {
 	const entries = sql`(
 		select board, country, region, shortfall, count(*) as players from ratings
-		where listed and board = ${board} group by 1, 2, 3, 4
+		where listed and board = ${board}
+			and shortfall >= ${band * WIDEST} and shortfall < ${(band + 1) * WIDEST}
+		group by 1, 2, 3, 4
 	)`
-	return { ...RANK_COUNTERS, part: sql`board = ${board}`, wanted: countsOf(entries) }
+	// A stray counter beyond either end belongs to the band at that end.
+	const bandOfCounter = sql.raw(
+		`greatest(0, least(bucket::int * width / ${WIDEST}, ${BANDS - 1}))`,
+	)
+	const part = sql`board = ${board} and ${bandOfCounter} = ${band}`
+	return { ...RANK_COUNTERS, part, wanted: countsOf(entries) }
 }
