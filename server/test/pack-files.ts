@@ -47,13 +47,17 @@ export function packZip(...songs: SongSketch[]): Promise<Buffer> {
 }
 
 /** Many short songs, in which no two charts are the same. */
-export function largeZip(songCount: number, chartsEach: number): Promise<Buffer> {
+export function largeZip(
+	songCount: number,
+	chartsEach: number,
+	{ lowestBpm = 100 } = {},
+): Promise<Buffer> {
 	const charts = Array.from(
 		{ length: chartsEach },
 		(_, index) => `#NOTES:dance-single::Edit:${index + 1}::\n${'1000\n'.repeat(index + 1)};\n`,
 	).join('')
 	const files = Array.from({ length: songCount }, (_, index) => {
-		const header = `#TITLE:Song ${index};\n#ARTIST:Artist ${index};\n#BPMS:0=${100 + index / 10};\n`
+		const header = `#TITLE:Song ${index};\n#ARTIST:Artist ${index};\n#BPMS:0=${lowestBpm + index / 10};\n`
 		return [`Pack/Song ${index}/song.sm`, header + charts] as const
 	})
 	return zipOf(Object.fromEntries(files))
