@@ -21,9 +21,11 @@ async function tellFriends(
 	const passed = rises.length > 0 ? await findPassed(db, rises) : []
 	const beaten = await findBeatenFriends(db, plays)
 	if (passed.length + beaten.length === 0) return
+	const now = clock.now()
+	// A pass is the greater news, and a tap on a notification opens its first alert.
 	await transact(async (tx) => {
-		await notify(tx, beaten, clock.now())
-		await savePasses(tx, passed, clock.now())
+		await savePasses(tx, passed, now)
+		await notify(tx, beaten, now)
 	})
 }
 

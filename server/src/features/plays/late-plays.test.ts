@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { deleteMe, getMe } from '@rhythm/core/contract/accounts'
+import { deleteMe, getMe, setPassword } from '@rhythm/core/contract/accounts'
 import { listActivity } from '@rhythm/core/contract/activity'
 import { listAwards } from '@rhythm/core/contract/awards'
 import * as games from '@rhythm/core/contract/game-sign-in'
@@ -15,6 +15,7 @@ import { befriend } from '#test/friends'
 import { idsOf, playerWithScore } from '#test/rankings'
 import { TestSocket } from '#test/socket'
 import { useServer } from '#test/use-server'
+import { PASSWORD } from '#test/world'
 
 const server = await useServer()
 server.clock.freeze()
@@ -104,6 +105,13 @@ test.each([
 	[
 		'its machine is revoked',
 		({ device }) => server.platform.transact((tx) => retireMachine(tx, device.id)),
+	],
+	[
+		'the password is changed',
+		({ player }) =>
+			player.call(setPassword, {
+				body: { oldPassword: PASSWORD, password: 'a wholly new secret' },
+			}),
 	],
 	['its player is deleted', ({ player }) => player.call(deleteMe)],
 	[
