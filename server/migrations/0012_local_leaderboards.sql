@@ -2,7 +2,6 @@ ALTER TABLE "score_counts" DROP CONSTRAINT "score_counts_chart_id_pad_only_bucke
 ALTER TABLE "bests" ADD COLUMN "country" text collate "C";--> statement-breakpoint
 ALTER TABLE "bests" ADD COLUMN "region" text collate "C";--> statement-breakpoint
 ALTER TABLE "score_counts" ADD COLUMN "place" text collate "C" DEFAULT '' NOT NULL;--> statement-breakpoint
-CREATE INDEX "bests_local_leaderboard" ON "bests" USING btree ("chart_id","pad_only","country","score" DESC NULLS FIRST,"arrived_at","play_id","region") WHERE listed and country is not null;--> statement-breakpoint
 ALTER TABLE "score_counts" ADD CONSTRAINT "score_counts_chart_id_pad_only_place_bucket_pk" PRIMARY KEY("chart_id","pad_only","place","bucket");--> statement-breakpoint
 -- The recount gives each of their bests its place. Doing so here would rewrite the whole table.
 INSERT INTO "pending_recounts" ("player_id")

@@ -37,6 +37,17 @@ describe('a friend who beats a score', async () => {
 		expect(await waiting()).toEqual([])
 	})
 
+	test('is told of on a crowded chart too', async () => {
+		const [crowded] = await server.charts(10)
+		const { rival, told } = await rivals([crowded, ...charts.slice(0, 4)])
+		await server.platform.db.execute(`
+			insert into bests (player_id, chart_id, play_id, arrived_at, score, points, game_type, pad_only)
+			select gen_random_uuid(), '${crowded.id}', gen_random_uuid(), now(), 950000, 0, 'pad', false
+			from generate_series(1, 600)`)
+		await rival.game.play(crowded.id, 960_000)
+		expect(await told()).toMatchObject([{ chartId: crowded.id }])
+	})
+
 	test('is told of only if the score counts in a rating', async () => {
 		const full = await rivals(charts)
 		await full.rival.game.play(charts[30].id, 1_000_000)

@@ -26,15 +26,17 @@ export const TITLED_CHART_COLUMNS = titledColumns('shown')
  * Every copy whose id names a chart that takes plays. `songs` and `packs` are those of the live copy
  * that is `shown` for it: a pack in the catalogue comes first, and then the copy itself.
  */
-export const TITLED_CHARTS = sql`charts cross join lateral (
-		select charts.song_id, charts.name, charts.variant where charts.first_copy_id is null
-		union all (
-			select twin.song_id, twin.name, twin.variant from charts as twin
-			join songs on songs.id = twin.song_id join packs on packs.id = songs.pack_id
-			where twin.first_copy_id = charts.first_copy_id and ${IS_LIVE}
-			order by packs.status <> 'published', twin.id <> charts.id, packs.published_at, twin.id
-			limit 1
-		)
+export const TITLED_CHARTS = sql`charts left join lateral (
+		select twin.song_id as live_song_id, twin.name as live_name, twin.variant as live_variant
+		from charts as twin
+		join songs on songs.id = twin.song_id join packs on packs.id = songs.pack_id
+		where charts.first_copy_id is not null and twin.first_copy_id = charts.first_copy_id and ${IS_LIVE}
+		order by packs.status <> 'published', twin.id <> charts.id, packs.published_at, twin.id
+		limit 1
+	) as live_twin on true cross join lateral (
+		select coalesce(live_song_id, charts.song_id) as song_id,
+			case when live_song_id is null then charts.name else live_name end as name,
+			case when live_song_id is null then charts.variant else live_variant end as variant
 	) as shown
 	join songs on songs.id = shown.song_id join packs on packs.id = songs.pack_id and ${IS_LIVE}`
 

@@ -85,8 +85,7 @@ export const bests = pgTable(
 	},
 	(table) => [
 		primaryKey({ columns: [table.playerId, table.padOnly, table.chartId] }),
-		// A region's board is picked out of its country's, which spares each play a third index.
-		index('bests_local_leaderboard')
+		index('bests_country_leaderboard')
 			.on(
 				table.chartId,
 				table.padOnly,
@@ -94,9 +93,19 @@ export const bests = pgTable(
 				table.score.desc().nullsFirst(),
 				table.arrivedAt,
 				table.playId,
-				table.region,
 			)
 			.where(sql`listed and country is not null`),
+		index('bests_region_leaderboard')
+			.on(
+				table.chartId,
+				table.padOnly,
+				table.country,
+				table.region,
+				table.score.desc().nullsFirst(),
+				table.arrivedAt,
+				table.playId,
+			)
+			.where(sql`listed and region is not null`),
 		index('bests_leaderboard').on(
 			table.chartId,
 			table.padOnly,

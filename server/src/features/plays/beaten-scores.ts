@@ -23,6 +23,27 @@ const PLAY_TYPES = {
 	previousArrivedAt: 'timestamptz',
 }
 
+/** Reading this many rows of a leaderboard costs far less than looking up 200 friends' bests. */
+const MOST_OVERTAKEN = sql.raw('500')
+
+/** The players whose best lies between a play's previous best and its score, as far as that many. */
+const OVERTAKEN = sql`array(
+	select player_id from bests
+	where chart_id = play.chart_id and not pad_only and listed
+		and score < play.score and score >= coalesce(previous_best, 0)
+	order by score desc limit ${MOST_OVERTAKEN})`
+
+const FRIENDS = sql.raw(
+	`select other_id from friendships where player_id = play.player_id and status = 'accepted'`,
+)
+
+/** The friends among the overtaken or, where those were too many to read, all friends. */
+const FRIENDS_TO_CHECK = sql`case cardinality(overtaken.ids)
+	when 0 then '{}'
+	when ${MOST_OVERTAKEN} then array(${FRIENDS})
+	else array(select unnest(overtaken.ids) intersect ${FRIENDS})
+end`
+
 /** The condition that the best named `theirs` is among those that make its player's `all` rating. */
 const COUNTS_IN_RATING = sql.raw(`(
 	select count(*) >= ${BESTS_TO_RANK} and ${COUNTED_BESTS} >
@@ -33,16 +54,17 @@ const COUNTS_IN_RATING = sql.raw(`(
 export async function findBeatenFriends(db: Db, plays: readonly ScoredPlay[]): Promise<Notice[]> {
 	const newBests = plays.filter(({ score, previousBest }) => score > (previousBest ?? 0))
 	if (newBests.length === 0) return []
-	// The first `offset 0` keeps the look-up by friend, however crowded the chart is. The second has
-	// the rest of a friend's bests read only once their score is known to be beaten.
+	// The first `offset 0` has the overtaken read once, and the second keeps the look-up by player.
+	// The third has the rest of a friend's bests read only once their score is known to be beaten.
 	const beaten = await db.rows<{ recipientId: string; senderId: string; chartId: string }>(sql`
 		select theirs.player_id as "recipientId", play.player_id as "senderId", play.chart_id as "chartId"
-		from ${records('play', newBests, PLAY_TYPES)}, lateral (
+		from ${records('play', newBests, PLAY_TYPES)},
+		lateral (select ${OVERTAKEN} as ids offset 0) as overtaken,
+		lateral (
 			select * from (
 				select player_id, score, points, arrived_at from bests
-				where not pad_only and chart_id = play.chart_id and player_id = any(array(
-					select other_id from friendships where player_id = play.player_id and status = 'accepted'
-				)) offset 0
+				where not pad_only and chart_id = play.chart_id and player_id = any(${FRIENDS_TO_CHECK})
+				offset 0
 			) as friends
 			where score < play.score
 				and (previous_best is null or (-score, arrived_at) < (-previous_best, previous_arrived_at))

@@ -57,6 +57,7 @@ function withOwnRank({ chartId, padOnly, place }: Leaderboard, playerId: string 
 	const inCountry = place && sql`and country = (select ${place.country}::text)`
 	const inRegion =
 		place?.region === undefined ? undefined : sql`and region = (select ${place.region}::text)`
+	// `limit 1` keeps the player's best a look-up by key. Otherwise it may be sought in the whole board.
 	return sql`
 		with chart as materialized ${countsAs(chartId)},
 		entries as not materialized (
@@ -66,7 +67,7 @@ function withOwnRank({ chartId, padOnly, place }: Leaderboard, playerId: string 
 			select bucket, players from score_counts
 			where ${isBoard} and place = (select ${counterKeyOf(place)}::text)
 		), own as (
-			select *, 1 + (
+			select player_id, play_id, score, arrived_at, late_ms, 1 + (
 				select coalesce(sum(players), 0) from counts where bucket > own.score / ${BUCKET}
 			) + (
 				select count(*) from entries
@@ -75,7 +76,9 @@ function withOwnRank({ chartId, padOnly, place }: Leaderboard, playerId: string 
 				select count(*) from entries
 				where score = own.score and (arrived_at, play_id) < (own.arrived_at, own.play_id)
 			) as rank
-			from entries as own where player_id = ${playerId}
+			from (
+				select * from bests where player_id = ${playerId} and ${isBoard} limit 1
+			) as own where listed ${inCountry} ${inRegion}
 		)`
 }
 
@@ -104,11 +107,12 @@ export async function loadPublicRows(
 	viewerId: string | null,
 	knownVersion = '',
 ): Promise<FoundRows & { version: string }> {
+	// The version takes from `top` only what an index holds, and so never visits the table.
 	// With no entry to give, there is one row that has only the version and the total.
 	const found = await db.rows<
 		{ version: string; total: number } & ((Entry & { part: 'top' | 'own' }) | { part: null })
 	>(sql`${withOwnRank(board, viewerId)},
-		top as (
+		top as not materialized (
 			select *, row_number() over (${BEST_FIRST}) as rank
 			from (select * from entries ${BEST_FIRST} limit ${TOP}) as first
 		), state as materialized (
