@@ -25,11 +25,6 @@ function FriendStatus({ friend }: { friend: Friend }): ReactElement {
 				{friend.playing && <SongButton testID='profile-song' playing={friend.playing} />}
 			</XStack>
 			{friend.arcade && <AtArcade visit={friend.arcade} />}
-			{friend.playing?.lastPlay && (
-				<YStack alignSelf='stretch' marginTop='$xs'>
-					<LastResult testID='profile-result' play={friend.playing.lastPlay} />
-				</YStack>
-			)}
 		</>
 	)
 }
@@ -72,6 +67,11 @@ export function ProfileSummary({ profile, watchedOnline }: ProfileSummaryProps):
 					</YStack>
 				)}
 			</ProfileHead>
+			{friend?.playing?.lastPlay && (
+				<YStack paddingHorizontal='$lg'>
+					<LastResult testID='profile-result' play={friend.playing.lastPlay} />
+				</YStack>
+			)}
 			{visible && <ProfileRanks profile={profile} />}
 			{relation && relation !== 'self' && (
 				<ProfileActions

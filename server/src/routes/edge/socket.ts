@@ -70,10 +70,10 @@ export function serveSocket(edge: Edge): void {
 		const connection = new Connection(socket, playerId, sessionId)
 		sockets.add(connection)
 		if (limited) limitSockets(sockets, playerId)
-		// A sign-out between the token's check and now found no socket to close.
 		let turn: Promise<unknown> = Promise.all([
-			recheck(connection),
 			...edge.connectHandlers.map((handler) => handler(connection)),
+			// A sign-out between the token's check and now found no socket to close.
+			recheck(connection),
 		]).catch((error: unknown) =>
 			socket.close(TRY_AGAIN_LATER, toRefusal(error, log, SOCKET_PATH).code),
 		)
