@@ -80,11 +80,11 @@ test('an alert waits until its recipient marks it seen, and goes with either acc
 	const chaser = await playerWithScore(server, charts, 900_000)
 	await befriend(player, chaser)
 	await chaser.game.play(charts[0].id, 1_000_000)
-	await expect.poll(async () => (await player.call(listAlerts)).rows).toHaveLength(1)
+	await expect.poll(async () => (await player.call(listAlerts)).rows).toHaveLength(2)
 	const { rows } = await player.call(listAlerts)
-	expect(rows[0].alert).toMatchObject({ kind: 'passed', type: 'all', padOnly: false })
+	expect(rows.map(({ alert }) => alert.kind).sort()).toEqual(['beaten', 'passed'])
 
-	const body = { ids: [rows[0].id] }
+	const body = { ids: rows.map(({ id }) => id) }
 	await chaser.call(markAlertsSeen, { body })
 	expect((await player.call(listAlerts)).rows).toEqual(rows)
 	await player.call(markAlertsSeen, { body })

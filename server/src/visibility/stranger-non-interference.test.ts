@@ -8,10 +8,10 @@ import fc from 'fast-check'
 import { afterAll, expect, test } from 'vitest'
 import { DAY, HOUR, MINUTE, SECOND } from '#platform/clock'
 import { removeScratch } from '#test/backups'
-import { say, startChat } from '#test/chat'
 import { Client } from '#test/client'
 import { changeSettings, comeOnline, ping, takeFrames } from '#test/friends'
 import { furnish } from '#test/malformed/furnish'
+import { castRole } from '#test/non-interference/role'
 import { probe, STRANGERS_ROUTES, wasReached } from '#test/non-interference/probes'
 import { copyWorld } from '#test/non-interference/two-worlds'
 import { TestTournament } from '#test/tournaments'
@@ -28,8 +28,6 @@ import { useServer } from '#test/use-server'
 
 const STORIES = 5
 const READS = STRANGERS_ROUTES.filter(({ route }) => route.method === 'GET')
-/** It answers only to a link that was made minutes earlier, so here it can only be seen to refuse. */
-const UNREACHABLE = ['GET /packs/:id/download']
 const WRITES = STRANGERS_ROUTES.filter(({ route }) => route.method !== 'GET')
 /** The stranger lives in the first. */
 const PLACES = [
@@ -50,28 +48,9 @@ const tokens = {
 	play: (await original.game(stranger, strangersDevice)).token,
 }
 
-/** A player for one story, with two arcades and a chat in which the stranger has written. */
-async function cast(number) {
-	const player = await original.player({
-		displayName: `Secret ${number}`,
-		country: 'DE',
-		region: 'DE-BE',
-	})
-	const arcadeIds = [
-		await original.arcade(`Near ${number}`),
-		await original.arcade(`Far ${number}`),
-	]
-	const cabinets = await Promise.all(arcadeIds.map((arcadeId) => original.device({ arcadeId })))
-	const conversationId = await startChat(stranger, player)
-	const socket = await comeOnline(stranger)
-	const message = await say(socket, conversationId, 'Hello')
-	socket.socket.terminate()
-	original.clock.advance(SECOND)
-	const home = await original.device()
-	return { player, arcadeIds, cabinets, home, conversationId, messageId: message.id, playIds: [] }
-}
 const roles = []
-for (let number = 0; number < STORIES + 2; number++) roles.push(await cast(number))
+for (let number = 0; number < STORIES + 2; number++)
+	roles.push(await castRole(original, stranger, number))
 const entrants = roles.map(({ player }) => player)
 const cup = await TestTournament.inQualifiers(original, chartIds.slice(0, 2), entrants)
 
@@ -253,7 +232,7 @@ test("what a stranger reads and is sent does not depend on a player's secrets", 
 	)
 	await fc.assert(property, { seed: 7, numRuns: STORIES, examples, endOnFailure: true })
 	const missed = READS.filter((read) => !reached.has(read)).map(({ name }) => name)
-	expect(missed, 'Each needs a sample in furnish.ts').toEqual(UNREACHABLE)
+	expect(missed, 'Each needs a sample in furnish.ts').toEqual([])
 }, 300_000)
 
 test("the answers to a stranger's writes do not depend on them either", async () => {
