@@ -8,7 +8,6 @@ import {
 	locationType,
 	nothing,
 	pageQuery,
-	region,
 	requiredText,
 } from './fields'
 import { listedPlayer, playerCard } from './player'

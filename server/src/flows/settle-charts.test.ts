@@ -128,7 +128,8 @@ test('a correction is logged once, and is refused for an unpublished chart or yo
 	await share(hash, 10, { authorId: colleague.id })
 	const logged = async () => (await moderator.call(listModeratorActions)).rows
 	const { length } = await logged()
-	for (const _tap of [1, 2]) expect((await correct(chart, 11)).status).toBe(200)
+	expect((await correct(chart, 11)).status).toBe(200)
+	expect((await correct(chart, 11)).status).toBe(200)
 	expect((await logged()).slice(0, -length)).toMatchObject([
 		{ action: 'correct', player: { id: author.id } },
 	])
