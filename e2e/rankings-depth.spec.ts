@@ -1,7 +1,7 @@
 import { getRankings } from '@rhythm/core/contract/rankings'
 import { Contenders } from '../server/test/contenders'
 import { isApi } from './support/app'
-import { rowsOnScreen, scrollRankings } from './support/ranking-rows'
+import { rankingList, rowsOnScreen, scrollRankings } from './support/ranking-rows'
 import { expectRankOnScreen, openRankings, seedPlayers } from './support/rankings'
 import { expect, test } from './support/test'
 
@@ -16,7 +16,7 @@ async function scrollTo(app, rank, step, onTheWay = async (_rank: number) => {})
 		const fresh = rows.filter((row) => !before.some(({ name }) => name === row.name))
 		names.push(...(step > 0 ? fresh : fresh.reverse()).map((row) => row.name))
 		if (rows.length > 0) before = rows
-		expect(await app.getByTestId('ranking-row').count()).toBeLessThan(60)
+		expect(await rankingList(app).getByTestId('ranking-row').count()).toBeLessThan(60)
 		await onTheWay(before[0]?.rank)
 		await scrollRankings(app, step)
 	}
@@ -83,6 +83,7 @@ test('every rank shown is one that the server gave, while the list moves', async
 	const look = async () => void shown.push(...(await rowsOnScreen(app)))
 	await scrollTo(app, 260, 400, look)
 	await scrollTo(app, 190, -400, look)
+	await app.unrouteAll({ behavior: 'ignoreErrors' })
 	expect(shown.filter(({ rank, name }) => !given.has(`${rank} ${name}`))).toEqual([])
 })
 
@@ -119,7 +120,9 @@ test('goes to you, a rank or a name in one request each', async ({ openApp, serv
 	await expect(found.getByTestId('rank')).toHaveText('60')
 	await found.click()
 	await expectRankOnScreen(app, 60)
-	const sought = app.getByTestId('ranking-row').filter({ has: app.getByTestId('sought') })
+	const sought = rankingList(app)
+		.getByTestId('ranking-row')
+		.filter({ has: app.getByTestId('sought') })
 	await expect(sought).toContainText(displayName)
 
 	await find('99,999')
@@ -131,7 +134,7 @@ test('goes to you, a rank or a name in one request each', async ({ openApp, serv
 test('the strip reads out a rank under the finger, and goes there', async ({ openApp, server }) => {
 	const [me] = await seedPlayers(server, { players: PLAYERS })
 	const app = await openRankings(openApp(me))
-	const strip = await app.getByTestId('rank-strip').boundingBox()
+	const strip = await app.getByRole('slider').boundingBox()
 	const x = strip.x + strip.width / 2
 	await app.mouse.move(x, strip.y + 30)
 	await app.mouse.down()
@@ -188,7 +191,9 @@ test('the highlight follows you, unless you have scrolled away', async ({ openAp
 	const me = await field.ranked('Mel', 1000)
 	const myRank = async () => (await me.call(getRankings, { query: {} })).me.rank
 	const app = await openRankings(openApp(me))
-	const sought = app.getByTestId('ranking-row').filter({ has: app.getByTestId('sought') })
+	const sought = rankingList(app)
+		.getByTestId('ranking-row')
+		.filter({ has: app.getByTestId('sought') })
 	await app.getByTestId('go-to-me').click()
 	await expectRankOnScreen(app, PLAYERS + 1)
 
@@ -218,9 +223,9 @@ test('offline, the list ends in a line that says so, and goes on once back', asy
 	await app.route(isApi, (route) => route.abort())
 	await scrollTo(app, 50, 400)
 	await scrollRankings(app, 400)
-	await expect(app.getByTestId('offline-list-end')).toBeInViewport()
+	await expect(rankingList(app).getByTestId('offline-list-end')).toBeInViewport()
 
 	await app.unroute(isApi)
-	await expect(app.getByTestId('offline-list-end')).toHaveCount(0)
+	await expect(rankingList(app).getByTestId('offline-list-end')).toHaveCount(0)
 	await scrollTo(app, 60, 400)
 })

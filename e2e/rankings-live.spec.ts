@@ -55,7 +55,7 @@ test.describe('a friend passing you', () => {
 		const app = await openApp(me)
 		await expect(app.getByTestId('home-level')).toBeVisible()
 		await pass()
-		await expect(app.getByTestId('toast')).toContainText('Aiko passed you')
+		await expect(app.getByTestId('toast')).toContainText('Aiko passed you on All charts')
 		await app.getByTestId('toast-action').click()
 		await expectNames(app, ['Aiko', 'Mel'])
 	})

@@ -1,7 +1,15 @@
 import { Contenders } from '../server/test/contenders'
 import type { TestServer } from '../server/test/server'
 import { hold, isApi } from './support/app'
-import { chooseScope, expectNames, openRankings, rowOf } from './support/rankings'
+import { rankingList, rowsOnScreen, scrollRankings } from './support/ranking-rows'
+import {
+	chooseScope,
+	expectNames,
+	expectRankOnScreen,
+	openRankings,
+	rowOf,
+	seedPlayers,
+} from './support/rankings'
 import { expect, test } from './support/test'
 
 async function smallWorld(server: TestServer) {
@@ -25,10 +33,10 @@ test('filters mix, and are remembered across a restart', async ({ openApp, serve
 	await chooseScope(app, 'scope-country')
 	await expectNames(app, ['Keys', 'Tex', 'Mel'])
 	await app.getByTestId('pad-only').click()
-	await expect(app.getByTestId('pad-only-hint')).toContainText('dance pad')
+	await expect(rankingList(app).getByTestId('pad-only-hint')).toContainText('dance pad')
 	await expectNames(app, ['Tex', 'Mel'])
 	await app.getByTestId('game-type-touch').click()
-	await expect(app.getByTestId('ranking-list')).toContainText('Nobody is ranked here yet')
+	await expect(rankingList(app)).toContainText('Nobody is ranked here yet')
 	await app.getByTestId('game-type-pad').click()
 
 	await app.reload()
@@ -36,6 +44,29 @@ test('filters mix, and are remembered across a restart', async ({ openApp, serve
 	await expect(app.getByTestId('game-type-pad')).toHaveAttribute('aria-selected', 'true')
 	await expect(app.getByTestId('scope')).toContainText('United States')
 	await expectNames(app, ['Tex', 'Mel'])
+})
+
+test('a swipe changes the game type, and a list is found as it was left', async ({
+	openApp,
+	server,
+}) => {
+	const [me] = await seedPlayers(server, { players: 200 })
+	const app = await openRankings(openApp(me))
+	await expectRankOnScreen(app, 1)
+	await scrollRankings(app, 900)
+	await expectRankOnScreen(app, 20)
+	const left = await rowsOnScreen(app)
+
+	const touch = await app.context().newCDPSession(app)
+	for (const x of [300, 250, 200, 100]) {
+		const type = x === 300 ? 'touchStart' : 'touchMove'
+		await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: 400 }] })
+	}
+	await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+	await expect(app.getByTestId('game-type-pad')).toHaveAttribute('aria-selected', 'true')
+	await expectRankOnScreen(app, 1)
+	await app.getByTestId('game-type-all').click()
+	await expect.poll(() => rowsOnScreen(app)).toEqual(left)
 })
 
 test('any place opens from a sheet with counts, your own first', async ({ openApp, server }) => {
@@ -63,7 +94,7 @@ test('rows, the docked row and the profile agree', async ({ openApp, server }) =
 	await expect(app.getByTestId('own-row')).toContainText('#4of 5')
 	await expect(app.getByTestId('own-row')).toContainText('9.0000 · provisional, 5 of 30')
 	await expect(app.getByTestId('own-gap')).toHaveText('0.2000 behind Tex')
-	await expect(app.getByTestId('medal')).toHaveCount(3)
+	await expect(rankingList(app).getByTestId('medal')).toHaveCount(3)
 	await expect(rowOf(app, 'Aiko')).toContainText('9.9000')
 	await expect(rowOf(app, 'Aiko').getByLabel('Japan')).toBeVisible()
 	await expect(rowOf(app, 'Aiko').getByLabel('Friend')).toBeVisible()
@@ -119,5 +150,5 @@ test('every list already seen opens offline, after a restart', async ({ openApp,
 	await expectNames(app, ['Aiko', 'Keys', 'Tex', 'Mel', 'Adjoa'])
 	await expect(app.getByTestId('own-rank')).toHaveText('#4')
 	await app.getByTestId('game-type-touch').click()
-	await expect(app.getByTestId('offline-state')).toBeVisible()
+	await expect(rankingList(app).getByTestId('offline-state')).toBeVisible()
 })

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 
 export interface ShownRow {
 	rank: number
@@ -7,9 +7,14 @@ export interface ShownRow {
 	top: number
 }
 
+/** The list in view. Other filters' lists are kept ready behind it. */
+export function rankingList(app: Page): Locator {
+	return app.locator('[data-testid=ranking-list]:not([aria-hidden=true] *)')
+}
+
 /** In the order that they are drawn: the list recycles rows, so the page's order is no guide. */
 export function rowsOnScreen(app: Page): Promise<ShownRow[]> {
-	return app.getByTestId('ranking-list').evaluate((list) => {
+	return rankingList(app).evaluate((list) => {
 		const frame = list.getBoundingClientRect()
 		return [...list.querySelectorAll('[data-testid=ranking-row]')]
 			.filter((row) => row.checkVisibility({ opacityProperty: true }))

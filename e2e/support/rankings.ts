@@ -4,7 +4,7 @@ import { Client } from '../../server/test/client'
 import type { TestServer } from '../../server/test/server'
 import type { Player } from '../../server/test/world'
 import { onTab } from './app'
-import { rowsOnScreen, type ShownRow } from './ranking-rows'
+import { rankingList, rowsOnScreen, type ShownRow } from './ranking-rows'
 import { expect } from './test'
 
 export async function openRankings(opening: Promise<Page>): Promise<Page> {
@@ -23,7 +23,9 @@ export async function expectRankOnScreen(app: Page, rank: number): Promise<void>
 }
 
 export function rowOf(app: Page, name: string): Locator {
-	return app.getByTestId('ranking-row').filter({ has: app.getByText(name, { exact: true }) })
+	return rankingList(app)
+		.getByTestId('ranking-row')
+		.filter({ has: app.getByText(name, { exact: true }) })
 }
 
 export async function chooseScope(app: Page, testID: string): Promise<void> {

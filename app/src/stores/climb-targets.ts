@@ -1,5 +1,6 @@
 import type { PlayerCard } from '@rhythm/core/contract/player'
 import type { ListQuery } from '@rhythm/core/contract/rankings'
+import { listKey } from '@/utils/list-key'
 import { createAccountStore } from './account-store'
 
 export type Goal = { player: Pick<PlayerCard, 'id' | 'displayName'> } | { rank: number }
@@ -17,10 +18,6 @@ export const useClimbTargets = createAccountStore<Partial<Record<string, ClimbTa
 	'climb-targets',
 	{},
 )
-
-export function listKey({ type, padOnly, scope, country, region }: ListQuery): string {
-	return [type, padOnly, scope, country, region].join()
-}
 
 export function useClimbTarget(list: ListQuery): ClimbTarget | undefined {
 	return useClimbTargets((targets) => targets[listKey(list)])

@@ -1,7 +1,6 @@
 import type { Board } from '@rhythm/core/contract/rankings'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { useRankHistory } from '@/api/queries/rankings'
 import { EmptyState, QueryState, YStack } from '@/components/common'
 import { useShownDataTime } from '@/hooks/use-shown-data-time'
@@ -25,27 +24,25 @@ export function BoardHistory({
 	const latest = days.at(-1)
 
 	return (
-		<ScrollView>
-			<YStack gap='$lg' padding='$lg' paddingTop='$xs'>
-				{peak && <PeakCard peak={peak} />}
-				{latest ? (
-					MEASURES.map((measure) => (
-						<HistoryChart
-							key={measure}
-							measure={measure}
-							days={days}
-							latest={latest}
-							peakDay={peak?.day}
-						/>
-					))
-				) : (
-					<EmptyState
-						icon='chart-line'
-						title={t('rankings.history.empty')}
-						hint={t('rankings.history.emptyHint')}
+		<YStack gap='$lg' padding='$lg' paddingTop='$xs'>
+			{peak && <PeakCard peak={peak} />}
+			{latest ? (
+				MEASURES.map((measure) => (
+					<HistoryChart
+						key={measure}
+						measure={measure}
+						days={days}
+						latest={latest}
+						peakDay={peak?.day}
 					/>
-				)}
-			</YStack>
-		</ScrollView>
+				))
+			) : (
+				<EmptyState
+					icon='chart-line'
+					title={t('rankings.history.empty')}
+					hint={t('rankings.history.emptyHint')}
+				/>
+			)}
+		</YStack>
 	)
 }

@@ -1,7 +1,6 @@
 import type { RankOnDay } from '@rhythm/core/contract/rank-history'
 import { useId, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg'
 import { Card, Text, XStack, YStack } from '@/components/common'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
@@ -59,7 +58,7 @@ export function HistoryChart({ measure, days, latest, peakDay }: HistoryChartPro
 				{show(day[measure])}
 			</Text>
 			<Text variant='caption'>{range}</Text>
-			<View
+			<YStack
 				testID={`history-${measure}-plot`}
 				accessible
 				role='img'
@@ -95,7 +94,7 @@ export function HistoryChart({ measure, days, latest, peakDay }: HistoryChartPro
 						</Svg>
 					)}
 				</YStack>
-			</View>
+			</YStack>
 			<XStack justifyContent='space-between'>
 				<Text variant='caption'>{format.utcDay(firstDayBefore(latest.day))}</Text>
 				<Text variant='caption'>{format.utcDay(latest.day)}</Text>

@@ -6,7 +6,7 @@ import { FilterButton, IconButton, XStack, YStack } from '@/components/common'
 import { SIZE } from '@/configs/styling/tokens'
 import { setRankingFilters } from '@/stores/ranking-filters'
 import { GameTypeTabs } from './game-type-tabs'
-import { PadOnlyButton, PadOnlyHint } from './pad-only-button'
+import { PadOnlyButton } from './pad-only-button'
 import { PlaceSheet } from './place-sheet'
 import { SCOPE_ICONS, ScopeSheet } from './scope-sheet'
 import { useListName, useRankingPlace } from './use-ranking-list'
@@ -54,7 +54,6 @@ export function FilterBar({ list, onFind }: { list: ListQuery; onFind: () => voi
 					onPress={onFind}
 				/>
 			</XStack>
-			{padOnly && <PadOnlyHint />}
 			{sheet === 'scope' && place && (
 				<ScopeSheet
 					scope={scope}

@@ -7,13 +7,16 @@ import { useWindowDimensions } from 'react-native'
 import { useMe } from '@/api/queries/account'
 import { Avatar, Icon, Text, Touchable, XStack, YStack } from '@/components/common'
 import { Dock } from '@/components/Dock/dock'
+import { LINE_HEIGHT } from '@/configs/styling/fonts'
+import { SPACE } from '@/configs/styling/tokens'
 import { setRankingFilters } from '@/stores/ranking-filters'
 import { useMyId } from '@/stores/session'
 import type { Target } from './jump'
 import { ListMeSwitch } from './list-me-switch'
 import { Standing } from './own-standing'
 
-const FILL = { flex: 1 }
+/** That of a ranked player's three lines, so that a change of filter does not resize the list. */
+const HEIGHT = LINE_HEIGHT.lg + LINE_HEIGHT.sm + LINE_HEIGHT.xs + 2 * SPACE.xs + SPACE.xxs
 /** On a narrower screen the words need the picture's place. */
 const ROOM_FOR_AVATAR = 375
 
@@ -57,10 +60,10 @@ export function OwnRow({ list, me, total, onGoTo }: OwnRowProps): ReactElement {
 				<Touchable
 					testID='go-to-me'
 					accessibilityHint={me.rank === null ? undefined : t('rankings.own.goHint')}
-					style={FILL}
+					flex={1}
 					onPress={go}
 				>
-					<XStack minHeight='$row' gap='$sm' paddingLeft='$md' paddingVertical='$xs'>
+					<XStack minHeight={HEIGHT} gap='$sm' paddingLeft='$md' paddingVertical='$xs'>
 						{account && roomy && <Avatar player={account} />}
 						<YStack flex={1} aria-live='polite'>
 							<Standing list={list} me={me} total={total} />

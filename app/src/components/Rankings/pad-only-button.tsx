@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Icon, Text, Touchable, XStack } from '@/components/common'
-import { SIZE } from '@/configs/styling/tokens'
+import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
-
-const TARGET = { minHeight: SIZE.touch, justifyContent: 'center', flexShrink: 1 } as const
 
 interface PadOnlyButtonProps {
 	value: boolean
@@ -29,7 +27,9 @@ export function PadOnlyButton({ value, onChange }: PadOnlyButtonProps): ReactEle
 			aria-checked={value}
 			aria-label={t('rankings.padOnly')}
 			accessibilityHint={t('rankings.padOnlyHint')}
-			style={TARGET}
+			minHeight='$touch'
+			justifyContent='center'
+			flexShrink={1}
 			onPress={toggle}
 		>
 			<XStack
@@ -50,10 +50,16 @@ export function PadOnlyButton({ value, onChange }: PadOnlyButtonProps): ReactEle
 	)
 }
 
-export function PadOnlyHint(): ReactElement {
+export function PadOnlyHint({ paddingRight = SPACE.lg }: { paddingRight?: number }): ReactElement {
 	const { t } = useTranslation()
 	return (
-		<Text testID='pad-only-hint' variant='caption' paddingHorizontal='$lg' paddingBottom='$sm'>
+		<Text
+			testID='pad-only-hint'
+			variant='caption'
+			paddingLeft='$lg'
+			paddingRight={paddingRight}
+			paddingVertical='$sm'
+		>
 			{t('rankings.padOnlyHint')}
 		</Text>
 	)

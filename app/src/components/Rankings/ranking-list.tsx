@@ -1,35 +1,41 @@
 import type { LegendListRef } from '@legendapp/list/react-native'
 import { useNavigation } from '@react-navigation/native'
 import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
-import { useLayoutEffect, useState, type ReactElement, type RefObject } from 'react'
+import {
+	useEffect,
+	useEffectEvent,
+	useLayoutEffect,
+	useRef,
+	useState,
+	type ReactElement,
+} from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { createStore } from 'zustand'
 import { PAGE_ROWS } from '@/api/queries/rankings/window'
-import { QueryList } from '@/components/common'
+import { QueryList, YStack } from '@/components/common'
 import { usePlayerActions } from '@/components/Players/use-player-actions'
 import { SIZE } from '@/configs/styling/tokens'
 import { useMyId } from '@/stores/session'
-import { indexOfTarget } from './jump'
+import { listKey } from '@/utils/list-key'
+import { indexOfTarget, type Target } from './jump'
+import { PadOnlyHint } from './pad-only-button'
 import { RankStrip, STRIP_WIDTH } from './rank-strip'
 import { RatingRow } from './rating-row'
 import { useEdgePaging } from './use-edge-paging'
 import { useFollowOwnRow } from './use-follow-own-row'
 import { useHeldRows } from './use-held-rows'
-import { MIDDLE, type Jumps } from './use-jumps'
+import { forgetPosition, MIDDLE, useJumps } from './use-jumps'
 import { useRowLayout } from './use-row-layout'
 
-const FILL = { flex: 1 }
 const DRAWN_AHEAD = 2 * SIZE.row
 
-interface RankingListProps {
-	jumps: Jumps
-	list: ListQuery
-	view: RefObject<LegendListRef | null>
-}
-
-export function RankingList({ jumps, list, view }: RankingListProps): ReactElement {
-	const { query, windowKey, origin, sought, summary, goTo } = jumps
+export function RankingList({ list }: { list: ListQuery }): ReactElement {
+	// The screen fetches the list that is in view.
+	const jumps = useJumps(list, { enabled: false })
+	const { query, jump, origin, sought, summary, goTo } = jumps
+	const key = listKey(list)
+	const windowKey = `${key} ${jump}`
+	const view = useRef<LegendListRef>(null)
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const myId = useMyId()
@@ -45,6 +51,18 @@ export function RankingList({ jumps, list, view }: RankingListProps): ReactEleme
 	const originIndex = rows && origin ? indexOfTarget(rows, origin) : -1
 	const soughtId = sought?.playerId ?? rows?.find(({ rank }) => rank === sought?.rank)?.player.id
 
+	const scrollTo = useEffectEvent((target: Target) => {
+		// A window opens at its origin by itself.
+		const index = rows && target !== origin ? indexOfTarget(rows, target) : -1
+		if (index >= 0)
+			void view.current?.scrollToIndex({ index, viewPosition: MIDDLE, animated: false })
+	})
+	useEffect(() => {
+		if (sought) scrollTo(sought)
+	}, [sought])
+
+	useEffect(() => () => forgetPosition(key), [key])
+
 	// An initial index of 0 would do this too, at the price of laying out every new list twice.
 	const opensAtTop = origin === null || origin.rank === 1
 	useLayoutEffect(() => {
@@ -58,8 +76,8 @@ export function RankingList({ jumps, list, view }: RankingListProps): ReactEleme
 		row.player.id !== myId && shownRank.getState() > 1
 
 	return (
-		<View style={FILL}>
-			<View style={FILL} {...touchHandlers}>
+		<YStack flex={1}>
+			<YStack flex={1} {...touchHandlers}>
 				<QueryList
 					// A jump mounts a new list: one in use can stay blank when given a new initial index.
 					key={origin && rows ? windowKey : 'top'}
@@ -90,6 +108,9 @@ export function RankingList({ jumps, list, view }: RankingListProps): ReactEleme
 								: 'rankings.emptyHint',
 						),
 					}}
+					ListHeaderComponent={
+						list.padOnly ? <PadOnlyHint paddingRight={layout.paddingRight} /> : null
+					}
 					recycleItems
 					drawDistance={DRAWN_AHEAD}
 					getFixedItemSize={() => layout.height}
@@ -101,6 +122,7 @@ export function RankingList({ jumps, list, view }: RankingListProps): ReactEleme
 						shouldRestorePosition: canAnchor,
 					}}
 					showsVerticalScrollIndicator={false}
+					onScrollToTop={() => goTo({ rank: 1 })}
 					onEndReached={null}
 					onFirstVisibleItemChanged={({ item }) => {
 						shownRank.setState(item.rank, true)
@@ -108,7 +130,7 @@ export function RankingList({ jumps, list, view }: RankingListProps): ReactEleme
 					}}
 					{...dragHandlers}
 				/>
-			</View>
+			</YStack>
 			{hasStrip && (
 				<RankStrip
 					total={summary.total}
@@ -117,6 +139,6 @@ export function RankingList({ jumps, list, view }: RankingListProps): ReactEleme
 					onChoose={(rank) => goTo({ rank })}
 				/>
 			)}
-		</View>
+		</YStack>
 	)
 }

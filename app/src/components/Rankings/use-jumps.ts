@@ -1,12 +1,10 @@
-import type { LegendListRef } from '@legendapp/list/react-native'
-import { useIsFocused } from '@react-navigation/native'
 import type { ListQuery } from '@rhythm/core/contract/rankings'
-import { hashKey, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useState, type RefObject } from 'react'
+import type { UseInfiniteQueryResult } from '@tanstack/react-query'
+import { create } from 'zustand'
 import type { RankingWindow } from '@/api/queries/rankings/join-pages'
-import { useRankingWindow } from '@/api/queries/rankings/window'
-import { useDrawn } from '@/hooks/use-drawn'
+import { useRankingWindow, type Fetching } from '@/api/queries/rankings/window'
 import { useMyId } from '@/stores/session'
+import { listKey } from '@/utils/list-key'
 import { indexOfTarget, startFor, type Target } from './jump'
 
 export const MIDDLE = 0.5
@@ -14,7 +12,7 @@ export const MIDDLE = 0.5
 type Summary = Pick<RankingWindow, 'total' | 'me'>
 
 interface Position {
-	listKey: string
+	/** Counts the windows that have been opened on the list. */
 	jump: number
 	/** Where the window opened; null at the top. */
 	origin: Target | null
@@ -23,39 +21,35 @@ interface Position {
 	before?: Summary
 }
 
-export interface Jumps extends Pick<Position, 'origin' | 'sought'> {
+export interface Jumps extends Omit<Position, 'before'> {
 	query: UseInfiniteQueryResult<RankingWindow>
-	/** Changes whenever the rows are another stretch or another list. */
-	windowKey: string
 	summary: Summary | undefined
 	goTo: (target: Target) => void
 }
 
-/** Which stretch of a list is loaded. A jump within it scrolls; any other takes one request. */
-export function useJumps(list: ListQuery, view: RefObject<LegendListRef | null>): Jumps {
-	const myId = useMyId()
-	const listKey = hashKey([list])
-	const top: Position = { listKey, jump: 0, origin: null, sought: null }
-	const [last, setLast] = useState(top)
-	const position = last.listKey === listKey ? last : top
-	// Forgets a jump once its list is left, so that every list opens at its top.
-	if (last.sought && last.listKey !== listKey) setLast(top)
+const TOP: Position = { jump: 0, origin: null, sought: null }
 
+/** By list. It is shared, since the screen's docked row and the list itself both make jumps. */
+const usePositions = create<Partial<Record<string, Position>>>(() => ({}))
+
+export function forgetPosition(key: string): void {
+	usePositions.setState({ [key]: undefined })
+}
+
+/** Which stretch of a list is loaded. A jump within it only scrolls; any other takes one request. */
+export function useJumps(list: ListQuery, fetching: Fetching): Jumps {
+	const key = listKey(list)
+	const position = usePositions((positions) => positions[key] ?? TOP)
 	const { jump, origin, sought, before } = position
-	const start = startFor(origin, myId)
-	// A new list is drawn from the cache first, and only then asked for.
-	const drawn = useDrawn(listKey)
-	const query = useRankingWindow(list, { start, jump, onScreen: useIsFocused() && drawn })
+	const query = useRankingWindow(list, { start: startFor(origin, useMyId()), jump, ...fetching })
 	const summary = query.data ?? before
 
 	function goTo(target: Target): void {
 		const rows = query.data?.rows ?? []
-		const index = indexOfTarget(rows, target)
-		if (rows[index]?.rank === target.rank) {
-			setLast({ ...position, sought: target })
-			void view.current?.scrollToIndex({ index, viewPosition: MIDDLE, animated: false })
-		} else setLast({ listKey, jump: jump + 1, origin: target, sought: target, before: summary })
+		const isLoaded = rows[indexOfTarget(rows, target)]?.rank === target.rank
+		const opened = isLoaded ? position : { jump: jump + 1, origin: target, before: summary }
+		usePositions.setState({ [key]: { ...opened, sought: target } })
 	}
 
-	return { query, windowKey: `${listKey}${jump}`, origin, sought, summary, goTo }
+	return { query, jump, origin, sought, summary, goTo }
 }

@@ -1,24 +1,35 @@
-import type { LegendListRef } from '@legendapp/list/react-native'
-import { useRef, useState, type ReactElement } from 'react'
-import { YStack } from '@/components/common'
+import { BOARD_TYPES } from '@rhythm/core/contract/rankings'
+import { useState, type ReactElement } from 'react'
+import { usePolling } from '@/api/route-hooks'
+import { TabSwipe, YStack } from '@/components/common'
 import { FilterBar } from '@/components/Rankings/filter-bar'
 import { GoToSheet } from '@/components/Rankings/go-to-sheet'
 import { OwnRow } from '@/components/Rankings/own-row'
-import { RankingList } from '@/components/Rankings/ranking-list'
+import { ReadyLists } from '@/components/Rankings/ready-lists'
 import { useJumps } from '@/components/Rankings/use-jumps'
 import { useRankingList } from '@/components/Rankings/use-ranking-list'
+import { useDrawn } from '@/hooks/use-drawn'
+import { setRankingFilters } from '@/stores/ranking-filters'
+import { useIsInView } from '@/stores/screens'
+import { listKey } from '@/utils/list-key'
 
 export function RankingsScreen(): ReactElement {
 	const list = useRankingList()
-	const view = useRef<LegendListRef>(null)
-	const jumps = useJumps(list, view)
+	// A list is drawn from the cache first, and only then asked for, as it is on each return.
+	const drawn = useDrawn(listKey(list))
+	const { summary, goTo } = useJumps(list, { enabled: useIsInView() && drawn, ...usePolling() })
 	const [finding, setFinding] = useState(false)
-	const { summary, goTo } = jumps
 
 	return (
 		<YStack testID='rankings' flex={1}>
 			<FilterBar list={list} onFind={() => setFinding(true)} />
-			<RankingList view={view} jumps={jumps} list={list} />
+			<TabSwipe
+				values={BOARD_TYPES}
+				value={list.type}
+				onChange={(type) => setRankingFilters({ type })}
+			>
+				<ReadyLists list={list} />
+			</TabSwipe>
 			{summary && <OwnRow list={list} me={summary.me} total={summary.total} onGoTo={goTo} />}
 			{summary && finding && (
 				<GoToSheet

@@ -1,8 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
-import type { Board } from '@rhythm/core/contract/rankings'
+import { BOARD_TYPES, type Board } from '@rhythm/core/contract/rankings'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { XStack, YStack } from '@/components/common'
+import { ScrollView } from 'react-native'
+import { TabSwipe, XStack, YStack } from '@/components/common'
 import { BoardHistory } from '@/components/RankHistory/board-history'
 import { GameTypeTabs } from '@/components/Rankings/game-type-tabs'
 import { PadOnlyButton } from '@/components/Rankings/pad-only-button'
@@ -25,10 +26,17 @@ export function RankHistoryScreen({ route }: RankHistoryProps): ReactElement {
 				value={board.type}
 				onChange={(type) => change({ type })}
 			/>
-			<XStack paddingHorizontal='$lg'>
-				<PadOnlyButton value={board.padOnly} onChange={(padOnly) => change({ padOnly })} />
-			</XStack>
-			<BoardHistory playerId={playerId} board={board} />
+			<TabSwipe values={BOARD_TYPES} value={board.type} onChange={(type) => change({ type })}>
+				<ScrollView>
+					<XStack paddingHorizontal='$lg'>
+						<PadOnlyButton
+							value={board.padOnly}
+							onChange={(padOnly) => change({ padOnly })}
+						/>
+					</XStack>
+					<BoardHistory playerId={playerId} board={board} />
+				</ScrollView>
+			</TabSwipe>
 		</YStack>
 	)
 }

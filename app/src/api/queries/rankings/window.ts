@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query'
 import { call } from '@/api/client'
 import { queryClient } from '@/api/query-client'
-import { keyOf, usePolling } from '@/api/route-hooks'
+import { keyOf } from '@/api/route-hooks'
 import { useIsOffline } from '@/stores/connection'
 import { joinPages, type FetchedPage, type RankingWindow } from './join-pages'
 
@@ -22,11 +22,16 @@ export interface PageStart {
 	rank?: number
 }
 
-interface WindowOptions {
+/** A reader that leaves the fetching to another is not enabled. */
+export interface Fetching {
+	enabled: boolean
+	refetchInterval?: number | false
+}
+
+interface WindowOptions extends Fetching {
 	start: PageStart
 	/** Tells two jumps to one place apart, since the first may have scrolled far from it. */
 	jump: number
-	onScreen: boolean
 }
 
 function savedKey(list: ListQuery, start: PageStart): QueryKey {
@@ -60,7 +65,7 @@ function heldInPlace(windowKey: QueryKey, start: PageStart): PageStart {
 /** A few pages of a list, which grow in either direction from `start`. */
 export function useRankingWindow(
 	list: ListQuery,
-	{ start, jump, onScreen }: WindowOptions,
+	{ start, jump, ...fetching }: WindowOptions,
 ): UseInfiniteQueryResult<RankingWindow> {
 	const offline = useIsOffline()
 	const opening = (): FetchedPage | undefined =>
@@ -80,9 +85,7 @@ export function useRankingWindow(
 		},
 		initialDataUpdatedAt: () => opening()?.fetchedAt,
 		select: joinPages,
-		// Coming back to the screen enables it again, which brings it up to date.
-		enabled: onScreen,
-		...usePolling(),
+		...fetching,
 		gcTime: 0,
 		meta: { unsaved: true },
 	})
