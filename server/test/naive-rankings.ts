@@ -26,6 +26,7 @@ export interface NaivePlayer {
 	id: string
 	country: string
 	region: string
+	offLocalLists?: boolean
 	status: 'active' | 'suspended' | 'deleted'
 	plays: NaivePlay[]
 }

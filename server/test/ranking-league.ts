@@ -118,6 +118,18 @@ export class League {
 		if (status < 300) member.plays.push({ ...play, id, at: this.server.clock.now().getTime() })
 	}
 
+	/** Goes private with or without choosing to stay on local lists, or back to public. */
+	async choosePrivacy(member: Member, dice: number): Promise<void> {
+		const profileVisibility = pick(['nobody', 'friends', 'everyone'] as const, dice)
+		const listedLocally = dice % 5 === 0
+		const { status } = await member.app.send(updateMe, {
+			body: { profileVisibility, listedLocally },
+		})
+		assert(status < 500)
+		if (status === 200)
+			member.offLocalLists = profileVisibility !== 'everyone' && !listedLocally
+	}
+
 	async move(member: Member, place: (typeof PLACES)[number]): Promise<void> {
 		const { status } = await member.app.send(updateMe, { body: place })
 		assert(status < 500)

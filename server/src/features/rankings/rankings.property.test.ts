@@ -65,6 +65,7 @@ async function take(league, { kind, who, what, onPad, score, secondsAgo }, betwe
 	const member = pick(active, who)
 	const mayLeave = member !== members[0] && active.length > 6
 	const plays = members.flatMap((each) => each.plays)
+	if (what % 5 === 0) await league.choosePrivacy(member, who >> 4)
 	if (kind === 'run') {
 		for (let offset = 0; offset < 2 + (what % 9); offset++) {
 			await league.play(member, {
@@ -101,6 +102,10 @@ async function take(league, { kind, who, what, onPad, score, secondsAgo }, betwe
 		if (suspended) await league.lift(suspended)
 	}
 	between()
+}
+
+function livesOpenlyIn(player, country) {
+	return !player.offLocalLists && player.country === country
 }
 
 function plain({ rows }) {
@@ -143,10 +148,10 @@ async function expectRankings({ naive, members, active, server }, dice) {
 	const { country, region } = pick(PLACES, dice)
 	for (const board of BOARDS) {
 		const world = naive.list(board, () => true)
-		const inCountry = naive.list(board, (player) => player.country === country)
+		const inCountry = naive.list(board, (player) => livesOpenlyIn(player, country))
 		const inRegion = naive.list(
 			board,
-			(each) => each.country === country && each.region === region,
+			(each) => livesOpenlyIn(each, country) && each.region === region,
 		)
 		const friends = naive.list(board, (player) => members.indexOf(player) < FRIENDS)
 		await expectList(viewer, board, world, dice)
@@ -182,7 +187,7 @@ async function expectLeaderboards({ naive, members, charts }) {
 			continue
 		}
 		const { country, region } = pick(PLACES, index)
-		const isHere = (player) => player.status === 'active' && player.country === country
+		const isHere = (player) => player.status === 'active' && livesOpenlyIn(player, country)
 		const scopes = {
 			world: () => true,
 			country: isHere,
@@ -231,6 +236,7 @@ test('every board, scope and way of paging equals a naive recomputation', async 
 		})
 		if (index % 30 === 9 || index === steps.length - 1) await expectRankings(league, index)
 	}
+	expect(league.active.some(({ offLocalLists }) => offLocalLists)).toBe(true)
 	await expectLeaderboards(league)
 	expectVariety(league)
 	for (const board of BOARDS)
@@ -260,6 +266,7 @@ if (ON_POSTGRES) {
 					await dropPlay(onPad ? member.pad : member.keyboard, body, what % 7)
 				await Promise.all([
 					league.play(member, play, id),
+					what % 7 === 0 && league.choosePrivacy(member, what >> 4),
 					kind === 'move' && league.move(member, pick(PLACES, what)),
 					kind === 'hidePlay' &&
 						member.plays[0] &&
