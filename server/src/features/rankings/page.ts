@@ -2,8 +2,8 @@ import type { OwnStanding, RankingPage, RankingRow } from '@rhythm/core/contract
 import { MAX_RATING_STEPS } from '@rhythm/core/rules/rating'
 import { LOWEST_ID } from '#platform/database/id-range'
 import { type Position, sealCursor } from './cursors'
-import type { FoundPage, FoundRows, PageStart } from './ranking-query'
-import { toEntries, toRankingRow } from './rows'
+import type { FoundPage, PageStart } from './ranking-query'
+import { type FoundRows, toEntries, toRankingRow } from './rows'
 import type { RankWeekAgo } from './week-ago'
 
 const NOBODY = { reachedAt: '2000-01-01', playerId: LOWEST_ID }

@@ -11,7 +11,7 @@ import { ENTRY_FIELDS } from '#schema/rankings'
 import { mayBeOnLocalLists } from '#visibility/local-lists'
 import type { Position } from './cursors'
 import { bestsOnBoard, NARROWEST, WIDEST, WIDTHS } from './rating-sql'
-import type { Entry, EntryColumns } from './rows'
+import type { Entry, FoundRows } from './rows'
 
 export interface ListRequest {
 	/** Whose friends are meant, and whose country or region unless the request names one. */
@@ -48,14 +48,6 @@ export interface FoundStanding {
 	rating: number | null
 	bestCount: number
 	ahead: Pick<Entry, (typeof AHEAD_FIELDS)[number]> | null
-}
-
-export interface FoundRows {
-	firstRank: number
-	/** One array for each field, which takes a third of the time of one object for each row. */
-	columns: EntryColumns
-	firstReachedAt: string
-	lastReachedAt: string
 }
 
 export interface FoundPage extends FoundStanding {
