@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url'
 
 const SOURCE = fileURLToPath(new URL('../../app/src', import.meta.url))
 const SCREEN = /^\t+([A-Z]\w+): (?:\{\s*screen:|createNativeStackScreen\()/gm
-const CHOICE = /<ChoiceCard\s+name='(\w+)'/g
+const CHOICE = /<Choice(?:Card|Filter)\s+name='([\w-]+)'/g
 const SHEET = /<(?:Sheet|PickerSheet|FindSheet)\b[^]*?testID='([\w-]+)'/g
 
 function namesIn(folder: string, pattern: RegExp): string[] {

@@ -72,6 +72,7 @@ async function tourSongs(guide: Guide): Promise<void> {
 	await guide.visit('Songs', ['tab-songs'], 'pack-row')
 	await guide.visit('Pack', ['pack-row'], 'song-row')
 	await guide.visit('Song', ['song-row'], 'song-chart')
+	await guide.sheet('correction-sheet', 'correct-chart')
 	await guide.visit('Leaderboard', ['song-chart'], 'score-row')
 	await guide.openTab('songs')
 	await guide.peek('SharePack', 'open-share-pack', 'pack-form')
@@ -82,6 +83,7 @@ async function tourSongs(guide: Guide): Promise<void> {
 	await guide.visit('Songs/charts', ['songs-tab-charts'], 'chart-row')
 	await guide.sheet('range-sheet', 'filter-difficulty')
 	await guide.sheet('source-sheet', 'filter-source')
+	await guide.sheet('chart-type-sheet', 'filter-chart-type')
 }
 
 async function tourCompete(guide: Guide): Promise<void> {
@@ -118,6 +120,9 @@ async function tourModeration(guide: Guide): Promise<void> {
 	await guide.tap('confirm-dialog-cancel')
 	await guide.visit('PendingPacks', ['open-pending-packs'], 'shared-pack-row')
 	await guide.visit('PackReview', ['shared-pack-row'], 'publish-pack')
+	// The link is shown only where it cannot be shared.
+	await guide.app.evaluate(() => void (navigator.share = () => Promise.reject(new Error())))
+	await guide.sheet('download-link-sheet', 'download-pack')
 	await guide.sheet('reject-sheet', 'reject-pack')
 }
 
