@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native'
 import { mapValues } from '@/utils/map-values'
 import { withLook, type TextLook } from './with-look'
 
-export const TEXT_VARIANTS = {
+const TEXT_VARIANTS = {
 	display: { size: 'xxl', weight: 700, tone: 'color' },
 	heading: { size: 'xl', weight: 700, tone: 'color' },
 	title: { size: 'lg', weight: 700, tone: 'color' },
