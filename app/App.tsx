@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ServerDataProvider } from '@/api/server-data-provider'
 import { SecondTapCover } from '@/components/common/second-tap-cover'
 import { CrashNotice } from '@/components/Shell/crash-notice'
+import { GestureRoot } from '@/components/Shell/gesture-root'
 import { ThemeProvider } from '@/components/Shell/theme-provider'
 import '@/locales'
 import { AppNavigation } from '@/screens'
@@ -12,7 +12,7 @@ import { reportCrash } from '@/services/crash-reports'
 
 export function App(): ReactElement {
 	return (
-		<GestureHandlerRootView>
+		<GestureRoot>
 			<SafeAreaProvider>
 				<ThemeProvider>
 					<ErrorBoundary
@@ -26,6 +26,6 @@ export function App(): ReactElement {
 					<SecondTapCover />
 				</ThemeProvider>
 			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		</GestureRoot>
 	)
 }

@@ -7,11 +7,11 @@ const pathOf = (relative: string): string =>
 	normalizePath(fileURLToPath(new URL(relative, import.meta.url)))
 const SOURCE = pathOf('src')
 const CORE = pathOf('../core/src')
-/** A browser parses each file on a thread of its own, and all of them are needed at the start. */
+/** A browser parses each file on a thread of its own. The scanner's and the sheets' code come later. */
 const CHUNKS = {
 	react: /node_modules.(react-dom|react-native-web)[\\/]/,
-	motion: /node_modules.(react-native-(reanimated|gesture-handler)|@gorhom)[\\/]/,
-	libraries: /node_modules.(?!barcode-detector|zxing-wasm)/,
+	libraries:
+		/node_modules.(?!barcode-detector|zxing-wasm|@gorhom|react-native-(reanimated|gesture-handler|worklets))/,
 }
 
 /** Babel is the slow step, so only what needs it passes through. */

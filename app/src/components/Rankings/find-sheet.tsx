@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import type { ListQuery, RankingRow } from '@rhythm/core/contract/rankings'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,6 +9,7 @@ import {
 	SearchField,
 	Sheet,
 	Text,
+	useSheetParts,
 	YStack,
 	type IconName,
 } from '@/components/common'
@@ -47,6 +47,8 @@ function Finder({ list, total, shortcuts, shortcutTo, ...on }: FinderProps): Rea
 	const typed = rank !== null && total > 0 ? shortcutTo(Math.min(rank, total)) : undefined
 	const blank = text.trim() === ''
 
+	const { ScrollView } = useSheetParts()
+
 	function closeAnd(choose: () => void): void {
 		Keyboard.dismiss()
 		on.onClose()
@@ -81,7 +83,7 @@ function Finder({ list, total, shortcuts, shortcutTo, ...on }: FinderProps): Rea
 					onSubmitEditing={() => typed && closeAnd(typed.onChoose)}
 				/>
 			</YStack>
-			<BottomSheetScrollView {...KEYBOARD_HABITS}>
+			<ScrollView {...KEYBOARD_HABITS}>
 				{blank && shortcuts.map(toRow)}
 				{typed && toRow(typed)}
 				{!blank && name !== '' && (
@@ -92,7 +94,7 @@ function Finder({ list, total, shortcuts, shortcutTo, ...on }: FinderProps): Rea
 						onChoose={(row) => closeAnd(() => on.onChooseRow(row))}
 					/>
 				)}
-			</BottomSheetScrollView>
+			</ScrollView>
 		</>
 	)
 }

@@ -1,10 +1,10 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet'
 import { styled, View as TamaguiView } from '@tamagui/core'
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
-import { TextInput, View, type TextInputProps, type ViewProps } from 'react-native'
+import { View, type TextInput, type TextInputProps, type ViewProps } from 'react-native'
 import { FONT_SIZE, fontFace } from '@/configs/styling/fonts'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { usePalette, useThemeName } from '@/stores/theme'
+import { useSheetParts } from './sheet-parts'
 import { withLook } from './with-look'
 
 export const InputFrame = withLook<ViewProps>(
@@ -47,8 +47,7 @@ export function Input({
 	const palette = usePalette()
 	const theme = useThemeName()
 	const [focused, setFocused] = useState(false)
-	const inSheet = useBottomSheetInternal(true) !== null
-	const Box = (inSheet ? BottomSheetTextInput : TextInput) as typeof TextInput
+	const { TextInput: Box } = useSheetParts()
 	const tall = props.multiline && !grows
 	const idleBorder = focused ? '$primary' : '$borderColor'
 	return (

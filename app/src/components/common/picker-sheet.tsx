@@ -1,4 +1,3 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import { foldForSearch } from '@rhythm/core/rules/text'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,6 +6,7 @@ import { KEYBOARD_HABITS } from './keyboard-habits'
 import { ChoiceRow } from './option-rows'
 import { SearchField } from './search-field'
 import { Sheet, type SheetProps } from './sheet'
+import { useSheetParts } from './sheet-parts'
 import { YStack } from './stacks'
 
 export interface PickerOption {
@@ -42,6 +42,7 @@ export function matchOptions(options: PickerOption[], search: string): PickerOpt
 
 function Options({ testID, options, value, onChoose }: OptionsProps): ReactElement {
 	const { t } = useTranslation()
+	const { FlatList } = useSheetParts()
 	const [search, setSearch] = useState('')
 	return (
 		<>
@@ -53,7 +54,7 @@ function Options({ testID, options, value, onChoose }: OptionsProps): ReactEleme
 					onChangeText={setSearch}
 				/>
 			</YStack>
-			<BottomSheetFlatList
+			<FlatList
 				data={matchOptions(options, search)}
 				keyExtractor={(option: PickerOption) => option.value}
 				{...KEYBOARD_HABITS}
