@@ -49,6 +49,8 @@ const withLostAnswer: Press = async ({ guide, app }, control, network) => {
 	network.expect(sends, { loseAnswer: true })
 	await guide.tap(testID, ...(asksFirst ? ['confirm-dialog-confirm'] : []))
 	await expect.poll(() => network.lost).toBe(true)
+	// A message is sent again once the socket has reconnected.
+	if (sends === 'message.send') await expect.poll(() => network.sent).toHaveLength(2)
 	if (recovers === 'alone') return
 	if (recovers === 'pressedAgain') return guide.tap(testID)
 	await expect(app.getByTestId('toast-title')).not.toBeEmpty()

@@ -31,7 +31,7 @@ function resolve(look: Props, definition: StaticConfig, themeName: ThemeName): T
 	const props = { ...definition.defaultProps, ...look }
 	const theme = tamaguiConfig.themes[themeName]
 	const split = getSplitStyles(props, definition, theme, themeName, AT_REST, PLAIN_VALUES)
-	return StyleSheet.create({ style: (split?.style ?? {}) as TextStyle }).style
+	return StyleSheet.create({ style: split?.style ?? {} }).style
 }
 
 /**
