@@ -1,9 +1,10 @@
 import { MAX_SECONDS_AGO } from '@rhythm/core/rules/late-plays'
 import { COUNTED_BESTS } from '@rhythm/core/rules/rating'
 import { type SQL, sql } from 'drizzle-orm'
-import { before, SECOND } from '#platform/clock'
+import { before, HOUR, SECOND } from '#platform/clock'
 import type { Db } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
+import { countsAs } from '#queries/charts'
 import { ARRIVED_AT, COUNTED_PLAYS } from '#queries/counted-plays'
 import {
 	type Baseline,
@@ -13,7 +14,10 @@ import {
 	type ReplayedPlay,
 } from './replay'
 
-export const IN_ARRIVAL_ORDER = sql`order by ${ARRIVED_AT}, plays.id`
+/** A late play may also have waited its turn at the server. */
+const LONGEST_DELAY = MAX_SECONDS_AGO * SECOND + HOUR
+
+const IN_ARRIVAL_ORDER = sql`order by ${ARRIVED_AT}, plays.id`
 export const NEWEST_FIRST = sql`order by plays.played_at desc, plays.id desc`
 
 /** `rest` is the end of the statement: more conditions, each after an `and`, then any order. */
@@ -34,26 +38,36 @@ async function loadBaseline(
 	moment: Date,
 	chartIds: string[],
 ): Promise<Baseline> {
+	// Older plays had surely arrived, so they are read from the index alone, which lacks that time.
+	const surelyArrived = before(moment, LONGEST_DELAY)
 	const bests = await db.rows<EarlierBest & { bestCount: number }>(sql`
 		with today as materialized (
 			select chart_id, score, points, arrived_at from bests
 			where player_id = ${playerId} and not pad_only
+		), attempts as (
+			select chart_id, score, played_at as arrived_at from plays
+			where player_id = ${playerId} and not hidden and played_at < ${surelyArrived}
+			union all
+			select chart_id, score, ${ARRIVED_AT} from plays
+			where player_id = ${playerId} and not hidden
+				and played_at between ${surelyArrived} and ${moment} and ${ARRIVED_AT} < ${moment}
+		), beaten as (
+			select distinct on (chart_id) * from attempts
+			-- As a truth value, the list is hashed once instead of being joined row by row.
+			where (chart_id in (select chart_id from today where arrived_at >= ${moment})) is true
+				and exists (select from today where arrived_at >= ${moment})
+			order by chart_id, score desc, arrived_at
 		), earlier as (
 			select * from today where arrived_at < ${moment}
-			union all (
-				select distinct on (plays.chart_id)
-					plays.chart_id, plays.score, plays.score * charts.difficulty, ${ARRIVED_AT}
-				from ${COUNTED_PLAYS}
-				where plays.player_id = ${playerId} and plays.played_at < ${moment} and ${ARRIVED_AT} < ${moment}
-					and plays.chart_id = any(array(select chart_id from today where arrived_at >= ${moment}))
-				order by plays.chart_id, plays.score desc, ${ARRIVED_AT}
-			)
+			union all
+			select chart_id, score, score * (select difficulty from charts where id = chart_id), arrived_at
+			from beaten
 		)
 		select chart_id as "chartId", score, points, arrived_at as "arrivedAt",
 			(select count(*)::int from earlier) as "bestCount"
 		from (
 			(select * from earlier order by points desc, arrived_at limit ${sql.raw(`${COUNTED_BESTS}`)})
-			union select * from earlier where chart_id = any(${idList(chartIds)})
+			union select * from earlier where chart_id in (select unnest(${idList(chartIds)}))
 		) as needed`)
 	return { bests, bestCount: bests[0]?.bestCount ?? 0 }
 }
@@ -72,7 +86,7 @@ export async function ratePlays(
 	const arrived = await loadCountedPlays(
 		db,
 		playerId,
-		sql`and plays.played_at between ${before(first, MAX_SECONDS_AGO * SECOND)} and ${last}
+		sql`and plays.played_at between ${before(first, LONGEST_DELAY)} and ${last}
 			and ${ARRIVED_AT} between ${first} and ${last} ${IN_ARRIVAL_ORDER}`,
 	)
 	const baseline = await loadBaseline(db, playerId, first, chartIdsOf(arrived))
@@ -80,19 +94,14 @@ export async function ratePlays(
 	return replay(baseline, arrived).filter(({ id }) => ids.has(id))
 }
 
-/** By play id. It needs only the plays on the same charts, however far apart in time these are. */
-export async function loadPreviousBests(
+/** The best before each attempt at one chart, without replaying the years that may lie between them. */
+export async function replayChart(
 	db: Db,
 	playerId: string,
-	plays: readonly CountedPlay[],
-): Promise<Map<string, number | null>> {
-	const attempts = await loadCountedPlays(
-		db,
-		playerId,
-		sql`and plays.chart_id = any(${idList(chartIdsOf(plays))}) ${IN_ARRIVAL_ORDER}`,
-	)
-	const replayed = replay({ bests: [], bestCount: 0 }, attempts)
-	return new Map(replayed.map(({ id, previousBest }) => [id, previousBest]))
+	chartId: string,
+): Promise<Pick<ReplayedPlay, 'id' | 'previousBest'>[]> {
+	const rest = sql`and plays.chart_id = ${countsAs(chartId)} ${IN_ARRIVAL_ORDER}`
+	return replay({ bests: [], bestCount: 0 }, await loadCountedPlays(db, playerId, rest))
 }
 
 export function chartIdsOf(plays: readonly CountedPlay[]): string[] {

@@ -9,7 +9,7 @@ import { z } from 'zod'
 import { decodeCursor, pageLimit, toPage } from '#platform/cursor'
 import type { Db } from '#platform/database/db'
 import { countsAs, loadTitledCharts } from '#queries/charts'
-import { chartIdsOf, loadCountedPlays, loadPreviousBests, NEWEST_FIRST } from './history'
+import { chartIdsOf, loadCountedPlays, NEWEST_FIRST, ratePlays, replayChart } from './history'
 import type { CountedPlay, ReplayedPlay } from './replay'
 
 export type Titled<Play> = Play & { chart: TitledChart }
@@ -91,7 +91,10 @@ export async function loadOwnPlays(
 			${NEWEST_FIRST} ${pageLimit(limit)}`,
 	)
 	const { rows, next } = toPage(found, limit, (play) => [play.playedAt, play.id])
-	const previousBests = await loadPreviousBests(db, playerId, rows)
+	const replayed = await (chartId
+		? replayChart(db, playerId, chartId)
+		: ratePlays(db, playerId, rows))
+	const previousBests = new Map(replayed.map((play) => [play.id, play.previousBest]))
 	const titled = await withCharts(db, rows)
 	return { rows: titled.map((play) => toOwnPlay(play, previousBests.get(play.id) ?? null)), next }
 }

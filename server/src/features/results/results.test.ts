@@ -6,7 +6,7 @@ import { getPlayerRanks } from '@rhythm/core/contract/rankings'
 import * as api from '@rhythm/core/contract/results'
 import { eq } from 'drizzle-orm'
 import { expect, test } from 'vitest'
-import { HOUR, MINUTE } from '#platform/clock'
+import { DAY, HOUR, MINUTE } from '#platform/clock'
 import { playSessionRanks } from '#schema/results'
 import { changeSettings, comeOnline, takeFrames } from '#test/friends'
 import { playerWithScore } from '#test/rankings'
@@ -218,4 +218,15 @@ test('attempts at a chart are found by the id of any copy, and share one best', 
 		const { rows } = await me.call(api.listOwnPlays, { query: { chartId } })
 		expect(rows.map(({ previousBest }) => previousBest)).toEqual([700_000, null])
 	}
+})
+
+test('a play as late as can be has a result, against a best from weeks before', async () => {
+	const me = await playerWithScore(server, five, 700_000)
+	server.clock.advance(20 * DAY)
+	const body = { id: randomUUID(), chartId: first.id, score: 800_000, secondsAgo: 7 * 24 * 3600 }
+	await me.game.call(submitPlay, { body })
+	expect(await resultOf(me, body.id)).toMatchObject({
+		previousBest: 700_000,
+		rating: { before: 7, after: 7.2 },
+	})
 })
