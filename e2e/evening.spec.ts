@@ -141,4 +141,5 @@ test('an evening on the dock, from unranked to passing a chosen friend', async (
 	await see('open-my-profile').click()
 	await see(/^session-[\da-f]{8}/).click()
 	await expect(see('session-region')).toHaveText('Region#1from unranked')
+	await expect(see('session-cover')).toBeInViewport({ ratio: 1 })
 })

@@ -22,7 +22,7 @@ function RecentCard({ play: { chart, grade } }: { play: OwnPlay }): ReactElement
 				<Text variant='label' numberOfLines={1} marginTop='$xs'>
 					{songTitle(chart)}
 				</Text>
-				<ChartName variant='caption' chart={chart} />
+				<ChartName wrap variant='caption' chart={chart} />
 				<YStack position='absolute' top={SPACE.sm} right={SPACE.sm}>
 					<GradeBadge grade={grade} />
 				</YStack>

@@ -80,6 +80,8 @@ export function SessionPlays({
 				</YStack>
 			}
 			onScroll={onScroll}
+			// Or the list would scroll to keep its rows still when the head grows, and hide the cover.
+			maintainVisibleContentPosition={false}
 			ListFooterComponent={foot}
 		/>
 	)

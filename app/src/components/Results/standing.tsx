@@ -13,7 +13,7 @@ export function WorldRank({ testID, world }: { testID: string; world: Placing })
 		<YStack testID={testID} flexShrink={1}>
 			<Text variant='label'>{t('results.standing.worldRank')}</Text>
 			<Text variant='display'>{t('rankings.rank', { rank: format.number(world.rank) })}</Text>
-			<XStack flexWrap='wrap' columnGap='$xs'>
+			<XStack flexWrap='wrap' columnGap='$sm'>
 				<Text variant='caption'>
 					{t('rankings.ofTotal', { total: format.number(world.total) })}
 				</Text>

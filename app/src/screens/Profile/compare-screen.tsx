@@ -52,6 +52,8 @@ export function CompareScreen({ route }: CompareProps): ReactElement {
 					keyExtractor={({ chart }) => chart.id}
 					renderRow={(row) => <ComparedRow row={row} />}
 					picture='square'
+					// Or the list would scroll past the head when that comes back after a change of filter.
+					maintainVisibleContentPosition={false}
 					empty={{
 						icon: 'compare-horizontal',
 						title: t(leadsNowhere ? 'results.compare.noLead' : 'players.compare.none'),

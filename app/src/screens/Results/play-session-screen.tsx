@@ -16,7 +16,13 @@ function SessionHead({ session }: { session: SessionSummary }): ReactElement {
 	const times = from === to ? from : t('results.session.times', { from, to })
 	return (
 		<YStack alignItems='center' paddingBottom='$lg'>
-			<YStack alignSelf='stretch' alignItems='center' paddingTop='$xl' paddingBottom='$md'>
+			<YStack
+				testID='session-cover'
+				alignSelf='stretch'
+				alignItems='center'
+				paddingTop='$xl'
+				paddingBottom='$md'
+			>
 				<Backdrop vivid id={chart.songId} url={chart.coverUrl} />
 				<Cover id={chart.songId} url={chart.coverUrl} size='xxl' />
 			</YStack>
