@@ -1,1 +1,0 @@
-ALTER TABLE "profiles" ADD COLUMN "listed_locally" boolean DEFAULT false NOT NULL;

@@ -1,2 +1,0 @@
-CREATE INDEX "bests_country_leaderboard" ON "bests" USING btree ("chart_id","pad_only","country","score" DESC NULLS FIRST,"arrived_at","play_id") WHERE listed and country is not null;--> statement-breakpoint
-CREATE INDEX "bests_region_leaderboard" ON "bests" USING btree ("chart_id","pad_only","country","region","score" DESC NULLS FIRST,"arrived_at","play_id") WHERE listed and region is not null;
