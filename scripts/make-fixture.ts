@@ -12,9 +12,10 @@ const server = await TestServer.start({ env: { GAME_KEY: 'fixture-game-key' } })
 try {
 	await fillEveryTable(server)
 	const { db } = server.platform
+	const empty: string[] = []
 	for (const table of await tableNames(db))
-		if ((await countRows(db, table)) === 0)
-			throw new Error(`fillEveryTable left ${table} empty.`)
+		if ((await countRows(db, table)) === 0) empty.push(table)
+	if (empty.length > 0) throw new Error(`fillEveryTable left these empty: ${empty.join(', ')}.`)
 	await rm(file, { force: true })
 	await saveBackup(new ApiClient(server.url, server.operator.token), file)
 	console.log(`Saved ${file}`)

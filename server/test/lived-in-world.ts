@@ -3,11 +3,13 @@ import { randomUUID } from 'node:crypto'
 import { deleteMe, grantModerator, logIn, oneTimeSignIn } from '@rhythm/core/contract/accounts'
 import { createArcadeEvent } from '@rhythm/core/contract/arcades'
 import { blockPlayer, registerPushToken } from '@rhythm/core/contract/friends'
+import { makeDownloadLink } from '@rhythm/core/contract/pack-sharing'
 import { sql } from 'drizzle-orm'
 import { takeDailySnapshot } from '#features/rankings/history-snapshot'
 import { DAY } from '#platform/clock'
+import { pendingRecounts } from '#schema/plays'
 import { giveAvatar } from './avatars'
-import { say, startChat } from './chat'
+import { say, startChat, startGroup, talker } from './chat'
 import { befriend, comeOnline } from './friends'
 import { publishedPack } from './packs'
 import { playerWithScore } from './rankings'
@@ -33,6 +35,14 @@ async function beginRankSnapshot({ platform }: TestServer): Promise<void> {
 	await takeDailySnapshot({ ...platform, transact }, stop.signal)
 }
 
+async function writeAcrossABlock(server: TestServer): Promise<void> {
+	const [writer, blocker] = [await talker(server), await server.player()]
+	const group = await startGroup(writer, blocker, await server.player())
+	await blocker.call(blockPlayer, { body: { playerId: writer.id } })
+	await say(writer.socket, group, 'Withheld')
+	writer.socket.socket.close()
+}
+
 /** Puts rows in every table, and stops the server's jobs so that they stay. Gives Ada. */
 export async function fillEveryTable(server: TestServer): Promise<Player> {
 	const { operator, guest } = server
@@ -54,6 +64,7 @@ export async function fillEveryTable(server: TestServer): Promise<Player> {
 	const socket = await comeOnline(ada)
 	await say(socket, await startChat(ada, bo), AWKWARD_TEXT)
 	socket.socket.close()
+	await writeAcrossABlock(server)
 
 	const arcadeId = await server.arcade()
 	await operator.call(createArcadeEvent, {
@@ -67,10 +78,14 @@ export async function fillEveryTable(server: TestServer): Promise<Player> {
 	await tournament.advance()
 	await tournament.win(ada, 1)
 
-	await publishedPack(ada, moderator)
+	await ada.call(makeDownloadLink, { params: await publishedPack(ada, moderator) })
 	const hidden = await publishedPack(bo, moderator)
 	await bo.game.play(hidden.songs[0]?.charts[0]?.id ?? '', 100_000)
 	await resolve(moderator, await report(ada, 'pack', hidden.id), 'hide')
+	await server.platform.db
+		.insert(pendingRecounts)
+		.values({ playerId: bo.id })
+		.onConflictDoNothing()
 	await report(bo, 'user', ada.id, 'A note')
 
 	const leaver = await server.player()
