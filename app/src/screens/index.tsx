@@ -8,7 +8,7 @@ import { navigationTheme } from '@/configs/styling/navigation-theme'
 import { useIsSignedIn, useIsSignedOut } from '@/stores/session'
 import { useThemeName } from '@/stores/theme'
 import { HEADER, screenLayout } from './options'
-import { nowPlayingScreen } from './Results'
+import { nowPlayingScreens } from './Results'
 import { scanScreens } from './Scan'
 import { Tabs, type TabScreenParams } from './Tabs'
 import { welcomeScreens } from './Welcome'
@@ -26,7 +26,7 @@ const RootStack = createNativeStackNavigator({
 					layout: ({ children }) => <LinkFollower>{children}</LinkFollower>,
 					options: { headerShown: false },
 				},
-				NowPlaying: nowPlayingScreen,
+				...nowPlayingScreens,
 				...scanScreens,
 			},
 		},

@@ -5,13 +5,15 @@ import { PlaySessionScreen } from './play-session-screen'
 import { PlaySessionsScreen } from './play-sessions-screen'
 
 /** It rises from the dock and covers the tabs. */
-export const nowPlayingScreen = createNativeStackScreen({
-	screen: NowPlayingScreen,
-	options: titled('results.session.current', {
-		headerShown: false,
-		animation: 'slide_from_bottom',
+export const nowPlayingScreens = {
+	NowPlaying: createNativeStackScreen({
+		screen: NowPlayingScreen,
+		options: titled('results.session.current', {
+			headerShown: false,
+			animation: 'slide_from_bottom',
+		}),
 	}),
-})
+}
 
 export const sessionScreens = {
 	PlaySessions: { screen: PlaySessionsScreen, options: titled('results.session.all') },
