@@ -1,7 +1,7 @@
 import { Unreadable } from './unreadable'
 
 /** Far above any real file. It bounds the time that one file can hold the event loop. */
-const MAX_MARKS = 300_000
+const MAX_TOKENS = 300_000
 
 /** `#NAME:first:second;` with its name in upper case. */
 export interface Tag {
@@ -21,7 +21,7 @@ export function readTags(text: string): Tag[] {
 	let parts: string[] | undefined
 	let part = ''
 	let position = 0
-	let marks = 0
+	let tokens = 0
 
 	function endTag(): void {
 		if (!parts) return
@@ -30,19 +30,19 @@ export function readTags(text: string): Tag[] {
 		parts = undefined
 	}
 
-	for (const { 0: mark, index } of text.matchAll(/\\[^\r\n]|\/\/[^\r\n]*|[#:;]/g)) {
-		if (++marks > MAX_MARKS) throw new Unreadable('too_large')
+	for (const { 0: token, index } of text.matchAll(/\\[^\r\n]|\/\/[^\r\n]*|[#:;]/g)) {
+		if (++tokens > MAX_TOKENS) throw new Unreadable('too_large')
 		part += text.slice(position, index)
-		position = index + mark.length
-		if (mark === '#' && (!parts || opensLine(text, index))) {
+		position = index + token.length
+		if (token === '#' && (!parts || opensLine(text, index))) {
 			endTag()
 			parts = []
 			part = ''
-		} else if (mark === ':') {
+		} else if (token === ':') {
 			parts?.push(part)
 			part = ''
-		} else if (mark === ';') endTag()
-		else if (!mark.startsWith('//')) part += mark.slice(-1)
+		} else if (token === ';') endTag()
+		else if (!token.startsWith('//')) part += token.slice(-1)
 	}
 	part += text.slice(position)
 	endTag()

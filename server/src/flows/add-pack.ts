@@ -97,7 +97,7 @@ export async function addSharedPack(
 	const draftId = await storeDraft(platform, zip.songs, false)
 	const { pack, isRepeat } = await platform.transact(async (tx) => {
 		await lockCaller(tx, authorId)
-		// Another try may have overtaken this one.
+		// A retry of this same upload may have stored the pack while this one was being read.
 		const overtaker = await findShared(tx, details.id, authorId)
 		if (overtaker) return { pack: overtaker, isRepeat: true }
 		await requireRoomForPack(platform, tx, authorId, { bytes: zip.columns.archiveBytes })

@@ -53,6 +53,6 @@ export async function changeEmail(
 			throw brokenConstraint(error) === 'users_email_unique' ? emailTaken('newEmail') : error
 		})
 	})
-	// An unconfirmed address may be a slip, and someone else's.
+	// An unconfirmed address gets no mail, since it may be mistyped and belong to someone else.
 	if (emailConfirmed) await mailAddressChanged(platform, formerEmail)
 }

@@ -49,7 +49,7 @@ export async function editSharedPack(
 			...edit,
 			zip: isNewZip ? zip : undefined,
 		})
-		// Those that the pack does not take are named by no row, and so go.
+		// The uploaded files are deleted after the commit, unless the pack's row names them by then.
 		releaseFiles(tx, coverKey, zip?.columns.archiveKey)
 		if (Object.keys(changes).length === 0) return
 		if (draftId && changes.archiveKey) {

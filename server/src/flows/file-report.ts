@@ -14,11 +14,11 @@ export function fileReport(
 	if (report.targetType === 'user' && report.targetId === reporterId)
 		throw invalidInput('targetId', 'You cannot report yourself.')
 	return transact(async (tx) => {
-		// Checked first, since what was reported may be hidden by now.
+		// A retry is recognised first, since its target may have been hidden since the first try.
 		if (report.id && (await isFiledBy(tx, report.id, reporterId))) return report.id
 		await lockCaller(tx, reporterId, await requireVisibleTarget(tx, reporterId, report))
 		await lockTarget(tx, report)
-		// It may have been hidden, or its author deleted, while this waited.
+		// The target may have been hidden, or its author deleted, while this waited for the locks.
 		const authorId = await requireVisibleTarget(tx, reporterId, report)
 		const note = report.note || null
 		return addReport(tx, { ...report, note, reporterId, authorId, createdAt: clock.now() })

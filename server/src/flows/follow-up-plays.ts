@@ -22,7 +22,7 @@ async function tellFriends(
 	const beaten = await findBeatenFriends(db, plays)
 	if (passed.length + beaten.length === 0) return
 	const now = clock.now()
-	// A pass is the greater news, and a tap on a notification opens its first alert.
+	// Passes are raised first: they matter more, and a tap on a notification opens its first alert.
 	await transact(async (tx) => {
 		await savePasses(tx, passed, now)
 		await notify(tx, beaten, now)

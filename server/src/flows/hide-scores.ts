@@ -24,7 +24,7 @@ export async function hidePlay(tx: Tx, playId: string): Promise<void> {
 	await lockPlayers(tx, [await ownerOfPlay(tx, playId)])
 	await markPlayHidden(tx, playId)
 	await forgetLastPlay(tx, playId)
-	// A deletion that held the lock first has handed the play on.
+	// The owner is read again: if their account was deleted meanwhile, the play has a new, anonymous one.
 	const playerIds = [await ownerOfPlay(tx, playId)]
 	await lockPlayers(tx, playerIds)
 	await recount(tx, playerIds)

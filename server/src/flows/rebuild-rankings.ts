@@ -123,7 +123,8 @@ export async function rebuildStep(
 	step: RebuildStep = FIRST_STEP,
 ): Promise<StepOutcome> {
 	const outcome = await transact((tx) => takeStep(tx, step, rebuildPlayers, mendCounters))
-	// Apart from the step: other flows take this lock before the counters'.
+	// This needs its own transaction: other flows lock the epoch before the counters, so doing it
+	// inside the step could deadlock.
 	if (Object.values(outcome.faults).some(Boolean)) await transact(expireCachedPages)
 	return outcome
 }

@@ -17,7 +17,7 @@ import { settlePack } from './settle-charts'
 export interface Review {
 	moderatorId: string
 	packId: string
-	/** The one that the moderator saw. */
+	/** The version of the pack that the moderator saw. */
 	version?: number
 }
 

@@ -19,7 +19,7 @@ import type { Platform } from '#platform/platform'
 import { notFound } from '#platform/refusal'
 import { requireMayDecide } from '#visibility/moderators'
 
-/** Works out the charts' twins, difficulty and liveness again, and queues the players it affects. */
+/** Works out each chart's first copy, difficulty and whether it is live, and queues its players. */
 async function settleCharts(tx: Tx, chartIds: string[]): Promise<void> {
 	await holdBackPlays(tx)
 	await queueRecounts(tx, await settleCopies(tx, chartIds))

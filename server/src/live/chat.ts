@@ -14,7 +14,8 @@ import type { Platform } from '#platform/platform'
 export function relayChatEvents(platform: Platform): void {
 	const { bus } = platform
 
-	// In turn, or a message read from the database just before it was hidden could arrive just after.
+	// Events are relayed one batch at a time. Otherwise a message that was loaded just before a
+	// moderator hid it could reach the app after the frame that removes it.
 	let turn: Promise<unknown> = Promise.resolve()
 	function relay<Event>(kind: EventKind<Event>, tell: (events: Event[]) => Promise<void>): void {
 		bus.on(kind, (events) => {
@@ -31,7 +32,7 @@ export function relayChatEvents(platform: Platform): void {
 	)
 	relay(conversationChanged, (changes) => tellChanges(platform, changes))
 	relay(blockChanged, (pairs) => tellOfBlocks(platform, pairs))
-	bus.on(messageRead, (marks) => tellReads(platform, marks))
+	bus.on(messageRead, (receipts) => tellReads(platform, receipts))
 	bus.on(cardChanged, (changes) =>
 		tellOfPlayers(
 			platform,

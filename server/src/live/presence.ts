@@ -28,7 +28,8 @@ import { maySeeStatus } from '#visibility/rules'
  * 3. `sendBatch` reads their status, settings and friends, and sends `presence.update` to each friend
  *    who has a socket on this process, unless the player is hidden.
  * 4. Within two seconds, `Arrivals` alerts those who have the player as a favourite.
- * Every other change of status or friendship takes steps 2 and 3 too.
+ * 5. The app applies the frame to its friend list (api/live/friends.ts).
+ * Every other change of status or friendship takes steps 2, 3 and 5 too.
  */
 
 export interface LivePresence {

@@ -24,7 +24,7 @@ export interface PlayerPresence extends StatusPrivacy {
 	version: string
 }
 
-/** What it takes to tell everyone concerned of a change. */
+/** A presence with the friends who must be told when it changes. */
 export interface PresenceWithFriends extends PlayerPresence {
 	country: string
 	region: string

@@ -162,7 +162,7 @@ export const scoreCounts = pgTable(
 	(table) => [primaryKey({ columns: [table.chartId, table.padOnly, table.place, table.bucket] })],
 )
 
-/** Each names the first play that reached its mark, of those that count. */
+/** Each names the first play that reached its threshold, of those that count. */
 export const awards = pgTable(
 	'awards',
 	{

@@ -39,10 +39,13 @@ function AwardCard({
 	const name = t(`awards.names.${code}`)
 
 	function explain(): void {
-		const { measure, mark } = AWARDS[code]
+		const { measure, threshold } = AWARDS[code]
 		showActions({
 			title: name,
-			subtitle: t(`awards.how.${measure}`, { count: mark, mark: format.number(mark) }),
+			subtitle: t(`awards.how.${measure}`, {
+				count: threshold,
+				threshold: format.number(threshold),
+			}),
 			actions: [
 				{
 					testID: 'award-play',

@@ -10,7 +10,7 @@ interface StepProps {
 	testID: string
 	step: Suggestion
 	padOnly: boolean
-	mark?: ReactNode
+	badge?: ReactNode
 }
 
 function Step({ step: { chart, score, currentScore }, ...row }: StepProps): ReactElement {
@@ -58,7 +58,7 @@ export function Plan({ climb, padOnly }: { climb: Climb; padOnly: boolean }): Re
 					testID='plan-done'
 					chart={chart}
 					padOnly={padOnly}
-					mark={
+					badge={
 						<Icon name='check-bold' size='sm' tone='success' label={t('climb.done')} />
 					}
 					title={songTitle(chart)}
@@ -71,7 +71,7 @@ export function Plan({ climb, padOnly }: { climb: Climb; padOnly: boolean }): Re
 					testID='plan-step'
 					step={step}
 					padOnly={padOnly}
-					mark={
+					badge={
 						done.length + plan.length > 1 && (
 							<Text variant='label' color='$muted'>
 								{done.length + index + 1}

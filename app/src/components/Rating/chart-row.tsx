@@ -11,22 +11,22 @@ interface ChartRowProps {
 	/** Follows the chart's type and difficulty on the second line. */
 	detail: string
 	/** Before the cover: a step's number, or its tick. */
-	mark?: ReactNode
+	badge?: ReactNode
 	trailing?: ReactNode
 	onLongPress?: () => void
 }
 
 /** A chart with what it means for a rating. It opens the leaderboard of the same board. */
-export function ChartRow({ chart, padOnly, detail, mark, ...row }: ChartRowProps): ReactElement {
+export function ChartRow({ chart, padOnly, detail, badge, ...row }: ChartRowProps): ReactElement {
 	const navigation = useNavigation()
 	return (
 		<Row
 			wrap
 			leading={
 				<>
-					{mark && (
+					{badge && (
 						<YStack minWidth='$badge' alignItems='center'>
-							{mark}
+							{badge}
 						</YStack>
 					)}
 					<Cover id={chart.songId} url={chart.coverUrl} />

@@ -2,14 +2,14 @@ import { defineEvent } from '#platform/event-bus'
 
 export const messageSent = defineEvent<{ messageId: string }>('message-sent')
 
-export interface ReadMark {
+export interface ReadReceipt {
 	conversationId: string
 	playerId: string
 	messageId: string
 	seq: number
 }
 
-export const messageRead = defineEvent<ReadMark>('message-read')
+export const messageRead = defineEvent<ReadReceipt>('message-read')
 
 export interface ChatChange {
 	conversationId: string

@@ -6,7 +6,7 @@ import { MESSAGE_COLUMNS, type MessageRow, toMessage } from '#queries/messages'
 import { messageShownTo, readSeqFor } from '#visibility/chat'
 import { relationOf, type ViewerAndPlayer } from '#visibility/relations'
 import type { Privacy, Relation } from '#visibility/rules'
-import type { ChatChange, ReadMark } from './events'
+import type { ChatChange, ReadReceipt } from './events'
 
 export async function tellMessages({ db, sockets }: Platform, ids: string[]): Promise<void> {
 	const rows = await db.rows<MessageRow & { clientId: string; viewerIds: string[] }>(sql`
@@ -26,7 +26,7 @@ export async function tellMessages({ db, sockets }: Platform, ids: string[]): Pr
 	}
 }
 
-export async function tellReads({ db, sockets }: Platform, marks: ReadMark[]): Promise<void> {
+export async function tellReads({ db, sockets }: Platform, receipts: ReadReceipt[]): Promise<void> {
 	const rows = await db.rows<
 		Privacy & { index: number; viewerId: string; relation: Relation }
 	>(sql`
@@ -35,16 +35,16 @@ export async function tellReads({ db, sockets }: Platform, marks: ReadMark[]): P
 			appear_offline as "appearOffline",
 			${relationOf(sql`member.player_id`, sql`reader`)} as relation
 		from unnest(
-			${list(marks.map(({ conversationId }) => conversationId))}::uuid[],
-			${list(marks.map(({ playerId }) => playerId))}::uuid[]
-		) with ordinality as mark (conversation_id, reader, position)
+			${list(receipts.map(({ conversationId }) => conversationId))}::uuid[],
+			${list(receipts.map(({ playerId }) => playerId))}::uuid[]
+		) with ordinality as receipt (conversation_id, reader, position)
 		join conversation_members member using (conversation_id)
 		join profiles on profiles.player_id = reader
 		order by position`)
 	for (const row of rows) {
-		const mark = marks[row.index]
-		if (mark && readSeqFor({ ...row, readSeq: mark.seq }, row.relation) > 0) {
-			sockets.send(row.viewerId, { type: 'message.read', ...mark })
+		const receipt = receipts[row.index]
+		if (receipt && readSeqFor({ ...row, readSeq: receipt.seq }, row.relation) > 0) {
+			sockets.send(row.viewerId, { type: 'message.read', ...receipt })
 		}
 	}
 }

@@ -6,7 +6,7 @@ import { likeLiteral } from '#platform/database/like'
 import { LISTED_COLUMNS, type ListedRow, toListed } from '#queries/cards'
 
 const MAX_FOUND = 30
-/** The trigram index cannot serve less. */
+/** The trigram index needs three characters to search inside a name. */
 const HAS_TRIGRAM = /.{3}/u
 const LAST_CODE_POINT = '\u{10FFFF}'
 

@@ -26,9 +26,9 @@ type Award = ServedAnswer<typeof listAwards>['rows'][number]
 /** The `cleared` measure, for a row of a play and its chart. */
 export const CLEARED = sql.raw(`case when score >= ${CLEARING_SCORE} then difficulty else 0 end`)
 
-const MARKS = sql.raw(
+const THRESHOLDS = sql.raw(
 	Object.entries(AWARDS)
-		.map(([code, { measure, mark }]) => `('${code}', ${measure} >= ${mark})`)
+		.map(([code, { measure, threshold }]) => `('${code}', ${measure} >= ${threshold})`)
 		.join(', '),
 )
 
@@ -64,7 +64,7 @@ export function awardsOfPlays(condition: SQL): SQL {
 				from ${COUNTED_PLAYS} where ${condition}
 			) as counted
 			window so_far as (partition by player_id order by arrived_at, id rows unbounded preceding)
-		) as measured, lateral (values ${MARKS}) as marks (code, reached)
+		) as measured, lateral (values ${THRESHOLDS}) as thresholds (code, reached)
 		where reached order by player_id, code, arrived_at, id`
 }
 

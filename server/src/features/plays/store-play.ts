@@ -50,8 +50,8 @@ export interface Effects extends Measures {
 	held: AwardCode[]
 }
 
-/** The highest mark for charts played. Counting on would only cost a veteran time. */
-const MOST_CHARTS = sql.raw(`${AWARDS.fullRating.mark}`)
+/** The highest threshold for charts played. Counting on would only cost a veteran time. */
+const MOST_CHARTS = sql.raw(`${AWARDS.fullRating.threshold}`)
 
 /** Beside its own writes, a statement still sees the bests as they were. */
 const SCORE_MOVES = sql`

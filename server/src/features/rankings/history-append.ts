@@ -27,7 +27,7 @@ const ENTRY_TYPES: Record<keyof DayEntry, string> = {
 
 export interface SnapshotDays {
 	day: number
-	/** Of the snapshot before, if there was one. */
+	/** The day of the previous snapshot, if there was one. */
 	previousDay: number | null
 }
 

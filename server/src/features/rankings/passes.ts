@@ -20,7 +20,7 @@ const RISE_TYPES = {
 	oldReachedAt: 'timestamptz',
 }
 
-/** An array of the aggregate on each board, so that one look-up a friend serves them all. */
+/** An array with the aggregate for each board, so that each friend's ratings are read only once. */
 function byBoard(aggregate: string): SQL {
 	return sql.raw(
 		`array[${BOARDS.map((_, board) => `${aggregate} filter (where board = ${board})`).join()}]`,

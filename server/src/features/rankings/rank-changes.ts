@@ -38,7 +38,8 @@ async function changeOn(
 	const ranks: number[] = []
 	for (const [index, { rank, rating, total, rows }] of pages.entries()) {
 		if (rank === null) return null
-		// They would take the place of the next player down, less one if their present row is above it.
+		// With that rating they would take the rank of the next player down. If their present row is
+		// above that player it is already counted, so the rank is one less.
 		const nextRank = rows?.firstRank ?? total + 1
 		ranks.push(rating === held[index]?.steps ? rank : nextRank - Number(rank < nextRank))
 	}

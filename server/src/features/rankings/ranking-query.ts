@@ -36,7 +36,7 @@ export interface PageRequest extends ListRequest {
 const AHEAD_FIELDS = ['playerId', 'displayName', 'avatarKey', 'rating'] as const
 
 export interface FoundStanding {
-	/** The version of every cached page. */
+	/** A counter that `expireCachedPages` raises. A page cached under an older value is not sent. */
 	epoch: number
 	/** The list's place. Null where its scope has none. */
 	country: string | null

@@ -19,7 +19,7 @@ import { loadCursorKey } from './shared-state'
 import { listOf, requireKnownPlace, toListRequest, toOwnStanding } from './standing'
 import { WeekAgoRanks } from './week-ago'
 
-/** Counted from before the page was read, and short of a second to leave time for sending. */
+/** A first page may be a second old. This counts from before it was read, and leaves time to send it. */
 const MAX_PAGE_AGE = 900
 const MAX_CACHED_BYTES = 5_000_000
 
@@ -43,8 +43,13 @@ function lazily<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
 /**
  * Answers `GET /rankings`. Requests of one kind that arrive together share a statement.
  *
- * The viewer's standing is always read afresh. A list's first page is cached, and is sent only if it
- * is young, of the epoch that was read with the standing, and in agreement with that standing.
+ * 1. This file decides where the page starts: at the top, a rank, the viewer or a cursor.
+ * 2. ranking-query.ts reads its rows, the total and the viewer's standing in one statement.
+ * 3. week-ago.ts adds last week's ranks, and page.ts makes the rows and cursors.
+ *
+ * The viewer's standing is always read afresh. A list's first page is cached. It is sent only if it
+ * is under a second old, no name, place or privacy has changed since (the epoch is the same), and it
+ * agrees with that standing.
  */
 export async function createRankingReader({ db, clock }: Platform): Promise<ReadRanking> {
 	const cursorKey = await loadCursorKey(db)
