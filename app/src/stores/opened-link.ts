@@ -12,8 +12,11 @@ function takeLink(url: string): void {
 	else useOpenedLink.setState({ url })
 }
 
-/** Call once: the phone repeats the initial link to every caller. */
-export function watchLinks(): void {
+/** Call once each time that the phone starts the app: it repeats the link to every caller. */
+export function takeInitialLink(): void {
 	void Linking.getInitialURL().then((url) => url && takeLink(url))
+}
+
+export function watchLinks(): void {
 	Linking.addEventListener('url', ({ url }) => takeLink(url))
 }
