@@ -4,8 +4,11 @@ import { DEFAULT_SERVER } from '@/configs/default-server'
 import { hideToast } from '@/services/toast'
 import { useConnectionStore } from '@/stores/connection'
 import { setServer } from '@/stores/session'
+import { setAppState } from './stand-ins/app-state'
 import { camera, WORKING_CAMERA } from './stand-ins/camera'
+import { links } from './stand-ins/links'
 import { choices } from './stand-ins/pickers'
+import { uplink } from './stand-ins/uploader'
 
 configure({ asyncUtilTimeout: 20_000 })
 
@@ -27,6 +30,9 @@ afterEach(() => {
 	useConnectionStore.setState({ reachable: true })
 	Object.assign(camera, WORKING_CAMERA)
 	choices.length = 0
+	links.initial = null
+	uplink.cut = undefined
+	setAppState('active')
 	jest.restoreAllMocks()
 	// A test that expects a warning takes it with a spy of its own.
 	expect(complaints.splice(0)).toEqual([])

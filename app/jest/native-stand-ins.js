@@ -1,18 +1,32 @@
-// Only what needs a phone is replaced. Reanimated stays real: the sheet crashes on its mock.
+// React Native's preset replaces these whole. Their real code runs over the modules below.
+jest.unmock('react-native/Libraries/AppState/AppState')
+jest.unmock('react-native/Libraries/Linking/Linking')
+jest.unmock('react-native/Libraries/Components/RefreshControl/RefreshControl')
+
+const { nativeLinking } = require('./stand-ins/links')
+const { nativeDocumentPicker, nativeImagePicker } = require('./stand-ins/pickers')
+Object.assign(require('react-native').NativeModules, {
+	AppState: require('./stand-ins/app-state').nativeAppState,
+	ImagePicker: nativeImagePicker,
+	IntentAndroid: nativeLinking,
+	LinkingManager: nativeLinking,
+	ReactNativeBlobUtil: require('./stand-ins/uploader').nativeUploader,
+	RNCNetInfo: require('./stand-ins/network').nativeNetInfo,
+	RNDocumentPicker: nativeDocumentPicker,
+})
+globalThis.NitroModulesProxy = {
+	version: require('react-native-nitro-modules/package.json').version,
+	createHybridObject: require('./stand-ins/camera').createCameraObject,
+}
+
+// These are replaced whole. Reanimated stays real: the sheet crashes on its mock.
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
-jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }))
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'))
-require('react-native').NativeModules.RNCNetInfo = require('./stand-ins/network').nativeNetInfo
 jest.mock(
 	'react-native-safe-area-context',
 	() => require('react-native-safe-area-context/jest/mock').default,
 )
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
-jest.mock('react-native-vision-camera', () => require('./stand-ins/camera'))
-jest.mock('react-native-vision-camera-barcode-scanner', () => require('./stand-ins/camera'))
-jest.mock('@react-native-documents/picker', () => require('./stand-ins/pickers'))
-jest.mock('react-native-image-picker', () => require('./stand-ins/pickers'))
-jest.mock('react-native-blob-util', () => require('./stand-ins/uploader'))
 jest.mock('react-native-pulsar', () => ({
 	Presets: { System: new Proxy({}, { get: () => () => {} }) },
 }))

@@ -1,24 +1,24 @@
 import { randomUUID } from 'node:crypto'
 import { appLink, invitationIn } from '@rhythm/core/rules/invitation'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { Linking, Share } from 'react-native'
+import { Share } from 'react-native'
 import { dropInvitation } from '@/stores/invitation'
-import { watchLinks } from '@/stores/opened-link'
+import { takeInitialLink, watchLinks } from '@/stores/opened-link'
 import { useSessionStore } from '@/stores/session'
 import { PASSWORD } from '../../../../server/test/world'
 import { expectText, fill, tap } from '../../../jest/gestures'
 import { openApp, world } from '../../../jest/open-app'
+import { followLink, links } from '../../../jest/stand-ins/links'
 
 // Another server, as far as the app can tell.
 const elsewhere = world.url.replace('127.0.0.1', 'localhost')
 const chosenServer = () => useSessionStore.getState().server
 
 function openLink(server: string, playerId: string) {
-	watchLinks()
-	const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!
-	act(() => onLink({ url: appLink({ server, playerId }) }))
+	act(() => followLink(appLink({ server, playerId })))
 }
 
+beforeAll(watchLinks)
 afterEach(() => act(dropInvitation))
 
 test('Invite hands the share sheet a link to the player', async () => {
@@ -75,4 +75,12 @@ test('a link to a public server without TLS is refused unasked', async () => {
 	await expectText('toast-error', /not lead to a secure server/)
 	expect(screen.queryByTestId('confirm-dialog')).toBeNull()
 	expect(chosenServer()).toBe(world.url)
+})
+
+test('a link that starts a signed-in app opens its sender', async () => {
+	const [sender, player] = [await world.player(), await world.player()]
+	links.initial = appLink({ server: world.url, playerId: sender.id })
+	takeInitialLink()
+	openApp(player)
+	await expectText('profile-name', sender.displayName)
 })

@@ -1,12 +1,13 @@
 import { claimSignInCode, createSignInCode } from '@rhythm/core/contract/game-sign-in'
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Linking, Platform } from 'react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { useConnectionStore } from '@/stores/connection'
-import { watchLinks } from '@/stores/opened-link'
+import { takeInitialLink, watchLinks } from '@/stores/opened-link'
 import { startSession } from '@/stores/session'
 import { expectText, fill, tap } from '../../../jest/gestures'
 import { openApp, world } from '../../../jest/open-app'
-import { camera } from '../../../jest/stand-ins/camera'
+import { setAppState } from '../../../jest/stand-ins/app-state'
+import { camera, isCameraOn, showCode } from '../../../jest/stand-ins/camera'
+import { followLink, links } from '../../../jest/stand-ins/links'
 
 async function waitingGame() {
 	const device = await world.device({
@@ -31,10 +32,11 @@ async function openScan() {
 	return player
 }
 
-async function showToCamera(rawValue: string) {
-	const scanner = await screen.findByTestId('native-scanner')
-	if (Platform.OS === 'ios') fireEvent(scanner, 'objectsScanned', [{ value: rawValue }])
-	else fireEvent(scanner, 'barcodeScanned', [{ rawValue }])
+const expectCamera = (on: boolean) => waitFor(() => expect(isCameraOn()).toBe(on))
+
+async function showToCamera(payload: string) {
+	await expectCamera(true)
+	showCode(payload)
 }
 
 async function typeCode(text: string) {
@@ -90,13 +92,36 @@ describe('the camera', () => {
 		expect(camera.asked).toBe(1)
 	})
 
+	test('is off in the background, and reads again on return', async () => {
+		const game = await waitingGame()
+		await openScan()
+		await expectCamera(true)
+		setAppState('background')
+		await expectCamera(false)
+		setAppState('active')
+		await showToCamera(game.uri)
+		await expectText('confirm-device', 'Cabinet 2')
+		await expectCamera(false)
+	})
+
+	test('works once it has been allowed in the phone’s settings', async () => {
+		camera.permission = 'denied'
+		await openScan()
+		await tap('open-phone-settings')
+		await waitFor(() => expect(links.opened).toContain('settings'))
+		camera.permission = 'authorized'
+		await tap('use-camera')
+		await expectCamera(true)
+		expect(camera.asked).toBe(0)
+	})
+
 	test('is off while the server cannot be reached', async () => {
 		await openScan()
-		await screen.findByTestId('native-scanner')
+		await expectCamera(true)
 		act(() => useConnectionStore.setState({ reachable: false }))
-		expect(screen.queryByTestId('native-scanner')).toBeNull()
+		await expectCamera(false)
 		act(() => useConnectionStore.setState({ reachable: true }))
-		expect(await screen.findByTestId('native-scanner')).toBeOnTheScreen()
+		await expectCamera(true)
 	})
 })
 
@@ -170,17 +195,16 @@ describe('a link', () => {
 	test('leads to Confirm while the app is open', async () => {
 		const game = await waitingGame()
 		watchLinks()
-		const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!
 		openApp(await world.player())
 		await screen.findByTestId('open-scan')
-		act(() => onLink({ url: game.uri }))
+		act(() => followLink(game.uri))
 		await expectText('confirm-device', 'Cabinet 2')
 	})
 
 	test('that starts the app signed out waits for the sign-in, and approves nothing', async () => {
 		const game = await waitingGame()
-		jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(game.uri)
-		watchLinks()
+		links.initial = game.uri
+		takeInitialLink()
 		openApp()
 		const { token, id } = await world.player()
 		expect(screen.queryByTestId('confirm')).toBeNull()

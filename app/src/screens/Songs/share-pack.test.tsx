@@ -7,6 +7,7 @@ import { coverPng, packZip } from '../../../../server/test/pack-files'
 import { expectText, fill, tap } from '../../../jest/gestures'
 import { openApp, world } from '../../../jest/open-app'
 import { choices } from '../../../jest/stand-ins/pickers'
+import { uplink } from '../../../jest/stand-ins/uploader'
 
 const folder = mkdtempSync(join(tmpdir(), 'share-pack-'))
 afterAll(() => rmSync(folder, { recursive: true }))
@@ -53,3 +54,23 @@ test('backing out of a picker changes nothing, and a file over 200 MB is refused
 	await tap('pack-archive')
 	expect(await screen.findByText('This file is over the limit of 200 MB.')).toBeOnTheScreen()
 })
+
+test.each(['midway', 'before the answer'] as const)(
+	'a network cut %s keeps the form, and a second try shares the pack once',
+	async (cut) => {
+		const player = await openForm()
+		choices.push(fileOf('tapes.zip', await packZip()))
+		await tap('pack-archive')
+		await screen.findByText('tapes.zip')
+		uplink.cut = cut
+		await tap('pack-submit')
+		await screen.findByTestId('toast-error')
+		expect(screen.getByTestId('pack-title')).toHaveDisplayValue('夜の Tapes')
+		expect((await player.call(listMyPacks)).rows).toHaveLength(cut === 'midway' ? 0 : 1)
+
+		uplink.cut = undefined
+		await tap('pack-submit')
+		expect(await screen.findByText('Pending review')).toBeOnTheScreen()
+		expect((await player.call(listMyPacks)).rows).toHaveLength(1)
+	},
+)
