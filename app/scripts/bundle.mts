@@ -18,6 +18,11 @@ const hermesc = inPackage(
 	'hermesc',
 )
 
+// These bundles are only for checking. The first run asks for a server, and Sentry starts, though
+// with an address that cannot exist.
+delete process.env.SERVER_URL
+process.env.SENTRY_DSN = 'https://key@sentry.invalid/1'
+
 for (const platform of PLATFORMS) {
 	const folder = `dist/${platform}`
 	const script = `${folder}/index.js`

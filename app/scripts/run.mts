@@ -17,3 +17,4 @@ export function runReactNative(script: string, ...args: string[]): string {
 }
 
 export const PLATFORMS = ['ios', 'android'] as const
+export type Platform = (typeof PLATFORMS)[number]
