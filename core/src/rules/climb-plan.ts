@@ -1,4 +1,11 @@
-import { type Counted, countedAfter, type Opening, scoreToReach, type SuggestedPlay } from './climb'
+import {
+	type Counted,
+	countedAfter,
+	type Opening,
+	scoreToReach,
+	suggest,
+	type SuggestedPlay,
+} from './climb'
 import { COUNTED_BESTS, POINTS_PER_STEP, pointsOf, ratingSteps } from './rating'
 import { MAX_SCORE } from './scoring'
 
@@ -21,7 +28,7 @@ export interface Climber {
 
 function playAt(effort: number, opening: Opening): SuggestedPlay {
 	const room = Math.min(MAX_SCORE - opening.usualScore, MAX_IMPROVEMENT)
-	return { ...opening, score: opening.usualScore + Math.ceil((room * effort) / FULL_EFFORT) }
+	return suggest(opening, opening.usualScore + Math.ceil((room * effort) / FULL_EFFORT))
 }
 
 function stepsOf(counted: Counted): number {
@@ -85,7 +92,7 @@ function endAtTarget(
 ): SuggestedPlay[] {
 	if (!play) return []
 	const score = scoreToReach(targetSteps, counted, play)
-	if (score <= play.score) return [{ ...play, score }]
+	if (score <= play.score) return [suggest(play, score)]
 	return [play, ...endAtTarget(targetSteps, countedAfter([play], counted), later)]
 }
 
@@ -94,9 +101,12 @@ function planOf(targetSteps: number, climber: Climber, most: number): SuggestedP
 		stepsOf(countedAfter(plays, climber.counted)) >= targetSteps
 	const chooseAt = (effort: number): SuggestedPlay[] =>
 		choosePlays(targetSteps, climber, effort, most)
-	if (!reaches(chooseAt(FULL_EFFORT))) return []
+	const isEnough = (effort: number): boolean => reaches(chooseAt(effort))
+	if (!isEnough(FULL_EFFORT)) return []
 
-	const needed = leastEffort(EASY_EFFORT, FULL_EFFORT, (effort) => reaches(chooseAt(effort)))
+	const needed = isEnough(EASY_EFFORT)
+		? EASY_EFFORT
+		: leastEffort(EASY_EFFORT, FULL_EFFORT, isEnough)
 	const charts = chooseAt(needed)
 	// These charts may give more than it takes, so the saving is shared between them.
 	const spreadAt = (effort: number): SuggestedPlay[] => charts.map((each) => playAt(effort, each))

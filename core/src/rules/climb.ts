@@ -24,6 +24,12 @@ export interface SuggestedPlay extends Opening {
 	score: number
 }
 
+/** It names each field, since a plan makes hundreds and spreading an object is slower. */
+export function suggest(opening: Opening, score: number): SuggestedPlay {
+	const { chartId, difficulty, currentScore, usualScore } = opening
+	return { chartId, difficulty, currentScore, usualScore, score }
+}
+
 /** The hardest difficulty that the player has passed, with a D or better; 0 if none. */
 export function reachOf(bests: readonly ChartScore[]): number {
 	return bests.reduce(
@@ -62,6 +68,7 @@ export function countedAfter(scores: readonly ChartScore[], before: Counted = ne
 	for (const { chartId, score, difficulty } of scores) {
 		points.set(chartId, pointsOf(score, difficulty))
 	}
+	if (points.size <= COUNTED_BESTS) return points
 	return new Map([...points].sort(([, a], [, b]) => b - a).slice(0, COUNTED_BESTS))
 }
 
@@ -82,7 +89,7 @@ export function suggestSinglePlays(
 	openings: readonly Opening[],
 ): SuggestedPlay[] {
 	return openings
-		.map((opening) => ({ ...opening, score: scoreToReach(targetSteps, counted, opening) }))
+		.map((opening) => suggest(opening, scoreToReach(targetSteps, counted, opening)))
 		.filter(({ score }) => score <= MAX_SCORE)
 		.sort((a, b) => a.score - a.usualScore - (b.score - b.usualScore))
 		.slice(0, MAX_SUGGESTIONS)

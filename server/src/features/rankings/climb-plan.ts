@@ -49,15 +49,16 @@ async function findOpenings(db: Db, bests: Best[], counted: Counted): Promise<Op
 	const bestsOf = (type: GameType): Best[] => bests.filter(({ gameType }) => gameType === type)
 	const reaches = GAME_TYPES.map((type) => reachOf(bestsOf(type)))
 	const easiest = Math.ceil(valueOfPoints(Math.min(...counted.values())))
+	// As a subquery, a value is hidden from the planner, which then keeps one plan for every player.
 	const unplayed = await db.rows<RatedChart & { gameType: GameType }>(sql`
 		select found.*
-		from unnest(${list(GAME_TYPES)}::text[], ${list(reaches)}::int[]) as played (type, reach),
-			generate_series(${easiest}::int, played.reach) as wanted,
+		from unnest((select ${list(GAME_TYPES)}::text[]), (select ${list(reaches)}::int[])) as played (type, reach),
+			generate_series((select ${easiest}::int), played.reach) as wanted,
 			lateral (
 				select charts.id as "chartId", difficulty, game_type as "gameType" from ${TITLED_CHARTS}
 				where (difficulty, game_type) = (wanted, played.type) and packs.status = 'published'
-					and charts.id = charts.counts_as and charts.id <> all(${list(idsOf(bests))})
-				order by charts.id limit ${MAX_PLAN_PLAYS}
+					and charts.id = charts.counts_as and charts.id <> all((select ${list(idsOf(bests))}::uuid[])::uuid[])
+				order by charts.id limit ${sql.raw(`${MAX_PLAN_PLAYS}`)}
 			) as found`)
 	const charts = [...bests, ...unplayed]
 	return GAME_TYPES.flatMap((type) =>
