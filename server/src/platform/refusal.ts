@@ -18,7 +18,11 @@ export class TooMany extends Refusal {
 	/** In seconds. */
 	readonly retryAfter: number
 
-	constructor(code: 'too_many_attempts' | 'too_many_requests', cause: string, waitMs: number) {
+	constructor(
+		code: 'too_many_attempts' | 'too_many_requests' | 'pack_quota',
+		cause: string,
+		waitMs: number,
+	) {
 		const seconds = Math.max(1, Math.ceil(waitMs / SECOND))
 		const { amount, unit } = roundWaitUp(seconds)
 		super(429, code, `${cause} Try again in ${amount} ${unit}${amount === 1 ? '' : 's'}.`)

@@ -12,13 +12,15 @@ import {
 	sharePack,
 	withdrawPack,
 } from '@rhythm/core/contract/pack-sharing'
+import { eq } from 'drizzle-orm'
 import { expect, onTestFinished, test } from 'vitest'
-import { DAY } from '#platform/clock'
+import { DAY, SECOND } from '#platform/clock'
+import { packs } from '#schema/library'
 import { formOf, packForm, packZip, smFile, zipOf } from '#test/pack-files'
 import { pendingPack, storedFiles } from '#test/packs'
 import { TestServer } from '#test/server'
 import { useServer } from '#test/use-server'
-import { MAX_PENDING_PACKS, UPLOADS } from './upload-quota'
+import { MAX_MONTHLY_BYTES, MAX_PENDING_PACKS, UPLOADS } from './upload-quota'
 
 const server = await useServer({ env: { LOG_LEVEL: 'silent' } })
 const author = await server.player()
@@ -177,4 +179,28 @@ test('quotas bound the packs waiting and the tries in a day', { timeout: 60_000 
 		player.send(editPack, { params, body: formOf({ title: 'Again' }) })
 	expect((await edit(accepted[0])).body.code, 'a withdrawn pack needs room').toBe('pack_quota')
 	expect((await edit(accepted[1])).status, 'a pending pack has its place').toBe(200)
+})
+
+test('the monthly quota says when the next pack will fit', { timeout: 60_000 }, async () => {
+	const limited = await TestServer.start({ env: { FLOOD_LIMITS: 'on' } })
+	onTestFinished(() => limited.stop())
+	limited.clock.freeze()
+	const player = await limited.player()
+	const share = async () => player.send(sharePack, { body: await packForm() })
+	for (const part of [0.1, 0.5, 0.5]) {
+		const { body } = await share()
+		await limited.platform.db
+			.update(packs)
+			.set({ archiveBytes: part * MAX_MONTHLY_BYTES })
+			.where(eq(packs.id, body.id))
+		limited.clock.advance(DAY)
+	}
+
+	// The first pack's lapse frees too little, so the wait is for the second's.
+	const { status, body } = await share()
+	expect([status, body.code, body.retryAfter]).toEqual([429, 'pack_quota', (28 * DAY) / SECOND])
+	limited.clock.advance(28 * DAY - SECOND)
+	expect((await share()).body.retryAfter).toBe(1)
+	limited.clock.advance(SECOND)
+	expect((await share()).status).toBe(201)
 })

@@ -1,19 +1,36 @@
-import { sql } from 'drizzle-orm'
+import { and, desc, eq, ne, sql } from 'drizzle-orm'
 import { spendAttempt } from '#platform/attempts'
-import { before, DAY } from '#platform/clock'
-import { type Db, only } from '#platform/database/db'
+import { after, DAY } from '#platform/clock'
+import type { Db } from '#platform/database/db'
 import type { Platform } from '#platform/platform'
-import { Refusal } from '#platform/refusal'
+import { Refusal, TooMany } from '#platform/refusal'
+import { packs } from '#schema/library'
 
 export const MAX_PENDING_PACKS = 10
-const MAX_MONTHLY_BYTES = 2_000_000_000
+export const MAX_MONTHLY_BYTES = 2_000_000_000
+const MONTH = 30 * DAY
 /** An edit can replace the zip only until the pack is published. */
-const ZIP_SENT_AT = sql`coalesce(case when published_at is null then edited_at end, created_at)`
+const ZIP_SENT_AT =
+	sql`coalesce(case when published_at is null then edited_at end, created_at)`.mapWith(
+		packs.createdAt,
+	)
 export const UPLOADS = {
 	name: 'pack-upload',
 	max: 30,
 	window: DAY,
 	message: 'You have tried to share too many packs today.',
+}
+
+interface SentZip {
+	bytes: number
+	zipSentAt: Date
+}
+
+/** When enough of these zips are a month old for `newBytes` to fit. Undefined if all of them fit. */
+function roomComesAt(newestFirst: SentZip[], newBytes: number): Date | undefined {
+	let total = newBytes
+	const lastToLapse = newestFirst.find(({ bytes }) => (total += bytes) > MAX_MONTHLY_BYTES)
+	return lastToLapse && after(lastToLapse.zipSentAt, MONTH)
 }
 
 /**
@@ -27,19 +44,20 @@ export async function requireRoomForPack(
 	{ packId, bytes: newBytes }: { packId?: string; bytes?: number },
 ): Promise<void> {
 	if (settings.FLOOD_LIMITS === 'off') return
-	const { pending, bytes } = only(
-		await db.rows<{ pending: number; bytes: number }>(sql`
-			select count(*) filter (where status = 'pending')::int as pending,
-				coalesce(sum(archive_bytes) filter (where ${ZIP_SENT_AT} > ${before(clock.now(), 30 * DAY)}), 0)::float8 as bytes
-			from packs where author_id = ${authorId} and id is distinct from ${packId ?? null}`),
-	)
-	if (pending >= MAX_PENDING_PACKS) {
+	const others = await db
+		.select({ status: packs.status, bytes: packs.archiveBytes, zipSentAt: ZIP_SENT_AT })
+		.from(packs)
+		.where(and(eq(packs.authorId, authorId), packId ? ne(packs.id, packId) : undefined))
+		.orderBy(desc(ZIP_SENT_AT))
+	if (others.filter(({ status }) => status === 'pending').length >= MAX_PENDING_PACKS) {
 		const message = `${MAX_PENDING_PACKS} of your packs wait for review. Wait, or withdraw one.`
 		throw new Refusal(429, 'pack_quota', message)
 	}
-	if (newBytes && bytes + newBytes > MAX_MONTHLY_BYTES) {
-		const message = `You may share ${MAX_MONTHLY_BYTES / 1e9} GB of packs in 30 days.`
-		throw new Refusal(429, 'pack_quota', message)
+	const roomAt = newBytes ? roomComesAt(others, newBytes) : undefined
+	const wait = roomAt ? roomAt.getTime() - clock.now().getTime() : 0
+	if (wait > 0) {
+		const cause = `You may share ${MAX_MONTHLY_BYTES / 1e9} GB of packs in 30 days.`
+		throw new TooMany('pack_quota', cause, wait)
 	}
 }
 
