@@ -126,6 +126,25 @@ test('an open feed loses the plays of a player who hides, blocks or leaves', asy
 	}
 })
 
+test('a feed that is scrolled down loses them too', async ({ openApp, server }) => {
+	const [chart] = await server.charts(10)
+	const hider = await server.player({ displayName: 'Hider' })
+	const game = await server.game(hider)
+	const oldest = await game.play(chart!.id, 1)
+	for (let score = 2; score <= 30; score++) await game.play(chart!.id, score)
+	const app = await openApp(await server.player())
+	await app.getByRole('tab', { name: 'Everyone' }).click()
+	await expect(app.getByText('Hider').first()).toBeAttached()
+	await app.mouse.move(200, 400)
+	await expect(async () => {
+		await app.mouse.wheel(0, 2000)
+		await expect(app.getByTestId(`play-${oldest}`)).toBeInViewport({ timeout: 500 })
+	}).toPass()
+
+	await changeSettings(hider, { appearOffline: true })
+	await expect(app.getByText('Hider')).toHaveCount(0)
+})
+
 test('a favourite sorts first and alerts on arrival', async ({ openApp, server }) => {
 	const [me, first, star] = [
 		await server.player(),

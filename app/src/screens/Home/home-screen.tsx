@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFeed } from '@/api/queries/feed'
@@ -27,7 +26,7 @@ export function HomeScreen(): ReactElement {
 	const [headerHeight, setHeaderHeight] = useState(Infinity)
 	const [readingOn, setReadingOn] = useState(false)
 	// New plays would push away the rows that someone has scrolled down to read.
-	const feed = useFeed(scope, useIsFocused() && !readingOn)
+	const feed = useFeed(scope, readingOn)
 	return (
 		<QueryList
 			testID='home'

@@ -9,6 +9,7 @@ import { useEffect } from 'react'
 import { queryClient } from '@/api/query-client'
 import { KEPT_LIVE, pagedKeyOf, refreshMatching, usePagedQuery } from '@/api/route-hooks'
 import { sendFrame, useFrame } from '@/services/socket'
+import { useIsInView } from '@/stores/screens'
 import { joinPlays, withoutPlayer, type FeedPage } from './join-plays'
 
 /** A first page that live plays have grown past this is fetched afresh. */
@@ -45,16 +46,23 @@ async function editFeed(scope: FeedScope, edit: (pages: FeedPage[]) => FeedPage[
 	if ((feed?.pages[0]?.rows.length ?? 0) > MOST_LIVE_ROWS) await startOver(scope)
 }
 
-/** While `live`, the server sends new plays. Each time that begins, the feed catches up. */
-export function useFeed(scope: FeedScope, live: boolean): UseInfiniteQueryResult<FeedPlay[]> {
+/**
+ * A feed that is in view loses the plays of anyone who hides. Unless it is `paused` it also takes new
+ * plays, and catches up each time that begins.
+ */
+export function useFeed(scope: FeedScope, paused: boolean): UseInfiniteQueryResult<FeedPlay[]> {
+	const inView = useIsInView()
+	const live = inView && !paused
+
+	// The watch is renewed when a pause ends, because its answer starts the catching up.
 	useEffect(() => {
-		if (!live) return undefined
+		if (!inView) return undefined
 		sendFrame({ type: 'feed.watch', scope })
 		return () => void sendFrame({ type: 'feed.watch', scope: null })
-	}, [live, scope])
+	}, [inView, paused, scope])
 
 	useFrame('socket.opened', () => {
-		if (live) sendFrame({ type: 'feed.watch', scope })
+		if (inView) sendFrame({ type: 'feed.watch', scope })
 	})
 	useFrame('feed.watching', (frame) => {
 		if (live) void startOver(frame.scope)
