@@ -69,6 +69,22 @@ test('acceptance 3, expired code: a code made 6 minutes ago is no longer valid',
 	await expect(app.getByText('This code is no longer valid')).toBeVisible()
 })
 
+test('the arcade’s name on Confirm opens its page, and decides nothing', async ({
+	server,
+	openApp,
+}) => {
+	const device = await server.device({ arcadeId: await server.arcade('Neon Steps') })
+	const { code } = await device.call(createSignInCode)
+	const player = await server.player()
+	const app = await openApp(player)
+	await typeCode(app, code)
+	await app.getByTestId('confirm').getByTestId('arcade-link').click()
+	await expect(app.getByRole('heading', { name: 'Neon Steps' })).toBeVisible()
+	expect(await player.call(getSignInCode, { params: { code } })).toMatchObject({
+		status: 'pending',
+	})
+})
+
 test('acceptance 4, camera denied: with the camera denied, Scan shows the typed field', async ({
 	server,
 	openApp,

@@ -8,6 +8,7 @@ interface ArcadeLinkProps {
 	name: string
 	/** Shown in place of the bare name. */
 	text?: string
+	textTestID?: string
 	/** On artwork the accent would be hard to read. */
 	tone?: 'primary' | 'color'
 	/** For a screen that covers the tabs, and so has to close before the page can open. */
@@ -19,6 +20,7 @@ export function ArcadeLink({
 	id,
 	name,
 	text = name,
+	textTestID,
 	tone = 'primary',
 	onOpen,
 }: ArcadeLinkProps): ReactElement {
@@ -33,7 +35,7 @@ export function ArcadeLink({
 		>
 			<XStack minHeight='$touch' gap='$xs'>
 				<Icon name='map-marker' size='sm' tone={tone} />
-				<Text variant='label' color={`$${tone}`} flexShrink={1}>
+				<Text testID={textTestID} variant='label' color={`$${tone}`} flexShrink={1}>
 					{text}
 				</Text>
 				<Icon name='chevron-right' size='sm' tone={tone} />

@@ -27,13 +27,18 @@ export function ConfirmScreen({ route }: StaticScreenProps<SignInCode>): ReactEl
 		)
 	}
 
+	function openArcade(arcadeId: string): void {
+		const arcade = { screen: 'Arcade', params: { arcadeId }, initial: false } as const
+		navigation.navigate('Tabs', { screen: 'CompeteTab', params: arcade }, { pop: true })
+	}
+
 	return (
 		<FormScreen testID='confirm'>
 			<YStack flexGrow={1} justifyContent='center' gap='$lg'>
 				<Text variant='heading' role='heading' aria-level={2} textAlign='center'>
 					{t('scan.question')}
 				</Text>
-				<DeviceCard code={code} device={device} />
+				<DeviceCard code={code} device={device} onOpenArcade={openArcade} />
 				<XStack gap='$md' paddingHorizontal='$xs'>
 					<Icon name='shield-alert-outline' tone='warning' />
 					<Text variant='quiet' flex={1}>
