@@ -68,6 +68,7 @@ function samplesAbout({ player, arcadeIds, conversationId, playIds }) {
 		...about('conversations', conversationId),
 		...about('tournaments', cup.params.id),
 		...about('plays', playIds[0]),
+		...about('play-sessions', playIds[0]),
 		charts: chartIds.slice(0, 1),
 		chartId: chartIds.slice(0, 1),
 		arcades: arcadeIds,
