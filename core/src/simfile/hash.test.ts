@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import * as hash from './hash'
 import { readSimfile } from './simfile'
 
 const hashOf = (notes, bpms = '0=120') =>
@@ -32,4 +33,14 @@ test("an .ssc chart's own tempos replace its song's, and nothing else in the fil
 		{ hash: hashOf('1000'), style: 'dance-single', name: 'Easy' },
 		{ hash: hashOf('1000', '0=180') },
 	])
+})
+
+test("a song's tempos are worked out once, however many charts share them", () => {
+	const plainBpms = vi.spyOn(hash, 'plainBpms')
+	onTestFinished(() => plainBpms.mockRestore())
+	const { charts } = readSimfile(
+		`#BPMS:0=120;${'#NOTES:dance-single::Hard:9::1000;'.repeat(200)}`,
+	)
+	expect(plainBpms).toHaveBeenCalledOnce()
+	expect(charts.at(-1)?.hash).toBe(hashOf('1000'))
 })

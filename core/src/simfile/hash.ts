@@ -27,7 +27,8 @@ function threeDecimals(value: number): string {
 	return (Math.floor(value * 1000 + 0.5) / 1000).toFixed(3)
 }
 
-function plainBpms(bpms: string): string {
+/** The text of a `#BPMS` tag, as the hash takes it. */
+export function plainBpms(bpms: string): string {
 	return bpms
 		.split(',')
 		.map((pair) => pair.split('=', 2).map(parseFloat))
@@ -38,9 +39,9 @@ function plainBpms(bpms: string): string {
 
 /**
  * The hash by which StepMania players' tools know a chart (GrooveStats version 3). It takes the text
- * of the chart's notes and of its `#BPMS`, both without comments, and ignores how they are laid out.
+ * of the chart's notes without comments, ignoring how they are laid out, and its `plainBpms`.
  */
 export function chartHash(notes: string, bpms: string): string {
-	const digest = sha1(utf8ToBytes(plainNotes(notes) + plainBpms(bpms)))
+	const digest = sha1(utf8ToBytes(plainNotes(notes) + bpms))
 	return bytesToHex(digest).slice(0, HASH_DIGITS)
 }

@@ -1,4 +1,4 @@
-import { chartHash } from './hash'
+import { chartHash, plainBpms } from './hash'
 import { readNotes } from './notes'
 import { readTags } from './tags'
 import { limitChanges, readTiming, secondsAt, type Timing } from './timing'
@@ -103,6 +103,7 @@ export function readSimfile(text: string): Simfile {
 	const allowsChartTiming = !(
 		parseFloat(song.get('VERSION') ?? '') < FIRST_VERSION_WITH_CHART_TIMING
 	)
+	const songBpms = plainBpms(song.get('BPMS') ?? '')
 	const ends: number[] = []
 	let measuresRead = 0
 
@@ -115,8 +116,9 @@ export function readSimfile(text: string): Simfile {
 		const timing = hasOwnTiming ? readTiming(section, songTiming) : songTiming
 		if (lastBeat !== undefined && !isLights(style)) ends.push(secondsAt(timing, lastBeat))
 		const hasOwnTempo = timing.bpms !== songTiming.bpms
+		const ownBpms = section.get('BPMS')
 		return {
-			hash: chartHash(notes, section.get('BPMS') || (song.get('BPMS') ?? '')),
+			hash: chartHash(notes, ownBpms ? plainBpms(ownBpms) : songBpms),
 			style,
 			name: section.get('DIFFICULTY') ?? '',
 			description: section.get('CHARTNAME') || (section.get('DESCRIPTION') ?? ''),
