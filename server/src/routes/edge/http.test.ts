@@ -1,3 +1,5 @@
+import { connect } from 'node:net'
+import { text } from 'node:stream/consumers'
 import { logIn, oneTimeSignIn } from '@rhythm/core/contract/accounts'
 import { createSignInCode, getSignInCode, registerDevice } from '@rhythm/core/contract/game-sign-in'
 import { sql } from 'drizzle-orm'
@@ -34,6 +36,13 @@ test.each([
 	['an unknown route', '/nowhere', '', 404, 'No such route'],
 ])('%s is refused with its cause', async (_, path, body, status, cause) => {
 	expect(await post(path, body)).toEqual([status, expect.stringContaining(cause)])
+})
+
+test('half a body to an address that cannot be read does not keep its connection', async () => {
+	const socket = connect(Number(new URL(server.url).port), '127.0.0.1')
+	socket.setTimeout(5000, () => socket.destroy(new Error('It is still open')))
+	socket.write('POST /packs/%E0%A4%A HTTP/1.1\r\nHost: x\r\nContent-Length: 5000\r\n\r\n{"a":')
+	expect(await text(socket)).toMatch(/^HTTP\/1.1 400/)
 })
 
 test('a text that is too long is told its limit', async () => {

@@ -1,6 +1,11 @@
 import type { Server } from 'node:http'
 import rateLimit, { normalizeIP } from '@fastify/rate-limit'
-import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify'
+import Fastify, {
+	LogController,
+	type FastifyInstance,
+	type FastifyReply,
+	type FastifyRequest,
+} from 'fastify'
 import { clockShift, MINUTE } from '#platform/clock'
 import type { Platform } from '#platform/platform'
 import { invalidInput, notFound, TooMany } from '#platform/refusal'
@@ -55,7 +60,9 @@ export function createHttp({ log, settings }: Platform): FastifyInstance {
 		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: MAX_JSON_BYTES,
 		trustProxy: settings.TRUST_PROXY,
-		frameworkErrors: sendError,
+		// No hook runs for such a request, so nothing else would cut off a body that never ends.
+		frameworkErrors: (error, request, reply: FastifyReply) =>
+			sendError(error, request, reply.header('connection', 'close')),
 		// A request that arrives while we drain can still be served.
 		return503OnClosing: false,
 	})
