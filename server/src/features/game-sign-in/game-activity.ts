@@ -1,7 +1,7 @@
 import { IDLE_LIMITS } from '@rhythm/core/rules/late-plays'
 import { ONLINE_WINDOW_MS } from '@rhythm/core/rules/presence'
 import { sql } from 'drizzle-orm'
-import { after, before, SECOND } from '#platform/clock'
+import { after, before, latestCredible, SECOND } from '#platform/clock'
 import type { Tx } from '#platform/database/db'
 import { idList } from '#platform/database/id-list'
 import { records } from '#platform/database/records'
@@ -18,7 +18,8 @@ const ROUNDING = SECOND
 
 /**
  * Judges each play's token as of the moment of the play, and counts the play as activity. It never
- * signs anybody back in. Gives the sign-ins that have not ended.
+ * signs anybody back in. A start that was noted while the clock ran ahead refuses no play. Gives the
+ * sign-ins that have not ended.
  */
 export async function admitLatePlays(
 	tx: Tx,
@@ -40,7 +41,8 @@ export async function admitLatePlays(
 		update game_sessions set idle_at = greatest(idle_at, next_idle_at)
 		from ${records('late', late, types)}
 		where game_sessions.id = late.id and token_hash is not null
-			and started_at <= latest_start and played_at < least(idle_at, ended_at)
+			and (started_at <= latest_start or started_at > ${latestCredible(now)})
+			and played_at < least(idle_at, ended_at)
 		returning late.id, signed_in as "signedIn"`)
 	if (admitted.length < late.length) throw unauthorized()
 	return new Set(admitted.filter(({ signedIn }) => signedIn).map(({ id }) => id))

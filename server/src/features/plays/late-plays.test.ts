@@ -70,6 +70,13 @@ describe.each([
 	})
 })
 
+test('a player who signed in while the clock was 20 days ahead loses no play once it is right', async () => {
+	server.clock.advance(20 * DAY)
+	const { game } = await atArcade()
+	server.clock.advance(-20 * DAY + 5 * MINUTE)
+	expect([await send(game, 2), await send(game, 0)]).toEqual([201, 201])
+})
+
 test('a late play puts off the idle limit of a token that has not ended', async () => {
 	const { game } = await atArcade()
 	server.clock.advance(9 * MINUTE)
