@@ -20,6 +20,7 @@ export const TARGETS: Record<string, Target> = {
 					cli: 'server/src/cli/main.ts',
 					'programs/create-database': 'server/programs/create-database.ts',
 					'programs/read-database': 'server/programs/read-database.ts',
+					'programs/read-song': 'server/programs/read-song.ts',
 				},
 				outdir: 'dist',
 				bundle: true,

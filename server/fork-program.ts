@@ -13,12 +13,15 @@ export interface Program {
 }
 
 /** Runs work in a process of its own, whose memory all goes back to the system when it ends. */
-export function forkProgram(name: 'create-database' | 'read-database', folder: string): Program {
+export function forkProgram(
+	name: 'create-database' | 'read-database' | 'read-song',
+	...args: string[]
+): Program {
 	const loader =
 		EXTENSION === '.ts'
 			? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
 			: []
-	const child = fork(new URL(`programs/${name}${EXTENSION}`, import.meta.url), [folder], {
+	const child = fork(new URL(`programs/${name}${EXTENSION}`, import.meta.url), args, {
 		// Optimising PostgreSQL's WebAssembly takes more memory and time than a short run gains.
 		execArgv: [...loader, '--liftoff-only'],
 		stdio: ['ignore', 'ignore', 'pipe', 'ipc'],

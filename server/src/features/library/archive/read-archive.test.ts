@@ -3,10 +3,11 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import fc from 'fast-check'
 import iconv from 'iconv-lite'
-import { afterAll, expect, test } from 'vitest'
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest'
 import { Refusal } from '#platform/refusal'
 import { smFile, zipOf } from '#test/pack-files'
 import { readArchive } from './read-archive'
+import * as songReader from './read-song'
 
 const folder = await mkdtemp(join(tmpdir(), 'archives-'))
 afterAll(() => rm(folder, { recursive: true }))
@@ -211,4 +212,20 @@ test.each([
 test("says so when a blank title falls back on a name in the zip's code page", async () => {
 	const zip = respelled(zipOf({ 'QQQQ/a.sm': titled('') }), 'QQQQ', '\x96\xe9\x8b\xf3')
 	expect((await read(zip)).guessedEncodings).toMatchObject([{ encoding: 'CP437' }])
+})
+
+test('a large file reads like a small one, but not in the thread that serves requests', async () => {
+	const files = { 'A/a.sm': mixed(['#TITLE:夜空のダンス;', 'shift_jis']), 'B/b.sm': '#TITLE:B;' }
+	const { songs, skipped, guessedEncodings } = await read(zipOf(files))
+	const padded = Object.entries(files).map(([name, content]) => [
+		name,
+		Buffer.concat([Buffer.from(content), Buffer.alloc(1_000_000, '\n')]),
+	])
+	const readHere = vi.spyOn(songReader, 'readSong')
+	onTestFinished(() => readHere.mockRestore())
+
+	const large = await read(zipOf({ ...Object.fromEntries(padded), 'C/c.sm': titled('C') }))
+	expect(large).toMatchObject({ songs: [...songs, { title: 'C' }], skipped, guessedEncodings })
+	expect([skipped.length, guessedEncodings.length]).toEqual([1, 1])
+	expect(readHere.mock.calls.map(([{ name }]) => name)).toEqual(['C/c.sm'])
 })

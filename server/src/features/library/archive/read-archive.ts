@@ -6,12 +6,10 @@ import {
 	MAX_CHARTS_IN_PACK,
 	type SkippedSong,
 } from '@rhythm/core/contract/pack-sharing'
-import { songTitle } from '@rhythm/core/rules/chart-name'
-import { readSimfile } from '@rhythm/core/simfile/simfile'
 import { Unreadable } from '@rhythm/core/simfile/unreadable'
 import type { Refusal } from '#platform/refusal'
-import { decodeSimfile } from './decode-simfile'
-import { type ReadSong, tidyText, toSong } from './to-song'
+import { readSongWithoutStalling } from './read-song-aside'
+import { type ReadSong, tidyText } from './to-song'
 import { badArchive, type ChartFile, requireAtMost, withChartFiles } from './zip'
 
 export interface ArchiveContents {
@@ -50,19 +48,6 @@ async function digestOf(path: string): Promise<string> {
 	return hash.digest('base64url')
 }
 
-function readSong(file: ChartFile, bytes: Buffer): { song: ReadSong; guessed?: GuessedEncoding } {
-	const { text, guesses } = decodeSimfile(bytes)
-	const simfile = readSimfile(text)
-	const song = toSong(simfile, [file.folder.split('/').at(-1) ?? '', file.stem])
-	const isNamedByZip = tidyText(simfile.title) === '' && /\P{ASCII}/u.test(song.title)
-	if (isNamedByZip && !file.hasUnicodeName) guesses.push('CP437')
-	if (guesses.length === 0) return { song }
-	const encoding = guesses.join(', ')
-	const title = [songTitle(song), song.artist].filter(Boolean).join(' / ')
-	const message = `The song's name is not in UTF-8. Its encoding was guessed as ${encoding}, which gives "${title}". If that is wrong, put the name in the file and save it as UTF-8.`
-	return { song, guessed: { file: tidyText(file.name), encoding, title, message } }
-}
-
 /** Reads a pack's songs, in name order. It waits for the disk between files, so others get a turn. */
 export function readArchive(path: string): Promise<ArchiveContents> {
 	return withChartFiles(path, async (files, unpack) => {
@@ -77,7 +62,7 @@ export function readArchive(path: string): Promise<ArchiveContents> {
 		for (const file of files.toSorted((a, b) => Number(b.isSsc) - Number(a.isSsc))) {
 			if (!file.isSsc && readFromSsc.has(songKeyOf(file))) continue
 			try {
-				const { song, guessed } = readSong(file, await unpack(file))
+				const { song, guessed } = await readSongWithoutStalling(file, await unpack(file))
 				requireAtMost((chartCount += song.charts.length), MAX_CHARTS_IN_PACK, 'charts')
 				read.set(file, song)
 				if (guessed) guessedEncodings.push(guessed)
