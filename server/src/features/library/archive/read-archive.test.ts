@@ -199,6 +199,14 @@ test.each([
 })
 
 test.each([
+	['an escaped semicolon', '#TITLE:Gate\\;夜空のダンス;', 'Gate;夜空のダンス'],
+	['a line break', '#TITLE:\r\n夜空のダンス;', '夜空のダンス'],
+])('reads a title in a legacy encoding that goes on after %s', async (_, tag, title) => {
+	const pack = await read(zipOf({ 'a.sm': mixed([tag, 'shift_jis']) }))
+	expect(pack).toMatchObject({ songs: [{ title }], guessedEncodings: [{ title }] })
+})
+
+test.each([
 	['a credit', ['#CREDIT:Andr\u00e9;', 'windows-1252'], 0],
 	['a comment', [' // caf\u00e9\n', 'windows-1252'], 0],
 	['a credit that ends in a false backslash', ['#CREDIT:表;', 'shift_jis'], 0],
