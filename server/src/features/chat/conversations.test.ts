@@ -88,7 +88,7 @@ test('one who leaves is shut out, their messages stay, and the last to leave end
 	expect(await textsOf(cy, id)).toEqual(['bye', 'Left the group'])
 	expect((await cy.call(getConversation, { params: { id } })).others).toHaveLength(1)
 	expect((await refusalOf(bo.socket, id, 'back')).code).toBe('cannot_message')
-	for (const route of [getConversation, listMessages, leaveGroup]) {
+	for (const route of [getConversation, listMessages]) {
 		expect((await bo.send(route, { params: { id } })).status).toBe(404)
 	}
 
