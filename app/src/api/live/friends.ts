@@ -1,4 +1,4 @@
-import { getOwnBest, listBlocks } from '@rhythm/core/contract/friends'
+import { listBlocks } from '@rhythm/core/contract/friends'
 import { useEffect } from 'react'
 import { useBlocks, useRequestCount } from '@/api/queries/friends'
 import { noteSocket, receiveFriendFrame } from '@/api/queries/friends/sync'
@@ -22,6 +22,5 @@ export function useFriendsLive(): void {
 		receiveFriendFrame(frame)
 		void reloadPlayer(frame.playerId)
 	})
-	useFrame('play.recorded', () => void refresh(getOwnBest))
 	useFrame('blocks.changed', () => void refresh(listBlocks))
 }
