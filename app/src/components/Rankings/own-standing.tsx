@@ -58,12 +58,11 @@ export function Standing({ list, me, total }: StandingProps): ReactElement {
 					{t('rankings.ofTotal', { total: format.number(total) })}
 				</Text>
 				<Movement places={me.movement} />
+				{share && <Text variant='caption'>{share}</Text>}
 			</XStack>
 			<Text testID='own-rating' variant='label'>
 				{format.rating(me.rating)}
-				<Text variant='caption'>
-					{[share, provisional].map((fact) => (fact ? ` · ${fact}` : '')).join('')}
-				</Text>
+				{provisional && <Text variant='caption'> · {provisional}</Text>}
 			</Text>
 			<OwnGap list={list} me={me} />
 		</>

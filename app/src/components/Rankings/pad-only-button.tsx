@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Icon, Text, Touchable, XStack } from '@/components/common'
+import { Icon, Text, Touchable, XStack, YStack } from '@/components/common'
 import { SIZE, SPACE } from '@/configs/styling/tokens'
 import { playHaptic } from '@/services/haptics'
 
@@ -53,14 +53,10 @@ export function PadOnlyButton({ value, onChange }: PadOnlyButtonProps): ReactEle
 export function PadOnlyHint({ paddingRight = SPACE.lg }: { paddingRight?: number }): ReactElement {
 	const { t } = useTranslation()
 	return (
-		<Text
-			testID='pad-only-hint'
-			variant='caption'
-			paddingLeft='$lg'
-			paddingRight={paddingRight}
-			paddingVertical='$sm'
-		>
-			{t('rankings.padOnlyHint')}
-		</Text>
+		<YStack paddingLeft='$lg' paddingRight={paddingRight} paddingVertical='$sm'>
+			<Text testID='pad-only-hint' variant='caption'>
+				{t('rankings.padOnlyHint')}
+			</Text>
+		</YStack>
 	)
 }

@@ -1,7 +1,8 @@
 import { BOARD_TYPES } from '@rhythm/core/contract/rankings'
 import { useState, type ReactElement } from 'react'
+import { useMe } from '@/api/queries/account'
 import { usePolling } from '@/api/route-hooks'
-import { TabSwipe, YStack } from '@/components/common'
+import { QueryState, TabSwipe, YStack } from '@/components/common'
 import { FilterBar } from '@/components/Rankings/filter-bar'
 import { GoToSheet } from '@/components/Rankings/go-to-sheet'
 import { OwnRow } from '@/components/Rankings/own-row'
@@ -13,7 +14,7 @@ import { setRankingFilters } from '@/stores/ranking-filters'
 import { useIsInView } from '@/stores/screens'
 import { listKey } from '@/utils/list-key'
 
-export function RankingsScreen(): ReactElement {
+function Rankings(): ReactElement {
 	const list = useRankingList()
 	// A list is drawn from the cache first, and only then asked for, as it is on each return.
 	const drawn = useDrawn(listKey(list))
@@ -42,4 +43,10 @@ export function RankingsScreen(): ReactElement {
 			)}
 		</YStack>
 	)
+}
+
+export function RankingsScreen(): ReactElement {
+	const me = useMe()
+	// Until it is known where the player lives, their country's or region's list has no name.
+	return me.data ? <Rankings /> : <QueryState query={me} />
 }
