@@ -3,6 +3,8 @@ jest.unmock('react-native/Libraries/AppState/AppState')
 jest.unmock('react-native/Libraries/Linking/Linking')
 jest.unmock('react-native/Libraries/Components/RefreshControl/RefreshControl')
 
+process.env.SERVER_URL = process.env[`SERVER_URL_${require('react-native').Platform.OS}`]
+
 const { nativeLinking } = require('./stand-ins/links')
 const { nativeDocumentPicker, nativeImagePicker } = require('./stand-ins/pickers')
 Object.assign(require('react-native').NativeModules, {

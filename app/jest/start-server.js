@@ -5,10 +5,8 @@ const { tmpdir } = require('node:os')
 const path = require('node:path')
 const { createInterface } = require('node:readline')
 
-/** One real server for the whole run. Jest's workers inherit the settings made here. */
-module.exports = async function startServer() {
+async function startServer(platform) {
 	const dataDir = mkdtempSync(path.join(tmpdir(), 'rhythm-jest-'))
-	Object.assign(process.env, { OPERATOR_TOKEN: randomUUID(), GAME_KEY: randomUUID() })
 	const { PATH, OPERATOR_TOKEN, GAME_KEY } = process.env
 
 	const server = spawn(process.execPath, ['--import=tsx', 'server/src/cli/main.ts', 'serve'], {
@@ -16,9 +14,9 @@ module.exports = async function startServer() {
 		env: { PATH, OPERATOR_TOKEN, GAME_KEY, PORT: '0', DATA_DIR: dataDir, FLOOD_LIMITS: 'off' },
 		stdio: ['ignore', 'pipe', 'inherit'],
 	})
-	globalThis.testServer = { server, dataDir }
+	globalThis.testServers.push({ server, dataDir })
 
-	process.env.SERVER_URL = await new Promise((resolve, reject) => {
+	process.env[`SERVER_URL_${platform}`] = await new Promise((resolve, reject) => {
 		server.once('exit', (status) =>
 			reject(new Error(`The server exited with status ${status}.`)),
 		)
@@ -27,4 +25,14 @@ module.exports = async function startServer() {
 			if (address) resolve(address)
 		})
 	})
+}
+
+/**
+ * One real server for each platform, since a test that runs as both takes the same names twice.
+ * Jest's workers inherit the settings made here.
+ */
+module.exports = async function startServers() {
+	Object.assign(process.env, { OPERATOR_TOKEN: randomUUID(), GAME_KEY: randomUUID() })
+	globalThis.testServers = []
+	await Promise.all(['ios', 'android'].map(startServer))
 }

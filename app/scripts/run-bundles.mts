@@ -12,8 +12,8 @@ import { textOf, WINDOW, type View } from './stand-in-phone/screen.mts'
 const PATIENCE_MS = 30_000
 
 const require = createRequire(import.meta.url)
-const startServer = require('../jest/start-server.js') as () => Promise<void>
-const stopServer = require('../jest/stop-server.js') as () => Promise<void>
+const startServers = require('../jest/start-server.js') as () => Promise<void>
+const stopServers = require('../jest/stop-server.js') as () => Promise<void>
 
 async function waitFor<T>(phone: Phone, what: string, look: () => T | undefined): Promise<T> {
 	for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await sleep(20)) {
@@ -89,11 +89,12 @@ async function crash(phone: Phone): Promise<void> {
 	assert.doesNotMatch(report, /private word|127\.0\.0\.1/)
 }
 
-await startServer()
+await startServers()
 try {
-	const { SERVER_URL = '', OPERATOR_TOKEN = '', GAME_KEY = '' } = process.env
-	const world = new World(SERVER_URL, { OPERATOR_TOKEN, GAME_KEY })
+	const { OPERATOR_TOKEN = '', GAME_KEY = '' } = process.env
 	for (const platform of PLATFORMS) {
+		const server = process.env[`SERVER_URL_${platform}`] ?? ''
+		const world = new World(server, { OPERATOR_TOKEN, GAME_KEY })
 		const phone = new Phone(platform, world.url)
 		try {
 			phone.load(`dist/${platform}/index.js`)
@@ -109,5 +110,5 @@ try {
 		)
 	}
 } finally {
-	await stopServer()
+	await stopServers()
 }
