@@ -44,7 +44,6 @@ export function CompareScreen({ route }: CompareProps): ReactElement {
 				value={filter.type}
 				onChange={(type) => setFilter({ ...filter, type })}
 			>
-				{' '}
 				<QueryList
 					testID='compare'
 					query={query}
@@ -67,7 +66,7 @@ export function CompareScreen({ route }: CompareProps): ReactElement {
 						comparison && <HeadToHead comparison={comparison} online={online} />
 					}
 				/>
-			</TabSwipe>{' '}
+			</TabSwipe>
 		</YStack>
 	)
 }
