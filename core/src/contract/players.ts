@@ -59,7 +59,8 @@ export const comparePlayer = route({
 	}),
 	answers: {
 		200: pageOf(comparedChart).extend({
-			me: comparedPlayer,
+			/** With the number of your bests on the board, which says whether the rating is provisional. */
+			me: comparedPlayer.extend({ bestCount: z.int() }),
 			them: comparedPlayer,
 			sharedCharts: z.int(),
 		}),

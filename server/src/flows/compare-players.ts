@@ -8,6 +8,12 @@ import type { Platform } from '#platform/platform'
 import { toCard } from '#queries/cards'
 import { requireVisibleProfile } from '#visibility/profiles'
 
+interface Side {
+	player: PlayerCard
+	rating: number | null
+	bestCount: number
+}
+
 export async function comparePlayers(
 	{ db, clock }: Platform,
 	players: { playerId: string; otherId: string },
@@ -16,10 +22,10 @@ export async function comparePlayers(
 	const { playerId, otherId } = players
 	await requireVisibleProfile(db, playerId, otherId)
 
-	async function sideOf(id: string): Promise<{ player: PlayerCard; rating: number | null }> {
+	async function sideOf(id: string): Promise<Side> {
 		const list = { type: query.type, padOnly: query.padOnly, scope: 'world' } as const
-		const { rating } = toOwnStanding(await loadStanding(db, id, list, clock.now()))
-		return { player: toCard(await loadProfile(db, id)), rating }
+		const { rating, bestCount } = toOwnStanding(await loadStanding(db, id, list, clock.now()))
+		return { player: toCard(await loadProfile(db, id)), rating, bestCount }
 	}
 
 	const [page, leads, me, them] = await Promise.all([
@@ -31,7 +37,7 @@ export async function comparePlayers(
 	return {
 		...page,
 		me: { ...me, leads: leads.mine },
-		them: { ...them, leads: leads.theirs },
+		them: { player: them.player, rating: them.rating, leads: leads.theirs },
 		sharedCharts: leads.shared,
 	}
 }

@@ -1,3 +1,4 @@
+import { COUNTED_BESTS } from '@rhythm/core/rules/rating'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Comparison } from '@/api/queries/players'
@@ -65,12 +66,18 @@ function Tally({
 }
 
 export function HeadToHead({ comparison, online }: Omit<SideProps, 'side'>): ReactElement {
+	const { t } = useTranslation()
 	return (
 		<Card marginHorizontal='$lg' marginVertical='$sm' gap='$lg'>
 			<XStack alignItems='stretch' gap='$sm'>
 				<Side side='me' comparison={comparison} />
 				<Side side='them' comparison={comparison} online={online} />
 			</XStack>
+			{comparison.me.rating !== null && comparison.me.bestCount < COUNTED_BESTS && (
+				<Text testID='compare-provisional' variant='caption' textAlign='center'>
+					{t('climb.provisional', { done: comparison.me.bestCount, most: COUNTED_BESTS })}
+				</Text>
+			)}
 			{comparison.sharedCharts > 0 && <Tally comparison={comparison} />}
 		</Card>
 	)

@@ -20,21 +20,25 @@ test('a comparison keeps to a board, and can list only where the other player le
 			difficulties: answer.rows.map(({ chart }) => chart.difficulty),
 			tally: [answer.me.leads, answer.them.leads, answer.sharedCharts],
 			ratings: [answer.me.rating, answer.them.rating],
+			myBests: answer.me.bestCount,
 		}
 	}
 	expect(await compare({ theyLead: true })).toEqual({
 		difficulties: [20, 10, 7],
 		tally: [2, 3, 6],
 		ratings: [8, 8.8333],
+		myBests: 6,
 	})
 	expect(await compare({ type: 'keyboard' })).toEqual({
 		difficulties: [20],
 		tally: [0, 1, 1],
 		ratings: [null, null],
+		myBests: 1,
 	})
 	expect(await compare({ type: 'pad', padOnly: true, theyLead: true })).toEqual({
 		difficulties: [7],
 		tally: [3, 1, 5],
 		ratings: [6.4, 6],
+		myBests: 5,
 	})
 })
