@@ -41,7 +41,7 @@ test('the docked row counts the charts left, then gives a rank', async () => {
 
 test('a drag holds the rows until it ends', async () => {
 	const { field, me } = await rivalsIn('GI')
-	const [row] = screen.getAllByTestId('ranking-row')
+	const [row] = await screen.findAllByTestId('ranking-row')
 	fireEvent(row, 'scrollBeginDrag', { nativeEvent: {} })
 	await field.play(me, 950_000)
 	await expectText('own-rank', /#1/)
@@ -113,7 +113,7 @@ test('after browsing another region, the country list follows a move', async () 
 
 test('a profile leads to the history, drawn once it has a width', async () => {
 	await rivalsIn('GG')
-	fireEvent.press(screen.getAllByTestId('ranking-row')[0])
+	fireEvent.press((await screen.findAllByTestId('ranking-row'))[0])
 	await expectText('ranks-country', /#1of 2/)
 	await tap('open-rank-history')
 	const plot = await screen.findByTestId('history-rating-plot')
