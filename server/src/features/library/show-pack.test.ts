@@ -18,6 +18,9 @@ test('a pack lists its songs and their charts in order', async () => {
 	})
 	expect(await stranger.call(getSong, { params: pack.songs[0] })).toEqual({
 		...pack.songs[0],
+		packId: pack.id,
+		isLive: true,
+		myBests: [],
 		pack: { id: pack.id, title: pack.title, coverUrl: '/media/covers/a.jpg' },
 	})
 })

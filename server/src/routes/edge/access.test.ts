@@ -7,6 +7,7 @@ const OPEN_ROUTES = [
 	'GET /health',
 	'GET /media/{kind}/{name}',
 	'GET /openapi.json',
+	'GET /packs/{id}/download',
 	'GET /server',
 	'POST /auth/login',
 	'POST /auth/otp',
