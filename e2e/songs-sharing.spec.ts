@@ -44,7 +44,7 @@ test('acceptance 10, pack review: a shared pack is pending, then published as pl
 	const app = await onTab('songs', openApp(await server.player()))
 	await expect(app.getByTestId('pack-row')).toHaveText([/Garage Tapes.*Player-made/])
 	await app.getByTestId('songs-tab-charts').click()
-	await app.getByTestId('filter-source').click()
+	await app.getByTestId('filter-source').and(app.getByRole('button')).click()
 	await app.getByTestId('source-player').click()
 	await expect(app.getByTestId('meter')).toHaveText(['29'])
 })

@@ -40,7 +40,7 @@ test('length, speed, source and game type narrow the charts, and a wrong range s
 	await app.getByTestId('range-apply').click()
 	await expect(app.getByTestId('meter')).toHaveText(['3'])
 
-	await app.getByTestId('filter-source').click()
+	await app.getByTestId('filter-source').and(app.getByRole('button')).click()
 	await app.getByTestId('source-player').click()
 	await app.getByTestId('clear-filters').click()
 	await expect(app.getByTestId('meter')).toHaveText(['1', '2', '3'])
