@@ -39,6 +39,25 @@ test('only what has been on screen is read, and a line marks where the unread be
 	await expect.poll(unread).toBe(0)
 })
 
+test('what came while the chat was covered is not passed unseen', async ({ openApp, server }) => {
+	const { ann, bo, id } = await twoFriends(server)
+	const unread = async () => (await ann.call(getUnread)).unread
+	const app = await openApp(ann)
+	const chat = await openChat(app, id)
+	await expect.poll(unread).toBe(0)
+	await app.getByTestId('tab-home').click()
+	await sayMany(bo, id, 40)
+
+	await app.getByTestId('tab-friends').click()
+	await expect(shown(app, 'unread-line')).toBeInViewport()
+	await expect.poll(unread).toBeLessThan(40)
+	expect(await unread()).toBeGreaterThan(20)
+	await shown(app, 'jump-to-newest').click()
+	await expect(chat.getByText('Line 39.')).toBeInViewport()
+	await expect.poll(unread).toBe(0)
+	await expect(shown(app, 'jump-to-newest')).toHaveCount(0)
+})
+
 test('a message with no answer yet is in view, and an invisible one cannot be sent', async ({
 	openApp,
 	server,

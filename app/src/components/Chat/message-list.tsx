@@ -19,6 +19,8 @@ interface MessageListProps {
 	/** The saved copies have been replaced, or cannot be. */
 	settled: boolean
 	follow: FollowEnd
+	/** The reader has seen up to here, whatever the server has been told so far. */
+	seenSeq: number
 }
 
 type Row = Message | Outgoing
@@ -29,7 +31,7 @@ const ANY_DISTANCE = 1000
 
 /** Oldest at the top, where earlier pages load; what is still being sent comes last. */
 export function MessageList(props: MessageListProps): ReactElement {
-	const { conversationId, conversation, query, settled, follow } = props
+	const { conversationId, conversation, query, settled, follow, seenSeq } = props
 	const { list, atEnd, setAtEnd, onScroll, goToEnd } = follow
 	const { t } = useTranslation()
 	const myId = useMyId()
@@ -43,7 +45,7 @@ export function MessageList(props: MessageListProps): ReactElement {
 	// A chat opens at its first unread message, so that none is passed unseen.
 	const [opening, setOpening] = useState<{ readSeq: number; index?: number }>()
 	if (!opening && settled && stored && conversation) {
-		const { readSeq } = conversation
+		const readSeq = Math.max(conversation.readSeq, seenSeq)
 		const [first] = unreadAfter(stored, readSeq, myId)
 		const index = first && first !== stored.at(-1) ? stored.indexOf(first) : undefined
 		setOpening({ readSeq, index })

@@ -9,6 +9,7 @@ import { ChatHeading } from '@/components/Chat/chat-heading'
 import { chatTitle } from '@/components/Chat/chat-title'
 import { Composer } from '@/components/Chat/composer'
 import { MessageList } from '@/components/Chat/message-list'
+import { useBacklogStart } from '@/components/Chat/use-backlog'
 import { useFollowEnd } from '@/components/Chat/use-follow-end'
 import { EmptyState } from '@/components/common'
 import { HeaderButtons } from '@/components/Shell/header-buttons'
@@ -20,6 +21,7 @@ export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string
 	const follow = useFollowEnd()
 	const { data, error, isFetching } = useConversation(conversationId)
 	const messages = useMessages(conversationId)
+	const backlogStart = useBacklogStart(messages.data, follow.atEnd)
 	const gone = hasStatus(error, 404) || hasStatus(messages.error, 404)
 	const conversation = gone ? undefined : data
 
@@ -46,7 +48,9 @@ export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string
 	return (
 		<>
 			<MessageList
+				key={backlogStart}
 				follow={follow}
+				seenSeq={backlogStart}
 				settled={!isFetching && !messages.isFetching}
 				conversationId={conversationId}
 				conversation={conversation}
