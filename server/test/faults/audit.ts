@@ -38,11 +38,12 @@ export async function audit(server: ServeProcess, { acknowledged }: Traffic): Pr
 			where last_seq <> (select count(*) from messages where conversation_id = conversations.id)`)
 		expect(miscounted).toEqual([])
 
+		// A kill can leave a draft, which nobody can see and a job sweeps away.
 		const packs = await db.rows<StoredPack>(sql`
 			select cover_key as cover, archive_key as archive, archive_bytes as bytes,
 				count(distinct songs.id)::int as songs, count(charts.id)::int as charts
 			from packs left join songs on pack_id = packs.id left join charts on song_id = songs.id
-			where not official group by packs.id`)
+			where not official and not is_draft group by packs.id`)
 		for (const { songs, charts, cover, archive, bytes } of packs) {
 			expect([songs, charts]).toEqual([SONGS_PER_PACK, SONGS_PER_PACK * METERS.length])
 			expect(statSync(join(media.folder, archive)).size).toBe(bytes)
