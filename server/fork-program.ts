@@ -23,7 +23,7 @@ export function forkProgram(
 			: []
 	const child = fork(new URL(`programs/${name}${EXTENSION}`, import.meta.url), args, {
 		// Optimising PostgreSQL's WebAssembly takes more memory and time than a short run gains.
-		execArgv: [...loader, '--liftoff-only'],
+		execArgv: [...loader, '--liftoff-only', '--max-semi-space-size=1'],
 		stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
 	})
 	let said = ''

@@ -5,7 +5,7 @@ import { holdChartsSteady } from './counting-lock'
 import { derivedArcadeBests, derivedAwards, derivedXp, mendBests } from './rebuild'
 
 /** A batch is small, so that it keeps its players' plays, and the embedded database, for a moment only. */
-export const RECOUNT_BATCH = { players: 100, plays: 1500 }
+export const RECOUNT_BATCH = { players: 100, plays: 500 }
 
 /** Works out locked players' bests, XP and awards again, from their plays that still count. */
 export async function recountPlays(tx: Tx, playerIds: readonly string[]): Promise<void> {
